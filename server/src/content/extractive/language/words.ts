@@ -1,0 +1,5 @@
+const WORD = /\S+/g;
+
+export function countWords(text: string): number {
+  return text.match(WORD)?.length ?? 0;
+}
