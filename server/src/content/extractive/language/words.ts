@@ -1,5 +1,31 @@
 const WORD = /\S+/g;
+const LOWER_CASE_FIRST_WORD = /^[a-z](?![\p{L}\d]*[\p{Lu}\d])/u;
+const TRAILING_SEPARATOR = /[\s.,;:]{1,5}$/;
+const SENTENCE_END = /[.!?]["”’]?$/;
 
 export function countWords(text: string): number {
   return text.match(WORD)?.length ?? 0;
+}
+
+/** Leaves a first word such as "eGFR" or "pH" as it is. */
+export function capitalizeSentence(text: string): string {
+  return text.replace(LOWER_CASE_FIRST_WORD, (letter) => letter.toUpperCase());
+}
+
+export function trimPunctuation(text: string): string {
+  return text.replace(TRAILING_SEPARATOR, '');
+}
+
+/** Gives `text` an initial capital and final punctuation. */
+export function formatSentence(text: string): string {
+  return capitalizeSentence(SENTENCE_END.test(text) ? text : `${trimPunctuation(text)}.`);
+}
+
+/** Joins `items` as "a, b, and c", with semicolons when an item has a comma of its own. */
+export function formatSeries(items: string[], conjunction = 'and'): string {
+  const hasComma = items.some((item) => item.includes(', '));
+  if (items.length === 1 || (items.length === 2 && !hasComma)) return items.join(` ${conjunction} `);
+  return items
+    .map((item, index) => (index === items.length - 1 ? `${conjunction} ${item}` : item))
+    .join(hasComma ? '; ' : ', ');
 }
