@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { spacing } from '@/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The current setting, shown at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** Replaces the chevron of a pressable row; null removes it. */
+  trailing?: ReactNode;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  iconColor = 'textSecondary',
+  trailing,
+  destructive,
+  disabled,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={destructive ? 'error' : iconColor} />}
+      <View style={styles.titles}>
+        <Text variant="bodyStrong" color={destructive ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+      {trailing === undefined && <Icon name="chevron-right" size={22} color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 48,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '45%' },
+});
