@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+interface SourcePassageButtonProps {
+  documentId: string;
+  /** The caller supplies the text, so the sheet needs no request and works offline. */
+  passage: { blockIndex: number; pageNumber: number | null; text: string };
+}
+
+export function SourcePassageButton({ documentId, passage }: SourcePassageButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { blockIndex, pageNumber, text } = passage;
+
+  function openSource(): void {
+    setIsSheetVisible(false);
+    const position = pageNumber === null ? { blockIndex } : { pageNumber };
+    router.push({ pathname: '/documents/[documentId]/source', params: { documentId, ...position } });
+  }
+
+  const footer = (
+    <>
+      <Button
+        variant="outlined"
+        label={pageNumber === null ? 'Open in source' : `Open page ${pageNumber}`}
+        disabled={isOffline}
+        onPress={openSource}
+      />
+      {isOffline && (
+        <Text variant="caption" color="textSecondary" centered>
+          The full source opens when you’re back online.
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <Chip
+        icon="file-document-outline"
+        label={pageNumber === null ? 'Source' : `Page ${pageNumber}`}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet
+        visible={isSheetVisible}
+        title="From your material"
+        onClose={() => setIsSheetVisible(false)}
+        footer={footer}
+      >
+        <View style={[styles.quote, { borderColor: colors.primary }]}>
+          <Text variant="bodyLarge" selectable>
+            {text}
+          </Text>
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  quote: { paddingLeft: spacing.lg, borderLeftWidth: 3 },
+});

@@ -1,0 +1,7 @@
+export interface PdfViewerProps {
+  url: string;
+  /** 1-based. */
+  initialPageNumber: number;
+  onPageChange(pageNumber: number): void;
+  onError(): void;
+}
