@@ -5,13 +5,14 @@ import {
   type LessonRequest,
   type ScriptTurn,
 } from '../types.ts';
-import { ContentValidationError } from './ContentValidationError.ts';
+import { assertNoProblems } from './ContentValidationError.ts';
 import { findQuantityProblems } from './findQuantityProblems.ts';
 
 export const OPTION_COUNT = 4;
 
 const FACTUAL_ROLES: ScriptTurn['role'][] = ['fact', 'answer', 'recap'];
 const BLANK = /_{3,}/;
+const MAX_SYMBOL_LENGTH = 4;
 
 /** Throws a ContentValidationError that lists every ungrounded statement and malformed question. */
 export function validateLessonContent(content: LessonContent, request: LessonRequest): void {
@@ -23,7 +24,7 @@ export function validateLessonContent(content: LessonContent, request: LessonReq
       ...findQuestionGroundingProblems(`questions[${index}]`, question, request),
     ]),
   ];
-  if (problems.length > 0) throw new ContentValidationError(problems);
+  assertNoProblems(problems);
 }
 
 function findScriptProblems(turns: ScriptTurn[], request: LessonRequest): string[] {
@@ -102,4 +103,11 @@ function findQuestionGroundingProblems(
 function fillBlank({ prompt, correctOption }: DraftQuestion): string {
   const parts = prompt.split(BLANK);
   return parts.length === 2 ? parts.join(correctOption) : prompt;
+}
+
+/** Ignores empty texts, and letter case except in a symbol: "mHz" is not "MHz". */
+function countDistinctTexts(texts: string[]): number {
+  const trimmedTexts = texts.map((text) => text.trim()).filter((text) => text !== '');
+  return new Set(trimmedTexts.map((text) => (text.length > MAX_SYMBOL_LENGTH ? text.toLowerCase() : text)))
+    .size;
 }

@@ -1,0 +1,51 @@
+import { chunk } from 'es-toolkit';
+import type { SourceBlock } from '../../extraction/types.ts';
+import { splitText } from '../../speech/splitText.ts';
+import { splitSentences } from '../extractive/language/splitSentences.ts';
+
+/** The unit of retrieval: a block, or a part of a very long one. */
+export interface Passage {
+  block: SourceBlock;
+  sentences: string[];
+  /** The headings, list lead-in and parent list items above the passage, outermost first. */
+  ancestors: Passage[];
+  children: Passage[];
+}
+
+const MAX_SENTENCE_COUNT = 25;
+const MAX_SENTENCE_LENGTH = 800;
+// Deeper than any heading level.
+const PARAGRAPH_DEPTH = 100;
+
+/** Yields the passages in source order. A passage's `children` are complete once the iteration ends. */
+export function* createPassages(blocks: SourceBlock[]): Generator<Passage> {
+  let openPassages: Passage[] = [];
+  for (const block of blocks) {
+    const ancestors = openPassages.filter((passage) => getDepth(passage.block) < getDepth(block));
+    const blockSentences = splitSentences(block.text).flatMap((sentence) =>
+      splitText(sentence, MAX_SENTENCE_LENGTH),
+    );
+    for (const sentences of chunk(blockSentences, MAX_SENTENCE_COUNT)) {
+      const passage: Passage = { block, sentences, ancestors, children: [] };
+      ancestors.at(-1)?.children.push(passage);
+      openPassages = canHaveChildren(block) ? [...ancestors, passage] : ancestors;
+      yield passage;
+    }
+  }
+}
+
+/** A paragraph introduces its list in its last sentence. A list item names its subject in its first. */
+export function getSubjectSentence({ block, sentences }: Passage): string {
+  if (block.kind === 'heading') return sentences.join(' ');
+  return sentences.at(block.kind === 'paragraph' ? -1 : 0) ?? '';
+}
+
+function getDepth(block: SourceBlock): number {
+  if (block.kind === 'heading') return block.level;
+  if (block.kind === 'listItem') return PARAGRAPH_DEPTH + 1 + block.depth;
+  return block.kind === 'tableRow' ? PARAGRAPH_DEPTH + 1 : PARAGRAPH_DEPTH;
+}
+
+function canHaveChildren(block: SourceBlock): boolean {
+  return block.kind === 'heading' || block.kind === 'listItem' || block.text.endsWith(':');
+}

@@ -1,0 +1,87 @@
+import { sumBy, uniq, windowed } from 'es-toolkit';
+import { isInRange } from '../partition/blockRanges.ts';
+import type { BlockRange } from '../partition/types.ts';
+import type { Passage } from './createPassages.ts';
+import { extractTerms } from './extractTerms.ts';
+import type { IndexedPassage, PassageIndex } from './PassageIndex.ts';
+
+export interface PassageMatch {
+  passage: Passage;
+  score: number;
+  /** The share, from 0 to 1, of the query's term weight that the passage and its ancestors hold. */
+  coverage: number;
+  /** One for each sentence of the passage. */
+  sentenceScores: number[];
+}
+
+interface SearchOptions {
+  /** Limits the search to these blocks. */
+  range?: BlockRange;
+  /** Its terms raise a passage's rank but do not count toward coverage. */
+  subjectText?: string;
+}
+
+interface Query {
+  terms: { term: string; weight: number }[];
+  /** The pairs of adjacent terms. */
+  bigrams: Set<string>;
+}
+
+interface Candidate {
+  entry: IndexedPassage;
+  score: number;
+}
+
+const CANDIDATE_COUNT = 12;
+const BIGRAM_WEIGHT = 1;
+
+/** Finds candidates by BM25, then ranks them by adding the score of each one's best sentence. */
+export function searchPassages(
+  index: PassageIndex,
+  queryText: string,
+  { range, subjectText = '' }: SearchOptions = {},
+): PassageMatch[] {
+  const terms = extractTerms(queryText).map((term) => index.correctSpelling(term));
+  const query: Query = {
+    terms: uniq(terms).map((term) => ({ term, weight: index.getInverseFrequency(term) })),
+    bigrams: new Set(listBigrams(terms)),
+  };
+  return findCandidates(index, uniq([...terms, ...extractTerms(subjectText)]), range)
+    .map((candidate) => rescoreCandidate(candidate, query))
+    .sort((first, second) => second.score - first.score);
+}
+
+/** Keeps a short sorted list instead of sorting every match, so the cost barely grows with the document. */
+function findCandidates(index: PassageIndex, terms: string[], range?: BlockRange): Candidate[] {
+  let candidates: Candidate[] = [];
+  let minScore = 0;
+  index.scoreEntries(terms).forEach((score, entryIndex) => {
+    if (score <= minScore) return;
+    const entry = index.entries[entryIndex];
+    if (!entry || (range && !isInRange(entry.passage.block.index, range))) return;
+    candidates = [...candidates, { entry, score }]
+      .sort((first, second) => second.score - first.score)
+      .slice(0, CANDIDATE_COUNT);
+    minScore = candidates[CANDIDATE_COUNT - 1]?.score ?? 0;
+  });
+  return candidates;
+}
+
+function rescoreCandidate({ entry, score }: Candidate, query: Query): PassageMatch {
+  const { passage, termsBySentence, contextTerms } = entry;
+  const sentenceScores = termsBySentence.map((terms) => {
+    const matchedBigrams = uniq(listBigrams(terms).filter((bigram) => query.bigrams.has(bigram)));
+    return sumMatchedWeights([...terms, ...contextTerms], query) + BIGRAM_WEIGHT * matchedBigrams.length;
+  });
+  const matchedWeight = sumMatchedWeights([...termsBySentence.flat(), ...contextTerms], query);
+  const coverage = matchedWeight === 0 ? 0 : matchedWeight / sumBy(query.terms, ({ weight }) => weight);
+  return { passage, score: score + Math.max(...sentenceScores), coverage, sentenceScores };
+}
+
+function sumMatchedWeights(terms: string[], query: Query): number {
+  return sumBy(query.terms, ({ term, weight }) => (terms.includes(term) ? weight : 0));
+}
+
+function listBigrams(terms: string[]): string[] {
+  return windowed(terms, 2).map((pair) => pair.join(' '));
+}
