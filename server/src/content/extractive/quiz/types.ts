@@ -1,10 +1,47 @@
 import type { DraftQuestion } from '../../types.ts';
+import { OPTION_COUNT } from '../../validation/validateLessonContent.ts';
 import type { Fact } from '../facts/types.ts';
 
-export type Technique = 'word';
+export const DISTRACTOR_COUNT = OPTION_COUNT - 1;
+export const BLANK = '____';
+
+export type Technique =
+  | 'keyedQuestion'
+  | 'answeredQuestion'
+  | 'quantity'
+  | 'series'
+  | 'definition'
+  | 'stepOrder'
+  | 'tableCell'
+  | 'category'
+  | 'minimalPair'
+  | 'siblingTerm'
+  | 'keyTerm'
+  | 'word';
+
+/** What a technique proposes. The guards then choose its distractors, or reject it. */
+export interface Proposal {
+  technique: Technique;
+  fact: Fact;
+  conceptName: string;
+  /** Without its topic. */
+  prompt: string;
+  correctOption: string;
+  /** Possible distractors, the most plausible first. */
+  alternatives: string[];
+  /** Without its topic. */
+  explanation: string;
+  /** Added to the technique's score. */
+  bonus: number;
+}
 
 export interface FactQuestion extends Omit<DraftQuestion, 'turnIndex'> {
   /** The element of `lessonFacts` that the script must teach. */
   fact: Fact;
   technique: Technique;
+}
+
+export interface Candidate {
+  question: FactQuestion;
+  score: number;
 }

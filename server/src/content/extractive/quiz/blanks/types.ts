@@ -1,0 +1,11 @@
+import type { Span } from '../text/nounPhrases.ts';
+import type { Technique } from '../types.ts';
+
+/** A part of a sentence that a question can hide. */
+export interface Blank extends Span {
+  technique: Technique;
+  /** Wrong values that fit the sentence's grammar, the most plausible first. */
+  alternatives: string[];
+  /** Added to the technique's score. */
+  bonus: number;
+}

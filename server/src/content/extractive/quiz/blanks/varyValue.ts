@@ -1,0 +1,20 @@
+import { countWords } from '../../language/words.ts';
+import { findCategoryBlanks } from './lexiconBlanks.ts';
+import { findQuantityBlanks } from './quantityBlanks.ts';
+import { findSeriesBlanks } from './seriesBlanks.ts';
+
+const MAX_VALUE_WORD_COUNT = 5;
+
+/** Returns wrong versions of a short answer or table cell: "About 20 hours" for "About 10 hours". */
+export function varyValue(value: string): string[] {
+  if (countWords(value) > MAX_VALUE_WORD_COUNT) return [];
+  const [blank, otherBlank] = [
+    ...findQuantityBlanks(value),
+    ...findSeriesBlanks(value),
+    ...findCategoryBlanks(value),
+  ];
+  if (!blank || otherBlank) return [];
+  return blank.alternatives.map(
+    (alternative) => value.slice(0, blank.start) + alternative + value.slice(blank.end),
+  );
+}

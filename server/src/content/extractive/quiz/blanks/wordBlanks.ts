@@ -1,0 +1,50 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+import { tagTokens, type Token } from '../../language/tagTokens.ts';
+import { createWordSet } from '../../language/vocabulary.ts';
+import { isNoun } from '../text/nounPhrases.ts';
+import { isAtClauseEnd } from '../text/positions.ts';
+import { createPhraseKey } from '../text/stems.ts';
+import type { Blank } from './types.ts';
+
+const CONTENT_TAGS = createWordSet('NOUN PROPN ADJ VERB');
+const KEY_WORD = /^\p{L}[\p{L}\d]{2,}$/u;
+const INFLECTION = /(?:ing|ed|(?<![siu])s)$/;
+const NOUN_BONUS = 6;
+const CLAUSE_END_BONUS = 3;
+
+/** Returns the content words of `sentences`, one for each stem. */
+export function listKeyWords(sentences: string[]): Token[] {
+  const words = sentences
+    .flatMap((sentence) => tagTokens(sentence))
+    .filter(({ text, pos }) => CONTENT_TAGS.has(pos) && KEY_WORD.test(text) && createPhraseKey(text) !== '');
+  return uniqBy(words, ({ text }) => createPhraseKey(text));
+}
+
+/** The last resort: every content word, with all other `keyWords` as alternatives. */
+export function findWordBlanks(sentence: string, keyWords: Token[]): Blank[] {
+  return listKeyWords([sentence]).map((word) => ({
+    technique: 'word',
+    start: word.start,
+    end: word.end,
+    alternatives: rankAlternatives(word, sentence, keyWords),
+    bonus: (isNoun(word) ? NOUN_BONUS : 0) + (isAtClauseEnd(sentence, word) ? CLAUSE_END_BONUS : 0),
+  }));
+}
+
+function rankAlternatives(word: Token, sentence: string, keyWords: Token[]): string[] {
+  const rankedWords = sortBy(keyWords, [
+    (other) => Number(getWordClass(other) !== getWordClass(word)),
+    (other) => Number(sentence.includes(other.text)),
+    (other) => Number(getInflection(other) !== getInflection(word)),
+    (other) => Math.abs(other.text.length - word.text.length),
+  ]);
+  return rankedWords.map(({ text }) => text);
+}
+
+function getWordClass(word: Token): string {
+  return isNoun(word) ? 'NOUN' : word.pos;
+}
+
+function getInflection({ text }: Token): string | undefined {
+  return INFLECTION.exec(text)?.[0];
+}

@@ -1,0 +1,46 @@
+import { capitalizeSentence, trimPunctuation } from '../language/words.ts';
+import { abbreviatesAnswer, echoesAnswer, type Wording } from './guards/questionGuards.ts';
+import { chooseIndefiniteArticle } from './text/articles.ts';
+import { addTopic } from './text/topic.ts';
+import { BLANK, type FactQuestion, type Proposal } from './types.ts';
+
+const ARTICLE_AND_BLANK = new RegExp(String.raw`\b(?:an?|^An?) ${BLANK}`);
+
+/** `topics` are the headings that could scope the question, innermost first. */
+export function composeQuestion(proposal: Proposal, distractors: string[], topics: string[]): FactQuestion {
+  const { technique, fact, conceptName, prompt, correctOption, explanation } = proposal;
+  const wording = moveArticleIntoOptions({ prompt, correctOption, distractors });
+  const promptTopic = topics.find((topic) => !revealsAnswer({ ...wording, prompt: topic }));
+  return {
+    technique,
+    fact,
+    conceptName,
+    prompt: addTopic(wording.prompt, promptTopic),
+    correctOption: formatOption(wording.correctOption),
+    distractors: wording.distractors.map(formatOption),
+    explanation: addTopic(explanation, topics[0]),
+    blockIndexes: fact.blockIndexes,
+  };
+}
+
+/** "An ____" would rule out every option that starts with a consonant. */
+function moveArticleIntoOptions(wording: Wording): Wording {
+  const { prompt, correctOption, distractors } = wording;
+  const articles = new Set([correctOption, ...distractors].map(chooseIndefiniteArticle));
+  const hasOneBlank = prompt.indexOf(BLANK) === prompt.lastIndexOf(BLANK);
+  if (articles.size === 1 || !hasOneBlank || !ARTICLE_AND_BLANK.test(prompt)) return wording;
+  const addArticle = (option: string): string => `${chooseIndefiniteArticle(option)} ${option}`;
+  return {
+    prompt: prompt.replace(ARTICLE_AND_BLANK, BLANK),
+    correctOption: addArticle(correctOption),
+    distractors: distractors.map(addArticle),
+  };
+}
+
+function revealsAnswer(wording: Wording): boolean {
+  return echoesAnswer(wording) || abbreviatesAnswer(wording);
+}
+
+function formatOption(option: string): string {
+  return capitalizeSentence(trimPunctuation(option));
+}

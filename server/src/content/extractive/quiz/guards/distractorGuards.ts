@@ -1,0 +1,59 @@
+import type { Sentence } from '../text/sentences.ts';
+import { calculateCoverage, createPhraseKey, listStems } from '../text/stems.ts';
+import { BLANK } from '../types.ts';
+
+/** A sentence that has this share of a prompt's words says much the same thing. */
+const RESTATEMENT_COVERAGE = 0.5;
+const NEIGHBOR_WORD_COUNT = 3;
+const MAX_LENGTH_RATIO = 2;
+const TOLERATED_LENGTH_DIFFERENCE = 8;
+const WORD_INITIAL = /(?<![\p{L}\d])(?!(?:of|and|the|for)\b)\p{L}/giu;
+
+/** "Controls" and "common controls" would both be right, as would "DC" and "direct current". */
+export function overlapsOption(distractor: string, option: string): boolean {
+  const [distractorKey, optionKey] = [createPhraseKey(distractor), createPhraseKey(option)];
+  if (distractorKey.includes(optionKey) || optionKey.includes(distractorKey)) return true;
+  return createAcronym(distractor) === option || createAcronym(option) === distractor;
+}
+
+export function createAcronym(phrase: string): string {
+  return (phrase.match(WORD_INITIAL) ?? []).join('').toUpperCase();
+}
+
+/** A learner rules out an option that the prompt already names. */
+export function isNamedIn(text: string, option: string): boolean {
+  return createPhraseKey(text).includes(createPhraseKey(option));
+}
+
+export function hasSimilarLength(distractor: string, correctOption: string): boolean {
+  const shorterLength = Math.min(distractor.length, correctOption.length);
+  const longerLength = Math.max(distractor.length, correctOption.length);
+  return (
+    longerLength <= Math.max(shorterLength * MAX_LENGTH_RATIO, shorterLength + TOLERATED_LENGTH_DIFFERENCE)
+  );
+}
+
+/** True when one of `sentences` says of `distractor` what the prompt says of the answer. */
+export function mayBeTrue(distractor: string, prompt: string, sentences: Sentence[]): boolean {
+  const distractorKey = createPhraseKey(distractor);
+  const promptStems = listStems(prompt);
+  const filledPhraseKeys = listFilledPhrases(distractor, prompt).map(createPhraseKey);
+  return sentences.some(
+    ({ phraseKey, stems }) =>
+      phraseKey.includes(distractorKey) &&
+      (calculateCoverage(promptStems, stems) >= RESTATEMENT_COVERAGE ||
+        filledPhraseKeys.some((key) => phraseKey.includes(key))),
+  );
+}
+
+/** Returns `distractor` with the words before the blank, and with the words after it, where those say something. */
+function listFilledPhrases(distractor: string, prompt: string): string[] {
+  const [before = '', after] = prompt.split(BLANK);
+  if (after === undefined) return [];
+  const wordsBefore = before.trim().split(' ').slice(-NEIGHBOR_WORD_COUNT).join(' ');
+  const wordsAfter = after.trim().split(' ').slice(0, NEIGHBOR_WORD_COUNT).join(' ');
+  return [
+    ...(listStems(wordsBefore).length > 1 ? [`${wordsBefore} ${distractor}`] : []),
+    ...(listStems(wordsAfter).length > 1 ? [`${distractor} ${wordsAfter}`] : []),
+  ];
+}

@@ -1,0 +1,45 @@
+import { QUIZ_QUESTION_COUNT } from '../../types.ts';
+import type { Fact } from '../facts/types.ts';
+import type { DocumentIndex } from './indexDocument.ts';
+import { proposeMinimalPair, proposeSingleBlanks } from './techniques/blankQuestions.ts';
+import { proposeDefinition } from './techniques/definitionQuestions.ts';
+import { proposeSourceQuestion } from './techniques/sourceQuestions.ts';
+import { proposeStepOrder } from './techniques/stepQuestions.ts';
+import { proposeTableCells } from './techniques/tableQuestions.ts';
+import { createSentence, listSentences, type Sentence } from './text/sentences.ts';
+import { splitClauses } from './text/splitClauses.ts';
+import type { Proposal } from './types.ts';
+
+export function proposeQuestions(lessonFacts: Fact[], document: DocumentIndex): Proposal[] {
+  const proseFacts = lessonFacts.filter(({ kind }) => kind !== 'keyedQuestion' && kind !== 'tableRow');
+  const sentences = listQuizSentences(proseFacts);
+  return [
+    ...lessonFacts.flatMap((fact) => proposeFromStructure(fact, document.facts)),
+    ...sentences.flatMap((sentence) => proposeSingleBlanks(sentence, document)),
+    ...sentences.flatMap(proposeMinimalPair),
+  ];
+}
+
+/** With fewer sentences than questions, each clause gets its own question, so that it gives no other away. */
+export function listQuizSentences(facts: Fact[]): Sentence[] {
+  const sentences = facts.flatMap(listSentences);
+  if (sentences.length >= QUIZ_QUESTION_COUNT) return sentences;
+  return sentences.flatMap(({ fact, text, precedingText }) =>
+    splitClauses(text).map((clause) => createSentence(fact, clause, precedingText)),
+  );
+}
+
+function proposeFromStructure(fact: Fact, documentFacts: Fact[]): Proposal[] {
+  switch (fact.kind) {
+    case 'keyedQuestion':
+      return proposeSourceQuestion(fact, documentFacts);
+    case 'definition':
+      return proposeDefinition(fact, documentFacts);
+    case 'tableRow':
+      return proposeTableCells(fact, documentFacts);
+    case 'list':
+      return proposeStepOrder(fact);
+    default:
+      return [];
+  }
+}

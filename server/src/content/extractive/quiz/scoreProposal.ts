@@ -1,0 +1,47 @@
+import { sumBy } from 'es-toolkit';
+import type { Fact } from '../facts/types.ts';
+import { countWords } from '../language/words.ts';
+import type { Proposal, Technique } from './types.ts';
+
+/** Higher for a technique whose questions are more often fair. */
+const TECHNIQUE_SCORES: Record<Technique, number> = {
+  keyedQuestion: 100,
+  answeredQuestion: 90,
+  definition: 82,
+  quantity: 80,
+  series: 80,
+  stepOrder: 80,
+  category: 78,
+  minimalPair: 74,
+  tableCell: 72,
+  siblingTerm: 60,
+  keyTerm: 42,
+  word: 10,
+};
+
+const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
+  rule: 5,
+  definition: 4,
+  cause: 2,
+  contrast: 2,
+  example: -25,
+};
+
+/** Wording which shows that a statement is not what an exam would ask. */
+const WORDING_BONUSES: [pattern: RegExp, bonus: number][] = [
+  [/\b(?:for (?:example|instance)|suppose|imagine|example:)/i, -25],
+  [/\b(?:[Ww]e|[Oo]ur|[Ll]et['’]s)\b/, -10],
+  [/\b(?:study|studies|trials?|survey|poll)\b/i, -10],
+  [/\b(?:may|might|could)\b(?! not)/, -5],
+];
+
+const COMFORTABLE_PROMPT_WORD_COUNT = 22;
+const EXTRA_WORD_BONUS = -0.8;
+
+export function scoreProposal({ technique, fact, prompt, bonus }: Proposal): number {
+  const wordingBonus = sumBy(WORDING_BONUSES, ([pattern, value]) => (pattern.test(prompt) ? value : 0));
+  const lengthBonus = EXTRA_WORD_BONUS * Math.max(0, countWords(prompt) - COMFORTABLE_PROMPT_WORD_COUNT);
+  return (
+    TECHNIQUE_SCORES[technique] + bonus + (FACT_KIND_BONUSES[fact.kind] ?? 0) + wordingBonus + lengthBonus
+  );
+}

@@ -1,0 +1,63 @@
+import { maxBy, sumBy } from 'es-toolkit';
+import { QUIZ_QUESTION_COUNT } from '../../types.ts';
+import type { Fact } from '../facts/types.ts';
+import { isNamedIn, overlapsOption } from './guards/distractorGuards.ts';
+import { calculateCoverage, listStems } from './text/stems.ts';
+import type { Candidate, FactQuestion } from './types.ts';
+
+type PairTest = (question: FactQuestion, other: FactQuestion) => boolean;
+
+const SAME_STATEMENT_COVERAGE = 0.7;
+const RELATED_STATEMENT_COVERAGE = 0.35;
+const MAX_PROXIMITY_PENALTY = 8;
+
+/** Penalties rather than exclusions, so that the shortest notes still give a whole quiz. */
+const PAIR_PENALTIES: [test: PairTest, penalty: number][] = [
+  [givesAwayAnswer, 80],
+  [repeatsStatement, 25],
+  [(question, other) => overlapsOption(question.correctOption, other.correctOption), 40],
+  [(question, other) => question.distractors.includes(other.correctOption), 10],
+  [(question, other) => question.fact === other.fact, 15],
+  [(question, other) => question.technique === other.technique, 5],
+];
+
+/** Picks the best four candidates that go together, and returns them in the order that the lesson teaches them. */
+export function selectQuestions(candidates: Candidate[], lessonFacts: Fact[]): FactQuestion[] {
+  const selected: FactQuestion[] = [];
+  let remaining = candidates;
+  while (selected.length < QUIZ_QUESTION_COUNT) {
+    const best = maxBy(remaining, ({ score }) => score);
+    if (!best) break;
+    selected.push(best.question);
+    remaining = remaining
+      .filter((candidate) => candidate !== best)
+      .map(({ question, score }) => ({
+        question,
+        score: score - calculatePenalty(question, best.question, lessonFacts),
+      }));
+  }
+  return selected.toSorted((left, right) => lessonFacts.indexOf(left.fact) - lessonFacts.indexOf(right.fact));
+}
+
+function calculatePenalty(question: FactQuestion, other: FactQuestion, lessonFacts: Fact[]): number {
+  const distance = Math.abs(lessonFacts.indexOf(question.fact) - lessonFacts.indexOf(other.fact));
+  const evenDistance = lessonFacts.length / QUIZ_QUESTION_COUNT;
+  const proximityPenalty = MAX_PROXIMITY_PENALTY * Math.max(0, 1 - distance / evenDistance);
+  const pairPenalty = sumBy(PAIR_PENALTIES, ([test, penalty]) =>
+    test(question, other) || test(other, question) ? penalty : 0,
+  );
+  return proximityPenalty + pairPenalty;
+}
+
+/** True when `question` shows the answer to `other` among words of the prompt of `other`. */
+function givesAwayAnswer(question: FactQuestion, other: FactQuestion): boolean {
+  if (question.explanation.includes(other.explanation)) return true;
+  const coverage = calculateCoverage(listStems(other.prompt), listStems(question.explanation));
+  return coverage >= RELATED_STATEMENT_COVERAGE && isNamedIn(question.explanation, other.correctOption);
+}
+
+function repeatsStatement(question: FactQuestion, other: FactQuestion): boolean {
+  return (
+    calculateCoverage(listStems(question.fact.text), listStems(other.fact.text)) >= SAME_STATEMENT_COVERAGE
+  );
+}

@@ -1,0 +1,87 @@
+import { isPluralNoun } from '../../language/parseClause.ts';
+import { findNounPhrases, type NounPhrase } from './nounPhrases.ts';
+import { isIntroducedByName } from './positions.ts';
+import type { Sentence } from './sentences.ts';
+import { createPhraseKey } from './stems.ts';
+
+export type LetterCase = 'acronym' | 'name' | 'lowerCase';
+
+/** A noun phrase, with what the whole document shows of it. */
+export interface Term {
+  /** The same for "T cell" and "T cells". */
+  key: string;
+  /** As written in the middle of a sentence. */
+  text: string;
+  headLemma: string;
+  letterCase: LetterCase;
+  isPlural: boolean;
+  /** Most mentions follow "a", "an" or "the". */
+  takesArticle: boolean;
+  /** The document defines the term, introduces it by name or has it as a heading. */
+  isKeyTerm: boolean;
+  /** The positions, among the document's sentences, of those that mention the term. */
+  sentenceIndexes: number[];
+}
+
+interface Mention {
+  phrase: NounPhrase;
+  sentence: string;
+  sentenceIndex: number;
+}
+
+const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
+const INITIAL_CAPITAL = /^\p{Lu}/u;
+const SENTENCE_CASE = /^\p{Lu}\p{Ll}[\p{Ll}-]*(?: \P{Lu}.*| \p{Lu}(?!\p{Ll}).* \p{Ll}+)?$/u;
+const ARTICLE_BEFORE = /\b(?:an?|the) $/i;
+
+export function followsArticle(sentence: string, start: number): boolean {
+  return ARTICLE_BEFORE.test(sentence.slice(0, start));
+}
+
+/** Returns the noun phrases of `sentences` by key. */
+export function indexTerms(sentences: Sentence[]): Map<string, Term> {
+  const mentionsByKey = new Map<string, [Mention, ...Mention[]]>();
+  for (const [sentenceIndex, { text: sentence }] of sentences.entries()) {
+    for (const phrase of findNounPhrases(sentence)) {
+      const key = createPhraseKey(phrase.text);
+      mentionsByKey.set(key, [{ phrase, sentence, sentenceIndex }, ...(mentionsByKey.get(key) ?? [])]);
+    }
+  }
+  const labels = sentences.flatMap(({ fact }) => [
+    ...fact.headingPath,
+    fact.kind === 'definition' ? fact.term : '',
+  ]);
+  const labelKeys = new Set([...new Set(labels)].map(createPhraseKey));
+  return new Map([...mentionsByKey].map(([key, mentions]) => [key, createTerm(key, mentions, labelKeys)]));
+}
+
+function createTerm(key: string, mentions: [Mention, ...Mention[]], labelKeys: Set<string>): Term {
+  const innerMentions = mentions.filter(({ phrase }) => phrase.start > 0);
+  const { phrase } =
+    innerMentions.find((mention) => !INITIAL_CAPITAL.test(mention.phrase.text)) ??
+    innerMentions[0] ??
+    mentions[0];
+  const hasPositionalCapital = phrase.start === 0 && SENTENCE_CASE.test(phrase.text);
+  const text = hasPositionalCapital
+    ? phrase.text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase())
+    : phrase.text;
+  const articleCount = mentions.filter((mention) =>
+    followsArticle(mention.sentence, mention.phrase.start),
+  ).length;
+  return {
+    key,
+    text,
+    headLemma: phrase.head.lemma.toLowerCase(),
+    letterCase: classifyLetterCase(text),
+    isPlural: isPluralNoun(phrase.head.text),
+    takesArticle: articleCount * 2 >= mentions.length,
+    isKeyTerm:
+      labelKeys.has(key) || mentions.some((mention) => isIntroducedByName(mention.sentence, mention.phrase)),
+    sentenceIndexes: mentions.map(({ sentenceIndex }) => sentenceIndex),
+  };
+}
+
+export function classifyLetterCase(text: string): LetterCase {
+  if (ACRONYM.test(text)) return 'acronym';
+  return text.split(' ').every((word) => INITIAL_CAPITAL.test(word)) ? 'name' : 'lowerCase';
+}

@@ -1,0 +1,44 @@
+import type { SourceBlock } from '../../../../extraction/types.ts';
+import { isGenericTitle } from '../../../partition/titleText.ts';
+import { findQuantityProblems } from '../../../validation/findQuantityProblems.ts';
+import type { Fact } from '../../facts/types.ts';
+import { capitalizeSentence, countWords } from '../../language/words.ts';
+import { calculateCoverage, listStems } from './stems.ts';
+
+const MAX_TOPIC_WORD_COUNT = 9;
+/** A statement that has this share of a heading's words already names its topic. */
+const NAMED_TOPIC_COVERAGE = 0.6;
+/** A heading such as "Side effects" needs the heading above it to say of what. */
+const ASPECT_HEADING =
+  /^(?:\w+ )?(?:effects|reactions|dosage|dosing|contraindications|indications|interactions|considerations|teaching|monitoring|symptoms|signs|treatment|causes|diagnosis|benefits|advantages|disadvantages|features|limits|limitations|pricing|types|uses|use cases|steps|requirements|properties|history)$/i;
+
+/** Returns the headings that could give `fact` its scope, innermost first. */
+export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
+  if (fact.kind === 'keyedQuestion') return [];
+  const headings = fact.headingPath.filter(
+    (heading) => isTopicHeading(heading) && hasSupportedQuantities(heading, fact, blocks),
+  );
+  const topics = headings.map((heading, index) => {
+    const parent = headings[index - 1];
+    return parent && ASPECT_HEADING.test(heading) ? `${parent}, ${heading.toLowerCase()}` : heading;
+  });
+  return topics.reverse();
+}
+
+/** Puts `topic` before `text`, unless `text` names it already. */
+export function addTopic(text: string, topic: string | undefined): string {
+  if (!topic || calculateCoverage(listStems(topic), listStems(text)) >= NAMED_TOPIC_COVERAGE) return text;
+  const separator = `${topic} ${text}`.includes(': ') ? '.' : ':';
+  return `${capitalizeSentence(topic)}${separator} ${text}`;
+}
+
+function isTopicHeading(heading: string): boolean {
+  const wordCount = countWords(heading);
+  return (
+    wordCount > 0 && wordCount <= MAX_TOPIC_WORD_COUNT && !isGenericTitle(heading) && !heading.endsWith('?')
+  );
+}
+
+function hasSupportedQuantities(text: string, { blockIndexes }: Fact, blocks: SourceBlock[]): boolean {
+  return findQuantityProblems({ path: 'topic', text, blockIndexes }, blocks).length === 0;
+}
