@@ -3,6 +3,8 @@ interface BlockBase {
   index: number;
   /** The 1-based physical page on which the block starts; null for pasted text and web articles. */
   pageNumber: number | null;
+  /** Set when the block continues onto a later page. */
+  lastPageNumber?: number;
   /** The block's readable content, without markup. */
   text: string;
 }

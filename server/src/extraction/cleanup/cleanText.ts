@@ -1,0 +1,35 @@
+import { normalizeCharacters, UNREADABLE } from '../prose/characters.ts';
+import { splitSentences } from '../prose/sentences.ts';
+import { removeCitations } from './removeCitations.ts';
+
+const ADDRESS = /\w:\/\/\S|\bwww\.\w|\w@[\w-]{1,60}\.[a-z]|\w\.(?:com|org|gov|edu|net|io)\/\w/i;
+const PARENTHETICAL = / ?\([^()]{1,400}\)/g;
+const DECORATIVE_EMOJI = /(?![✅❌❎➕➖➗])\p{Emoji_Presentation}/gu;
+const SPACE_BEFORE_PUNCTUATION = / (?=[.,;](?: |$))/g;
+
+const BROKEN_FORMULA_PATTERNS = [
+  // Accents that have come off their letters, and operators whose operands are laid out in two dimensions.
+  /[ˆ¯˜˙\u0338∑∏∫⎛-⎭]/,
+  /√(?![\d(])/,
+  /\\(?:frac|sum|int|sqrt|begin|left|math[a-z]{2,4}|[([])/,
+  // An operator that has lost an operand.
+  / [=×±] ?(?:[.,](?: |$)|$)| = = |^= /,
+];
+
+/** Returns `text` without citations and without the sentences that cannot be spoken faithfully. */
+export function cleanText(text: string): string {
+  const withoutAsides = removeCitations(text)
+    .replace(PARENTHETICAL, (parenthetical) => (hasAddress(parenthetical) ? '' : parenthetical))
+    .replace(DECORATIVE_EMOJI, '');
+  const sentences = splitSentences(normalizeCharacters(withoutAsides).replace(SPACE_BEFORE_PUNCTUATION, ''));
+  return sentences.filter((sentence) => !hasAddress(sentence) && !isUnreadable(sentence)).join(' ');
+}
+
+/** Whether `text` holds a URL or an email address. */
+export function hasAddress(text: string): boolean {
+  return ADDRESS.test(text);
+}
+
+function isUnreadable(sentence: string): boolean {
+  return sentence.includes(UNREADABLE) || BROKEN_FORMULA_PATTERNS.some((pattern) => pattern.test(sentence));
+}

@@ -1,0 +1,84 @@
+import { range, sumBy } from 'es-toolkit';
+import type { DraftBlock, DraftDocument } from '../draftBlock.ts';
+import { MaterialError } from '../MaterialError.ts';
+import { normalizeCharacters } from '../prose/characters.ts';
+import { isEnglish } from '../prose/isEnglish.ts';
+import { convertAnsweredQuestions } from '../questions/convertAnsweredQuestions.ts';
+import { convertMultipleChoice } from '../questions/convertMultipleChoice.ts';
+import type { ExtractedDocument, SkipReason } from '../types.ts';
+import { cleanBlocks } from './cleanBlocks.ts';
+import { cleanText } from './cleanText.ts';
+import { removeContents } from './removeContents.ts';
+import { removeEmptySections, removeFragments } from './removeFragments.ts';
+import { removeOverlays } from './removeOverlays.ts';
+import { removeFrontMatter, removeReferences } from './removeSections.ts';
+import { promoteHeadings, resolveLabels, resolveListMarkers } from './structure.ts';
+
+interface CleanupStep {
+  apply(blocks: DraftBlock[]): DraftBlock[];
+  /** Why a page is skipped when this step removes the last of its content. The default is 'nothingToTeach'. */
+  skipReason?: SkipReason;
+}
+
+const CLEANUP_STEPS: CleanupStep[] = [
+  { apply: normalizeBlocks },
+  { apply: convertKeyedQuestions, skipReason: 'unansweredQuestions' },
+  { apply: removeOverlays, skipReason: 'duplicate' },
+  { apply: convertAnsweredQuestions },
+  { apply: promoteHeadings },
+  { apply: removeContents, skipReason: 'contents' },
+  { apply: removeFrontMatter, skipReason: 'frontMatter' },
+  { apply: removeReferences, skipReason: 'references' },
+  { apply: resolveListMarkers },
+  { apply: cleanBlocks },
+  { apply: removeFragments },
+  { apply: removeEmptySections },
+  { apply: resolveLabels },
+];
+
+/** A test paper's instructions are at most this share of its text. */
+const MAX_INSTRUCTIONS_RATIO = 0.25;
+
+/** Applies the cleanup that all kinds of source share, and accounts for every page. */
+export function finishDocument(draft: DraftDocument): ExtractedDocument {
+  const skipReasons = new Map(draft.skipReasons);
+  let { blocks } = draft;
+  for (const { apply, skipReason } of CLEANUP_STEPS) {
+    const pageNumbers = findCoveredPages(blocks);
+    blocks = apply(blocks);
+    // Each step overwrites the reason of the pages that it was given, so the step that empties a page is the last to.
+    for (const pageNumber of pageNumbers) skipReasons.set(pageNumber, skipReason ?? 'nothingToTeach');
+  }
+  const coveredPages = findCoveredPages(blocks);
+  return {
+    title: cleanText(draft.title ?? '') || null,
+    pageCount: draft.pageCount,
+    blocks: blocks.map((block, index) => ({ index, ...block })),
+    skippedPages: range(1, (draft.pageCount ?? 0) + 1)
+      .filter((pageNumber) => !coveredPages.has(pageNumber))
+      .map((pageNumber) => ({ pageNumber, reason: skipReasons.get(pageNumber) ?? 'nothingToTeach' })),
+    isEnglish: isEnglish(blocks.map((block) => block.text).join(' ')),
+  };
+}
+
+function findCoveredPages(blocks: DraftBlock[]): Set<number> {
+  return new Set(
+    blocks.flatMap(({ pageNumber, lastPageNumber }) =>
+      pageNumber === null ? [] : range(pageNumber, (lastPageNumber ?? pageNumber) + 1),
+    ),
+  );
+}
+
+function normalizeBlocks(blocks: DraftBlock[]): DraftBlock[] {
+  return blocks.map((block) => ({ ...block, text: normalizeCharacters(block.text) }));
+}
+
+function convertKeyedQuestions(blocks: DraftBlock[]): DraftBlock[] {
+  const converted = convertMultipleChoice(blocks);
+  const countCharacters = (items: DraftBlock[]): number => sumBy(items, (block) => block.text.length);
+  const hasOnlyInstructions = countCharacters(converted) < countCharacters(blocks) * MAX_INSTRUCTIONS_RATIO;
+  if (hasOnlyInstructions && !converted.some((block) => block.kind === 'question')) {
+    throw new MaterialError('noAnswerKey', 'the document consists of multiple-choice questions with no key');
+  }
+  return converted;
+}

@@ -1,0 +1,54 @@
+import { splitSentences } from '../prose/sentences.ts';
+
+const SUPERSCRIPT_NUMBER = /(?<![⁰¹²³⁴-⁹⁺⁻⁽ⁿ])[⁰¹²³⁴-⁹]{1,3}(?![⁰¹²³⁴-⁹⁺⁻⁾ⁿ/⁄]|\p{Lu}\p{Ll}?\b)/gu;
+const EXPONENT_BASE =
+  /(?:\d|(?<!\p{L})(?:\p{L}|[cdkmnµμ]m|ft|in|yd|mi|sec|sin|cos|tan|chi|mc|πr|[a-d][xyz])|\/\p{L}+|[-+−/][ \w.]{1,8}\))$/u;
+const YEAR = /\b(?:19|20)\d\d$/;
+const BASE_CONTEXT_LENGTH = 16;
+
+// An index such as a[1] and an interval such as "in [0, 1]" are not citations.
+const NUMERIC_CITATION =
+  /(?<=[.,;:"”)\]]|\p{L}{4})(?<!\b(?:interval|range|array|list|vector)) ?\[(?:[1-9]\d{0,2}(?:[,–-] ?\d{1,3}){0,9}|(?:note|n|nb) \d{1,2}|citation needed|edit)\]|\[\^\w{1,20}\]/gu;
+const CROSS_REFERENCE =
+  / ?(?:\[ ?see [^[\]]{1,250}\]|\((?:see|refer to) (?:[^()]|\([^()]{1,20}\)){1,200}\))/gi;
+const SOURCE_LOCATION =
+  / ?\((?:[\w-]{1,12},? ){0,2}(?:chpts?|chapters?|ch\.|pp?\.|pages?|figure|fig\.|table|slide) ?\d[\d ,&.–-]{0,20}\)/gi;
+const DOCUMENT_KEY = /( ?)\[((?:\d{1,3} )?[A-Z]{2,}[\w .-]{0,30})\]/g;
+const KEY_AS_NOUN_CONTEXT =
+  /(?:^|[.,;:(]|\b(?:in|of|by|to|and|or|with|from|see|under|per|the|on|as|for|that))$/i;
+
+/** Removes footnote markers, citation markers and cross-references, none of which can be followed by ear. */
+export function removeCitations(text: string): string {
+  const withoutReferences = text
+    .replace(NUMERIC_CITATION, '')
+    .replace(CROSS_REFERENCE, '')
+    .replace(SOURCE_LOCATION, '');
+  return splitSentences(resolveDocumentKeys(withoutReferences)).map(removeFootnoteMarkers).join(' ');
+}
+
+function getTextBefore(text: string, offset: number): string {
+  return text.slice(Math.max(0, offset - BASE_CONTEXT_LENGTH), offset);
+}
+
+/** A superscript number is an exponent after a number, unit or variable, or within an equation. */
+function removeFootnoteMarkers(sentence: string): string {
+  const isEquation = sentence.includes('=');
+  return sentence.replace(SUPERSCRIPT_NUMBER, (superscript, offset: number) => {
+    const before = getTextBefore(sentence, offset);
+    const isExponent =
+      (EXPONENT_BASE.test(before) && !YEAR.test(before)) || (isEquation && /[\p{L})]$/u.test(before));
+    return isExponent ? superscript : '';
+  });
+}
+
+/** A key such as "[RFC 793]" is dropped where it only cites, and loses its brackets where the sentence needs it. */
+function resolveDocumentKeys(text: string): string {
+  return text.replace(DOCUMENT_KEY, (match, space: string, key: string, offset: number) => {
+    const before = getTextBefore(text, offset);
+    const nextCharacter = text.charAt(offset + match.length);
+    if (nextCharacter === '' && before.endsWith('.')) return '';
+    if (KEY_AS_NOUN_CONTEXT.test(before)) return space + key;
+    if (!/ .*\d/.test(key)) return `${space}(${key})`;
+    return nextCharacter === ' ' ? space + key : '';
+  });
+}

@@ -1,0 +1,24 @@
+import type { DraftBlock } from '../draftBlock.ts';
+
+const CAPTION =
+  /^(?:Figure|FIGURE|Fig\.|Table|TABLE|Exhibit) [A-Z]?[\d.-]{0,6}\d[a-zA-Z]?(?:[.:]? ?[-–—] ?|[.:] |\.?$| (?=\p{Lu}))/u;
+
+/** Removes captions, and stray numbers and symbols such as the axis labels of a chart. */
+export function removeFragments(blocks: DraftBlock[]): DraftBlock[] {
+  return blocks.filter((block) => {
+    if (block.kind !== 'paragraph' && block.kind !== 'heading') return true;
+    return !CAPTION.test(block.text) && (block.pageNumber === null || /\p{L}{3}/u.test(block.text));
+  });
+}
+
+/** Removes headings with nothing under them. */
+export function removeEmptySections(blocks: DraftBlock[]): DraftBlock[] {
+  const kept: DraftBlock[] = [];
+  for (const block of blocks.toReversed()) {
+    const next = kept.at(-1);
+    const isEmpty =
+      block.kind === 'heading' && (!next || (next.kind === 'heading' && next.level <= block.level));
+    if (!isEmpty) kept.push(block);
+  }
+  return kept.reverse();
+}

@@ -1,0 +1,75 @@
+import { omit } from 'es-toolkit';
+import type { DraftBlock } from '../draftBlock.ts';
+import { parseListMarker, parseSectionNumber, stripListMarker } from '../prose/markers.ts';
+import { countWords, hasOpenEnding, hasSentenceEnd } from '../prose/sentences.ts';
+
+const MAX_HEADING_WORD_COUNT = 16;
+const MAX_LABEL_WORD_COUNT = 10;
+const PLAIN_LABEL = /^((?:[^\s:.,;]{1,30} ){0,4}[^\s:.,;]{1,30})(?::| [-–—]) \S/;
+const CLAUSE_WORD =
+  /\b(?:is|are|was|were|has|have|includes?|following|follows|example|you|we|it|they|there|must|should|can|may)\b/i;
+const CHECKBOX = /^\[[ xX]\] /;
+
+/** Makes headings of bold lines, and of section numbers that notes write as top-level list items. */
+export function promoteHeadings(blocks: DraftBlock[]): DraftBlock[] {
+  let parentLevel = 0;
+  let isUnderPromotedItem = false;
+  return blocks.map((block) => {
+    if (block.kind === 'heading') parentLevel = block.level;
+    if (block.kind === 'listItem' && block.depth > 0)
+      return isUnderPromotedItem ? { ...block, depth: block.depth - 1 } : block;
+    isUnderPromotedItem = false;
+    // A PDF's headings are already known from its fonts.
+    if (
+      block.pageNumber !== null ||
+      hasSentenceEnd(block.text) ||
+      countWords(block.text.replace(/\(.*/, '')) > MAX_HEADING_WORD_COUNT
+    )
+      return block;
+    isUnderPromotedItem = block.kind === 'listItem' && (parseSectionNumber(block.text)?.depth ?? 0) > 2;
+    const isBoldLine = block.kind === 'paragraph' && block.label === block.text && !/[:=]/.test(block.text);
+    return isUnderPromotedItem || isBoldLine
+      ? { kind: 'heading', pageNumber: null, text: block.text, level: parentLevel + 1 }
+      : block;
+  });
+}
+
+/** Removes list markers from the text. A paragraph with one, such as "a) …", becomes an item under the item before it. */
+export function resolveListMarkers(blocks: DraftBlock[]): DraftBlock[] {
+  let childDepth = 0;
+  return blocks.map((block) => {
+    // In an item whose bullet is already gone, a leading sign belongs to the text, as in "+ Babinski".
+    const hasSign = block.pageNumber === null && /^[-–+] /.test(block.text);
+    const marker = hasSign ? null : parseListMarker(block.text);
+    const text = (marker?.content ?? block.text).replace(CHECKBOX, '');
+    const isOrdered = Boolean(marker?.ordinal);
+    if (block.kind === 'paragraph' && marker)
+      return { ...block, kind: 'listItem', text, depth: childDepth, isOrdered };
+    childDepth = block.kind === 'listItem' ? block.depth + 1 : 0;
+    return block.kind === 'listItem' ? { ...block, text, isOrdered } : block;
+  });
+}
+
+/** Keeps a label only if it is a short term that starts the text, and finds the "Term: …" labels of plain text. */
+export function resolveLabels(blocks: DraftBlock[]): DraftBlock[] {
+  return blocks.map((block) => {
+    if (block.kind === 'heading') return { ...block, text: block.text.replace(/ ?[:¶]$/, '') };
+    if (block.kind !== 'paragraph' && block.kind !== 'listItem') return block;
+    const emphasized = stripListMarker(block.label ?? '').replace(/ ?[:.–—-]$/, '');
+    const plain = PLAIN_LABEL.exec(block.text)?.[1] ?? '';
+    const label = [emphasized, CLAUSE_WORD.test(plain) ? '' : plain].find((candidate) =>
+      isLabel(candidate, block.text),
+    );
+    if (label) return { ...block, label };
+    return block.kind === 'paragraph' ? omit(block, ['label']) : omit(block, ['label']);
+  });
+}
+
+function isLabel(candidate: string, text: string): boolean {
+  const isTerm =
+    /\p{L}.|.\p{L}/u.test(candidate) &&
+    countWords(candidate) <= MAX_LABEL_WORD_COUNT &&
+    !hasOpenEnding(candidate);
+  const isBalanced = candidate.includes('(') === candidate.includes(')');
+  return isTerm && isBalanced && text.startsWith(candidate) && !/\p{L}/u.test(text.charAt(candidate.length));
+}

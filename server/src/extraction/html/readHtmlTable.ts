@@ -1,0 +1,35 @@
+import { createDefinition, createTableRow, type DraftBlock } from '../draftBlock.ts';
+import { readInlineText } from './readInlineText.ts';
+
+/** Returns rows with their headers. Merged cells make the headers uncertain, so rows stop at the first. */
+export function readHtmlTable(table: Element): DraftBlock[] {
+  const allRows = Array.from(table.querySelectorAll('tr'), (row) => [...row.children]);
+  const rowsAfterTitle = allRows[0]?.length === 1 ? allRows.slice(1) : allRows;
+  const mergedIndex = rowsAfterTitle.findIndex((cells) => cells.some(isMerged));
+  const rows = mergedIndex < 0 ? rowsAfterTitle : rowsAfterTitle.slice(0, mergedIndex);
+  const [header = [], ...body] = rows;
+
+  if (header.every(isHeaderCell)) {
+    const headers = readCells(header);
+    return body
+      .filter((cells) => cells.length === headers.length)
+      .map((cells) => createTableRow(headers, readCells(cells), null));
+  }
+  return rows.flatMap((cells) => {
+    const [term, definition] = readCells(cells);
+    return cells.length === 2 && term && definition ? createDefinition(term, definition, null) : [];
+  });
+}
+
+function readCells(cells: Element[]): string[] {
+  return cells.map((cell) => readInlineText(cell.childNodes));
+}
+
+function isMerged(cell: Element): boolean {
+  return ['colspan', 'rowspan'].some((attribute) => Number(cell.getAttribute(attribute)) > 1);
+}
+
+function isHeaderCell(cell: Element): boolean {
+  const isBold = readInlineText(cell.querySelectorAll('b, strong')) === readInlineText(cell.childNodes);
+  return cell.localName === 'th' || cell.closest('thead') !== null || isBold;
+}

@@ -1,0 +1,1 @@
+export const MAX_PDF_PAGE_COUNT = 300;

@@ -1,0 +1,90 @@
+import { last, sortBy } from 'es-toolkit';
+import type { NonEmptyArray } from '../collections.ts';
+import type { Line } from './types.ts';
+
+export interface Span {
+  left: number;
+  right: number;
+}
+
+export interface Table {
+  lines: NonEmptyArray<Line>;
+  columns: Span[];
+}
+
+const MIN_CELL_GAP_EM = 1.2;
+const MIN_LONE_ROW_GAP_EM = 2.5;
+const MAX_ROW_GAP_EM = 3.6;
+const MAX_WRAPPED_LINE_GAP_EM = 1.45;
+const MAX_CELL_SIZE_RATIO = 1.25;
+
+/** Finds the runs of lines whose text stays within the same vertical strips. */
+export function findTables(lines: Line[]): Table[] {
+  const tables: Table[] = [];
+  let firstFreeIndex = 0;
+  for (const [index, seed] of lines.entries()) {
+    if (index < firstFreeIndex || getWidestGapEm(seed) < MIN_CELL_GAP_EM) continue;
+    const below = takeAlignedLines(seed, lines.slice(index + 1), seed.segments);
+    const above = takeAlignedLines(
+      seed,
+      lines.slice(firstFreeIndex, index).reverse(),
+      findColumns([seed, ...below]),
+    );
+    const tableLines: NonEmptyArray<Line> = [seed, ...below];
+    tableLines.unshift(...above.reverse());
+    // Justified text has wide gaps too, but they do not line up from one line to the next.
+    const rowCount = tableLines.filter((line) => line.segments.length > 1).length;
+    if (rowCount === 1 && getWidestGapEm(seed) < MIN_LONE_ROW_GAP_EM) continue;
+    tables.push({ lines: tableLines, columns: findColumns(tableLines) });
+    firstFreeIndex = index + below.length + 1;
+  }
+  return tables;
+}
+
+function getWidestGapEm({ segments, fontSize }: Line): number {
+  const gaps = segments.map((segment, index) => segment.left - (segments[index - 1]?.right ?? segment.left));
+  return Math.max(...gaps) / fontSize;
+}
+
+function findColumns(lines: Line[]): Span[] {
+  return mergeSpans(lines.flatMap((line) => line.segments));
+}
+
+function mergeSpans(spans: Span[]): Span[] {
+  const merged: Span[] = [];
+  for (const { left, right } of sortBy(spans, ['left'])) {
+    const previous = merged.at(-1);
+    if (previous && left <= previous.right) previous.right = Math.max(previous.right, right);
+    else merged.push({ left, right });
+  }
+  return merged;
+}
+
+/** Takes lines from `neighbors`, which lead away from `seed`, until one bridges two columns. */
+function takeAlignedLines(seed: Line, neighbors: Line[], seedColumns: Span[]): Line[] {
+  const aligned: NonEmptyArray<Line> = [seed];
+  let columns = seedColumns;
+  let confirmedCount = 1;
+  for (const line of neighbors) {
+    const gapEm = Math.abs(line.baseline - last(aligned).baseline) / seed.fontSize;
+    const isTooLarge = line.segments.length === 1 && line.fontSize > seed.fontSize * MAX_CELL_SIZE_RATIO;
+    if (gapEm > MAX_ROW_GAP_EM || isTooLarge || hasBridge(line, columns)) break;
+    // A line within the first column may be a heading next to the table, unless a row follows or it wraps a cell.
+    const isInFirstColumn =
+      line.right < (columns[1]?.left ?? 0) &&
+      line.left <= (columns[0]?.right ?? 0) &&
+      line.segments.length === 1;
+    const isWrappedCell = confirmedCount === aligned.length && gapEm < MAX_WRAPPED_LINE_GAP_EM;
+    aligned.push(line);
+    columns = mergeSpans([...columns, ...line.segments]);
+    if (!isInFirstColumn || isWrappedCell) confirmedCount = aligned.length;
+  }
+  return aligned.slice(1, confirmedCount);
+}
+
+function hasBridge(line: Line, columns: Span[]): boolean {
+  return line.segments.some(
+    (segment) =>
+      columns.filter((column) => column.left < segment.right && column.right > segment.left).length > 1,
+  );
+}

@@ -1,0 +1,101 @@
+import { last, sortBy, uniq } from 'es-toolkit';
+import { groupConsecutive } from '../collections.ts';
+import { createDefinition, createTableRow, type DraftBlock } from '../draftBlock.ts';
+import { joinLines, type Vocabulary } from '../prose/joinLines.ts';
+import { stripListMarker } from '../prose/markers.ts';
+import { countWords } from '../prose/sentences.ts';
+import type { Table } from './findTables.ts';
+import type { Segment } from './types.ts';
+
+interface Cell {
+  text: string;
+  columnIndex: number;
+  isBold: boolean;
+  top: number;
+  bottom: number;
+  /** Several rows of figures that the content stream writes as one cell. */
+  hasStackedNumbers: boolean;
+}
+
+const MAX_HEADER_WORD_COUNT = 10;
+const MAX_TERM_WORD_COUNT = 9;
+const NUMERIC_CELL = /^[^\p{L}]*\d[^\p{L}]*$/u;
+const WORD = /\p{L}{2}/u;
+
+/** Returns rows with their headers, or a glossary's definitions. Any other table gives no blocks. */
+export function readTable(table: Table, vocabulary: Vocabulary): DraftBlock[] {
+  if (table.lines.some((line) => line.hasMath)) return [];
+  const { pageNumber } = table.lines[0];
+  const rows = readRows(table, vocabulary);
+  const [header = [], ...body] = rows;
+  const columnCount = Math.max(...rows.map((row) => row.length));
+
+  if (isHeaderRow(header, body, columnCount)) {
+    if (hasRowGroups(body)) return [];
+    const headers = [...(header.length < columnCount ? [''] : []), ...getTexts(header)];
+    return body
+      .filter((row) => isCompleteRow(row, columnCount))
+      .map((row) => createTableRow(headers, getTexts(row), pageNumber));
+  }
+  if (columnCount !== 2) return [];
+  return rows
+    .filter((row) => isCompleteRow(row, columnCount))
+    .flatMap((row) => {
+      const [term = '', definition = ''] = getTexts(row);
+      const isDefinition =
+        WORD.test(term) && countWords(term) <= MAX_TERM_WORD_COUNT && definition.length > term.length;
+      return isDefinition && WORD.test(definition) ? createDefinition(term, definition, pageNumber) : [];
+    });
+}
+
+/** The content stream writes a table cell by cell, which keeps wrapped and centered cells together. */
+function readRows({ lines, columns }: Table, vocabulary: Vocabulary): Cell[][] {
+  const getColumnIndex = (segment: Segment): number =>
+    columns.findLastIndex((column) => column.left <= segment.left);
+  const segments = sortBy(
+    lines.flatMap((line) => line.segments),
+    ['streamIndex'],
+  );
+  const groups = groupConsecutive(
+    segments,
+    (segment, [first]) => getColumnIndex(segment) === getColumnIndex(first),
+  );
+  const cells = groups.map((group) => ({
+    text: joinLines(
+      group.map(({ text }) => (text.startsWith('•') ? stripListMarker(text) : text)),
+      vocabulary,
+    ),
+    columnIndex: getColumnIndex(group[0]),
+    isBold: group[0].fontStyle === 'bold',
+    top: group[0].baseline - group[0].fontSize,
+    bottom: last(group).baseline,
+    hasStackedNumbers: group.filter((segment) => NUMERIC_CELL.test(segment.text)).length > 1,
+  }));
+  return groupConsecutive(cells, (cell, row) => cell.columnIndex > last(row).columnIndex);
+}
+
+function getTexts(row: Cell[]): string[] {
+  return row.map((cell) => cell.text);
+}
+
+/** Only the first column may lack a header. */
+function isHeaderRow(row: Cell[], body: Cell[][], columnCount: number): boolean {
+  const hasEmptyCorner = row.length === columnCount - 1 && row[0]?.columnIndex !== 0;
+  if (row.length < 2 || (row.length < columnCount && !hasEmptyCorner)) return false;
+  if (row.some((cell) => countWords(cell.text) > MAX_HEADER_WORD_COUNT)) return false;
+  const hasNumber = (cells: Cell[]): boolean => cells.some((cell) => /^[<>≤≥$]?\d/.test(cell.text));
+  return row.every((cell) => cell.isBold) || (!hasNumber(row) && body.length > 1 && body.every(hasNumber));
+}
+
+/** Repeated row labels or stacked figures belong to subheadings, without which a row would mislead. */
+function hasRowGroups(body: Cell[][]): boolean {
+  const labels = body.map((row) => row[0]?.text);
+  return uniq(labels).length < labels.length || body.flat().some((cell) => cell.hasStackedNumbers);
+}
+
+function isCompleteRow(row: Cell[], columnCount: number): boolean {
+  const isSideBySide = row.some((tallest) =>
+    row.every((cell) => cell.top < tallest.bottom && cell.bottom > tallest.top),
+  );
+  return row.length === columnCount && isSideBySide;
+}

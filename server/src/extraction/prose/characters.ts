@@ -1,0 +1,20 @@
+/** Stands for content that could not be recovered. Cleanup drops the sentence that holds it. */
+export const UNREADABLE = '\uFFFD';
+
+const INVISIBLE_CHARACTERS = /[\p{Cf}\p{Variation_Selector}\0]/gu;
+const UNDECODED_CHARACTERS = /[\p{Cc}\p{Cs}\p{Co}]/gu;
+const LIGATURES = /[\uFB00-\uFB06]/g;
+// Unicode normalization is quadratic in the length of a run of combining marks.
+const EXCESS_COMBINING_MARKS = /\p{M}{10,}/gu;
+
+/** The result is one trimmed line with no NUL or lone surrogate, so PostgreSQL can store it in jsonb. */
+export function normalizeCharacters(text: string): string {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
+    .replace(UNDECODED_CHARACTERS, UNREADABLE)
+    .replace(EXCESS_COMBINING_MARKS, UNREADABLE)
+    .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))
+    .normalize('NFC')
+    .trim();
+}

@@ -1,0 +1,42 @@
+const SENTENCE_END = /[.!?]["”’)\]]{0,2}[⁰¹²³⁴-⁹]{0,3}$/;
+const SENTENCE_BOUNDARY =
+  /(?<=[.!?]["”’)\]]{0,2})(?<!\b(?:e\.g|i\.e|vs|Dr|Mrs?|Ms|St|No|Fig|U\.S|et al)\.) (?=["“(]?[\p{Lu}\uFFFD])/u;
+const OPEN_ENDING =
+  /(?:[,(/&=<>≤≥]|\p{L}[-‐\u00AD]|(?:^| )(?:a|an|the|and|or|of|to|in|for|with|by|from|at|as|that|than|is|are|be|not))$/u;
+const MIN_CAPITALIZED_WORD_LENGTH = 5;
+
+export function splitSentences(text: string): string[] {
+  return text.split(SENTENCE_BOUNDARY);
+}
+
+export function hasSentenceEnd(text: string): boolean {
+  return SENTENCE_END.test(text);
+}
+
+/** Whether `text` stops where no sentence, heading or list item can: at a comma, an article or a hyphen. */
+export function hasOpenEnding(text: string): boolean {
+  return OPEN_ENDING.test(text);
+}
+
+/** A name such as "pH" or "eGFR" does not count, since it can start a sentence. */
+export function startsInLowercase(text: string): boolean {
+  return /^[("“]?\p{Ll}(?!\p{Lu})/u.test(text);
+}
+
+export function countWords(text: string): number {
+  return text.match(/\S+/g)?.length ?? 0;
+}
+
+export function isUppercase(text: string): boolean {
+  return /\p{Lu}{3}/u.test(text) && !/\p{Ll}{2}/u.test(text);
+}
+
+export function isTitleCase(text: string): boolean {
+  const longWords = text.split(' ').filter((word) => word.length >= MIN_CAPITALIZED_WORD_LENGTH);
+  return /^[\p{Lu}\d]/u.test(text) && longWords.length > 0 && !longWords.some(startsInLowercase);
+}
+
+/** Returns a key under which texts that differ only in case, spacing and punctuation are equal. */
+export function getComparisonKey(text: string): string {
+  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+}

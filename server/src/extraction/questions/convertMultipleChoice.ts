@@ -1,0 +1,96 @@
+import { partition } from 'es-toolkit';
+import type { DraftBlock } from '../draftBlock.ts';
+import { findMarkedOptions, parseAnswerLine, readAnswerKey, type AnswerKey } from './answerKeys.ts';
+import { createQuestion, QUESTION_PREFIX } from './createQuestion.ts';
+import {
+  findChoiceGroups,
+  getOptionIndex,
+  splitInlineOptions,
+  type ChoiceGroup,
+} from './findChoiceGroups.ts';
+
+/** A question pool's header, such as "G2B07 (C) [97.101]": an id, the key and a reference. */
+const POOL_HEADER = /^([A-Z\d][\w.-]{1,10}\d) \(([A-H])\)(?: ?\[.{0,80}\]?$| ?\[[^\]]{0,80}\] | |$)/;
+const QUESTION_WORDING = /\?|___/;
+const CHOICE_WORDING =
+  /\bwhich (?:one )?of (?:the following|these)\b|\bselect all\b|\b(?:which|what)\b[^.?]{0,150}\b(?:best|most|first|priority|should the)\b[^.?]{0,150}\?$/i;
+const MIN_TEST_QUESTION_COUNT = 3;
+
+/** Replaces each keyed multiple-choice question with a question block, and removes those that have no key. */
+export function convertMultipleChoice(sourceBlocks: DraftBlock[]): DraftBlock[] {
+  const allBlocks = sourceBlocks.flatMap(splitInlineOptions);
+  const answerKey = readAnswerKey(allBlocks);
+  const blocks = allBlocks.filter((block) => !answerKey.blocks.has(block));
+  const groups = findChoiceGroups(blocks);
+  // In a test, a stem can also be an unfinished sentence that the options complete.
+  const isTest =
+    groups.filter(hasQuestionWording).length >= Math.max(MIN_TEST_QUESTION_COUNT, groups.length / 3);
+
+  const replacements = blocks.map((block) => [block]);
+  for (const group of groups) {
+    const { startIndex, endIndex, keyIndexes, poolId } = locateQuestion(group, blocks, answerKey);
+    if (!keyIndexes && !hasQuestionWording(group) && !(isTest && group.isLettered)) continue;
+    replacements.fill([], startIndex, endIndex);
+    replacements[startIndex] = buildQuestion(
+      group,
+      keyIndexes ?? findMarkedOptions(group.options),
+      blocks.slice(startIndex, endIndex),
+    );
+    const groupHeading = poolId && parseGroupHeading(blocks[startIndex - 1], poolId);
+    if (groupHeading) replacements[startIndex - 1] = [groupHeading];
+  }
+  return replacements.flat();
+}
+
+/** A numbered list under a question is usually its answer, so numbered options need an exam's wording. */
+function hasQuestionWording({ stem, options, isLettered }: ChoiceGroup): boolean {
+  const hasOptionMarkers = isLettered || options.some((option) => option.isMarked);
+  return CHOICE_WORDING.test(stem.text) || (hasOptionMarkers && QUESTION_WORDING.test(stem.text));
+}
+
+interface QuestionLocation {
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+  /** The options that a pool header, an answer line or the answer key names. */
+  keyIndexes: number[] | null;
+  poolId: string | undefined;
+}
+
+function locateQuestion(
+  { stem, stemIndex, options }: ChoiceGroup,
+  blocks: DraftBlock[],
+  answerKey: AnswerKey,
+): QuestionLocation {
+  const precedingHeader = POOL_HEADER.exec(blocks[stemIndex - 1]?.text ?? '');
+  const [, poolId, poolKey] = precedingHeader ?? POOL_HEADER.exec(stem.text) ?? [];
+  const optionsEndIndex = stemIndex + 1 + options.length;
+  const answerLineIndexes = parseAnswerLine(blocks[optionsEndIndex]?.text ?? '', options);
+  const number = QUESTION_PREFIX.exec(stem.text)?.[1] ?? /^\d+/.exec(stem.text)?.[0] ?? '';
+  const listedIndex = poolKey ? getOptionIndex(poolKey) : answerKey.optionIndexes.get(number)?.shift();
+  return {
+    startIndex: precedingHeader ? stemIndex - 1 : stemIndex,
+    endIndex: answerLineIndexes ? optionsEndIndex + 1 : optionsEndIndex,
+    keyIndexes: answerLineIndexes ?? (listedIndex === undefined ? null : [listedIndex]),
+    poolId,
+  };
+}
+
+function buildQuestion(
+  { stem, options }: ChoiceGroup,
+  keyIndexes: number[],
+  sourceBlocks: DraftBlock[],
+): DraftBlock[] {
+  const [answers, distractors] = partition(
+    options.map((option) => option.text),
+    (_, index) => keyIndexes.includes(index),
+  );
+  return createQuestion({ prompt: stem.text.replace(POOL_HEADER, ''), answers, distractors }, sourceBlocks);
+}
+
+/** A pool introduces the questions G2B01, G2B02 and so on with a line "G2B - Topics". */
+function parseGroupHeading(block: DraftBlock | undefined, poolId: string): DraftBlock | null {
+  const [, groupId, title] = /^(\w{2,10}) (?:[-–] ?)?(.+)$/.exec(block?.text ?? '') ?? [];
+  if (!block || !groupId || !title || !poolId.startsWith(groupId)) return null;
+  return { kind: 'heading', pageNumber: block.pageNumber, text: title, level: 2 };
+}

@@ -1,0 +1,70 @@
+import type { DraftBlock } from '../draftBlock.ts';
+
+export interface Option {
+  text: string;
+  /** The source marks the option as correct, with a tick, an asterisk or "(correct)". */
+  isMarked: boolean;
+  isEmphasized: boolean;
+}
+
+/** A block and the lettered, numbered or checkbox items after it: a multiple-choice question, or just a list. */
+export interface ChoiceGroup {
+  stem: DraftBlock;
+  stemIndex: number;
+  options: Option[];
+  isLettered: boolean;
+}
+
+const OPTION = /^([*✓✔✅] ?)?(?:\(?([a-h1-8])[.)]|\[([ x])\]) (.+)$/iu;
+const CORRECT_SUFFIX = / ?(?:[*✓✔✅]|[([]correct(?: answer)?[)\]]|(?:<-+|←|[-–]) ?correct)$/iu;
+const INLINE_OPTION_START = / (?=\(?[a-eA-E]\) |[A-E]\. )/;
+const MIN_OPTION_COUNT = 2;
+const MIN_INLINE_OPTION_COUNT = 3;
+
+export function findChoiceGroups(blocks: DraftBlock[]): ChoiceGroup[] {
+  const groups: ChoiceGroup[] = [];
+  let firstFreeIndex = 0;
+  for (const [stemIndex, stem] of blocks.entries()) {
+    const options = stemIndex < firstFreeIndex ? [] : readOptions(blocks, stemIndex + 1);
+    if (options.length < MIN_OPTION_COUNT) continue;
+    const isLettered = /^\W{0,3}a[.)]/i.test(blocks[stemIndex + 1]?.text ?? '');
+    groups.push({ stem, stemIndex, options, isLettered });
+    // The last item of a numbered list can be the stem of lettered options.
+    firstFreeIndex = stemIndex + options.length + (isLettered ? 1 : 0);
+  }
+  return groups;
+}
+
+/** Gives each option of "Which…? A) one B) two C) three" a block of its own. */
+export function splitInlineOptions(block: DraftBlock): DraftBlock[] {
+  if (block.kind !== 'paragraph' && block.kind !== 'listItem') return [block];
+  const parts = block.text.split(INLINE_OPTION_START).map((text) => ({ ...block, text }));
+  const firstOptionIndex = parts[0]?.text.endsWith('?') ? 1 : 0;
+  return readOptions(parts, firstOptionIndex).length >= MIN_INLINE_OPTION_COUNT ? parts : [block];
+}
+
+/** Returns 0 for "A", "a" or "1". */
+export function getOptionIndex(ordinal: string): number {
+  return /\d/.test(ordinal) ? Number(ordinal) - 1 : 'abcdefgh'.indexOf(ordinal.toLowerCase());
+}
+
+function readOptions(blocks: DraftBlock[], startIndex: number): Option[] {
+  const options: Option[] = [];
+  const isNumbered = (block: DraftBlock | undefined): boolean => /^\W{0,3}\d/.test(block?.text ?? '');
+  for (let block = blocks[startIndex]; block; block = blocks[startIndex + options.length]) {
+    const [, tick, ordinal, checkbox, content] = OPTION.exec(block.text) ?? [];
+    if (!content) break;
+    if (
+      ordinal &&
+      (getOptionIndex(ordinal) !== options.length || isNumbered(block) !== isNumbered(blocks[startIndex]))
+    )
+      break;
+    options.push({
+      text: content.replace(CORRECT_SUFFIX, ''),
+      isMarked: tick !== undefined || checkbox?.toLowerCase() === 'x' || CORRECT_SUFFIX.test(content),
+      isEmphasized:
+        block.kind === 'heading' || ('label' in block && (block.label?.endsWith(content) ?? false)),
+    });
+  }
+  return options;
+}
