@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { Server } from 'node:net';
+import type { Config } from './config.ts';
+import type { Service } from './shutdown.ts';
+
+const DRAIN_TIMEOUT_MS = 10_000;
+
+export interface ApiServer extends Service {
+  port: number;
+}
+
+export function getListeningPort(server: Server): number {
+  const address = server.address();
+  if (!address || typeof address === 'string') throw new Error('server is not listening on a TCP port');
+  return address.port;
+}
+
+export async function startApiServer(app: RequestListener, { HOST, PORT }: Config): Promise<ApiServer> {
+  const server = createServer(app).listen(PORT, HOST);
+  await once(server, 'listening');
+  return {
+    port: getListeningPort(server),
+    async stop(): Promise<void> {
+      // A paused audio stream can hold its connection open indefinitely.
+      const drainTimer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+      await once(server.close(), 'close');
+      clearTimeout(drainTimer);
+    },
+  };
+}
