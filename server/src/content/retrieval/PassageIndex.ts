@@ -60,8 +60,9 @@ export class PassageIndex {
   correctSpelling(term: string): string {
     if (term.length < MIN_CORRECTABLE_TERM_LENGTH || /\d/.test(term) || this.postingsByTerm.has(term))
       return term;
-    const [correction] = this.postingsByTerm.fuzzyGet(term, 1).keys();
-    return correction ?? term;
+    const candidates = [...this.postingsByTerm.fuzzyGet(term, 1).keys()];
+    // A different start is often the opposite word: "afebrile" and "febrile", "abduct" and "adduct".
+    return candidates.find((candidate) => candidate.startsWith(term.slice(0, 2))) ?? term;
   }
 
   /** Returns the score of each of `entries`. */

@@ -6,9 +6,9 @@ const FUNCTION_WORDS = `a about after all also am an and any are as at be becaus
   there these they this those to upon us was we were what whats when where which while who whom whose why will with
   would you your`;
 // These phrase a request without naming its subject.
-const REQUEST_WORDS = `according called define describe describes example examples explain happen happens kind known
-  many mean meaning means meant mention mentioned much name often please say says summarise summarize tell term
-  thing things`;
+const REQUEST_WORDS = `according call called define describe describes example examples explain happen happens
+  kind kinds known many mean meaning means meant mention mentioned much name often one please say says
+  summarise summarize summary tell term thing things type types`;
 const STOP_WORDS = new Set(`${FUNCTION_WORDS} ${REQUEST_WORDS}`.split(/\s+/));
 
 const DIACRITICS = /[\u0300-\u036F]/g;

@@ -2,7 +2,7 @@ import { sumBy, uniq, windowed } from 'es-toolkit';
 import { isInRange } from '../partition/blockRanges.ts';
 import type { BlockRange } from '../partition/types.ts';
 import type { Passage } from './createPassages.ts';
-import { extractTerms } from './extractTerms.ts';
+import { extractTerms, splitWords } from './extractTerms.ts';
 import type { IndexedPassage, PassageIndex } from './PassageIndex.ts';
 
 export interface PassageMatch {
@@ -23,8 +23,9 @@ interface SearchOptions {
 
 interface Query {
   terms: { term: string; weight: number }[];
-  /** The pairs of adjacent terms. */
-  bigrams: Set<string>;
+  termBigrams: Set<string>;
+  /** Unstemmed and with stop words, so these reward the question's own phrasing. */
+  wordBigrams: Set<string>;
 }
 
 interface Candidate {
@@ -33,7 +34,8 @@ interface Candidate {
 }
 
 const CANDIDATE_COUNT = 12;
-const BIGRAM_WEIGHT = 1;
+const TERM_BIGRAM_WEIGHT = 1;
+const WORD_BIGRAM_WEIGHT = 0.5;
 
 /** Finds candidates by BM25, then ranks them by adding the score of each one's best sentence. */
 export function searchPassages(
@@ -44,7 +46,8 @@ export function searchPassages(
   const terms = extractTerms(queryText).map((term) => index.correctSpelling(term));
   const query: Query = {
     terms: uniq(terms).map((term) => ({ term, weight: index.getInverseFrequency(term) })),
-    bigrams: new Set(listBigrams(terms)),
+    termBigrams: new Set(listBigrams(terms)),
+    wordBigrams: new Set(listBigrams(splitWords(queryText))),
   };
   return findCandidates(index, uniq([...terms, ...extractTerms(subjectText)]), range)
     .map((candidate) => rescoreCandidate(candidate, query))
@@ -69,10 +72,12 @@ function findCandidates(index: PassageIndex, terms: string[], range?: BlockRange
 
 function rescoreCandidate({ entry, score }: Candidate, query: Query): PassageMatch {
   const { passage, termsBySentence, contextTerms } = entry;
-  const sentenceScores = termsBySentence.map((terms) => {
-    const matchedBigrams = uniq(listBigrams(terms).filter((bigram) => query.bigrams.has(bigram)));
-    return sumMatchedWeights([...terms, ...contextTerms], query) + BIGRAM_WEIGHT * matchedBigrams.length;
-  });
+  const sentenceScores = termsBySentence.map(
+    (terms, index) =>
+      sumMatchedWeights([...terms, ...contextTerms], query) +
+      TERM_BIGRAM_WEIGHT * countSharedBigrams(terms, query.termBigrams) +
+      WORD_BIGRAM_WEIGHT * countSharedBigrams(splitWords(passage.sentences[index] ?? ''), query.wordBigrams),
+  );
   const matchedWeight = sumMatchedWeights([...termsBySentence.flat(), ...contextTerms], query);
   const coverage = matchedWeight === 0 ? 0 : matchedWeight / sumBy(query.terms, ({ weight }) => weight);
   return { passage, score: score + Math.max(...sentenceScores), coverage, sentenceScores };
@@ -82,6 +87,10 @@ function sumMatchedWeights(terms: string[], query: Query): number {
   return sumBy(query.terms, ({ term, weight }) => (terms.includes(term) ? weight : 0));
 }
 
-function listBigrams(terms: string[]): string[] {
-  return windowed(terms, 2).map((pair) => pair.join(' '));
+function countSharedBigrams(tokens: string[], queryBigrams: Set<string>): number {
+  return uniq(listBigrams(tokens).filter((bigram) => queryBigrams.has(bigram))).length;
+}
+
+function listBigrams(tokens: string[]): string[] {
+  return windowed(tokens, 2).map((pair) => pair.join(' '));
 }

@@ -1,3 +1,4 @@
+import { parseDigits } from '../../speech/normalization/numbers.ts';
 import { createAlternation, NUMBER } from '../../speech/normalization/replacements.ts';
 
 const WORDS_BELOW_TWENTY =
@@ -46,7 +47,7 @@ function sumTokens(tokens: string[]): number {
     } else if (token === 'hundred') {
       group *= 100;
     } else {
-      group += WORD_VALUES.get(token) ?? Number(token.replaceAll(',', ''));
+      group += WORD_VALUES.get(token) ?? parseDigits(token);
     }
   }
   return total + group;

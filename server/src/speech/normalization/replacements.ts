@@ -16,3 +16,9 @@ export function createAlternation(literals: Iterable<string>): string {
   const longestFirst = [...literals].sort((left, right) => right.length - left.length);
   return `(?:${longestFirst.map(escapeRegExp).join('|')})`;
 }
+
+export function applySteps(text: string, steps: ((text: string) => string)[]): string {
+  let result = text;
+  for (const applyStep of steps) result = applyStep(result);
+  return result;
+}

@@ -17,6 +17,7 @@ const SYMBOL_VARIANTS: Replacement[] = [
   [/\b(lbs?|oz|ft|hrs?|mins?|secs?)\.(?= [a-z])/g, '$1'],
 ];
 
+const AT_MOST_ONE = /^[1¼-¾⅐-⅞]$/;
 const POWER_PREFIXES: Record<string, string> = { '²': 'square ', '³': 'cubic ' };
 
 // The lookahead excludes "2 U.S. states", "3 W-2 forms" and "12 V1 leads".
@@ -24,10 +25,10 @@ const UNIT = String.raw`(${UNIT_SYMBOL})([²³]?)(?![\p{L}\d&]|\.\p{Lu}\.|(?<=\b
 const COUNTED_NOUN =
   '(?:second|minute|hour|day|week|month|year|dose|shift|unit|beat|breath|cell|drop|gram|liter|request)';
 
-// "1990s" and "30s" are plurals, and "5 TB" before a noun of care is tuberculosis.
+// "1990s" and "30s" are plurals, and the TB of "5 TB cases" is tuberculosis.
 const NOT_A_UNIT = String.raw`(?!(?<=0)s\b| TB (?:case|patient|test|drug|infection))`;
 const UNIT_AFTER_NUMBER = new RegExp(
-  String.raw`(?<![\p{L}\d])(${NUMBER}|blank\b|[mb]illion\b)${NOT_A_UNIT}([ -]?)${UNIT}`,
+  String.raw`(?<![\p{L}\d])(\d{0,3}[¼-¾⅐-⅞]|${NUMBER}|blank\b|[mb]illion\b)${NOT_A_UNIT}([ -]?)${UNIT}`,
   'gu',
 );
 const SLASH_BEFORE_NOUN = new RegExp(String.raw`(?<=\d(?: [a-z]{1,20}){0,3}) ?/ ?(?=${COUNTED_NOUN}\b)`, 'g');
@@ -40,7 +41,7 @@ const DENOMINATOR = new RegExp(
   'gu',
 );
 const SLASH_BETWEEN_QUANTITIES = new RegExp(
-  String.raw`/(?<=\b(${UNIT_WORD})/)(?=${NUMBER} (?!\1)(?:${UNIT_WORD}|days)\b)`,
+  String.raw`/(?<=\b(${UNIT_WORD})/)(?=${NUMBER} (?!\1)(?:square |cubic )?(?:${UNIT_WORD}|days)\b)`,
   'g',
 );
 
@@ -59,7 +60,7 @@ export function expandUnits(text: string): string {
     .replace(
       UNIT_AFTER_NUMBER,
       (_match, amount: string, separator: string, symbol: string, power: string) => {
-        const isSingular = amount === '1' || separator === '-';
+        const isSingular = AT_MOST_ONE.test(amount) || separator === '-';
         return `${amount} ${getUnitName(symbol, power, isSingular ? 'singular' : 'plural')}`;
       },
     )

@@ -7,7 +7,7 @@ import { describeMissingLesson, summarizeCourse, summarizeLesson } from './overv
 import { quotePassage } from './quotePassage.ts';
 
 // A passage that holds less of the question's term weight than this is about something else.
-const MIN_COVERAGE = 0.4;
+const MIN_COVERAGE = 1 / 3;
 
 /** Answers by quoting the document, so it can miss an answer but cannot invent one. */
 export class ExtractiveAnswerer {

@@ -1,0 +1,45 @@
+import { applyReplacements, createAlternation, type Replacement } from './replacements.ts';
+
+const ION_NAMES: Record<string, string> = {
+  Na: 'sodium',
+  K: 'potassium',
+  Ca: 'calcium',
+  Mg: 'magnesium',
+  Cl: 'chloride',
+  HCO3: 'bicarbonate',
+};
+// Each of these ions has one charge, so the name says it all. "K-12" and "Ca-rich" have a hyphen, not a charge.
+const ION = new RegExp(
+  String.raw`\b(${createAlternation(Object.keys(ION_NAMES))})(?:[2²]?[+⁺]{1,2}|[⁻−]|-(?!\w))`,
+  'g',
+);
+const OTHER_CHARGES: Replacement[] = [
+  [/²(?=[⁺⁻])/g, ' 2'],
+  [/³(?=[⁺⁻])/g, ' 3'],
+  [/⁺(?![⁰¹²³⁴-⁹])/g, ' plus '],
+  [/⁻(?![⁰¹²³⁴-⁹ⁿ])/g, ' minus '],
+];
+
+const SUPERSCRIPT = /[⁺⁻]?[⁰¹²³⁴-⁹ⁿ]+/g;
+const E_NOTATION = /(?<=\b\d(?:\.\d{1,9})?)e\+?(-?\d{1,3})\b/g;
+const POWERS: Replacement[] = [
+  [E_NOTATION, ' × 10^$1'],
+  [/\^2(?!\.?\d)/g, ' squared '],
+  [/\^3(?!\.?\d)/g, ' cubed '],
+  [/\^[-−]/g, ' to the power of negative '],
+  [/\^(?=[\w(+])/g, ' to the power of '],
+];
+
+export function expandIons(text: string): string {
+  return applyReplacements(
+    text.replace(ION, (_match, symbol: string) => `${ION_NAMES[symbol]} `),
+    OTHER_CHARGES,
+  );
+}
+
+export function expandExponents(text: string): string {
+  return applyReplacements(
+    text.replace(SUPERSCRIPT, (exponent) => `^${exponent.normalize('NFKC')}`),
+    POWERS,
+  );
+}
