@@ -1,6 +1,6 @@
 import { retry } from 'es-toolkit';
-import { franc } from 'franc-min';
 import type { SpeechCreateParams } from 'openai/resources/audio/speech';
+import { isEnglish } from '../extraction/prose/isEnglish.ts';
 import { EndpointClient, EndpointError, type EndpointOptions } from '../modelEndpoint/EndpointClient.ts';
 import { createThreadPool } from '../threads/createThreadPool.ts';
 import type { TurnRecording } from './audio/encodeTurn.ts';
@@ -39,8 +39,7 @@ export class HttpSpeechSynthesizer implements SpeechSynthesizer {
 
   async synthesizeScript(turns: SpeechTurn[], options: SynthesisOptions): Promise<SynthesizedAudio> {
     // expandNotation inserts English words, so any other language keeps its symbols for the model to read.
-    const isEnglish = franc(turns.map((turn) => turn.text).join(' ')) === 'eng';
-    const normalizeText = isEnglish ? expandNotation : cleanText;
+    const normalizeText = isEnglish(turns.map((turn) => turn.text).join(' ')) ? expandNotation : cleanText;
     const clips = await this.scheduler.mapTurns(turns, options, (turn) =>
       retry(() => this.synthesizeTurn({ ...turn, text: normalizeText(turn.text) }), {
         retries: INVALID_AUDIO_RETRY_COUNT,

@@ -1,7 +1,7 @@
 import { sortBy, uniq } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
 import { sliceRange } from '../partition/blockRanges.ts';
-import { findTakeawayCitations } from '../retrieval/findTakeawayCitations.ts';
+import { findTakeawayCitations } from '../retrieval/citations.ts';
 import { parseQuestion } from '../retrieval/parseQuestion.ts';
 import type { PassageIndex } from '../retrieval/PassageIndex.ts';
 import { sampleEvenly } from '../retrieval/sampleEvenly.ts';

@@ -42,9 +42,15 @@ export function writeAnswer(
       question,
     },
     schema: answerSchema,
-    acceptReply: (answer) => {
+    acceptReply: (reply) => {
       // Text with no citation would be the model's own knowledge, so it is never shown.
-      if (answer.citations.length === 0) return NOT_FOUND_ANSWER;
+      if (reply.citations.length === 0) return NOT_FOUND_ANSWER;
+
+      const citations = reply.citations.map((citation) => ({
+        ...citation,
+        pageNumber: index.blocks[citation.blockIndex]?.pageNumber ?? null,
+      }));
+      const answer = { text: reply.text, citations };
       validateAnswer(answer, index.blocks);
       return answer;
     },

@@ -16,6 +16,7 @@ const MAX_SENTENCE_COUNT = 25;
 const MAX_SENTENCE_LENGTH = 800;
 // Deeper than any heading level.
 const PARAGRAPH_DEPTH = 100;
+const LIST_LEAD_IN = /[^.!?]$|\b(?:following|follows)\b/;
 
 /** Yields the passages in source order. A passage's `children` are complete once the iteration ends. */
 export function* createPassages(blocks: SourceBlock[]): Generator<Passage> {
@@ -28,7 +29,7 @@ export function* createPassages(blocks: SourceBlock[]): Generator<Passage> {
     for (const sentences of chunk(blockSentences, MAX_SENTENCE_COUNT)) {
       const passage: Passage = { block, sentences, ancestors, children: [] };
       ancestors.at(-1)?.children.push(passage);
-      openPassages = canHaveChildren(block) ? [...ancestors, passage] : ancestors;
+      openPassages = canHaveChildren(passage) ? [...ancestors, passage] : ancestors;
       yield passage;
     }
   }
@@ -46,6 +47,8 @@ function getDepth(block: SourceBlock): number {
   return block.kind === 'tableRow' ? PARAGRAPH_DEPTH + 1 : PARAGRAPH_DEPTH;
 }
 
-function canHaveChildren(block: SourceBlock): boolean {
-  return block.kind === 'heading' || block.kind === 'listItem' || block.text.endsWith(':');
+function canHaveChildren(passage: Passage): boolean {
+  const { kind } = passage.block;
+  if (kind === 'paragraph') return LIST_LEAD_IN.test(getSubjectSentence(passage));
+  return kind === 'heading' || kind === 'listItem';
 }

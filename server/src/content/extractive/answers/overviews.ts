@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit';
-import { findTakeawayCitations } from '../../retrieval/findTakeawayCitations.ts';
+import { findTakeawayCitations } from '../../retrieval/citations.ts';
 import { NOT_FOUND_ANSWER } from '../../retrieval/notFoundAnswer.ts';
 import type { PassageIndex } from '../../retrieval/PassageIndex.ts';
 import { sampleEvenly } from '../../retrieval/sampleEvenly.ts';

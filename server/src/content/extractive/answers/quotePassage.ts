@@ -1,4 +1,5 @@
 import { takeWhile } from 'es-toolkit';
+import { createCitation } from '../../retrieval/citations.ts';
 import { getSubjectSentence, type Passage } from '../../retrieval/createPassages.ts';
 import type { PassageMatch } from '../../retrieval/searchPassages.ts';
 import type { Answer } from '../../types.ts';
@@ -56,7 +57,7 @@ function joinAdjacentSentences(sentences: string[], selectedIndexes: number[]): 
 function formatAnswer(passage: Passage, quotes: string[], listItems: Passage[]): Answer {
   const itemCitations = listItems
     .slice(0, MAX_LIST_ITEM_COUNT)
-    .map((item) => ({ blockIndex: item.block.index, quote: getSubjectSentence(item) }));
+    .map((item) => createCitation(item.block, getSubjectSentence(item)));
   const omittedItemCount = listItems.length - itemCitations.length;
   const lines = [
     formatAttribution(passage),
@@ -64,10 +65,7 @@ function formatAnswer(passage: Passage, quotes: string[], listItems: Passage[]):
     formatBullets(itemCitations.map(({ quote }) => quote)),
     omittedItemCount > 0 ? `The list has ${omittedItemCount} more.` : '',
   ];
-  const citations = [
-    ...quotes.map((quote) => ({ blockIndex: passage.block.index, quote })),
-    ...itemCitations,
-  ];
+  const citations = [...quotes.map((quote) => createCitation(passage.block, quote)), ...itemCitations];
   return {
     text: lines.filter((line) => line !== '').join('\n'),
     citations: citations.slice(0, MAX_CITATION_COUNT),
