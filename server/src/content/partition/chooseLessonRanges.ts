@@ -4,13 +4,15 @@ import { countWords } from '../extractive/language/words.ts';
 import type { BlockRange } from './types.ts';
 
 const MAX_LESSON_WORD_COUNT = 2500;
-const MIN_TARGET_WEIGHT = 700;
-const MAX_TARGET_WEIGHT = 1900;
-const TARGET_WEIGHT_FACTOR = 52;
+/** A ten-minute lesson teaches about this many words of its source without condensing them. */
+const UNCONDENSED_WEIGHT = 950;
+const WEIGHT_LIMIT_FACTOR = 60;
+const TARGET_SHARE_OF_LIMIT = 0.75;
 const MIN_SEGMENT_WORD_COUNT = 40;
 
 // Costs are comparable: a lesson of half or twice the target weight costs about 1.
 const SIZE_COST_FACTOR = 2;
+const EXCESS_COST_FACTOR = 6;
 const HEADING_LEVEL_COST = 0.35;
 const MAX_HEADING_COST = 1;
 const PARAGRAPH_BOUNDARY_COST = 1.5;
@@ -38,10 +40,10 @@ interface Division {
  */
 export function chooseLessonRanges(blocks: SourceBlock[], blockWeights: number[]): BlockRange[] {
   const segments = createSegments(blocks, blockWeights);
-  const targetWeight = calculateTargetWeight(sum(blockWeights));
+  const weightLimit = calculateWeightLimit(sum(blockWeights));
   const divisions: (Division | undefined)[] = [];
   for (const { lastBlockIndex } of segments) {
-    divisions.push(findCheapestDivision(segments, divisions, lastBlockIndex, targetWeight));
+    divisions.push(findCheapestDivision(segments, divisions, lastBlockIndex, weightLimit));
   }
   const ranges: BlockRange[] = [];
   for (let division = divisions.at(-1); division; division = division.previous) ranges.push(division.range);
@@ -49,15 +51,21 @@ export function chooseLessonRanges(blocks: SourceBlock[], blockWeights: number[]
 }
 
 /** The cube root keeps short sources whole and condenses long ones gradually. */
-function calculateTargetWeight(totalWeight: number): number {
-  return clamp(TARGET_WEIGHT_FACTOR * Math.cbrt(totalWeight), MIN_TARGET_WEIGHT, MAX_TARGET_WEIGHT);
+function calculateWeightLimit(totalWeight: number): number {
+  return clamp(WEIGHT_LIMIT_FACTOR * Math.cbrt(totalWeight), UNCONDENSED_WEIGHT, MAX_LESSON_WORD_COUNT);
+}
+
+function calculateSizeCost(weight: number, weightLimit: number): number {
+  const deviation = Math.log((weight + 1) / (weightLimit * TARGET_SHARE_OF_LIMIT));
+  const excess = Math.max(weight / weightLimit - 1, 0);
+  return SIZE_COST_FACTOR * deviation ** 2 + EXCESS_COST_FACTOR * excess;
 }
 
 function findCheapestDivision(
   segments: Segment[],
   divisions: (Division | undefined)[],
   lastBlockIndex: number,
-  targetWeight: number,
+  weightLimit: number,
 ): Division | undefined {
   let cheapest: Division | undefined;
   let weight = 0;
@@ -68,8 +76,7 @@ function findCheapestDivision(
     weight += segment.weight;
     wordCount += segment.wordCount;
     const previous = divisions[index - 1];
-    const sizeCost = SIZE_COST_FACTOR * Math.log((weight + 1) / targetWeight) ** 2;
-    const cost = (previous?.cost ?? 0) + segment.boundaryCost + sizeCost;
+    const cost = (previous?.cost ?? 0) + segment.boundaryCost + calculateSizeCost(weight, weightLimit);
     if (!cheapest || cost < cheapest.cost) {
       cheapest = { cost, previous, range: { firstBlockIndex: segment.firstBlockIndex, lastBlockIndex } };
     }

@@ -4,7 +4,7 @@ import { capitalizeSentence } from '../extractive/language/words.ts';
 import { intersectRanges, isInRange, sliceRange } from './blockRanges.ts';
 import { findKeyPhrases } from './findKeyPhrases.ts';
 import { findSections } from './findSections.ts';
-import { isGenericTitle, joinTitles, MAX_TITLE_LENGTH, shortenTitle } from './titleText.ts';
+import { isAspectTitle, joinTitles, MAX_TITLE_LENGTH, shortenTitle } from './titleText.ts';
 import type { BlockRange, Section } from './types.ts';
 
 const MAX_TOPIC_COUNT = 5;
@@ -33,7 +33,7 @@ interface LessonStructure {
 
 /** Gives each lesson a distinct title and topics: from its headings where they name it, else its key phrases. */
 export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: BlockRange[]): NamedLesson[] {
-  const sections = findSections(blocks).filter((section) => !isGenericTitle(section.title));
+  const sections = findSections(blocks).filter((section) => !isAspectTitle(section.title));
   const usedNames = new Set<string>();
   const isUnused = (name: string): boolean => !usedNames.has(name.toLowerCase());
   return ranges.map((range, index) => {

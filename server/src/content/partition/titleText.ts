@@ -2,7 +2,9 @@
 export const MAX_TITLE_LENGTH = 64;
 
 const GENERIC_TITLE =
-  /^(?:introduction|overview|purpose|summary|general|background|discussion|practice|examples?|recap|review|notes?|conclusions?|applicability|scope|description|outline|objectives|key (?:points|takeaways|recommendations)|definitions?|miscellaneous|other|tips?|cautions?|warnings?|exceptions?)$/i;
+  /^(?:introduction|overview|summary|general|background|discussion|practice|recap|review|notes?|remarks?|conclusions?|description|outline|key (?:points|takeaways)|miscellaneous|other|(?:exam )?tips?)$/i;
+const ASPECT_TITLE =
+  /^(?:(?:key|common|main|nursing|patient|clinical|adverse|side|expected|potential|primary|supporting) )?(?:purposes?|scope|applicability|objectives|examples?|definitions?|exceptions?|cautions?|warnings?|uses?|use cases?|features|benefits|advantages|disadvantages|pros|cons|limitations|causes|signs|symptoms|signs and symptoms|treatment|diagnosis|prevention|effects|indications|contraindications|interactions|considerations|interventions?|teaching|monitoring|mechanism(?: of action)?|actions?|dose|dosage|antidote|impact|recommendations|requirements|types|steps|properties|inputs|outputs|responsibility|roles|pricing)$/i;
 const SUBTITLE_SEPARATOR = /\s\(|[:;]\s|\s[–—-]\s/g;
 const PHRASE_SEPARATOR = /,\s|\s(?:and|or|for|in|of|to|with|when|that|from|on|by)\s/gi;
 const WORD_SEPARATOR = /\s/g;
@@ -12,6 +14,11 @@ const CONJUNCTION = /,|&|\band\b|\?/i;
 /** A generic title, such as "Overview", does not say what its section is about. */
 export function isGenericTitle(title: string): boolean {
   return GENERIC_TITLE.test(title);
+}
+
+/** An aspect title, such as "Side effects", is meaningful only together with its parent heading. */
+export function isAspectTitle(title: string): boolean {
+  return ASPECT_TITLE.test(title);
 }
 
 /** Cuts `title` to MAX_TITLE_LENGTH at the strongest boundary that it has. */

@@ -1,31 +1,31 @@
 import type { SourceBlock } from '../../../extraction/types.ts';
-import { splitSentences } from '../language/splitSentences.ts';
-import { countWords } from '../language/words.ts';
+import type { BlockRange } from '../../partition/types.ts';
+import { buildPassages, type Passage } from './buildPassages.ts';
+import { createKeyedQuestionFacts } from './createKeyedQuestionFacts.ts';
+import { createTableRowFacts } from './createTableRowFacts.ts';
+import { extractNodeFacts, extractSiblingFacts } from './extractTreeFacts.ts';
 import type { Fact } from './types.ts';
 
-const MIN_WORD_COUNT = 5;
-const DEPENDENT_OPENING = /^(?:it|this|these|those|they|that|such|however|also)\b/i;
-const LABEL_SEPARATOR = /^[\s:.–—-]+/;
+const WHOLE_DOCUMENT: BlockRange = { firstBlockIndex: 0, lastBlockIndex: Infinity };
 
-export function extractFacts(blocks: SourceBlock[]): Fact[] {
-  let headings: { level: number; text: string }[] = [];
-  return blocks.flatMap((block): Fact[] => {
-    if (block.kind === 'heading') {
-      headings = [...headings.filter((heading) => heading.level < block.level), block];
-      return [];
-    }
-    const base = { text: block.text, blockIndexes: [block.index], headingPath: headings.map((h) => h.text) };
-    if (block.kind === 'tableRow') return [{ ...base, kind: 'tableRow', cells: block.cells }];
-    if (block.kind === 'question') {
-      const { prompt, answer, distractors } = block;
-      return [{ ...base, kind: 'keyedQuestion', prompt, answer, distractors }];
-    }
-    if (block.label !== undefined) {
-      const definition = block.text.slice(block.label.length).replace(LABEL_SEPARATOR, '');
-      return [{ ...base, kind: 'definition', term: block.label, definition }];
-    }
-    return splitSentences(block.text)
-      .filter((text) => countWords(text) >= MIN_WORD_COUNT && !DEPENDENT_OPENING.test(text))
-      .map((text) => ({ ...base, kind: 'statement', text }));
-  });
+/** Returns the facts of every passage that overlaps `range`, in document order. `blocks` is the whole document. */
+export function extractFacts(blocks: SourceBlock[], range: BlockRange = WHOLE_DOCUMENT): Fact[] {
+  return buildPassages(blocks)
+    .filter((passage) => passage.lastBlockIndex >= range.firstBlockIndex)
+    .filter((passage) => passage.firstBlockIndex <= range.lastBlockIndex)
+    .flatMap(extractPassageFacts);
+}
+
+function extractPassageFacts(passage: Passage): Fact[] {
+  const { headingPath } = passage;
+  switch (passage.kind) {
+    case 'paragraph':
+      return extractNodeFacts(passage, { headingPath, blockIndexes: [] });
+    case 'list':
+      return extractSiblingFacts(passage.children, { headingPath, blockIndexes: [] });
+    case 'tableRow':
+      return createTableRowFacts(passage.block, { headingPath, blockIndexes: [passage.block.index] });
+    case 'question':
+      return createKeyedQuestionFacts(passage.block, { headingPath, blockIndexes: [passage.block.index] });
+  }
 }

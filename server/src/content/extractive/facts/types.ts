@@ -43,3 +43,6 @@ export interface KeyedQuestionFact extends FactBase {
 }
 
 export type Fact = StatementFact | DefinitionFact | ListFact | TableRowFact | KeyedQuestionFact;
+
+/** What a fact inherits from the headings and list items above it. */
+export type FactScope = Omit<FactBase, 'text'>;

@@ -15,8 +15,15 @@ export interface Token {
 }
 
 const MAX_CACHED_TOKEN_COUNT = 200_000;
+const CAPITALIZED_FIRST_WORD = /^(?:A(?= )|[A-Z][a-z]+(?![\p{L}\d]))/u;
+// "New Zealand" and "Class B" are names although their first word is a common one.
+const MULTIWORD_NAME =
+  /^(?!(?:A|An|The|All|Any|Each|If|In|On|At|For|To|When|Before|After|Under) )\S+ \p{Lu}(?!\p{Lu})/u;
 
 const getPipeline = once(() => winkNLP(model, ['pos']));
+
+// wink-nlp exposes its vocabulary only through a document.
+const getEmptyDocument = once(() => getPipeline().readDoc(''));
 
 const getTokenCache = once(
   () =>
@@ -32,16 +39,37 @@ export function tagTokens(text: string): readonly Token[] {
   return getTokenCache().memo(text);
 }
 
+/** Prepares `text` for the middle of a sentence. Names, acronyms and unknown words keep their capital. */
+export function decapitalizeSentence(text: string): string {
+  if (MULTIWORD_NAME.test(text)) return text;
+  return text.replace(CAPITALIZED_FIRST_WORD, (word) => {
+    const lowerCaseWord = word.toLowerCase();
+    return isCommonWord(lowerCaseWord) ? lowerCaseWord : word;
+  });
+}
+
+function isCommonWord(word: string): boolean {
+  return !getEmptyDocument().isOOV(word) && tagTokens(word)[0]?.pos !== 'PROPN';
+}
+
 function runTagger(source: string): Token[] {
   const pipeline = getPipeline();
-  const tokens = pipeline.readDoc(source).tokens();
+  // The model tags most capitalized words as proper nouns, even at the start of a sentence.
+  const input = decapitalizeSentence(source);
+  const tokens = pipeline.readDoc(input).tokens();
   const tags = tokens.out(pipeline.its.pos);
   // @ts-expect-error wink-nlp's declaration of its.lemma does not match its own ItsFunction type.
   const lemmas: string[] = tokens.out(pipeline.its.lemma);
   let end = 0;
   return tokens.out().map((text, index) => {
-    const start = Math.max(source.indexOf(text, end), end);
+    const start = Math.max(input.indexOf(text, end), end);
     end = start + text.length;
-    return { text, lemma: lemmas[index] ?? text, pos: tags[index] ?? 'X', start, end };
+    return {
+      text: source.slice(start, end),
+      lemma: lemmas[index] ?? text,
+      pos: tags[index] ?? 'X',
+      start,
+      end,
+    };
   });
 }

@@ -1,0 +1,54 @@
+import { round } from 'es-toolkit';
+import type { SourceBlock } from '../../extraction/types.ts';
+import { chooseCourseTitle } from '../partition/chooseCourseTitle.ts';
+import { partitionDocument } from '../partition/partitionDocument.ts';
+import type { LessonPartition } from '../partition/types.ts';
+import type { CourseOutline, LessonOutline, OutlineRequest } from '../types.ts';
+import { extractFacts } from './facts/extractFacts.ts';
+import { selectLessonFacts } from './facts/selectLessonFacts.ts';
+import type { Fact } from './facts/types.ts';
+import { countWords } from './language/words.ts';
+import { canCreateQuiz } from './quiz/canCreateQuiz.ts';
+import { addTopic } from './script/describeTopic.ts';
+import { writeScript } from './script/writeScript.ts';
+
+/** Returns null when the document has too few facts for one quiz. */
+export function createOutline({ document, fallbackTitle }: OutlineRequest): CourseOutline | null {
+  const facts = extractFacts(document.blocks);
+  if (!canCreateQuiz(facts)) return null;
+  const { lessons, skippedPages } = partitionDocument(document, {
+    blockWeights: weighBlocks(document.blocks, facts),
+    isViableLesson: (range) => canCreateQuiz(selectLessonFacts(facts, range)),
+  });
+  return {
+    title: chooseCourseTitle(document, fallbackTitle),
+    lessons: lessons.map((lesson, index) => outlineLesson(lesson, index, selectLessonFacts(facts, lesson))),
+    skippedPages,
+  };
+}
+
+function weighBlocks(blocks: SourceBlock[], facts: Fact[]): number[] {
+  const weights = blocks.map(() => 0);
+  for (const { text, blockIndexes } of facts) {
+    const share = countWords(text) / blockIndexes.length;
+    for (const index of blockIndexes) weights[index] = (weights[index] ?? 0) + share;
+  }
+  return weights;
+}
+
+/** Writes the script to time it. The quiz later swaps a few of its facts for others within the same limit. */
+function outlineLesson(lesson: LessonPartition, lessonIndex: number, facts: Fact[]): LessonOutline {
+  const { title, topics, firstBlockIndex, lastBlockIndex, firstPageNumber, lastPageNumber } = lesson;
+  const { turns, durationSec, examples } = writeScript({ title, topics, lessonIndex }, facts, []);
+  return {
+    title,
+    topics,
+    examples: examples.map((fact) => addTopic(fact.text, fact)),
+    takeaways: turns.filter(({ role }) => role === 'recap').map(({ text }) => text),
+    estMinutes: round(durationSec / 60, 1),
+    firstBlockIndex,
+    lastBlockIndex,
+    firstPageNumber,
+    lastPageNumber,
+  };
+}

@@ -1,0 +1,24 @@
+import type { QuestionBlock } from '../../../extraction/types.ts';
+import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { formatSentence, trimPunctuation } from '../language/words.ts';
+import { isSpeakable } from './findRejectionReason.ts';
+import type { FactScope, KeyedQuestionFact } from './types.ts';
+
+const NEGATED_PROMPT =
+  /\b(?:NOT|EXCEPT)\b.*\bfollowing\b|\bfollowing\b.*\b(?:NOT|EXCEPT|except|false|incorrect)\b/;
+const OPTION_REFERENCE = /\b(?:all|none|both|any|neither) of (?:these|the above)\b/i;
+const OPTIONS_AS_PRONOUN =
+  /\b(w)hich (?:one )?of (?:the following|these)(?=\?| (?:is|are|was|were|can|could|may|might|must|should|would|will|do|does|has|have|best|most|\w+ly|appl(?:y|ies)|(?:describe|meet|result|define|determine|cause|constitute|indicate|provide|require|control|convert|combine|offer|type of)s?)\b)/i;
+const OPTIONS_AS_DETERMINER = /\b(w)hich (?:one )?of (?:the following|these)\b/i;
+
+/** Leaves out a question that cannot be understood without its options or a figure. */
+export function createKeyedQuestionFacts(block: QuestionBlock, scope: FactScope): KeyedQuestionFact[] {
+  const { answer, distractors } = block;
+  const needsOptions = NEGATED_PROMPT.test(block.prompt) || OPTION_REFERENCE.test(answer);
+  if (needsOptions || !isSpeakable(block.prompt.replaceAll('?', '.')) || !isSpeakable(answer)) return [];
+  const prompt = block.prompt.replace(OPTIONS_AS_PRONOUN, '$1hat').replace(OPTIONS_AS_DETERMINER, '$1hich');
+  const text = prompt.endsWith('?')
+    ? `${prompt} ${formatSentence(answer)}`
+    : formatSentence(`${trimPunctuation(prompt)}: ${decapitalizeSentence(answer)}`);
+  return [{ ...scope, kind: 'keyedQuestion', text, prompt, answer, distractors }];
+}

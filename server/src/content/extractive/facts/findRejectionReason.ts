@@ -1,0 +1,47 @@
+import { countWords } from '../language/words.ts';
+
+const MAX_SENTENCE_WORD_COUNT = 70;
+const MIN_LETTER_SHARE = 0.4;
+
+const ADDRESS = /:\/\/|\bwww\.|\w@\w|\w\.(?:com|org|gov|edu|net|html?|pdf)\b|\b\d{3}-\w{3}-\d{4}\b/i;
+const CROSS_REFERENCE = new RegExp(
+  [
+    String.raw`(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit)\b`,
+    String.raw`\bfor (?:more|further|additional) (?:information|details|guidance)`,
+    String.raw`\b(?:tables?|figures?|fig\.|exhibit|chapters?|paragraphs?|pages?|slide) (?:[a-z]-?)?\d`,
+    String.raw`\bappendi(?:x|ces) [a-z\d]\b`,
+    String.raw`\b(?:shown|listed|described|discussed|mentioned|noted|outlined|defined|given|provided|stated) (?:above|below|earlier|previously|later|here)\b`,
+    String.raw`\bthe (?:above|below|(?:following|next|previous|preceding) (?:table|figure|section|chapter|diagram|graph|slide|page)s?)\b`,
+    String.raw`\b(?:table|figure|diagram|graph|list|example|section)s? (?:above|below)\b`,
+  ].join('|'),
+  'i',
+);
+const SELF_REFERENCE =
+  /\b(?:this|these) (?:document|chapter|section|subsection|appendix|publication|guide|guideline|article|book|paper|page|slide|notes|table|figure|checklist|circular|handout)s?\b|©|\ball rights reserved\b/i;
+const MARKUP = /[{}\\|`*_#\uFFFD\p{Co}]|<\/?[a-z]+>|\[|\]|\S{45}/u;
+const QUESTION_END = /\?["”)]?$/;
+const LETTER = /\p{L}/gu;
+
+const REJECTION_TESTS: Record<string, (sentence: string) => boolean> = {
+  tooLong: (sentence) => countWords(sentence) > MAX_SENTENCE_WORD_COUNT,
+  markup: (sentence) => MARKUP.test(sentence),
+  address: (sentence) => ADDRESS.test(sentence),
+  crossReference: (sentence) => CROSS_REFERENCE.test(sentence),
+  selfReference: (sentence) => SELF_REFERENCE.test(sentence),
+  question: (sentence) => QUESTION_END.test(sentence),
+  unclosedParenthesis: (sentence) => sentence.split('(').length > sentence.split(')').length,
+};
+
+/** Names the reason why `sentence` must not be spoken, or returns undefined when it may be. */
+export function findRejectionReason(sentence: string): string | undefined {
+  return Object.entries(REJECTION_TESTS).find(([, isRejected]) => isRejected(sentence))?.[0];
+}
+
+export function isSpeakable(sentence: string): boolean {
+  return findRejectionReason(sentence) === undefined;
+}
+
+/** False for a row of figures or a formula. */
+export function isMostlyWords(text: string): boolean {
+  return (text.match(LETTER)?.length ?? 0) >= MIN_LETTER_SHARE * text.length;
+}

@@ -1,0 +1,28 @@
+import { countWords, formatSentence } from '../language/words.ts';
+import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
+import { isMostlyWords, isSpeakable } from './findRejectionReason.ts';
+
+const MAX_STATEMENT_WORD_COUNT = 120;
+
+/**
+ * Groups a paragraph's sentences into self-contained statements. A sentence that depends on the one before
+ * joins its statement, and is dropped when that one was.
+ */
+export function groupSentences(sentences: string[]): string[] {
+  const groups: string[][] = [];
+  let openGroup: string[] | undefined;
+  for (const sentence of sentences) {
+    const bareSentence = removeAdditiveConnective(sentence);
+    if (!isSpeakable(sentence) || !isMostlyWords(sentence)) {
+      openGroup = undefined;
+    } else if (!dependsOnContext(bareSentence)) {
+      openGroup = [bareSentence];
+      groups.push(openGroup);
+    } else if (openGroup && countWords([...openGroup, sentence].join(' ')) <= MAX_STATEMENT_WORD_COUNT) {
+      openGroup.push(sentence);
+    } else {
+      openGroup = undefined;
+    }
+  }
+  return groups.map((group) => group.map(formatSentence).join(' '));
+}

@@ -1,0 +1,43 @@
+import { parseClause } from '../language/parseClause.ts';
+import { countWords, trimPunctuation } from '../language/words.ts';
+import type { TextNode } from './buildPassages.ts';
+import { dependsOnContext } from './dependsOnContext.ts';
+import { isSpeakable } from './findRejectionReason.ts';
+import { removeReferences } from './removeReferences.ts';
+
+export interface LabeledText {
+  /** A glossary term or run-in heading; empty when the text has none. */
+  label: string;
+  body: string;
+}
+
+const MAX_UNMARKED_LABEL_WORD_COUNT = 6;
+const SEPARATOR = /^(?: \([^()]{1,60}\))?\s?(?:[:.](?=\s|$)|[–—=]|-{1,2}(?=\s))\s*/;
+const UNMARKED_LABEL = /^(?:[^:;,.()–—=]|\([^()]{1,30}\)){2,70}?(?=: | [–—=-] )/;
+const UNFINISHED_PHRASE =
+  /\b(?:such as|including|includes?|like|if|when|to|by|of|for|with|are|is)$|^(?:if|when)\b/i;
+
+/** Separates "Half-life: the time…" into its label and body. A bold first word of a sentence is no label. */
+export function splitLabel(block: TextNode['block']): LabeledText {
+  const text = removeReferences(block.text);
+  const label = findMarkedLabel(text, block.label) ?? findUnmarkedLabel(text) ?? '';
+  const separator = SEPARATOR.exec(text.slice(label.length))?.[0];
+  if (label === '' || separator === undefined) return { label: '', body: text };
+  const body = text.slice(label.length + separator.length);
+  if (body === '') return { label: '', body: text.replace(/\.$/, '') };
+  const fullLabel = label + separator.slice(0, separator.lastIndexOf(')') + 1);
+  return isSpeakable(fullLabel) ? { label: fullLabel, body } : { label: '', body: text };
+}
+
+function findMarkedLabel(text: string, markedLabel = ''): string | undefined {
+  const label = trimPunctuation(removeReferences(markedLabel));
+  return label !== '' && text.startsWith(label) && SEPARATOR.test(text.slice(label.length))
+    ? label
+    : undefined;
+}
+
+function findUnmarkedLabel(text: string): string | undefined {
+  const label = UNMARKED_LABEL.exec(text)?.[0];
+  if (!label || countWords(label) > MAX_UNMARKED_LABEL_WORD_COUNT) return undefined;
+  return UNFINISHED_PHRASE.test(label) || dependsOnContext(label) || parseClause(label) ? undefined : label;
+}

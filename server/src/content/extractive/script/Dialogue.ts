@@ -1,0 +1,27 @@
+import { uniq } from 'es-toolkit';
+import type { Speaker } from '../../../speech/types.ts';
+import type { ScriptTurn } from '../../types.ts';
+import type { Fact } from '../facts/types.ts';
+
+export const HOST_NAMES: Record<Speaker, string> = { hostA: 'Maya', hostB: 'Theo' };
+
+/** Collects turns, giving each to the host who did not speak last unless told otherwise. */
+export class Dialogue {
+  readonly turns: ScriptTurn[] = [];
+  private nextSpeaker: Speaker = 'hostA';
+
+  get nextHostName(): string {
+    return HOST_NAMES[this.nextSpeaker];
+  }
+
+  addTurn(role: ScriptTurn['role'], text: string, facts: Fact[] = [], pauseAfterSec = 0): void {
+    const blockIndexes = uniq(facts.flatMap((fact) => fact.blockIndexes));
+    this.turns.push({ speaker: this.nextSpeaker, role, text, blockIndexes, pauseAfterSec });
+    this.switchSpeaker();
+  }
+
+  /** Called between two turns, this lets the same host speak again. */
+  switchSpeaker(): void {
+    this.nextSpeaker = this.nextSpeaker === 'hostA' ? 'hostB' : 'hostA';
+  }
+}

@@ -1,0 +1,38 @@
+import { sumBy } from 'es-toolkit';
+import type { Fact } from '../facts/types.ts';
+import { countWords } from '../language/words.ts';
+
+const KIND_SCORES: Record<Fact['kind'], number> = {
+  keyedQuestion: 3,
+  definition: 3,
+  rule: 2.5,
+  list: 2.5,
+  cause: 2,
+  contrast: 2,
+  example: 1.5,
+  tableRow: 1,
+  statement: 1,
+};
+
+const QUANTITY =
+  /\d ?(?:%|°|(?:percent|m?c?g|mEq|mL|mm|feet|foot|miles?|knots|pounds|[kMG]Hz|[KMGT]B|beats|(?:calendar.)?(?:second|minute|hour|day|week|month|year)s?)\b)/;
+const EMPHASIS =
+  /\b(?:always|never|only|first|most|main|primary|key|essential|critical|antidote|fatal|known as|called)\b/i;
+const AUTHOR_VOICE = /\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s)\b/;
+const NOTATION = /§|[=±]|\([^()]*\([^()]*\)/;
+const CUE_SCORES: [RegExp, number][] = [
+  [QUANTITY, 1.25],
+  [EMPHASIS, 0.5],
+  [AUTHOR_VOICE, -0.75],
+  [NOTATION, -0.5],
+];
+
+const COMFORTABLE_WORD_COUNT = 40;
+const EXCESS_WORD_SCORE = -0.02;
+
+/** Estimates how likely an exam is to ask about `fact`, less how hard it is to follow by ear. */
+export function scoreFact({ kind, text }: Fact): number {
+  const cueScore = sumBy(CUE_SCORES, ([cue, score]) => (cue.test(text) ? score : 0));
+  const excessWordCount = Math.max(countWords(text) - COMFORTABLE_WORD_COUNT, 0);
+  return KIND_SCORES[kind] + cueScore + excessWordCount * EXCESS_WORD_SCORE;
+}

@@ -1,0 +1,42 @@
+import { groupBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
+import type { Fact } from '../facts/types.ts';
+import { scoreFact } from './scoreFact.ts';
+
+const SECTION_OPENING_SCORE = 1;
+const SECTION_RANK_SCORE = -0.1;
+
+/**
+ * Keeps `requiredFacts` and the best of the others, up to `maxLength` characters of text, in document order.
+ * A fact that repeats another is left out.
+ */
+export function selectFacts(facts: Fact[], requiredFacts: Fact[], maxLength: number): Fact[] {
+  const selected = new Set(requiredFacts);
+  let length = sumBy([...selected], (fact) => fact.text.length);
+  for (const fact of uniqBy([...requiredFacts, ...rankFacts(facts)], getContentKey)) {
+    if (selected.has(fact) || length + fact.text.length > maxLength) continue;
+    selected.add(fact);
+    length += fact.text.length;
+  }
+  return facts.filter((fact) => selected.has(fact));
+}
+
+/** Orders `facts` best first. A section's later picks rank lower, so that every section is heard. */
+export function rankFacts(facts: Fact[]): Fact[] {
+  const sections = Object.values(groupBy(facts, (fact) => JSON.stringify(fact.headingPath)));
+  const entries = sections.flatMap((sectionFacts) => {
+    const scored = sectionFacts.map((fact, index) => ({
+      fact,
+      score: scoreFact(fact) + (index === 0 ? SECTION_OPENING_SCORE : 0),
+    }));
+    return orderBy(scored, ['score'], ['desc']).map(({ fact, score }, rank) => ({
+      fact,
+      score: score + rank * SECTION_RANK_SCORE,
+    }));
+  });
+  return orderBy(entries, ['score'], ['desc']).map(({ fact }) => fact);
+}
+
+/** "Monitor potassium" under two drugs is two facts. */
+function getContentKey({ text, headingPath }: Fact): string {
+  return `${headingPath.at(-1)}\n${text}`.toLowerCase();
+}
