@@ -1,0 +1,14 @@
+import type { NetworkMonitor } from '@/dependencies/NetworkMonitor';
+
+export class BrowserNetworkMonitor implements NetworkMonitor {
+  async isConnected(): Promise<boolean> {
+    return navigator.onLine;
+  }
+
+  addListener(listener: (isConnected: boolean) => void): () => void {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  }
+}

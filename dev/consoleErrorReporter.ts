@@ -1,0 +1,3 @@
+import type { ErrorReporter } from '@/dependencies/ErrorReporter';
+
+export const consoleErrorReporter: ErrorReporter = { captureError: (error) => console.error(error) };

@@ -1,0 +1,26 @@
+import type { AppDependencies } from '@/dependencies/AppDependencies';
+
+import { AlertDialogs } from './AlertDialogs';
+import { ExpoFileUploader } from './ExpoFileUploader';
+import { ExpoNetworkMonitor } from './ExpoNetworkMonitor';
+import { ExpoNotifications } from './ExpoNotifications';
+import { ExpoPdfPicker } from './ExpoPdfPicker';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { SecureTokenStore } from './SecureTokenStore';
+
+type DeviceOptions = Pick<AppDependencies, 'apiUrl' | 'errorReporter'>;
+
+export function createDeviceDependencies({ apiUrl, errorReporter }: DeviceOptions): AppDependencies {
+  return {
+    apiUrl,
+    sendRequest: (request, options) => fetch(request, options),
+    DateTimePicker: NativeDateTimePicker,
+    dialogs: new AlertDialogs(),
+    errorReporter,
+    fileUploader: new ExpoFileUploader(),
+    networkMonitor: new ExpoNetworkMonitor(),
+    notifications: new ExpoNotifications(),
+    pdfPicker: new ExpoPdfPicker(),
+    tokenStore: new SecureTokenStore(),
+  };
+}

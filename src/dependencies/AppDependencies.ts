@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+
+import type { DateTimePickerProps } from './DateTimePicker';
+import type { Dialogs } from './Dialogs';
+import type { ErrorReporter } from './ErrorReporter';
+import type { FileUploader } from './FileUploader';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { Notifications } from './Notifications';
+import type { PdfPicker } from './PdfPicker';
+import type { TokenStore } from './TokenStore';
+
+/** What the app needs from its platform. An entry point builds these and passes them to `registerApp`. */
+export interface AppDependencies {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  sendRequest: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  dialogs: Dialogs;
+  errorReporter: ErrorReporter;
+  fileUploader: FileUploader;
+  networkMonitor: NetworkMonitor;
+  notifications: Notifications;
+  pdfPicker: PdfPicker;
+  tokenStore: TokenStore;
+}
