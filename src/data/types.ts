@@ -1,0 +1,33 @@
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+export type Account = Schemas['Account'];
+export type AccountUpdate = Schemas['AccountUpdate'];
+export type AskMessage = Schemas['AskMessage'];
+export type AskResponse = Schemas['AskResponse'];
+export type Chat = Schemas['Chat'];
+export type Citation = Schemas['Citation'];
+export type Course = Schemas['Course'];
+export type CourseSummary = Schemas['CourseSummary'];
+export type CreditBalance = Schemas['CreditBalance'];
+export type DocumentKind = Schemas['DocumentKind'];
+export type Entitlement = Schemas['Entitlement'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type Estimate = Schemas['Estimate'];
+export type GenerationJob = Schemas['GenerationJob'];
+export type LedgerEntry = Schemas['LedgerEntry'];
+export type LedgerPage = Schemas['LedgerPage'];
+export type Lesson = Schemas['Lesson'];
+export type LessonDetail = Schemas['LessonDetail'];
+export type LessonState = Schemas['LessonState'];
+export type LessonSummary = Schemas['LessonSummary'];
+export type Passage = Schemas['Passage'];
+export type QuizQuestion = Schemas['QuizQuestion'];
+export type Segment = Schemas['Segment'];
+export type SkippedPage = Schemas['SkippedPage'];
+export type SourceBlock = Schemas['SourceBlock'];
+export type SourceDocument = Schemas['SourceDocument'];
+export type SourcePreview = Schemas['SourcePreview'];
+export type User = Schemas['User'];
