@@ -1,0 +1,29 @@
+import '@expo/metro-runtime';
+
+import { ExpoPdfPicker } from '@/adapters/ExpoPdfPicker';
+import { registerApp } from '@/registerApp';
+
+import { consoleErrorReporter } from '../consoleErrorReporter';
+import { API_PORT } from '../ports';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserDialogs } from './BrowserDialogs';
+import { BrowserFileUploader } from './BrowserFileUploader';
+import { BrowserNetworkMonitor } from './BrowserNetworkMonitor';
+import { BrowserNotifications } from './BrowserNotifications';
+import { BrowserTokenStore } from './BrowserTokenStore';
+
+// The browser tests run their own server on another port.
+const apiPort = process.env.EXPO_PUBLIC_PREVIEW_API_PORT ?? API_PORT;
+
+registerApp({
+  apiUrl: `http://${window.location.hostname}:${apiPort}`,
+  sendRequest: (request, options) => fetch(request, options),
+  DateTimePicker: BrowserDateTimePicker,
+  dialogs: new BrowserDialogs(),
+  errorReporter: consoleErrorReporter,
+  fileUploader: new BrowserFileUploader(),
+  networkMonitor: new BrowserNetworkMonitor(),
+  notifications: new BrowserNotifications(),
+  pdfPicker: new ExpoPdfPicker(),
+  tokenStore: new BrowserTokenStore(),
+});

@@ -1,0 +1,6 @@
+/** Keeps the Expo CLI off the internet. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_DEPENDENCY_VALIDATION: '1',
+};
