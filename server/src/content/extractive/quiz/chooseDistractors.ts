@@ -5,14 +5,22 @@ import { DISTRACTOR_COUNT, type Proposal, type Technique } from './types.ts';
 /** The alternatives of these techniques are wrong by construction. */
 const EXACT_TECHNIQUES: Technique[] = ['keyedQuestion', 'quantity', 'minimalPair'];
 /** These put another phrase into a sentence, which could leave the sentence true. */
-const SUBSTITUTING_TECHNIQUES: Technique[] = ['category', 'siblingTerm', 'keyTerm', 'word'];
+const SUBSTITUTING_TECHNIQUES: Technique[] = [
+  'series',
+  'category',
+  'siblingTerm',
+  'subject',
+  'keyTerm',
+  'word',
+];
 
 /** Returns the first three alternatives that pass the guards, or fewer. */
 export function chooseDistractors(proposal: Proposal, documentSentences: Sentence[]): string[] {
-  if (EXACT_TECHNIQUES.includes(proposal.technique)) return proposal.alternatives.slice(0, DISTRACTOR_COUNT);
+  if (EXACT_TECHNIQUES.includes(proposal.technique))
+    return proposal.listAlternatives().slice(0, DISTRACTOR_COUNT);
 
   const distractors: string[] = [];
-  for (const alternative of proposal.alternatives) {
+  for (const alternative of proposal.listAlternatives()) {
     if (distractors.length === DISTRACTOR_COUNT) break;
     const isDistinct = ![proposal.correctOption, ...distractors].some((option) =>
       overlapsOption(alternative, option),

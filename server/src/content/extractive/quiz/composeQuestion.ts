@@ -1,16 +1,20 @@
 import { capitalizeSentence, trimPunctuation } from '../language/words.ts';
 import { abbreviatesAnswer, echoesAnswer, type Wording } from './guards/questionGuards.ts';
 import { chooseIndefiniteArticle } from './text/articles.ts';
+import { listStems } from './text/stems.ts';
 import { addTopic } from './text/topic.ts';
-import { BLANK, type FactQuestion, type Proposal } from './types.ts';
+import { BLANK, TERM_TECHNIQUES, type FactQuestion, type Proposal } from './types.ts';
 
+const MIN_SELF_CONTAINED_STEM_COUNT = 8;
 const ARTICLE_AND_BLANK = new RegExp(String.raw`\b(?:an?|^An?) ${BLANK}`);
 
 /** `topics` are the headings that could scope the question, innermost first. */
 export function composeQuestion(proposal: Proposal, distractors: string[], topics: string[]): FactQuestion {
   const { technique, fact, conceptName, prompt, correctOption, explanation } = proposal;
   const wording = moveArticleIntoOptions({ prompt, correctOption, distractors });
-  const promptTopic = topics.find((topic) => !revealsAnswer({ ...wording, prompt: topic }));
+  const promptTopic = listNeededTopics(proposal, topics).find(
+    (topic) => !revealsAnswer({ ...wording, prompt: topic }),
+  );
   return {
     technique,
     fact,
@@ -21,6 +25,12 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
     explanation: addTopic(explanation, topics[0]),
     blockIndexes: fact.blockIndexes,
   };
+}
+
+/** A short prompt needs any topic. A longer one needs only its own scope, unless it describes a term. */
+function listNeededTopics({ technique, prompt }: Proposal, topics: string[]): string[] {
+  if (listStems(prompt).length < MIN_SELF_CONTAINED_STEM_COUNT) return topics;
+  return TERM_TECHNIQUES.includes(technique) ? [] : topics.slice(0, 1);
 }
 
 /** "An ____" would rule out every option that starts with a consonant. */

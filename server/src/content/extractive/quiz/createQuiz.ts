@@ -1,4 +1,4 @@
-import { memoize, orderBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { SourceBlock } from '../../../extraction/types.ts';
 import type { Fact } from '../facts/types.ts';
 import { WORD_BLANK_FACT_COUNT } from './canCreateQuiz.ts';
@@ -7,6 +7,8 @@ import { composeQuestion } from './composeQuestion.ts';
 import { isFair } from './guards/questionGuards.ts';
 import { indexDocument } from './indexDocument.ts';
 import { listQuizSentences, proposeQuestions } from './proposeQuestions.ts';
+import { rankBy } from './rankBy.ts';
+import { scoreOptions } from './scoreOptions.ts';
 import { scoreProposal } from './scoreProposal.ts';
 import { selectQuestions } from './selectQuestions.ts';
 import { proposeWordBlanks } from './techniques/blankQuestions.ts';
@@ -44,11 +46,12 @@ function* generateCandidates({ lessonFacts, documentFacts, blocks }: QuizRequest
   const getTopics = memoize((fact: Fact) => listTopics(fact, blocks));
 
   function* generateFairCandidates(proposals: Proposal[]): Generator<Candidate> {
-    const scoredProposals = proposals.map((proposal) => ({ proposal, score: scoreProposal(proposal) }));
-    for (const { proposal, score } of orderBy(scoredProposals, ['score'], ['desc'])) {
+    for (const proposal of rankBy(proposals, scoreProposal)) {
       const distractors = chooseDistractors(proposal, document.sentences);
+      if (distractors.length < DISTRACTOR_COUNT) continue;
       const question = composeQuestion(proposal, distractors, getTopics(proposal.fact));
-      if (isFair(question)) yield { question, score };
+      if (isFair(question))
+        yield { question, score: scoreProposal(proposal) + scoreOptions(question, document) };
     }
   }
 
@@ -60,7 +63,8 @@ function* generateCandidates({ lessonFacts, documentFacts, blocks }: QuizRequest
 
 function createUnguardedCandidate(proposal: Proposal): Candidate {
   const answerKey = createPhraseKey(proposal.correctOption);
-  const distractors = proposal.alternatives
+  const distractors = proposal
+    .listAlternatives()
     .slice(0, DISTRACTOR_COUNT + 1)
     .filter((alternative) => createPhraseKey(alternative) !== answerKey)
     .slice(0, DISTRACTOR_COUNT);

@@ -1,10 +1,12 @@
 import { QUIZ_QUESTION_COUNT } from '../../types.ts';
 import type { Fact } from '../facts/types.ts';
 import type { DocumentIndex } from './indexDocument.ts';
-import { proposeMinimalPair, proposeSingleBlanks } from './techniques/blankQuestions.ts';
+import { proposeSingleBlanks } from './techniques/blankQuestions.ts';
 import { proposeDefinition } from './techniques/definitionQuestions.ts';
+import { proposeMinimalPair } from './techniques/minimalPairQuestions.ts';
 import { proposeSourceQuestion } from './techniques/sourceQuestions.ts';
 import { proposeStepOrder } from './techniques/stepQuestions.ts';
+import { proposeSubjectQuestion } from './techniques/subjectQuestions.ts';
 import { proposeTableCells } from './techniques/tableQuestions.ts';
 import { createSentence, listSentences, type Sentence } from './text/sentences.ts';
 import { splitClauses } from './text/splitClauses.ts';
@@ -14,9 +16,10 @@ export function proposeQuestions(lessonFacts: Fact[], document: DocumentIndex): 
   const proseFacts = lessonFacts.filter(({ kind }) => kind !== 'keyedQuestion' && kind !== 'tableRow');
   const sentences = listQuizSentences(proseFacts);
   return [
-    ...lessonFacts.flatMap((fact) => proposeFromStructure(fact, document.facts)),
+    ...lessonFacts.flatMap((fact) => proposeFromStructure(fact, document)),
     ...sentences.flatMap((sentence) => proposeSingleBlanks(sentence, document)),
-    ...sentences.flatMap(proposeMinimalPair),
+    ...sentences.flatMap((sentence) => proposeSubjectQuestion(sentence, document)),
+    ...proseFacts.flatMap(listSentences).flatMap(proposeMinimalPair),
   ];
 }
 
@@ -29,14 +32,14 @@ export function listQuizSentences(facts: Fact[]): Sentence[] {
   );
 }
 
-function proposeFromStructure(fact: Fact, documentFacts: Fact[]): Proposal[] {
+function proposeFromStructure(fact: Fact, document: DocumentIndex): Proposal[] {
   switch (fact.kind) {
     case 'keyedQuestion':
-      return proposeSourceQuestion(fact, documentFacts);
+      return proposeSourceQuestion(fact, document.facts);
     case 'definition':
-      return proposeDefinition(fact, documentFacts);
+      return proposeDefinition(fact, document);
     case 'tableRow':
-      return proposeTableCells(fact, documentFacts);
+      return proposeTableCells(fact, document.facts);
     case 'list':
       return proposeStepOrder(fact);
     default:

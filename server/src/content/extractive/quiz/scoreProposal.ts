@@ -15,7 +15,8 @@ const TECHNIQUE_SCORES: Record<Technique, number> = {
   minimalPair: 74,
   tableCell: 72,
   siblingTerm: 60,
-  keyTerm: 42,
+  subject: 58,
+  keyTerm: 40,
   word: 10,
 };
 
@@ -30,8 +31,13 @@ const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
 /** Wording which shows that a statement is not what an exam would ask. */
 const WORDING_BONUSES: [pattern: RegExp, bonus: number][] = [
   [/\b(?:for (?:example|instance)|suppose|imagine|example:)/i, -25],
-  [/\b(?:[Ww]e|[Oo]ur|[Ll]et['’]s)\b/, -10],
-  [/\b(?:study|studies|trials?|survey|poll)\b/i, -10],
+  [/\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/, -10],
+  [/\b(?:study|studies|trials?|survey|poll|respondents|rats|mice)\b/i, -20],
+  [/\b(?:following|preceding|here)\b(?!.*:)|§/, -15],
+  // A sentence that extraction cut off, or that it joined to a heading.
+  [/\b(?:an?|the|and|or|to|of|that|with)["”]?[.?]$|\b\p{Lu}{5,} \p{Lu}{3,}/u, -40],
+  // A run of figures.
+  [/(?:\b\d[\d.,]*\b\D+){4}/, -12],
   [/\b(?:may|might|could)\b(?! not)/, -5],
 ];
 

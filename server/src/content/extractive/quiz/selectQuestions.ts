@@ -15,7 +15,7 @@ const MAX_PROXIMITY_PENALTY = 8;
 const PAIR_PENALTIES: [test: PairTest, penalty: number][] = [
   [givesAwayAnswer, 80],
   [repeatsStatement, 25],
-  [(question, other) => overlapsOption(question.correctOption, other.correctOption), 40],
+  [(question, other) => overlapsOption(question.correctOption, other.correctOption), 80],
   [(question, other) => question.distractors.includes(other.correctOption), 10],
   [(question, other) => question.fact === other.fact, 15],
   [(question, other) => question.technique === other.technique, 5],

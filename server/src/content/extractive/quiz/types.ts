@@ -16,8 +16,12 @@ export type Technique =
   | 'category'
   | 'minimalPair'
   | 'siblingTerm'
+  | 'subject'
   | 'keyTerm'
   | 'word';
+
+/** The answer to these is a term of the document. */
+export const TERM_TECHNIQUES: Technique[] = ['definition', 'siblingTerm', 'subject', 'keyTerm', 'word'];
 
 /** What a technique proposes. The guards then choose its distractors, or reject it. */
 export interface Proposal {
@@ -27,8 +31,8 @@ export interface Proposal {
   /** Without its topic. */
   prompt: string;
   correctOption: string;
-  /** Possible distractors, the most plausible first. */
-  alternatives: string[];
+  /** Returns possible distractors, the most plausible first. Only the best proposals are asked for them. */
+  listAlternatives(): string[];
   /** Without its topic. */
   explanation: string;
   /** Added to the technique's score. */

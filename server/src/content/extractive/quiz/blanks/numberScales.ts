@@ -8,6 +8,7 @@ const CONVENTIONAL_SCALES: [unit: RegExp, values: number[]][] = [
   [/^day/, [15, 30, 45, 60, 90, 120, 180, 270, 365]],
   [/^day/, [1, 2, 3, 5, 7, 10, 14, 21, 28, 30, 60]],
   [/^month/, [1, 2, 3, 6, 9, 12, 18, 24, 36, 48, 60]],
+  [/^beat|mercury/, [40, 50, 60, 70, 80, 90, 100, 110, 120, 130, 140, 150, 160, 170, 180]],
   [/^year/, [1, 2, 3, 5, 7, 10]],
   [/^(?:bit|\w*byte)/, [4, 8, 16, 32, 64, 128, 256, 512, 1024, 2048, 4096]],
   [/^percent/, [99.5, 99.9, 99.95, 99.99, 99.999, 99.9999, 99.99999, 99.9999999, 99.999999999]],
@@ -16,17 +17,19 @@ const CONVENTIONAL_SCALES: [unit: RegExp, values: number[]][] = [
 ];
 const ROUND_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 7.5];
 const ROUND_EXPONENTS = range(-4, 13);
-const MAX_COUNTED_INTEGER = 9;
+const SMALL_NUMBER_SCALES = [range(1, 10), [3, 5, 10, 15, 20, 25, 30], range(10, 100, 10)];
 const MAX_PERCENTAGE = 100;
 const RELATIVE_STEP = 0.15;
 /** Values that differ by 15% would be absurd for these units. */
 const RELATIVE_STEP_BY_UNIT = new Map([
-  ['calendarYear', 0.003],
+  ['calendarYear', 0.06],
   ['degree Celsius', 0.03],
   ['degree Fahrenheit', 0.01],
   ['pH', 0.015],
   ['age', 0.08],
 ]);
+/** The closer a year is to this one, the closer its alternatives are to it. */
+const RECENT_YEAR = 2030;
 const SIGNIFICANT_DIGIT_COUNT = 12;
 
 /** Returns ascending values, `value` among them, that are about as round and as plausible as `value`. */
@@ -48,7 +51,7 @@ function findPresetScale(value: number, unit: string): number[] | undefined {
   );
   const scales = [
     ...conventionalScales.map(([, values]) => values),
-    range(1, MAX_COUNTED_INTEGER + 1),
+    ...SMALL_NUMBER_SCALES,
     Number.isInteger(value) ? roundValues.filter(Number.isInteger) : roundValues,
   ];
   return scales.find((values) => values.includes(value));
@@ -56,7 +59,8 @@ function findPresetScale(value: number, unit: string): number[] | undefined {
 
 function createEvenScale(value: number, unit: string): number[] {
   const precision = findPrecision(value, unit);
-  const idealStep = value * (RELATIVE_STEP_BY_UNIT.get(unit) ?? RELATIVE_STEP);
+  const magnitude = unit === 'calendarYear' ? RECENT_YEAR - value : value;
+  const idealStep = magnitude * (RELATIVE_STEP_BY_UNIT.get(unit) ?? RELATIVE_STEP);
   const step = precision * Math.max(1, Math.round(idealStep / precision));
   return range(-DISTRACTOR_COUNT, DISTRACTOR_COUNT + 1).map((stepCount) =>
     stepCount === 0 ? value : removeRoundingError(value + stepCount * step),

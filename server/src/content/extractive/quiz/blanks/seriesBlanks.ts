@@ -4,7 +4,7 @@ import { pickNeighbors } from './pickNeighbors.ts';
 import type { Blank } from './types.ts';
 
 const SERIES_MEMBER =
-  /\b(type|class|category|level|stage|phase|grade|tier|layer|schedule|group|zone|factor|lead|nerve|hepatitis|RAID) (\d|[IVX]{1,4}|[A-G])(?![\w-]|[.,]\d)/gi;
+  /\b(type|class|category|level|stage|phase|grade|tier|layer|schedule|group|factor|lead|nerve|hepatitis|RAID) (\d|[IVX]{1,4}|[A-G])(?![\w-]|[.,]\d)/gi;
 const LABEL_SCALES = [
   ['1', '2', '3', '4', '5', '6', '7', '8', '9'],
   ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X', 'XI', 'XII'],
@@ -33,7 +33,12 @@ export function findSeriesBlanks(sentence: string): Blank[] {
     );
     const labels = pickNeighbors(scale.slice(0, seriesLength), index, sentence);
     return [
-      { ...span, technique: 'series', alternatives: labels.map((other) => `${name} ${other}`), bonus: 0 },
+      {
+        ...span,
+        technique: 'series',
+        listAlternatives: () => labels.map((other) => `${name} ${other}`),
+        bonus: 0,
+      },
     ];
   });
 }

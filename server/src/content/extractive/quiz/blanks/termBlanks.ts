@@ -1,29 +1,24 @@
-import { orderBy, uniq } from 'es-toolkit';
+import { sum, uniq } from 'es-toolkit';
 import { isPluralNoun } from '../../language/parseClause.ts';
-import { countWords } from '../../language/words.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
+import { rankBy } from '../rankBy.ts';
 import { findNounPhrases, type NounPhrase } from '../text/nounPhrases.ts';
-import {
-  isAtClauseEnd,
-  isInEnumeration,
-  isInParentheses,
-  isIntroducedByName,
-  isSubject,
-} from '../text/positions.ts';
+import { isAtClauseEnd, isInEnumeration, isInParentheses, isIntroducedByName } from '../text/positions.ts';
+import { scoreNameSimilarity } from '../text/similarity.ts';
 import { createPhraseKey } from '../text/stems.ts';
-import { followsArticle, type Term } from '../text/terms.ts';
-import { isVagueTerm, listTermFamilies } from './termFamilies.ts';
+import { findNamedSubject, scorePredicate } from '../text/subjects.ts';
+import { followsArticle, scoreProminence, type Term } from '../text/terms.ts';
+import { isPerson, isTechnicalWord, isVagueTerm, listTermFamilies } from './termFamilies.ts';
 import type { Blank } from './types.ts';
 
-const MAX_ALTERNATIVE_COUNT = 12;
-const NAMED_BONUS = 22;
-const SUBJECT_BONUS = 8;
-const CLAUSE_END_BONUS = 3;
-const KEY_TERM_BONUS = 6;
-const PASSING_MENTION_BONUS = -14;
-const COMMON_WORD_BONUS = -10;
-/** Mentions beyond this many make a term no more plausible as a distractor. */
-const MAX_COUNTED_MENTIONS = 4;
+const LAST_WORD = /\p{L}+$/u;
+const NAMED_BONUS = 26;
+const SUBJECT_BONUS = 4;
+/** A sentence says less about its object than about its subject, so other terms often fit too. */
+const CLAUSE_END_BONUS = -14;
+const INNER_POSITION_BONUS = -20;
+/** The members of these families exclude each other wherever they stand. */
+const EXCLUSIVE_FAMILY_BONUS = 8;
 
 /** Finds the document's own terms in `sentence`, with other terms of the document as alternatives. */
 export function findTermBlanks(sentence: string, document: DocumentIndex): Blank[] {
@@ -36,46 +31,44 @@ export function findTermBlanks(sentence: string, document: DocumentIndex): Blank
       end: phrase.end,
       bonus: scorePosition(sentence, phrase) + scoreTerm(term),
     };
-    const sameShapeTerms = listSameShapeTerms(term, followsArticle(sentence, phrase.start), document);
+    const hasArticle = followsArticle(sentence, phrase.start);
+    const listTexts = (terms: Term[]): string[] => inflectLike(phrase, rankAlternatives(term, terms));
     return [
       {
         ...blank,
         technique: 'siblingTerm',
-        alternatives: inflectLike(phrase, listSiblingTerms(term, document)),
+        listAlternatives: () => listTexts(listSiblingTerms(term, document)),
       },
-      { ...blank, technique: 'keyTerm', alternatives: inflectLike(phrase, sameShapeTerms) },
+      {
+        ...blank,
+        technique: 'keyTerm',
+        listAlternatives: () => listTexts(listSameShapeTerms(term, hasArticle, document)),
+      },
     ];
   });
 }
 
 function listSiblingTerms(term: Term, document: DocumentIndex): Term[] {
-  const siblings = listTermFamilies(term).flatMap((family) => document.termsByFamily.get(family) ?? []);
-  return rankAlternatives(term, uniq(siblings));
+  return uniq(listTermFamilies(term).flatMap((family) => document.termsByFamily.get(family) ?? []));
 }
 
 function listSameShapeTerms(term: Term, hasArticle: boolean, document: DocumentIndex): Term[] {
-  const isSingleWord = countWords(term.text) === 1;
-  const sameShapeTerms = document.establishedTerms.filter(
+  return document.distractorTerms.filter(
     (other) =>
       other.letterCase === term.letterCase &&
       (other.isPlural || other.takesArticle === hasArticle) &&
-      other.text.includes(' ') !== isSingleWord,
+      isPerson(other.text) === isPerson(term.text),
   );
-  return rankAlternatives(term, sameShapeTerms);
 }
 
-/** Prefers terms that are as prominent as `term`, and among those the ones of a similar length. */
+/** Prefers key terms that look like `term` and that the listener hears about as often. */
 function rankAlternatives(term: Term, others: Term[]): Term[] {
-  const countMentions = ({ sentenceIndexes }: Term): number =>
-    Math.min(sentenceIndexes.length, MAX_COUNTED_MENTIONS);
-  return orderBy(
-    others.filter((other) => other !== term),
-    [
-      (other) => Number(other.isKeyTerm),
-      (other) => Math.abs(countMentions(other) - countMentions(term)),
-      (other) => Math.abs(other.text.length - term.text.length),
-    ],
-    ['desc', 'asc', 'asc'],
+  return rankBy(others, (other) =>
+    sum([
+      scoreNameSimilarity(term.text, other.text),
+      Number(other.isKeyTerm),
+      -Math.abs(Math.log(other.mentionCount / term.mentionCount)),
+    ]),
   );
 }
 
@@ -84,19 +77,18 @@ function inflectLike({ head }: NounPhrase, terms: Term[]): string[] {
   const isPlural = isPluralNoun(head.text);
   return terms
     .filter((term) => term.isPlural === isPlural || term.headLemma === head.lemma)
-    .slice(0, MAX_ALTERNATIVE_COUNT)
-    .map((term) => (term.isPlural === isPlural ? term.text : term.text.replace(/\p{L}+$/u, head.text)));
+    .map((term) => (term.isPlural === isPlural ? term.text : term.text.replace(LAST_WORD, head.text)));
 }
 
 function scorePosition(sentence: string, phrase: NounPhrase): number {
   if (isIntroducedByName(sentence, phrase)) return NAMED_BONUS;
-  if (isSubject(sentence, phrase)) return SUBJECT_BONUS;
-  return isAtClauseEnd(sentence, phrase) ? CLAUSE_END_BONUS : 0;
+  const subject = findNamedSubject(sentence);
+  if (subject?.name === phrase.text) return SUBJECT_BONUS + scorePredicate(subject.clause);
+  return isAtClauseEnd(sentence, phrase) ? CLAUSE_END_BONUS : INNER_POSITION_BONUS;
 }
 
 function scoreTerm(term: Term): number {
-  if (term.isKeyTerm) return KEY_TERM_BONUS;
-  const isPlainWord = term.letterCase === 'lowerCase' && !term.text.includes(' ');
-  if (isPlainWord) return listTermFamilies(term).length > 0 ? KEY_TERM_BONUS : COMMON_WORD_BONUS;
-  return term.sentenceIndexes.length === 1 ? PASSING_MENTION_BONUS : 0;
+  if (isTechnicalWord(term)) return EXCLUSIVE_FAMILY_BONUS;
+  const isRole = isPerson(term.text) && term.text.includes(' ');
+  return scoreProminence(term) + (isRole ? EXCLUSIVE_FAMILY_BONUS : 0);
 }

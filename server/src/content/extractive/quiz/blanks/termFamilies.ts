@@ -1,23 +1,23 @@
 import { createWordSet } from '../../language/vocabulary.ts';
+import { isTerm } from '../text/glossary.ts';
+import { isVagueNoun } from '../text/nounPhrases.ts';
 import type { Term } from '../text/terms.ts';
 
 const ROLE_NOUNS = createWordSet(`
   administrator analyst architect assessor auditor broker controller coordinator custodian director engineer examiner
   inspector instructor manager manufacturer nurse observer officer official operator owner pharmacist physician pilot
-  processor provider steward supervisor technician therapist trustee
+  processor provider sponsor steward supervisor technician therapist trustee
 `);
 const ORGANIZATION_NOUNS = createWordSet(`
   administration agency association authority board bureau commission committee council court department institute
   office organization union
 `);
-const DOCUMENT_NOUNS = createWordSet('plan report statement agreement package');
-/** Nouns so general that two phrases ending in one need not be the same kind of thing. */
-const VAGUE_NOUNS = createWordSet(`
-  ability activity amount approach area aspect basis case change concept condition consideration detail effect effort
-  element example fact factor form idea information issue item kind level lot manner matter need number one option part
-  people period place point problem purpose range reason result role set situation term thing time type use value
-  variety way work year
+const PERSON_NOUNS = createWordSet(`
+  adult applicant buyer child children client customer doctor employee employer individual member minor organization
+  patient people person personnel pic seller staff student team user women worker
 `);
+const PREPOSITION = / (?:of|in|for|with|on) /;
+const DOCUMENT_NOUNS = createWordSet('plan report statement agreement package');
 const SUFFIX_FAMILIES: [family: string, pattern: RegExp][] = [
   [
     'drug',
@@ -36,8 +36,18 @@ export function listTermFamilies(term: Term): string[] {
   return [...families.filter((family) => family !== undefined), ...suffixFamilies.map(([family]) => family)];
 }
 
+export function isPerson(name: string): boolean {
+  const [headPhrase = name] = name.toLowerCase().split(PREPOSITION);
+  const headNoun = headPhrase.split(' ').at(-1)?.replace(/s$/, '') ?? '';
+  return ROLE_NOUNS.has(headNoun) || PERSON_NOUNS.has(headNoun);
+}
+
+export function isTechnicalWord({ text }: Term): boolean {
+  return !text.includes(' ') && SUFFIX_FAMILIES.some(([, pattern]) => pattern.test(text));
+}
+
 export function isVagueTerm(term: Term): boolean {
-  return VAGUE_NOUNS.has(term.headLemma) && !term.isKeyTerm;
+  return !isTerm(term.text) || (isVagueNoun(term.headLemma) && !term.isKeyTerm);
 }
 
 function findHeadFamily(term: Term): string | undefined {

@@ -14,7 +14,7 @@ export function varyValue(value: string): string[] {
     ...findCategoryBlanks(value),
   ];
   if (!blank || otherBlank) return [];
-  return blank.alternatives.map(
-    (alternative) => value.slice(0, blank.start) + alternative + value.slice(blank.end),
-  );
+  return blank
+    .listAlternatives()
+    .map((alternative) => value.slice(0, blank.start) + alternative + value.slice(blank.end));
 }

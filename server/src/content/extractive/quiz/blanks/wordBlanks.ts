@@ -1,8 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { tagTokens, type Token } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
-import { isNoun } from '../text/nounPhrases.ts';
-import { isAtClauseEnd } from '../text/positions.ts';
+import { isDescriptiveWord, isNoun } from '../text/nounPhrases.ts';
 import { createPhraseKey } from '../text/stems.ts';
 import type { Blank } from './types.ts';
 
@@ -10,13 +9,12 @@ const CONTENT_TAGS = createWordSet('NOUN PROPN ADJ VERB');
 const KEY_WORD = /^\p{L}[\p{L}\d]{2,}$/u;
 const INFLECTION = /(?:ing|ed|(?<![siu])s)$/;
 const NOUN_BONUS = 6;
-const CLAUSE_END_BONUS = 3;
 
 /** Returns the content words of `sentences`, one for each stem. */
 export function listKeyWords(sentences: string[]): Token[] {
   const words = sentences
     .flatMap((sentence) => tagTokens(sentence))
-    .filter(({ text, pos }) => CONTENT_TAGS.has(pos) && KEY_WORD.test(text) && createPhraseKey(text) !== '');
+    .filter(({ text, pos }) => CONTENT_TAGS.has(pos) && KEY_WORD.test(text) && !isDescriptiveWord(text));
   return uniqBy(words, ({ text }) => createPhraseKey(text));
 }
 
@@ -26,8 +24,9 @@ export function findWordBlanks(sentence: string, keyWords: Token[]): Blank[] {
     technique: 'word',
     start: word.start,
     end: word.end,
-    alternatives: rankAlternatives(word, sentence, keyWords),
-    bonus: (isNoun(word) ? NOUN_BONUS : 0) + (isAtClauseEnd(sentence, word) ? CLAUSE_END_BONUS : 0),
+    listAlternatives: () => rankAlternatives(word, sentence, keyWords),
+    // A longer word is more often a technical one.
+    bonus: (isNoun(word) ? NOUN_BONUS : 0) + word.text.length,
   }));
 }
 

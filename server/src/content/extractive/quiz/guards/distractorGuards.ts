@@ -1,3 +1,4 @@
+import { isSubset } from 'es-toolkit';
 import type { Sentence } from '../text/sentences.ts';
 import { calculateCoverage, createPhraseKey, listStems } from '../text/stems.ts';
 import { BLANK } from '../types.ts';
@@ -11,8 +12,9 @@ const WORD_INITIAL = /(?<![\p{L}\d])(?!(?:of|and|the|for)\b)\p{L}/giu;
 
 /** "Controls" and "common controls" would both be right, as would "DC" and "direct current". */
 export function overlapsOption(distractor: string, option: string): boolean {
-  const [distractorKey, optionKey] = [createPhraseKey(distractor), createPhraseKey(option)];
-  if (distractorKey.includes(optionKey) || optionKey.includes(distractorKey)) return true;
+  const distractorStems = createPhraseKey(distractor).split(' ');
+  const optionStems = createPhraseKey(option).split(' ');
+  if (isSubset(distractorStems, optionStems) || isSubset(optionStems, distractorStems)) return true;
   return createAcronym(distractor) === option || createAcronym(option) === distractor;
 }
 

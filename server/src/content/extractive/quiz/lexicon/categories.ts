@@ -11,9 +11,9 @@ const HEALTH = String.raw`
   adrenal cortex, adrenal medulla, anterior pituitary, posterior pituitary
   frontal lobe, parietal lobe, temporal lobe, occipital lobe
   left atrium, right atrium, left ventricle, right ventricle
-  mitral, tricuspid, aortic, pulmonic @ valve
+  mitral, tricuspid, aortic, pulmonic @ # valve
   aorta, pulmonary artery, pulmonary vein, vena cava
-  apical, radial, carotid, brachial, femoral @ pulse|artery
+  apical, radial, carotid, brachial, femoral @ # (pulse|artery)
   deltoid, vastus lateralis, ventrogluteal, dorsogluteal
   sodium, potassium, calcium, magnesium, phosphate
   hypokalemia, hyperkalemia, hyponatremia, hypernatremia, hypocalcemia, hypercalcemia, hypomagnesemia
@@ -34,19 +34,19 @@ const HEALTH = String.raw`
   IgA, IgE, IgG, IgM, IgD
   orally, intravenously, subcutaneously, intramuscularly, sublingually
   intravenous, subcutaneous, intramuscular, intradermal, sublingual
-  supine, prone, side-lying, Trendelenburg, high Fowler's @ position|patient|client
-  airborne, droplet, contact, neutropenic @ (airborne|droplet|contact) precautions
+  supine, prone, side-lying, Trendelenburg, high Fowler's @ # position|(patient|client) #
+  airborne, droplet, contact, neutropenic @ # precautions
   first trimester, second trimester, third trimester, postpartum period
   once a day, twice a day, three times a day, four times a day
   once daily, twice daily, three times daily, four times daily
-  rapid-acting, short-acting, intermediate-acting, long-acting
+  rapid-acting, short-acting, intermediate-acting, long-acting @ # insulin|is #
   ototoxicity, hepatotoxicity, cardiotoxicity, phototoxicity
   P wave(s), T wave(s), U wave(s), Q wave(s)
 `;
 
 const SCIENCE = String.raw`
   mitochondria, ribosomes, lysosomes, chloroplasts, vacuoles
-  nucleus, cytoplasm, Golgi apparatus, endoplasmic reticulum, cell membrane @ cell|DNA|RNA|glycolysis|protein
+  nucleus, cytoplasm, Golgi apparatus, endoplasmic reticulum, cell membrane @ cell|DNA|RNA|gene|glycolysis|protein
   prophase, metaphase, anaphase, telophase, interphase
   mitosis, meiosis, apoptosis, glycolysis, osmosis, photosynthesis
   transcription, translation, replication, splicing @ DNA|RNA|gene|ribosome
@@ -55,11 +55,11 @@ const SCIENCE = String.raw`
   glucose, fructose, lactose, sucrose
   oxygen, nitrogen, hydrogen, carbon dioxide, helium, methane
   proton(s), neutron(s), electron(s), photon(s), neutrino(s)
-  covalent, ionic, metallic, hydrogen @ bond
+  covalent, ionic, metallic, hydrogen @ # bond
   conduction, convection, radiation, evaporation, condensation, sublimation @ heat|water|vapor
   reflection, refraction, diffraction, polarization @ light|wave
-  velocity, acceleration, momentum, displacement
-  gravitational, electromagnetic, frictional, nuclear @ force
+  velocity, acceleration, momentum, displacement @ mass|motion|rate of change
+  gravitational, electromagnetic, frictional, nuclear @ # force
   kinetic energy, potential energy, thermal energy, chemical energy
   resistance, capacitance, inductance, voltage @ circuit|current|electric|ohm
   ohm(s), volt(s), ampere(s), watt(s), farad(s), joule(s) @ ^\D*$
@@ -68,17 +68,17 @@ const SCIENCE = String.raw`
   troposphere, stratosphere, mesosphere, ionosphere
   cumulus, stratus, cirrus, cumulonimbus
   Mercury, Venus, Mars, Jupiter, Saturn, Neptune @ planet|orbit|sun|moon
-  median, mean, mode, range @ \b(the|sample|population) (median|mean)\b
+  median, mean, mode, range @ (?=.*(average|middle|outlier|skew|frequent)).*\bthe #
   standard deviation, standard error, interquartile range, sample size
-  normal, binomial, uniform, exponential, Poisson @ (normal|binomial|uniform|exponential|Poisson) distribution
-  normally, uniformly, exponentially, binomially @ ly distributed
-  real, imaginary, rational, positive @ (is|are|always|be) (real|imaginary)\b
+  normal, binomial, uniform, exponential, Poisson @ # distribution
+  normally, uniformly, exponentially, binomially @ # distributed
+  real, imaginary, rational, integers @ (?=.*(complex|value|root|number)).*\b(are|always|be) #[.,;]
 `;
 
 const COMPUTING = String.raw`
-  confidentiality, integrity, availability, non-repudiation @ confidentiality|triad|hash|encrypt|signature|denial
+  confidentiality, integrity, availability, non-repudiation @ triad|hash|encrypt|signature|denial
   authentication, authorization, accounting, encryption @ identity|password|credential|permission
-  physical, data link, network, transport, session, presentation, application @ (physical|link|network|transport|session|presentation|application) layer
+  physical, data link, network, transport, session, presentation, application @ # layer
   TCP, UDP, ICMP, ARP
   DNS, DHCP, SNMP, SMTP, NTP, LDAP
   SSH, Telnet, FTP, RDP
@@ -89,12 +89,11 @@ const COMPUTING = String.raw`
   router(s), hub(s), repeater(s), firewall(s), modem(s) @ network|traffic|packet
   phishing, vishing, smishing, tailgating, spoofing
   worm(s), trojan(s), rootkit(s), keylogger(s) @ malware|network|software|computer
-  preventive, detective, corrective, deterrent, compensating @ control
+  preventive, detective, corrective, deterrent, compensating @ # control
   public cloud, private cloud, hybrid cloud, community cloud
-  full, incremental, differential, synthetic @ (full|incremental|differential) backup
+  full, incremental, differential, synthetic @ # backup
   hot site(s), warm site(s), cold site(s), mobile site(s)
   object storage, block storage, file storage, tape storage
-  latency, throughput, jitter, packet loss
   at rest, in transit, in use, at disposal @ data|encrypt
   JSON, XML, CSV, HTML
   stack(s), queue(s), heap(s), linked list(s) @ first.in|last.in|LIFO|FIFO|data structure
@@ -112,23 +111,27 @@ const BUSINESS_AND_LAW = String.raw`
   joint tenancy, tenancy in common, tenancy by the entirety, community property
   quitclaim deed(s), general warranty deed(s), special warranty deed(s), trust deed(s)
   void, voidable, unenforceable, executory @ contract
-  negligence, battery, assault, defamation @ tort|liab|consent|duty
+  negligence, battery, assault, defamation @ \b(tort|liab|consent|duty)
   autonomy, beneficence, nonmaleficence, veracity, fidelity @ ethic|principle|patient|client
-  avoidance, mitigation, transference, acceptance @ risk (avoidance|transference)
-  legislative, executive, judicial, administrative @ (legislative|executive|judicial) (branch|power)
+  avoidance, mitigation, transference, acceptance @ risk # (is|means)
+  legislative, executive, judicial, administrative @ # (branch|power)
   product owner, scrum master, project sponsor, development team
 `;
 
 const GENERAL = String.raw`
-  north, south, east, west @ \b(north|south|east|west) of\b|to the (north|south|east|west)\b
+  north, south, east, west @ # of\b|to the #
+  increases, decreases, stays the same, drops to zero @ \b(as|when|if)\b.* #[.;]
+  rises, falls, stays the same, drops to zero @ \b(as|when|if)\b.* #[.;]
+  goes up, goes down, stays flat, drops to zero @ \b(as|when|if)\b.* #[.;]
+  higher, lower, unchanged, zero @ \b(as|when|if)\b.*\b(is|are|be) #[.,;]
   northeast, northwest, southeast, southwest
   Africa, Asia, Europe, South America, North America
-  Atlantic, Pacific, Indian, Arctic @ ocean
-  Dutch, French, Spanish, Portuguese, British, German, Italian
+  Atlantic, Pacific, Indian, Arctic @ # ocean
+  Dutch, French, Spanish, Portuguese, British, German, Italian @ # (explorer|scientist|physicist|chemist|engineer|philosopher)
   Latin, Greek, Arabic, Sanskrit
-  weekly, monthly, quarterly, annually @ (weekly|monthly|quarterly|annually)[.,;]
-  red, green, yellow, blue, orange @ colou?r|light|urine|vision|halo|wire|flag
-  lift, drag, thrust, weight @ \b(lift|drag|thrust)\b
+  weekly, monthly, quarterly, annually @ #[.,;]
+  red, green, yellow, blue, orange @ # (colou?r|light|urine|vision|halo|wire)
+  lift, drag, thrust, weight @ \b(lift|drag|thrust|wings?|propellers?)\b
   aileron(s), rudder(s), elevator(s), flap(s) @ pitch|roll|yaw|wing
 `;
 

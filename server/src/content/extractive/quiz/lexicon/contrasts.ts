@@ -7,8 +7,15 @@ export const CONTRASTS = String.raw`
   reduce(s), increase(s)
   reduced, increased
   raises, lowers
-  rise(s), fall(s) @ \b(rises?|falls?)( and|[.,;])
-  widen(s), narrow(s) @ widen|narrows
+  rise(s), fall(s) @ #( and|[.,;])
+  widen(s), narrow(s) @ # the
+  slows, speeds up
+  strengthen(s), weaken(s)
+  shorten(s), lengthen(s)
+  goes up, goes down
+  inside, outside @ # (of |the )
+  active, passive @ # (transport|immunity|attack)
+  physical, logical @ # (address|topology|access)
   dilate(s), constrict(s)
   stimulate(s), inhibit(s)
   activate, suppress
@@ -21,63 +28,55 @@ export const CONTRASTS = String.raw`
   high, low
   larger, smaller
   largest, smallest
-  large, small @ \blarge\b|\b(is|are) small\b
-  longer, shorter @ (?<!no )longer|shorter
+  longer, shorter @ (?<!no )#
   wider, narrower
   faster, slower
   stronger, weaker
   heavier, lighter
   older, younger
   warm, cold
-  more, less @ \b(more|less) (?!than|of)
   greater than, less than
   more than, less than
-  maximum, minimum @ (?<!at a )(maximum|minimum)
+  maximum, minimum @ (?<!at a )#
   before, after
   above, below
-  inside, outside
   internal, external
   inbound, outbound
   input(s), output(s)
   upstream, downstream
   horizontal, vertical
   horizontally, vertically
-  left, right @ \b(the|to) (left|right)\b(?! to)
   clockwise, counterclockwise
   northern, southern
   eastern, western
-  direct, indirect
   directly, inversely @ proportional
   positive, negative
   positively, negatively
   static, dynamic
-  fixed, variable @ (fixed|variable) (cost|rate|length|size|expense)
+  fixed, variable @ # (cost|rate|length|size|expense)
   temporary, permanent
   short-term, long-term
-  manual, automatic @ manual \w|automatic
+  manual, automatic @ # \w
   manually, automatically
   mandatory, optional
   enabled, disabled
   explicit, implicit
   public, private
-  physical, logical
   global, regional
   centralized, decentralized
-  hardware, software
   symmetric, asymmetric
   synchronous, asynchronous
   stateful, stateless
   connectionless, connection-oriented
   analog, digital
-  series, parallel @ circuit|resistor|connected|in parallel|in series
+  series, parallel @ circuit|resistor|connected
   parallel, perpendicular
-  scalar, vector @ scalar|quantit
-  active, passive
+  scalar, vector @ quantit
   qualitative, quantitative
   discrete, continuous @ variable|data|distribution
   dependent, independent
   null, alternative @ hypothes
-  sample, population @ (sample|population) (mean|proportion|variance|parameter|statistic)
+  sample, population @ # (mean|proportion|variance|parameter|statistic)
   one-sided, two-sided
   row(s), column(s)
   acute, chronic
@@ -100,7 +99,7 @@ export const CONTRASTS = String.raw`
   oxidation, reduction @ electron
   peak, trough @ level|dose
   males, females
-  debit(s), credit(s) @ debit
+  debit(s), credit(s) @ account|asset|liabilit|cash
   buyer(s), seller(s)
   lender(s), borrower(s)
   landlord(s), tenant(s)

@@ -3,6 +3,8 @@ import type { Span } from '../text/nounPhrases.ts';
 export interface PhraseMatch extends Span {
   /** The other members of the matched phrase's set, those listed nearest to it first. */
   siblings: string[];
+  /** The set's pattern names the words next to the phrase, so the siblings are known to fit them. */
+  isAnchored: boolean;
 }
 
 interface PhraseSet {
@@ -13,12 +15,14 @@ interface PhraseSet {
 
 const WORD = /[\p{L}\d]+(?:[-'’][\p{L}\d]+)*/gu;
 const MAX_PHRASE_WORD_COUNT = 4;
+const ANCHOR = '#';
 const PLURAL_MARK = '(s)';
 const CAPITALIZED_WORD = /\b\p{Lu}(?=\p{Ll})/gu;
 
 /**
  * `lexicon` has one set a line: its members, separated by commas, then optionally " @ " and a pattern that the
- * sentence must match. A member that ends in "(s)" stands for its singular and its plural.
+ * sentence must match, in which "#" is the member.
+ * A member that ends in "(s)" stands for its singular and its plural.
  */
 export function createPhraseMatcher(lexicon: string): (sentence: string) => PhraseMatch[] {
   const setsByMember = new Map<string, PhraseSet[]>();
@@ -31,9 +35,18 @@ export function createPhraseMatcher(lexicon: string): (sentence: string) => Phra
     const matches: PhraseMatch[] = [];
     for (const span of listPhraseSpans(sentence)) {
       const key = normalizeCase(sentence.slice(span.start, span.end));
-      const set = setsByMember.get(key)?.find(({ context }) => context.test(sentence));
+      const set = setsByMember
+        .get(key)
+        ?.find(({ context }) =>
+          context.test(`${sentence.slice(0, span.start)}${ANCHOR}${sentence.slice(span.end)}`),
+        );
       const isInsidePreviousMatch = span.start < (matches.at(-1)?.end ?? 0);
-      if (set && !isInsidePreviousMatch) matches.push({ ...span, siblings: listSiblings(set, key) });
+      if (set && !isInsidePreviousMatch)
+        matches.push({
+          ...span,
+          siblings: listSiblings(set, key),
+          isAnchored: set.context.source.includes(ANCHOR),
+        });
     }
     return matches;
   };

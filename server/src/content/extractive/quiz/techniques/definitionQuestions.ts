@@ -1,71 +1,54 @@
-import { orderBy, sum } from 'es-toolkit';
-import type { DefinitionFact, Fact } from '../../facts/types.ts';
-import { isPluralNoun } from '../../language/parseClause.ts';
+import type { DefinitionFact } from '../../facts/types.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
-import { capitalizeSentence, countWords, trimPunctuation } from '../../language/words.ts';
-import { calculateCoverage, listStems } from '../text/stems.ts';
-import { classifyLetterCase } from '../text/terms.ts';
+import { capitalizeSentence } from '../../language/words.ts';
+import { isPerson } from '../blanks/termFamilies.ts';
+import type { DocumentIndex } from '../indexDocument.ts';
+import { rankBy } from '../rankBy.ts';
+import type { GlossaryEntry } from '../text/glossary.ts';
+import { scoreNameSimilarity, scoreProximity } from '../text/similarity.ts';
+import { calculateCoverage } from '../text/stems.ts';
 import type { Proposal } from '../types.ts';
 
-const TERM_DECORATION = /^(?:an?|the) | ?\([^()]*\)|["“”]/gi;
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any) /i;
-const MAX_TERM_WORD_COUNT = 6;
-const MAX_DESCRIPTION_WORD_COUNT = 30;
 /** Two terms whose definitions share this much may be synonyms. */
 const SYNONYM_COVERAGE = 0.75;
+const MIN_DISTINCTIVE_STEM_COUNT = 4;
+const MISSING_STEM_BONUS = -12;
 
-export function proposeDefinition(fact: DefinitionFact, documentFacts: Fact[]): Proposal[] {
-  const term = getBareTerm(fact);
-  if (countWords(term) > MAX_TERM_WORD_COUNT) return [];
-  const description = shortenDefinition(fact.definition);
-  const stems = listStems(description);
-  const others = documentFacts
-    .filter((other) => other.kind === 'definition')
-    .filter((other) => calculateCoverage(stems, listStems(other.definition)) < SYNONYM_COVERAGE)
-    .map((other) => ({ term: getBareTerm(other), similarity: scoreSimilarity(fact, other) }));
+/** Asks for the term by its definition, with the document's other defined terms as the alternatives. */
+export function proposeDefinition(fact: DefinitionFact, { glossary }: DocumentIndex): Proposal[] {
+  const entry = glossary.find((candidate) => candidate.fact === fact);
+  if (!entry) return [];
   return [
     {
       technique: 'definition',
       fact,
-      conceptName: capitalizeSentence(term),
-      prompt: wordPrompt(description),
-      correctOption: term,
-      alternatives: orderBy(others, ['similarity'], ['desc']).map((other) => other.term),
+      conceptName: capitalizeSentence(entry.term),
+      prompt: wordPrompt(entry.description),
+      correctOption: entry.term,
+      listAlternatives: () => listConfusableTerms(entry, glossary),
       explanation: splitSentences(fact.text)[0] ?? fact.text,
-      bonus: 0,
+      bonus: MISSING_STEM_BONUS * Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - entry.descriptionStems.length),
     },
   ];
 }
 
-function getBareTerm({ term }: DefinitionFact): string {
-  return term.replace(TERM_DECORATION, '');
-}
-
-function shortenDefinition(definition: string): string {
-  const [sentence = definition] = splitSentences(definition);
-  const [firstClause = sentence] = sentence.split(/; (?![^(]*\))/);
-  return trimPunctuation(countWords(sentence) > MAX_DESCRIPTION_WORD_COUNT ? firstClause : sentence);
-}
-
 function wordPrompt(description: string): string {
-  if (!NOUN_PHRASE_OPENING.test(description)) return `What fits this description: “${description}”?`;
-  return `What is the name for ${description.replace(NOUN_PHRASE_OPENING, (word) => word.toLowerCase())}?`;
+  if (!NOUN_PHRASE_OPENING.test(description))
+    return `Which term fits this description: “${capitalizeSentence(description)}”?`;
+  return `What is the term for ${description.replace(NOUN_PHRASE_OPENING, (word) => word.toLowerCase())}?`;
 }
 
-/** Terms that look alike and are defined side by side are the ones that a learner confuses. */
-function scoreSimilarity(fact: DefinitionFact, other: DefinitionFact): number {
-  const [term, otherTerm] = [getBareTerm(fact), getBareTerm(other)];
-  const blockDistance = Math.abs((fact.blockIndexes[0] ?? 0) - (other.blockIndexes[0] ?? 0));
-  return sum([
-    3 * calculateCoverage(listStems(term), listStems(otherTerm)),
-    2 * Number(fact.headingPath.at(-1) === other.headingPath.at(-1)),
-    2 * Number(isAcronym(term) === isAcronym(otherTerm)),
-    Number(isPluralNoun(term) === isPluralNoun(otherTerm)),
-    -Math.abs(countWords(term) - countWords(otherTerm)) / 2,
-    -Math.log10(1 + blockDistance),
-  ]);
-}
-
-function isAcronym(term: string): boolean {
-  return classifyLetterCase(term) === 'acronym';
+function listConfusableTerms(
+  { fact, term, descriptionStems }: GlossaryEntry,
+  glossary: GlossaryEntry[],
+): string[] {
+  const others = glossary.filter(
+    (other) =>
+      isPerson(other.term) === isPerson(term) &&
+      calculateCoverage(descriptionStems, other.descriptionStems) < SYNONYM_COVERAGE,
+  );
+  const scoreEntry = (other: GlossaryEntry): number =>
+    scoreNameSimilarity(term, other.term) + scoreProximity(fact, other.fact);
+  return rankBy(others, scoreEntry).map((other) => other.term);
 }

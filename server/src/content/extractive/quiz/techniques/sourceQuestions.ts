@@ -3,7 +3,7 @@ import type { Fact, KeyedQuestionFact } from '../../facts/types.ts';
 import { tagTokens } from '../../language/tagTokens.ts';
 import { countWords } from '../../language/words.ts';
 import { varyValue } from '../blanks/varyValue.ts';
-import { nameSubject } from '../text/conceptName.ts';
+import { nameLeadingPhrase } from '../text/conceptName.ts';
 import { calculateCoverage, listStems } from '../text/stems.ts';
 import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
 
@@ -23,7 +23,7 @@ export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fa
   const bonus = prompt === fact.prompt ? 0 : REWORDED_BONUS;
   const question = {
     fact,
-    conceptName: nameSubject(prompt),
+    conceptName: nameLeadingPhrase(prompt),
     prompt,
     correctOption: fact.answer,
     explanation: fact.text,
@@ -32,16 +32,16 @@ export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fa
 
   const distractors = fact.distractors.filter((distractor) => !REFERS_TO_OPTIONS.test(distractor));
   if (distractors.length >= DISTRACTOR_COUNT)
-    return [{ ...question, technique: 'keyedQuestion', alternatives: distractors }];
+    return [{ ...question, technique: 'keyedQuestion', listAlternatives: () => distractors }];
 
   const variants = [...distractors, ...varyValue(fact.answer)];
   if (variants.length >= DISTRACTOR_COUNT)
-    return [{ ...question, technique: 'answeredQuestion', alternatives: variants }];
+    return [{ ...question, technique: 'answeredQuestion', listAlternatives: () => variants }];
 
-  const alternatives = [...distractors, ...listSimilarAnswers(fact, documentFacts)];
+  const listAlternatives = (): string[] => [...distractors, ...listSimilarAnswers(fact, documentFacts)];
   // A long answer to another question is easily recognized as off the subject.
   const borrowedBonus = bonus + BORROWED_ANSWERS_BONUS - countWords(fact.answer);
-  return [{ ...question, technique: 'answeredQuestion', alternatives, bonus: borrowedBonus }];
+  return [{ ...question, technique: 'answeredQuestion', listAlternatives, bonus: borrowedBonus }];
 }
 
 /** Returns the answers of the same grammatical form to other questions, the most closely related first. */

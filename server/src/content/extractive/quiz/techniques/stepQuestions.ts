@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { ListFact } from '../../facts/types.ts';
 import { countWords, formatSentence, trimPunctuation } from '../../language/words.ts';
-import { nameSubject } from '../text/conceptName.ts';
+import { nameLeadingPhrase } from '../text/conceptName.ts';
 import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
 
 /** Numbered lists often hold items whose order means nothing. */
@@ -23,13 +23,14 @@ export function proposeStepOrder(fact: ListFact): Proposal[] {
     {
       technique: 'stepOrder',
       fact,
-      conceptName: nameSubject(fact.leadIn),
+      conceptName: nameLeadingPhrase(fact.leadIn),
       prompt: `${formatSentence(fact.leadIn)} ${question}`,
       correctOption: step,
-      alternatives: sortBy(
-        steps.map((text, position) => ({ text, distance: Math.abs(position - index) })),
-        ['distance'],
-      ).map(({ text }) => text),
+      listAlternatives: () =>
+        sortBy(
+          steps.map((text, position) => ({ text, distance: Math.abs(position - index) })),
+          ['distance'],
+        ).map(({ text }) => text),
       explanation: fact.text,
       bonus: 0,
     },

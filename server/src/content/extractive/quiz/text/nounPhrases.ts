@@ -1,3 +1,4 @@
+import { parseClause } from '../../language/parseClause.ts';
 import { tagTokens, type Token } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
 
@@ -14,11 +15,12 @@ export interface NounPhrase extends Span {
 }
 
 const NOUN_TAGS = createWordSet('NOUN PROPN');
+const OBJECT_OPENERS = createWordSet('a an the its their how');
 const PHRASE_WORD = /^\p{L}[\p{L}\d-]*$/u;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 const PARTICIPLE = /(?:ing|ed)$/;
 const ATTACHED_TEXT = /^(?:[/'’+&-]|\.\w| \d)/;
-const ATTACHED_PREFIX = /(?:[/&-]|\d |['’]s )$/;
+const ATTACHED_PREFIX = /(?:[/&-]|\d ?|['’]s )$/;
 /** Modifiers that describe or count a thing without naming a kind of it. */
 const DESCRIPTIVE_WORDS = createWordSet(`
   acceptable accurate actual additional adequate applicable appropriate associated available bad best better certain
@@ -27,16 +29,26 @@ const DESCRIPTIVE_WORDS = createWordSet(`
   greater important intended key least less likely main many more most much multiple necessary new next numerous other
   overall own particular possible potential previous proper reasonable recent related relevant required respective
   resulting same selected several significant similar simple single specific such sufficient suitable timely typical
-  useful usual various whole
+  useful usual various whole correct organizational primary proposed responsible safe
+`);
+
+/** Nouns so general that two phrases ending in one need not be the same kind of thing. */
+const VAGUE_NOUNS = createWordSet(`
+  ability activity amount approach area aspect basis case change concept condition consideration detail effect effort
+  element example fact factor form idea information issue item kind level lot manner matter need number one option part
+  people period place point problem purpose range reason result role set situation term thing time type use value
+  variety way work year facility individual organization person
 `);
 
 export function findNounPhrases(sentence: string): NounPhrase[] {
   const tokens = tagTokens(sentence);
+  const mainVerb = parseClause(sentence)?.verb;
   const runs: Token[][] = [[]];
   for (const [index, token] of tokens.entries()) {
     const isInPhrase =
       isCompoundPart(token, sentence) || isNounOrModifier(token) || isAttributiveParticiple(tokens, index);
-    if (isInPhrase) runs.at(-1)?.push(token);
+    const isVerb = token.start === mainVerb?.start || isMistaggedVerb(tokens, index);
+    if (isInPhrase && !isVerb) runs.at(-1)?.push(token);
     else runs.push([]);
   }
   return runs.flatMap((run) => createNounPhrase(run, sentence) ?? []);
@@ -44,6 +56,14 @@ export function findNounPhrases(sentence: string): NounPhrase[] {
 
 export function isNoun({ pos }: Token): boolean {
   return NOUN_TAGS.has(pos);
+}
+
+export function isVagueNoun(lemma: string): boolean {
+  return VAGUE_NOUNS.has(lemma);
+}
+
+export function isDescriptiveWord(word: string): boolean {
+  return DESCRIPTIVE_WORDS.has(word.toLowerCase());
 }
 
 function createNounPhrase(run: Token[], sentence: string): NounPhrase | undefined {
@@ -57,7 +77,7 @@ function createNounPhrase(run: Token[], sentence: string): NounPhrase | undefine
 
 function isNounOrModifier(token: Token): boolean {
   if (!PHRASE_WORD.test(token.text)) return false;
-  return isNoun(token) || (token.pos === 'ADJ' && !DESCRIPTIVE_WORDS.has(token.text.toLowerCase()));
+  return isNoun(token) || (token.pos === 'ADJ' && !isDescriptiveWord(token.text));
 }
 
 /** True for each of the three tokens of "long-acting". */
@@ -70,6 +90,11 @@ function isCompoundPart({ text, start, end }: Token, sentence: string): boolean 
 /** True for "authorizing" in "the authorizing official". */
 function isAttributiveParticiple(tokens: readonly Token[], index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
-  if (!token || !next || previous?.pos !== 'DET' || DESCRIPTIVE_WORDS.has(token.text)) return false;
+  if (!token || !next || previous?.pos !== 'DET' || isDescriptiveWord(token.text)) return false;
   return token.pos === 'VERB' && PARTICIPLE.test(token.text) && isNounOrModifier(next);
+}
+
+/** The tagger reads "signs" in "the sponsor signs the charter" as a noun. */
+function isMistaggedVerb(tokens: readonly Token[], index: number): boolean {
+  return OBJECT_OPENERS.has(tokens[index + 1]?.text ?? '');
 }

@@ -1,12 +1,11 @@
-import { parseClause } from '../../language/parseClause.ts';
 import type { Span } from './nounPhrases.ts';
 
 const OPEN_PARENTHESIS = /\([^)]*$/;
 const EXAMPLE_INTRODUCTION = /\b(?:such as|includ(?:es?|ing)|e\.g\.|for (?:example|instance)|like)[ ,:]/i;
 const CONJUNCTION_BEFORE = /(?:\b(?:and|or|nor|versus|vs\.?) |[/&] ?)(?:an? |the )?$/i;
 const CONJUNCTION_AFTER = /^(?: \([^)]*\))?(?:(?:,(?: [\w'’-]+){1,4})*,? (?:and|or|nor|versus|vs)\b| ?[/&])/i;
-const NAMING_PHRASE = /\b(?:called|known as|termed|referred to as|named) (?:an? |the )?["“]?$/i;
-const SUBJECT_DECORATION = /^(?:an?|the) | \([^)]*\)$/gi;
+const NAMING_PHRASE =
+  /(?<!\b(?:not|also) )\b(?:called|known as|termed|referred to as|named) (?:an? |the )?["“]?$/i;
 const CLAUSE_END = /^(?: \([^)]*\))?["”]?[.;]/;
 
 export function isInParentheses(sentence: string, { start }: Span): boolean {
@@ -24,10 +23,6 @@ export function isCoordinated(sentence: string, { start, end }: Span): boolean {
 
 export function isIntroducedByName(sentence: string, { start }: Span): boolean {
   return NAMING_PHRASE.test(sentence.slice(0, start));
-}
-
-export function isSubject(sentence: string, { start, end }: Span): boolean {
-  return parseClause(sentence)?.subject.replace(SUBJECT_DECORATION, '') === sentence.slice(start, end);
 }
 
 export function isAtClauseEnd(sentence: string, { end }: Span): boolean {

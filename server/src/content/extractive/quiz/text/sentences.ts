@@ -1,5 +1,6 @@
 import type { Fact } from '../../facts/types.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
+import { formatSentence } from '../../language/words.ts';
 import { createPhraseKey, listStems } from './stems.ts';
 
 export interface Sentence {
@@ -12,6 +13,10 @@ export interface Sentence {
 }
 
 export function listSentences(fact: Fact): Sentence[] {
+  // The items of a list that only a heading introduces are separate points about that heading.
+  if (fact.kind === 'list' && fact.leadIn === fact.headingPath.at(-1)) {
+    return fact.items.map((item) => createSentence(fact, formatSentence(`${fact.leadIn}: ${item}`), ''));
+  }
   return splitSentences(fact.text).map((text, index, texts) =>
     createSentence(fact, text, texts.slice(0, index).join(' ')),
   );

@@ -1,5 +1,5 @@
 import { isPluralNoun } from '../../language/parseClause.ts';
-import { findNounPhrases, type NounPhrase } from './nounPhrases.ts';
+import { findNounPhrases, isVagueNoun, type NounPhrase } from './nounPhrases.ts';
 import { isIntroducedByName } from './positions.ts';
 import type { Sentence } from './sentences.ts';
 import { createPhraseKey } from './stems.ts';
@@ -19,16 +19,20 @@ export interface Term {
   takesArticle: boolean;
   /** The document defines the term, introduces it by name or has it as a heading. */
   isKeyTerm: boolean;
-  /** The positions, among the document's sentences, of those that mention the term. */
-  sentenceIndexes: number[];
+  mentionCount: number;
 }
 
 interface Mention {
   phrase: NounPhrase;
   sentence: string;
-  sentenceIndex: number;
 }
 
+const KEY_TERM_SCORE = 6;
+const PASSING_MENTION_SCORE = -12;
+/** "Sterilization" more often names a concept than "the kit" or "tools" does. */
+const ABSTRACT_WORD_SCORE = -4;
+const COUNTABLE_WORD_SCORE = -16;
+const VAGUE_TERM_SCORE = -25;
 const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
 const INITIAL_CAPITAL = /^\p{Lu}/u;
 const SENTENCE_CASE = /^\p{Lu}\p{Ll}[\p{Ll}-]*(?: \P{Lu}.*| \p{Lu}(?!\p{Ll}).* \p{Ll}+)?$/u;
@@ -38,13 +42,23 @@ export function followsArticle(sentence: string, start: number): boolean {
   return ARTICLE_BEFORE.test(sentence.slice(0, start));
 }
 
+/** Positive for a term that the document teaches, and negative for a phrase that it only uses. */
+export function scoreProminence(term: Term | undefined): number {
+  if (!term) return PASSING_MENTION_SCORE;
+  if (term.isKeyTerm) return KEY_TERM_SCORE;
+  if (isVagueNoun(term.headLemma)) return VAGUE_TERM_SCORE;
+  const isPlainWord = term.letterCase === 'lowerCase' && !term.text.includes(' ');
+  if (!isPlainWord) return term.mentionCount === 1 ? PASSING_MENTION_SCORE : 0;
+  return term.isPlural || term.takesArticle ? COUNTABLE_WORD_SCORE : ABSTRACT_WORD_SCORE;
+}
+
 /** Returns the noun phrases of `sentences` by key. */
 export function indexTerms(sentences: Sentence[]): Map<string, Term> {
   const mentionsByKey = new Map<string, [Mention, ...Mention[]]>();
-  for (const [sentenceIndex, { text: sentence }] of sentences.entries()) {
+  for (const { text: sentence } of sentences) {
     for (const phrase of findNounPhrases(sentence)) {
       const key = createPhraseKey(phrase.text);
-      mentionsByKey.set(key, [{ phrase, sentence, sentenceIndex }, ...(mentionsByKey.get(key) ?? [])]);
+      mentionsByKey.set(key, [{ phrase, sentence }, ...(mentionsByKey.get(key) ?? [])]);
     }
   }
   const labels = sentences.flatMap(({ fact }) => [
@@ -77,7 +91,7 @@ function createTerm(key: string, mentions: [Mention, ...Mention[]], labelKeys: S
     takesArticle: articleCount * 2 >= mentions.length,
     isKeyTerm:
       labelKeys.has(key) || mentions.some((mention) => isIntroducedByName(mention.sentence, mention.phrase)),
-    sentenceIndexes: mentions.map(({ sentenceIndex }) => sentenceIndex),
+    mentionCount: mentions.length,
   };
 }
 

@@ -1,5 +1,5 @@
 import type { SourceBlock } from '../../../../extraction/types.ts';
-import { isGenericTitle } from '../../../partition/titleText.ts';
+import { isAspectTitle, isGenericTitle } from '../../../partition/titleText.ts';
 import { findQuantityProblems } from '../../../validation/findQuantityProblems.ts';
 import type { Fact } from '../../facts/types.ts';
 import { capitalizeSentence, countWords } from '../../language/words.ts';
@@ -8,9 +8,7 @@ import { calculateCoverage, listStems } from './stems.ts';
 const MAX_TOPIC_WORD_COUNT = 9;
 /** A statement that has this share of a heading's words already names its topic. */
 const NAMED_TOPIC_COVERAGE = 0.6;
-/** A heading such as "Side effects" needs the heading above it to say of what. */
-const ASPECT_HEADING =
-  /^(?:\w+ )?(?:effects|reactions|dosage|dosing|contraindications|indications|interactions|considerations|teaching|monitoring|symptoms|signs|treatment|causes|diagnosis|benefits|advantages|disadvantages|features|limits|limitations|pricing|types|uses|use cases|steps|requirements|properties|history)$/i;
+const NON_TOPIC_HEADING = /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|readers)$|[?=]/i;
 
 /** Returns the headings that could give `fact` its scope, innermost first. */
 export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
@@ -18,9 +16,10 @@ export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
   const headings = fact.headingPath.filter(
     (heading) => isTopicHeading(heading) && hasSupportedQuantities(heading, fact, blocks),
   );
-  const topics = headings.map((heading, index) => {
+  const topics = headings.flatMap((heading, index) => {
     const parent = headings[index - 1];
-    return parent && ASPECT_HEADING.test(heading) ? `${parent}, ${heading.toLowerCase()}` : heading;
+    if (!isAspectTitle(heading)) return heading;
+    return parent ? `${parent}, ${heading.toLowerCase()}` : [];
   });
   return topics.reverse();
 }
@@ -33,9 +32,10 @@ export function addTopic(text: string, topic: string | undefined): string {
 }
 
 function isTopicHeading(heading: string): boolean {
-  const wordCount = countWords(heading);
   return (
-    wordCount > 0 && wordCount <= MAX_TOPIC_WORD_COUNT && !isGenericTitle(heading) && !heading.endsWith('?')
+    countWords(heading) <= MAX_TOPIC_WORD_COUNT &&
+    !isGenericTitle(heading) &&
+    !NON_TOPIC_HEADING.test(heading)
   );
 }
 

@@ -1,0 +1,58 @@
+import { countBy } from 'es-toolkit';
+import { isAspectTitle } from '../../../partition/titleText.ts';
+import type { DefinitionFact, Fact } from '../../facts/types.ts';
+import { splitSentences } from '../../language/splitSentences.ts';
+import { countWords, trimPunctuation } from '../../language/words.ts';
+import { createPhraseKey, listStems } from './stems.ts';
+
+export interface GlossaryEntry {
+  fact: DefinitionFact;
+  /** Without an article or an abbreviation. */
+  term: string;
+  /** The main clause of the definition. */
+  description: string;
+  descriptionStems: string[];
+}
+
+const TERM_DECORATION = /^(?:an?|the) | ?\([^()]*\)|["“”]/gi;
+const NUMBERED_DIVISION = /^(?:task|domain|step|chapter|part|section|table|figure|question|week|day) \S*\d/i;
+const SECOND_CLAUSE = /(?:, (?:although|but|so|and (?:is|are|it))| and (?:is|are)) .*/;
+const SEMICOLON_OUTSIDE_PARENTHESES = /; (?![^(]*\))/;
+const LOWER_CASE_CONTENT_WORD = /(?:^| )\p{Ll}{4}/u;
+const MAX_TERM_WORD_COUNT = 6;
+const MAX_DESCRIPTION_WORD_COUNT = 30;
+/** A label that recurs more often, such as "Owner:", names a field and not a term. */
+const MAX_LABEL_COUNT = 2;
+
+/** Returns the definitions among `facts` that define a real term. */
+export function listGlossaryEntries(facts: Fact[]): GlossaryEntry[] {
+  const entries = facts.filter((fact) => fact.kind === 'definition').map(createEntry);
+  const labelCounts = countBy(entries, ({ term }) => createPhraseKey(term));
+  return entries.filter(
+    ({ term, description }) =>
+      isTerm(term) &&
+      (labelCounts[createPhraseKey(term)] ?? 0) <= MAX_LABEL_COUNT &&
+      // A description in title case spells out an abbreviation, or is a name.
+      LOWER_CASE_CONTENT_WORD.test(description),
+  );
+}
+
+export function isTerm(text: string): boolean {
+  return countWords(text) <= MAX_TERM_WORD_COUNT && !NUMBERED_DIVISION.test(text) && !isAspectTitle(text);
+}
+
+function createEntry(fact: DefinitionFact): GlossaryEntry {
+  const description = shortenDefinition(fact.definition);
+  return {
+    fact,
+    term: fact.term.replace(TERM_DECORATION, ''),
+    description,
+    descriptionStems: listStems(description),
+  };
+}
+
+function shortenDefinition(definition: string): string {
+  const [sentence = ''] = splitSentences(definition.replace(SECOND_CLAUSE, ''));
+  const [firstClause = ''] = sentence.split(SEMICOLON_OUTSIDE_PARENTHESES);
+  return trimPunctuation(countWords(sentence) > MAX_DESCRIPTION_WORD_COUNT ? firstClause : sentence);
+}
