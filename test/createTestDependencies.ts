@@ -1,21 +1,26 @@
 import type { AppDependencies } from '@/dependencies/AppDependencies';
 
+import { FakeBilling } from '../dev/FakeBilling';
 import { FakeDateTimePicker } from './doubles/FakeDateTimePicker';
 import { FakeDialogs } from './doubles/FakeDialogs';
 import { FakeFileUploader } from './doubles/FakeFileUploader';
 import { FakeNetworkMonitor } from './doubles/FakeNetworkMonitor';
 import { FakeNotifications } from './doubles/FakeNotifications';
+import { FakePdfViewer } from './doubles/FakePdfViewer';
+import { InMemoryFakeStore } from './doubles/InMemoryFakeStore';
 import { InMemoryTokenStore } from './doubles/InMemoryTokenStore';
 import { StubApi } from './doubles/StubApi';
 import { StubPdfPicker } from './doubles/StubPdfPicker';
 
-/** AppDependencies made of test doubles, plus the StubApi behind `sendRequest`. */
+/** AppDependencies made of test doubles, plus the StubApi behind `sendRequest` and the store behind `billing`. */
 export function createTestDependencies() {
   const networkMonitor = new FakeNetworkMonitor();
   const api = new StubApi(networkMonitor);
+  const fakeStore = new InMemoryFakeStore();
   const dependencies = {
     apiUrl: 'https://api.test',
     sendRequest: api.sendRequest,
+    billing: new FakeBilling(fakeStore),
     DateTimePicker: FakeDateTimePicker,
     dialogs: new FakeDialogs(),
     errorReporter: { captureError: jest.fn() },
@@ -23,8 +28,9 @@ export function createTestDependencies() {
     networkMonitor,
     notifications: new FakeNotifications(),
     pdfPicker: new StubPdfPicker(),
+    PdfViewer: FakePdfViewer,
     tokenStore: new InMemoryTokenStore(),
   } satisfies AppDependencies;
 
-  return { ...dependencies, api };
+  return { ...dependencies, api, fakeStore };
 }

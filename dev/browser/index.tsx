@@ -4,12 +4,15 @@ import { ExpoPdfPicker } from '@/adapters/ExpoPdfPicker';
 import { registerApp } from '@/registerApp';
 
 import { consoleErrorReporter } from '../consoleErrorReporter';
+import { FakeBilling } from '../FakeBilling';
 import { API_PORT } from '../ports';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserDialogs } from './BrowserDialogs';
+import { BrowserFakeStore } from './BrowserFakeStore';
 import { BrowserFileUploader } from './BrowserFileUploader';
 import { BrowserNetworkMonitor } from './BrowserNetworkMonitor';
 import { BrowserNotifications } from './BrowserNotifications';
+import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { BrowserTokenStore } from './BrowserTokenStore';
 
 // The browser tests run their own server on another port.
@@ -18,6 +21,7 @@ const apiPort = process.env.EXPO_PUBLIC_PREVIEW_API_PORT ?? API_PORT;
 registerApp({
   apiUrl: `http://${window.location.hostname}:${apiPort}`,
   sendRequest: (request, options) => fetch(request, options),
+  billing: new FakeBilling(new BrowserFakeStore()),
   DateTimePicker: BrowserDateTimePicker,
   dialogs: new BrowserDialogs(),
   errorReporter: consoleErrorReporter,
@@ -25,5 +29,6 @@ registerApp({
   networkMonitor: new BrowserNetworkMonitor(),
   notifications: new BrowserNotifications(),
   pdfPicker: new ExpoPdfPicker(),
+  PdfViewer: BrowserPdfViewer,
   tokenStore: new BrowserTokenStore(),
 });

@@ -6,7 +6,9 @@ import { ExpoNetworkMonitor } from './ExpoNetworkMonitor';
 import { ExpoNotifications } from './ExpoNotifications';
 import { ExpoPdfPicker } from './ExpoPdfPicker';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativePdfViewer } from './NativePdfViewer';
 import { SecureTokenStore } from './SecureTokenStore';
+import { UnavailableBilling } from './UnavailableBilling';
 
 type DeviceOptions = Pick<AppDependencies, 'apiUrl' | 'errorReporter'>;
 
@@ -14,6 +16,7 @@ export function createDeviceDependencies({ apiUrl, errorReporter }: DeviceOption
   return {
     apiUrl,
     sendRequest: (request, options) => fetch(request, options),
+    billing: new UnavailableBilling(),
     DateTimePicker: NativeDateTimePicker,
     dialogs: new AlertDialogs(),
     errorReporter,
@@ -21,6 +24,7 @@ export function createDeviceDependencies({ apiUrl, errorReporter }: DeviceOption
     networkMonitor: new ExpoNetworkMonitor(),
     notifications: new ExpoNotifications(),
     pdfPicker: new ExpoPdfPicker(),
+    PdfViewer: NativePdfViewer,
     tokenStore: new SecureTokenStore(),
   };
 }

@@ -1,3 +1,4 @@
+import { BillingError, type BillingErrorCode } from '@/dependencies/Billing';
 import {
   MAX_PASTE_LENGTH,
   MAX_PDF_MEGABYTES,
@@ -13,7 +14,7 @@ const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 const SERVER_ERROR_MESSAGE = 'Something went wrong on our side. Please try again in a moment.';
 const NETWORK_ERROR_MESSAGE = 'We can’t reach Rehear. Check your connection and try again.';
 
-const ERROR_MESSAGES: Record<ErrorCode, string> = {
+const ERROR_MESSAGES: Record<ErrorCode | BillingErrorCode, string> = {
   answerUnavailable: 'We couldn’t answer just now, and this question wasn’t counted. Please try again.',
   askLimitReached: 'You’ve used your free questions for this document.',
   codeAttemptsExceeded: 'That was too many tries. Send yourself a new code.',
@@ -33,6 +34,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   mediaUnavailable: SERVER_ERROR_MESSAGE,
   notFound: 'This is no longer here. It may have been deleted.',
   proRequired: 'You need Rehear Pro for this.',
+  purchaseFailed: 'The purchase didn’t go through, and you weren’t charged.',
   purchaseInvalid: 'The store couldn’t confirm this purchase.',
   rangeNotSatisfiable: UNEXPECTED_ERROR_MESSAGE,
   rateLimited: 'That was too many requests.',
@@ -90,6 +92,9 @@ export function getErrorCodeMessage(code: ErrorCode): string {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) {
     return `${getErrorCodeMessage(error.code)} ${getDetailsMessage(error.details)}`.trim();
+  }
+  if (error instanceof BillingError) {
+    return ERROR_MESSAGES[error.code];
   }
   return error instanceof NetworkError ? NETWORK_ERROR_MESSAGE : UNEXPECTED_ERROR_MESSAGE;
 }

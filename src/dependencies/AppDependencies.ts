@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './Billing';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { Dialogs } from './Dialogs';
 import type { ErrorReporter } from './ErrorReporter';
@@ -7,6 +8,7 @@ import type { FileUploader } from './FileUploader';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { Notifications } from './Notifications';
 import type { PdfPicker } from './PdfPicker';
+import type { PdfViewerProps } from './PdfViewer';
 import type { TokenStore } from './TokenStore';
 
 /** What the app needs from its platform. An entry point builds these and passes them to `registerApp`. */
@@ -14,6 +16,7 @@ export interface AppDependencies {
   /** The server's address, without a trailing slash. */
   apiUrl: string;
   sendRequest: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
+  billing: Billing;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   dialogs: Dialogs;
   errorReporter: ErrorReporter;
@@ -21,5 +24,6 @@ export interface AppDependencies {
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
   pdfPicker: PdfPicker;
+  PdfViewer: ComponentType<PdfViewerProps>;
   tokenStore: TokenStore;
 }

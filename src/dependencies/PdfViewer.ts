@@ -2,6 +2,6 @@ export interface PdfViewerProps {
   url: string;
   /** 1-based. */
   initialPageNumber: number;
-  onPageChange(pageNumber: number): void;
+  onPageChange(pageNumber: number, pageCount: number): void;
   onError(): void;
 }

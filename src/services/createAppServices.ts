@@ -3,17 +3,20 @@ import type { QueryClient } from '@tanstack/react-query';
 import { accountQueryKey } from '@/data/account';
 import { createApiClient, type ApiClient } from '@/data/apiClient';
 import { courseListQueryKey } from '@/data/courses';
+import { invalidateCreditsOnJobProgress } from '@/data/jobs';
 import { createQueryClient } from '@/data/queryClient';
 import { QueryPersistence } from '@/data/QueryPersistence';
 import type { AppDependencies } from '@/dependencies/AppDependencies';
 
 import { Connectivity } from './connectivity/Connectivity';
+import { PurchaseService } from './purchases/PurchaseService';
 import { Session } from './session/Session';
 
 /** The objects that outlive every screen. Components reach them with `useServices`. */
 export interface AppServices {
   api: ApiClient;
   connectivity: Connectivity;
+  purchases: PurchaseService;
   queryClient: QueryClient;
   session: Session;
   /** Reads the network state and restores the stored session, which starts its user services. */
@@ -30,10 +33,14 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     new QueryPersistence({ ...dependencies, queryClient, queryKeys: [accountQueryKey, courseListQueryKey] }),
   );
 
+  const purchases = new PurchaseService({ ...dependencies, api, connectivity, queryClient });
+  session.addUserService(purchases);
+  invalidateCreditsOnJobProgress(queryClient);
+
   async function start(): Promise<void> {
     await connectivity.start().catch(dependencies.errorReporter.captureError);
     await session.restore();
   }
 
-  return { api, connectivity, queryClient, session, start };
+  return { api, connectivity, purchases, queryClient, session, start };
 }

@@ -6,7 +6,7 @@ import { NetworkError } from '@/data/errors';
 
 interface QueryErrorStateProps {
   title: string;
-  error: Error;
+  error: unknown;
   onRetry: () => void;
 }
 

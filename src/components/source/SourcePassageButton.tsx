@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { Passage } from '@/data/types';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -13,7 +14,7 @@ import { useTheme } from '@/theme/useTheme';
 interface SourcePassageButtonProps {
   documentId: string;
   /** The caller supplies the text, so the sheet needs no request and works offline. */
-  passage: { blockIndex: number; pageNumber: number | null; text: string };
+  passage: Passage;
 }
 
 export function SourcePassageButton({ documentId, passage }: SourcePassageButtonProps): ReactElement {

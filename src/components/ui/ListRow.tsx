@@ -5,6 +5,7 @@ import type { ColorName } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +20,18 @@ interface ListRowProps {
   trailing?: ReactNode;
   destructive?: boolean;
   disabled?: boolean;
+  /** Shows a spinner instead of the chevron and ignores presses. */
+  loading?: boolean;
+  /** Set for a row that shows or hides the content below it. */
+  expanded?: boolean;
   onPress?: () => void;
+}
+
+function getChevronName(expanded: boolean | undefined): IconName {
+  if (expanded === undefined) {
+    return 'chevron-right';
+  }
+  return expanded ? 'chevron-up' : 'chevron-down';
 }
 
 export function ListRow({
@@ -31,6 +43,8 @@ export function ListRow({
   trailing,
   destructive,
   disabled,
+  loading,
+  expanded,
   onPress,
 }: ListRowProps): ReactElement {
   const content = (
@@ -61,12 +75,17 @@ export function ListRow({
   return (
     <Touchable
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
-      disabled={disabled}
+      aria-busy={loading}
+      aria-expanded={expanded}
+      disabled={disabled || loading}
       onPress={onPress}
       style={styles.row}
     >
       {content}
-      {trailing === undefined && <Icon name="chevron-right" size={22} color="textSecondary" />}
+      {loading && <Spinner />}
+      {trailing === undefined && !loading && (
+        <Icon name={getChevronName(expanded)} size={22} color="textSecondary" />
+      )}
     </Touchable>
   );
 }

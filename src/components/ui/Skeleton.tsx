@@ -56,6 +56,25 @@ export function SkeletonGroup({ label, children }: SkeletonGroupProps): ReactEle
   );
 }
 
+interface SkeletonListProps {
+  label: string;
+  rowCount: number;
+  rowHeight: number;
+  /** The height of one more block above the rows. */
+  headerHeight?: number;
+}
+
+export function SkeletonList({ label, rowCount, rowHeight, headerHeight }: SkeletonListProps): ReactElement {
+  return (
+    <SkeletonGroup label={label}>
+      {headerHeight !== undefined && <Skeleton height={headerHeight} />}
+      {Array.from({ length: rowCount }, (_row, index) => (
+        <Skeleton key={index} height={rowHeight} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { gap: spacing.md },
 });

@@ -1,0 +1,1 @@
+export { CreditHistoryScreen as default } from '@/components/credit-history/CreditHistoryScreen';

@@ -1,0 +1,1 @@
+export { CreditPackScreen as default } from '@/components/credit-pack/CreditPackScreen';

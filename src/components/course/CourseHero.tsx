@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { CourseArtwork } from '@/components/ui/CourseArtwork';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { Course } from '@/data/types';
+import { sumLessonMinutes } from '@/domain/generation';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+import { formatCount, formatMinutes, joinDetails } from '@/utils/format';
+
+const ARTWORK_WIDTH_RATIO = 0.27;
+/** With larger text the title needs the whole width. */
+const MAX_FONT_SCALE_WITH_ARTWORK = 1.3;
+
+export function CourseHero({ course }: { course: Course }): ReactElement {
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isOffline = useIsOffline();
+
+  return (
+    <View style={[styles.hero, { backgroundColor: colors.primaryContainer }]}>
+      <Row gap="md">
+        <View style={styles.titles}>
+          <Text variant="overline" color="onPrimaryContainer">
+            {joinDetails([
+              formatCount(course.lessons.length, 'lesson'),
+              formatMinutes(sumLessonMinutes(course.lessons)),
+            ])}
+          </Text>
+          <Text role="heading" variant="subtitle" numberOfLines={4}>
+            {course.title}
+          </Text>
+        </View>
+        {fontScale <= MAX_FONT_SCALE_WITH_ARTWORK && (
+          <CourseArtwork courseId={course.id} width={width * ARTWORK_WIDTH_RATIO} />
+        )}
+      </Row>
+      <Row wrap>
+        <Button
+          pill
+          variant="surface"
+          icon="message-text-outline"
+          label="Ask AI"
+          disabled={isOffline}
+          onPress={() => router.push(`/documents/${course.documentId}/ask`)}
+        />
+        <Button
+          pill
+          variant="surface"
+          icon="file-document-outline"
+          label="Source"
+          disabled={isOffline}
+          onPress={() => router.push(`/documents/${course.documentId}/source`)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.lg, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
+  titles: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { EstimateSheet } from '@/components/generation/EstimateSheet';
+import { useGeneration } from '@/components/generation/useGeneration';
+import { Divider } from '@/components/ui/Divider';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { Course } from '@/data/types';
+import { getOutlinedLessons } from '@/domain/generation';
+
+import { CourseHero } from './CourseHero';
+import { CourseLoader } from './CourseLoader';
+import { CourseMenu } from './CourseMenu';
+import { GenerationPrompt } from './GenerationPrompt';
+import { PendingLessonRow } from './PendingLessonRow';
+import { ReadyLessonRow } from './ReadyLessonRow';
+
+export function CourseScreen({ courseId }: { courseId: string }): ReactElement {
+  return (
+    <CourseLoader
+      courseId={courseId}
+      title="Course"
+      renderCourse={(course) => <CourseContent course={course} />}
+    />
+  );
+}
+
+function CourseContent({ course }: { course: Course }): ReactElement {
+  const generation = useGeneration(course);
+  const [firstOutlinedLesson] = getOutlinedLessons(course);
+
+  return (
+    <Screen
+      scrollable={false}
+      backgroundColor="surface"
+      headerColor="primaryContainer"
+      header={<ScreenHeader trailing={<CourseMenu course={course} />} />}
+    >
+      <FlatList
+        data={course.lessons}
+        ListHeaderComponent={<CourseHero course={course} />}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item: lesson }) => (
+          <>
+            {lesson.id === firstOutlinedLesson?.id && (
+              <GenerationPrompt course={course} generation={generation} />
+            )}
+            {lesson.state === 'ready' ? (
+              <ReadyLessonRow lesson={lesson} />
+            ) : (
+              <PendingLessonRow lesson={lesson} generation={generation} />
+            )}
+          </>
+        )}
+      />
+      {generation.estimateSheetProps && <EstimateSheet {...generation.estimateSheetProps} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { LedgerEntry } from '@/data/types';
+import { formatNumber, joinDetails } from '@/utils/format';
+import { formatDate } from '@/utils/formatDate';
+
+function getEntryTitle({ type, courseTitle }: LedgerEntry): string {
+  const course = courseTitle ?? 'a deleted course';
+  const titles: Record<LedgerEntry['type'], string> = {
+    grant: 'Pro credits',
+    purchase: 'Credit pack',
+    reserve: `Reserved for ${course}`,
+    settle: `Audio made for ${course}`,
+    release: 'Unused credits returned',
+    expireRollover: 'Expired over the rollover limit',
+  };
+  return titles[type];
+}
+
+interface LedgerEntryRowProps {
+  entry: LedgerEntry;
+  /** Shows the title on one line, without the date. */
+  compact?: boolean;
+}
+
+/** A settle entry shows no amount: its reserve entry has already deducted those credits. */
+export function LedgerEntryRow({ entry, compact }: LedgerEntryRowProps): ReactElement {
+  const isSettlement = entry.type === 'settle';
+  const isIncrease = entry.amount > 0;
+  const magnitude = formatNumber(Math.abs(entry.amount));
+
+  return (
+    <Row accessible gap="lg">
+      <View style={styles.description}>
+        <Text numberOfLines={compact ? 1 : 3}>{getEntryTitle(entry)}</Text>
+        {!compact && (
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([
+              formatDate(new Date(entry.createdAt), new Date()),
+              isSettlement && `Used ${magnitude} of the reserved credits`,
+            ])}
+          </Text>
+        )}
+      </View>
+      {!isSettlement && (
+        <Text variant="bodyStrong" color={isIncrease ? 'success' : 'text'}>
+          {isIncrease ? `+${magnitude}` : `−${magnitude}`}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { flex: 1 },
+});

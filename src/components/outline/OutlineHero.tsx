@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { CourseArtwork } from '@/components/ui/CourseArtwork';
+import { Text } from '@/components/ui/Text';
+import type { Course } from '@/data/types';
+import { sumLessonMinutes } from '@/domain/generation';
+import { spacing } from '@/theme/tokens';
+import { formatCount, formatMinutes, joinDetails } from '@/utils/format';
+
+import { formatPageRange } from './formatPages';
+
+export function OutlineHero({ course }: { course: Course }): ReactElement {
+  const { lessons } = course;
+  const pageRange = formatPageRange(lessons[0]?.firstPageNumber, lessons.at(-1)?.lastPageNumber);
+
+  return (
+    <Card color="primaryContainer" style={styles.hero}>
+      <CourseArtwork courseId={course.id} width={124} />
+      <Text role="heading" variant="subtitle" centered numberOfLines={4}>
+        {course.title}
+      </Text>
+      <Text centered>
+        {joinDetails([
+          formatCount(lessons.length, 'lesson'),
+          `about ${formatMinutes(sumLessonMinutes(lessons))}`,
+          pageRange && `covers ${pageRange}`,
+        ])}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LessonBadge } from '@/components/course/LessonBadge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Lesson } from '@/data/types';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+import { formatMinutes, joinDetails } from '@/utils/format';
+
+import { LessonDetails } from './LessonDetails';
+
+interface OutlineLessonCardProps {
+  lesson: Lesson;
+  /** Shown below the lesson. It conveys the lesson's state, so it replaces the badge. */
+  action?: ReactElement;
+}
+
+export function OutlineLessonCard({ lesson, action }: OutlineLessonCardProps): ReactElement {
+  const { colors } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  return (
+    <Card>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.summary}>
+        <View style={[styles.number, { backgroundColor: colors.primaryContainer }]}>
+          <Text variant="label" color="onPrimaryContainer">
+            {lesson.index + 1}
+          </Text>
+        </View>
+        <View style={styles.titles}>
+          <Text variant="row">{lesson.title}</Text>
+          {lesson.topics.length > 0 && (
+            <Text variant="caption" color="textSecondary" numberOfLines={isExpanded ? undefined : 2}>
+              {joinDetails(lesson.topics)}
+            </Text>
+          )}
+          {!action && lesson.state !== 'outlined' && (
+            <View style={styles.badge}>
+              <LessonBadge status={lesson.state} />
+            </View>
+          )}
+        </View>
+        <View style={styles.trailing}>
+          <Text variant="caption" color="textSecondary">
+            {formatMinutes(lesson.estMinutes)}
+          </Text>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />
+        </View>
+      </Touchable>
+      {isExpanded && <LessonDetails lesson={lesson} />}
+      {action}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
+  number: { alignItems: 'center', minWidth: 28, padding: spacing.xs, borderRadius: radius.pill },
+  titles: { flex: 1, gap: 2, paddingTop: 2 },
+  badge: { alignSelf: 'flex-start', paddingTop: spacing.xs },
+  trailing: { alignItems: 'flex-end', paddingTop: spacing.xs },
+});

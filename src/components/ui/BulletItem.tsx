@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Row } from './Row';
+import { Text } from './Text';
+
+export function BulletItem({ text }: { text: string }): ReactElement {
+  return (
+    <Row style={styles.item}>
+      <Text aria-hidden variant="bodyStrong" color="primary">
+        •
+      </Text>
+      <Text selectable style={styles.text}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { alignItems: 'flex-start' },
+  text: { flex: 1 },
+});
