@@ -1,7 +1,6 @@
 import { createTableRow, type DraftBlock } from '../draftBlock.ts';
 import { UNREADABLE } from '../prose/characters.ts';
 import { parseSectionNumber } from '../prose/markers.ts';
-import { hasOpenEnding, hasSentenceEnd, startsInLowercase } from '../prose/sentences.ts';
 import { cleanText } from './cleanText.ts';
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
@@ -10,13 +9,11 @@ const SECTION_REFERENCE =
 
 /** Cleans the text of each block, and removes the blocks that have none left. */
 export function cleanBlocks(blocks: DraftBlock[]): DraftBlock[] {
-  return markInterruptedSentences(removeSectionReferences(blocks))
-    .flatMap(cleanBlock)
-    .filter((block) => LETTER_OR_DIGIT.test(block.text));
+  return blocks.flatMap(cleanBlock).filter((block) => LETTER_OR_DIGIT.test(block.text));
 }
 
 /** Removes a "(2.3)" at the end of a sentence when the document has a section of that number. */
-function removeSectionReferences(blocks: DraftBlock[]): DraftBlock[] {
+export function removeSectionReferences(blocks: DraftBlock[]): DraftBlock[] {
   const headings = blocks.filter((block) => block.kind === 'heading');
   const sectionNumbers = new Set(
     headings.map(({ text }) => parseSectionNumber(text)?.number ?? /^\d+(?= )/.exec(text)?.[0]),
@@ -27,25 +24,6 @@ function removeSectionReferences(blocks: DraftBlock[]): DraftBlock[] {
       sectionNumbers.has(number) ? '' : match,
     ),
   }));
-}
-
-/** A sentence that runs into or out of a formula or listing on its own line is incomplete without it. */
-function markInterruptedSentences(blocks: DraftBlock[]): DraftBlock[] {
-  const isGap = (block: DraftBlock | undefined): boolean =>
-    block !== undefined && block.text.includes(UNREADABLE) && !/\p{L}{4}/u.test(block.text);
-  return blocks.map((block, index) => {
-    if (block.kind !== 'paragraph' && block.kind !== 'listItem') return block;
-    const isUnfinished =
-      block.kind === 'paragraph'
-        ? !hasSentenceEnd(block.text)
-        : hasOpenEnding(block.text) || block.text.endsWith(':');
-    const prefix =
-      isGap(blocks[index - 1]) && block.kind === 'paragraph' && startsInLowercase(block.text)
-        ? UNREADABLE
-        : '';
-    const suffix = isGap(blocks[index + 1]) && isUnfinished ? UNREADABLE : '';
-    return { ...block, text: prefix + block.text + suffix };
-  });
 }
 
 function cleanBlock(block: DraftBlock): DraftBlock[] {

@@ -2,10 +2,11 @@ import { normalizeCharacters, UNREADABLE } from '../prose/characters.ts';
 import { splitSentences } from '../prose/sentences.ts';
 import { removeCitations } from './removeCitations.ts';
 
-const ADDRESS = /\w:\/\/\S|\bwww\.\w|\w@[\w-]{1,60}\.[a-z]|\w\.(?:com|org|gov|edu|net|io)\/\w/i;
+const ADDRESS = /\w:\/\/\S|\bwww\.\w|\w@[\w-]{1,60}\.[a-z]|\w\.(?:com|net|io)\/\w|\w\.(?:org|gov|edu)\b/i;
 const PARENTHETICAL = / ?\([^()]{1,400}\)/g;
 const DECORATIVE_EMOJI = /(?![✅❌❎➕➖➗])\p{Emoji_Presentation}/gu;
-const SPACE_BEFORE_PUNCTUATION = / (?=[.,;](?: |$))/g;
+/** The space or second period that a removed citation leaves behind. */
+const STRAY_PUNCTUATION = / (?=[.,;](?: |$))|(?<=[^.]\.) ?\.(?= |$)/g;
 
 const BROKEN_FORMULA_PATTERNS = [
   // Accents that have come off their letters, and operators whose operands are laid out in two dimensions.
@@ -21,7 +22,7 @@ export function cleanText(text: string): string {
   const withoutAsides = removeCitations(text)
     .replace(PARENTHETICAL, (parenthetical) => (hasAddress(parenthetical) ? '' : parenthetical))
     .replace(DECORATIVE_EMOJI, '');
-  const sentences = splitSentences(normalizeCharacters(withoutAsides).replace(SPACE_BEFORE_PUNCTUATION, ''));
+  const sentences = splitSentences(normalizeCharacters(withoutAsides).replace(STRAY_PUNCTUATION, ''));
   return sentences.filter((sentence) => !hasAddress(sentence) && !isUnreadable(sentence)).join(' ');
 }
 

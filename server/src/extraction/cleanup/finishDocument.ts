@@ -6,8 +6,9 @@ import { isEnglish } from '../prose/isEnglish.ts';
 import { convertAnsweredQuestions } from '../questions/convertAnsweredQuestions.ts';
 import { convertMultipleChoice } from '../questions/convertMultipleChoice.ts';
 import type { ExtractedDocument, SkipReason } from '../types.ts';
-import { cleanBlocks } from './cleanBlocks.ts';
+import { cleanBlocks, removeSectionReferences } from './cleanBlocks.ts';
 import { cleanText } from './cleanText.ts';
+import { markInterruptedSentences, removeDanglingSentences } from './incompleteSentences.ts';
 import { removeContents } from './removeContents.ts';
 import { removeEmptySections, removeFragments } from './removeFragments.ts';
 import { removeOverlays } from './removeOverlays.ts';
@@ -30,8 +31,11 @@ const CLEANUP_STEPS: CleanupStep[] = [
   { apply: removeFrontMatter, skipReason: 'frontMatter' },
   { apply: removeReferences, skipReason: 'references' },
   { apply: resolveListMarkers },
+  { apply: removeSectionReferences },
+  { apply: markInterruptedSentences },
   { apply: cleanBlocks },
   { apply: removeFragments },
+  { apply: removeDanglingSentences },
   { apply: removeEmptySections },
   { apply: resolveLabels },
 ];

@@ -2,8 +2,10 @@ import { splitSentences } from '../prose/sentences.ts';
 
 const SUPERSCRIPT_NUMBER = /(?<![⁰¹²³⁴-⁹⁺⁻⁽ⁿ])[⁰¹²³⁴-⁹]{1,3}(?![⁰¹²³⁴-⁹⁺⁻⁾ⁿ/⁄]|\p{Lu}\p{Ll}?\b)/gu;
 const EXPONENT_BASE =
-  /(?:\d|(?<!\p{L})(?:\p{L}|[cdkmnµμ]m|ft|in|yd|mi|sec|sin|cos|tan|chi|mc|πr|[a-d][xyz])|\/\p{L}+|[-+−/][ \w.]{1,8}\))$/u;
-const YEAR = /\b(?:19|20)\d\d$/;
+  /(?:(?<!\p{L})(?:\p{L}|[cdkmnµμ]m|ft|in|yd|mi|sec|sin|cos|tan|chi|mc|πr|[a-d][xyz])|\/\p{L}+|[-+−/][ \w.]{1,8}\))$/u;
+const COMMON_NUMERIC_BASE = /(?<![\d.-])(?:2|10|16)$/;
+// A longer number, or one after a hyphen, is a year or an identifier.
+const NUMERIC_BASE = /(?<!\d|\w-)\d{1,3}$/;
 const BASE_CONTEXT_LENGTH = 16;
 
 // An index such as a[1] and an interval such as "in [0, 1]" are not citations.
@@ -13,7 +15,7 @@ const CROSS_REFERENCE =
   / ?(?:\[ ?see [^[\]]{1,250}\]|\((?:see|refer to) (?:[^()]|\([^()]{1,20}\)){1,200}\))/gi;
 const SOURCE_LOCATION =
   / ?\((?:[\w-]{1,12},? ){0,2}(?:chpts?|chapters?|ch\.|pp?\.|pages?|figure|fig\.|table|slide) ?\d[\d ,&.–-]{0,20}\)/gi;
-const DOCUMENT_KEY = /( ?)\[((?:\d{1,3} )?[A-Z]{2,}[\w .-]{0,30})\]/g;
+const DOCUMENT_KEY = /( ?)\[((?:\d{1,3} )?[A-Z]{2,}[\w .,-]{0,30})\]/g;
 const KEY_AS_NOUN_CONTEXT =
   /(?:^|[.,;:(]|\b(?:in|of|by|to|and|or|with|from|see|under|per|the|on|as|for|that))$/i;
 
@@ -30,15 +32,18 @@ function getTextBefore(text: string, offset: number): string {
   return text.slice(Math.max(0, offset - BASE_CONTEXT_LENGTH), offset);
 }
 
-/** A superscript number is an exponent after a number, unit or variable, or within an equation. */
 function removeFootnoteMarkers(sentence: string): string {
   const isEquation = sentence.includes('=');
-  return sentence.replace(SUPERSCRIPT_NUMBER, (superscript, offset: number) => {
-    const before = getTextBefore(sentence, offset);
-    const isExponent =
-      (EXPONENT_BASE.test(before) && !YEAR.test(before)) || (isEquation && /[\p{L})]$/u.test(before));
-    return isExponent ? superscript : '';
-  });
+  return sentence.replace(SUPERSCRIPT_NUMBER, (superscript, offset: number) =>
+    isExponent(superscript, getTextBefore(sentence, offset), isEquation) ? superscript : '',
+  );
+}
+
+/** A superscript number is an exponent after a number, unit or variable, or within an equation. */
+function isExponent(superscript: string, textBefore: string, isEquation: boolean): boolean {
+  if (isEquation && /[\p{L}\p{N})]$/u.test(textBefore)) return true;
+  const numericBase = superscript.length === 1 ? NUMERIC_BASE : COMMON_NUMERIC_BASE;
+  return numericBase.test(textBefore) || EXPONENT_BASE.test(textBefore);
 }
 
 /** A key such as "[RFC 793]" is dropped where it only cites, and loses its brackets where the sentence needs it. */

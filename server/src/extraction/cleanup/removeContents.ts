@@ -1,3 +1,4 @@
+import { clamp, last, uniqBy } from 'es-toolkit';
 import { groupConsecutive } from '../collections.ts';
 import type { DraftBlock } from '../draftBlock.ts';
 import { stripNumbering } from '../prose/markers.ts';
@@ -8,7 +9,7 @@ const CONTENTS_TITLE =
 const DOT_LEADER_ENTRY = /(?:\. ?){5}\d{1,3}$/;
 const TRAILING_PAGE_NUMBER = /[ .:]\d{1,3}$/;
 const MAX_ENTRY_WORD_COUNT = 20;
-const MIN_ENTRY_COUNT = 4;
+const ENTRY_COUNT_THRESHOLD = { min: 3, max: 10 };
 const MAX_UNMATCHED_ENTRY_COUNT = 2;
 
 /** Removes tables of contents: entries with dot leaders, entries under a title, and lists of later headings. */
@@ -30,7 +31,7 @@ function findTitledEntries(blocks: DraftBlock[], keys: string[]): DraftBlock[] {
   let isInContents = false;
   const entryKeys = new Set<string | undefined>();
   for (const [index, block] of blocks.entries()) {
-    if (CONTENTS_TITLE.test(block.text)) isInContents = true;
+    if (CONTENTS_TITLE.test(block.text) || (index <= 1 && keys[index] === 'index')) isInContents = true;
     else if (!hasEntryShape(block) || block.kind === 'heading' || entryKeys.has(keys[index]))
       isInContents = false;
     if (!isInContents) continue;
@@ -40,29 +41,36 @@ function findTitledEntries(blocks: DraftBlock[], keys: string[]): DraftBlock[] {
   return entries;
 }
 
+/** A short list, or one with a lead-in such as "The phases are:", is a fact even if each item has its own section. */
 function findHeadingLists(blocks: DraftBlock[], keys: string[]): DraftBlock[] {
   const lastHeadingIndexes = new Map(
     blocks.flatMap((block, index) => (block.kind === 'heading' ? [[keys[index], index]] : [])),
   );
-  const entryIndexes = blocks.flatMap((block, index) => {
-    const hasBody =
-      block.kind === 'heading' &&
-      blocks[index + 1]?.kind !== 'heading' &&
-      !lastHeadingIndexes.has(keys[index + 1]);
-    return keys[index] && !hasBody && (lastHeadingIndexes.get(keys[index]) ?? 0) > index ? index : [];
-  });
-  const runs = groupConsecutive(entryIndexes, (index, run) => {
-    const previousIndex = run.at(-1) ?? index;
-    return (
-      index - previousIndex <= MAX_UNMATCHED_ENTRY_COUNT + 1 &&
-      blocks.slice(previousIndex, index).every(hasEntryShape)
+  const isEntry = (index: number): boolean => {
+    const headingIndex = lastHeadingIndexes.get(keys[index]);
+    if (!keys[index] || headingIndex === undefined) return false;
+    // An entry that is itself set as a heading has other entries beside it, and no text of its own.
+    const hasEntryBeside = [index - 1, index + 1].some(
+      (neighbor) => (lastHeadingIndexes.get(keys[neighbor]) ?? -1) > neighbor,
     );
-  });
-  return (
-    runs
-      .filter((run) => new Set(run.map((index) => keys[index])).size >= MIN_ENTRY_COUNT)
-      // A list with a lead-in, such as "The four phases are:", is a fact even if each item has its own section.
-      .filter(([firstIndex]) => !blocks[firstIndex - 1]?.text.endsWith(':'))
-      .flatMap((run) => blocks.slice(run[0], (run.at(-1) ?? 0) + 1))
+    return blocks[index]?.kind !== 'heading' || (headingIndex > index && hasEntryBeside);
+  };
+  const runs = groupConsecutive(
+    [...blocks.keys()].filter(isEntry),
+    (index, run) =>
+      index - last(run) <= MAX_UNMATCHED_ENTRY_COUNT + 1 &&
+      blocks.slice(last(run), index).every(hasEntryShape),
   );
+  const minEntryCount = clamp(
+    lastHeadingIndexes.size / 2,
+    ENTRY_COUNT_THRESHOLD.min,
+    ENTRY_COUNT_THRESHOLD.max,
+  );
+  return runs
+    .filter(
+      (run) =>
+        uniqBy(run, (index) => keys[index]).length >= minEntryCount &&
+        !blocks[run[0] - 1]?.text.endsWith(':'),
+    )
+    .flatMap((run) => blocks.slice(run[0], last(run) + 1));
 }

@@ -25,15 +25,16 @@ function isOverlay(page: DraftBlock[], previousPage: DraftBlock[]): boolean {
 
 /** A later overlay can also complete a sentence, and then replaces its beginning. */
 function mergeOverlays(pages: DraftBlock[][]): DraftBlock[] {
+  const finalKeys = getKeys(pages.at(-1) ?? []);
   const seenKeys = new Set<string>();
-  return pages.flatMap((page, pageIndex) => {
-    const nextKeys = getKeys(pages[pageIndex + 1] ?? []);
+  return pages.flatMap((page) => {
     const newBlocks = page.filter((block, index) => {
       const key = getComparisonKey(block.text);
-      const isCompletedLater = nextKeys[index] !== key && nextKeys[index]?.startsWith(key);
-      return !seenKeys.has(key) && !isCompletedLater;
+      const isCompletedLater = finalKeys[index] !== key && finalKeys[index]?.startsWith(key);
+      return key === '' || (!seenKeys.has(key) && !isCompletedLater);
     });
     for (const key of getKeys(newBlocks)) seenKeys.add(key);
-    return newBlocks;
+    const isRepeatOnly = newBlocks.length < page.length && getKeys(newBlocks).join('') === '';
+    return isRepeatOnly ? [] : newBlocks;
   });
 }

@@ -2,11 +2,11 @@ import type { DraftBlock } from '../draftBlock.ts';
 import { stripListMarker, stripNumbering } from '../prose/markers.ts';
 
 const FRONT_MATTER_TITLE =
-  /^(?:acknowledge?ments?|preface|foreword|dedication|about the authors?|(?:copyright|legal) notices?|disclaimer|errata|keywords|(?:revision|document|version) history|colophon|.{0,40}feedback form|(?:package label\W)?principal display panel.*)$/i;
+  /^(?:acknowledge?ments?|preface|notes? to (?:the )?readers?|foreword|dedication|about the authors?|(?:copyright|legal) notices?|disclaimer|errata|keywords|(?:revision|document|version) history|colophon|.{0,40}feedback form|(?:package label\W)?principal display panel.*)$/i;
 const LEGAL_NOTICE =
   /^(?:copyright )?(?:©|\(c\) \d{4})|^copyright \d{4}|\ball rights reserved\b|^ISBN\b|\bintentionally (?:left )?blank\b|^(?:written|edited|photo(?:graph)?s?) by /i;
 const REFERENCES_TITLE =
-  /^(?:references?(?: list)?|bibliography|works cited|citations|footnotes|endnotes|notes and references|source documents|(?:further|suggested|recommended|related) readings?|external links|see also|(?:additional|other|online) resources|related (?:articles|links|posts))$/i;
+  /^(?:references?(?: list)?|bibliography|works cited|citations|footnotes|endnotes|notes and references|source documents|(?:further|suggested|recommended|related) readings?|external links|see also|(?:.{0,50} and )?(?:additional|other|online) resources|related (?:articles|links|posts))$/i;
 const REFERENCE_LABEL =
   /^(?:references?|main articles?|further (?:reading|information)): |^(?:see also|also see)\b/i;
 const JOURNAL_CITATION =

@@ -1,10 +1,9 @@
 import { groupConsecutive } from '../collections.ts';
-import { createDefinition, type DraftBlock } from '../draftBlock.ts';
-import { UNREADABLE } from '../prose/characters.ts';
+import { createDefinition, createGap, type DraftBlock } from '../draftBlock.ts';
 import { readHtmlTable } from './readHtmlTable.ts';
 import { isElement, isIgnored, isInline, readInlineText } from './readInlineText.ts';
 
-const HEADING_TAG = /^h([1-6])$/;
+const HEADING_TAG = /^h[1-6]$/;
 const EMPHASIS_TAGS = new Set(['strong', 'b', 'em', 'i', 'dfn']);
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 
@@ -21,14 +20,9 @@ export function readHtmlBlocks(parent: Node, listDepth = 0): DraftBlock[] {
 }
 
 function readElement(element: Element, listDepth: number): DraftBlock[] {
-  // The sentence that leads into a code listing is incomplete without it.
-  if (element.localName === 'pre') return [{ kind: 'paragraph', pageNumber: null, text: UNREADABLE }];
+  if (element.localName === 'pre') return [createGap(null)];
   if (isIgnored(element)) return [];
-  const level = HEADING_TAG.exec(element.localName)?.[1];
-  if (level)
-    return [
-      { kind: 'heading', pageNumber: null, text: readInlineText(element.childNodes), level: Number(level) },
-    ];
+  if (HEADING_TAG.test(element.localName)) return [readHeading(element)];
   switch (element.localName) {
     case 'ul':
     case 'ol':
@@ -40,6 +34,11 @@ function readElement(element: Element, listDepth: number): DraftBlock[] {
     default:
       return readHtmlBlocks(element, listDepth);
   }
+}
+
+function readHeading(heading: Element): DraftBlock {
+  const level = Number(heading.getAttribute('aria-level')) || Number(heading.localName.slice(1));
+  return { kind: 'heading', pageNumber: null, text: readInlineText(heading.childNodes), level };
 }
 
 function readParagraph(nodes: Node[]): DraftBlock[] {

@@ -1,13 +1,13 @@
 import { last, maxBy, sortBy } from 'es-toolkit';
 import { groupConsecutive, type NonEmptyArray } from '../collections.ts';
-import { stripNumbering } from '../prose/markers.ts';
+import { stripListMarker } from '../prose/markers.ts';
 import type { Line, Segment } from './types.ts';
 
 const MAX_BASELINE_DRIFT_EM = 0.35;
 const MAX_MARKER_GAP_EM = 4;
-const FORM_CHOICES = /^(?:\W{0,3}(?:Yes|No|N\/A|Not Applicable)\b){2,}$/i;
-const FORM_CHOICE = /^(?:\W{0,3}(?:Yes|No|N\/A|Not Applicable)\b)*\W{0,3}$/i;
-const RULE = /[-_=─]{4,}/g;
+const SECTION_NUMBER = /^(?:[A-Z]\.)?\d[\d.]*$/;
+const NOTE_SYMBOL = /^[†‡§¶]$/;
+const HORIZONTAL_RULE = /^[-_=─]{4,}$/;
 
 /** Groups the segments of one column by baseline, from top to bottom. */
 export function buildLines(segments: Segment[], pageNumber: number): Line[] {
@@ -18,8 +18,8 @@ export function buildLines(segments: Segment[], pageNumber: number): Line[] {
     (segment, [first]) => segment.baseline - first.baseline < segment.fontSize * MAX_BASELINE_DRIFT_EM,
   );
   return rows.flatMap((row) => {
-    const [first, ...rest] = attachMarkers(removeFormChoices(sortBy(row, ['left'])));
-    if (!first || !first.text.replace(RULE, '')) return [];
+    const [first, ...rest] = attachMarkers(sortBy(row, ['left']));
+    if (!first || HORIZONTAL_RULE.test(first.text)) return [];
     return {
       ...mergeSegments([first, ...rest]),
       segments: [first, ...rest],
@@ -30,22 +30,13 @@ export function buildLines(segments: Segment[], pageNumber: number): Line[] {
   });
 }
 
-/** Removes a checklist's "Yes No" boxes. */
-function removeFormChoices(row: Segment[]): Segment[] {
-  const choices = row.filter((segment) => FORM_CHOICE.test(segment.text));
-  const text = choices.map((segment) => segment.text).join(' ');
-  const isForm = FORM_CHOICES.test(text) && /^\W*Yes\W+No\b/i.test(text);
-  return isForm ? row.filter((segment) => !choices.includes(segment)) : row;
-}
-
 /** Joins a bullet or number to the text that a tab separates it from. */
 function attachMarkers(row: Segment[]): Segment[] {
-  const groups = groupConsecutive(row, (segment, group, index) => {
-    const [marker] = group;
-    if (group.length > 1 || segment.left - marker.right > segment.fontSize * MAX_MARKER_GAP_EM) return false;
-    const isNumberedText =
-      index === 1 && stripNumbering(`${marker.text} ${segment.text}`) === stripNumbering(segment.text);
-    return marker.text === '•' || (isNumberedText && /[.)]$|\p{L}/u.test(segment.text + marker.text));
+  const groups = groupConsecutive(row, (segment, [marker, ...attached], index) => {
+    if (attached.length > 0 || segment.left - marker.right > segment.fontSize * MAX_MARKER_GAP_EM)
+      return false;
+    const isSectionNumber = index === 1 && SECTION_NUMBER.test(marker.text) && /^\p{Lu}/u.test(segment.text);
+    return isSectionNumber || NOTE_SYMBOL.test(marker.text) || stripListMarker(`${marker.text} `) === '';
   });
   return groups.map((group) => {
     const { fontStyle, emphasizedPrefix } = last(group);

@@ -124,11 +124,13 @@ function hasStyleChange(lineBreak: LineBreak): boolean {
   const { paragraphLines, previous, line } = lineBreak;
   if (isMidSentence(lineBreak)) return false;
   if (paragraphLines.length === 1 && previous.fontFamily !== line.fontFamily) return true;
-  if (previous.fontStyle === 'bold')
+  if (previous.fontStyle !== 'bold') {
     return (
-      paragraphLines[0].fontStyle === 'bold' && line.emphasizedPrefix === '' && !hasSentenceEnd(previous.text)
+      line.fontStyle === 'bold' || (hasSentenceEnd(previous.text) && line.emphasizedPrefix.endsWith(':'))
     );
-  return hasSentenceEnd(previous.text) && (line.fontStyle === 'bold' || line.emphasizedPrefix.endsWith(':'));
+  }
+  const followsHeading = paragraphLines[0].fontStyle === 'bold' && !previous.text.endsWith('.');
+  return followsHeading && line.emphasizedPrefix === '';
 }
 
 function hasIndentChange(lineBreak: LineBreak): boolean {

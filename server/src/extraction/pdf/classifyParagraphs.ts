@@ -1,94 +1,74 @@
 import { takeWhile } from 'es-toolkit';
-import type { DraftBlock } from '../draftBlock.ts';
+import { getPageSpan, type DraftBlock } from '../draftBlock.ts';
 import { NestingStack } from '../NestingStack.ts';
 import { parseListMarker, parseSectionNumber } from '../prose/markers.ts';
+import { assignHeadingLevels } from './assignHeadingLevels.ts';
 import { isSameColumn } from './buildParagraphs.ts';
-import { isLeftIndented, parseHeading } from './headings.ts';
+import { parseHeading } from './parseHeading.ts';
 import type { BodyFont, Line, Paragraph } from './types.ts';
 
-const INDENT_TOLERANCE_PT = 6;
-const MAX_UNMARKED_ITEM_LINE_COUNT = 8;
+const INDENT_TOLERANCE_PT = 8;
 
 /** Returns the blocks that each paragraph gives, keyed by the paragraph's first line. */
 export function classifyParagraphs(paragraphs: Paragraph[], bodyFont: BodyFont): Map<Line, DraftBlock[]> {
-  const blocksByLine = new Map<Line, DraftBlock[]>();
-  const headingStack = new NestingStack();
-  const listStack = new NestingStack(INDENT_TOLERANCE_PT);
-  let columnShift = 0;
+  const listDepths = measureListDepths(paragraphs);
+  const blocksByLine = new Map(
+    paragraphs.map((paragraph) => [
+      paragraph.firstLine,
+      [createBodyBlock(paragraph, listDepths.get(paragraph))],
+    ]),
+  );
 
-  for (const [index, paragraph] of paragraphs.entries()) {
-    const { text, firstLine, lastLine } = paragraph;
-    const [previous, next] = [paragraphs[index - 1], paragraphs[index + 1]];
-    // A list that continues in another column keeps its depths.
-    if (
-      previous &&
-      !isSameColumn(previous.firstLine, firstLine) &&
-      !listStack.has(firstLine.left - columnShift)
-    ) {
-      columnShift += firstLine.columnLeft - previous.firstLine.columnLeft;
-    }
-    const indent = firstLine.left - columnShift;
-    const { pageNumber } = firstLine;
-    const pages =
-      lastLine.pageNumber > pageNumber ? { pageNumber, lastPageNumber: lastLine.pageNumber } : { pageNumber };
-    const heading = parseHeading(paragraph, next, bodyFont);
-    const marker = parseListMarker(text);
-    const label = readLabel(paragraph);
-
-    if (heading) {
-      listStack.clear();
-      const level = headingStack.push(-heading.prominence) + 1;
-      const body: DraftBlock[] = heading.remainder
-        ? [{ kind: 'paragraph', ...pages, text: heading.remainder }]
-        : [];
-      blocksByLine.set(firstLine, [{ kind: 'heading', pageNumber, text: heading.title, level }, ...body]);
-    } else if (
-      marker ||
-      (hasItemShape(paragraph) &&
-        (listStack.has(indent) ? !hasMarker(previous) : startsUnmarkedList(paragraph, previous, next)))
-    ) {
-      const depth = listStack.push(indent);
-      blocksByLine.set(firstLine, [
-        { kind: 'listItem', ...pages, text, label, depth, isOrdered: Boolean(marker?.ordinal) },
-      ]);
-    } else {
-      listStack.clear();
-      blocksByLine.set(firstLine, [
-        { kind: 'paragraph', ...pages, text: parseSectionNumber(text)?.content ?? text, label },
-      ]);
-    }
+  const headings = paragraphs.flatMap(
+    (paragraph, index) => parseHeading(paragraph, paragraphs[index + 1], bodyFont) ?? [],
+  );
+  for (const { paragraph, title, remainder, level } of assignHeadingLevels(headings, bodyFont)) {
+    const blocks: DraftBlock[] = [
+      { kind: 'heading', pageNumber: paragraph.firstLine.pageNumber, text: title, level },
+    ];
+    if (remainder) blocks.push({ kind: 'paragraph', ...getPageSpan(paragraph.lines), text: remainder });
+    blocksByLine.set(paragraph.firstLine, blocks);
   }
   return blocksByLine;
 }
 
-function hasMarker(paragraph: Paragraph | undefined): boolean {
-  return parseListMarker(paragraph?.text ?? '') !== null;
+function measureListDepths(paragraphs: Paragraph[]): Map<Paragraph, number> {
+  const depths = new Map<Paragraph, number>();
+  const listStack = new NestingStack(INDENT_TOLERANCE_PT);
+  let columnShift = 0;
+  for (const [index, paragraph] of paragraphs.entries()) {
+    const { text, firstLine } = paragraph;
+    const previousLine = paragraphs[index - 1]?.firstLine;
+    // A list that continues in another column keeps its depths.
+    if (
+      previousLine &&
+      !isSameColumn(previousLine, firstLine) &&
+      !listStack.has(firstLine.left - columnShift)
+    ) {
+      columnShift += firstLine.columnLeft - previousLine.columnLeft;
+    }
+    if (parseListMarker(text)) depths.set(paragraph, listStack.push(firstLine.left - columnShift));
+    else listStack.clear();
+  }
+  return depths;
 }
 
-function hasItemShape({ text, lines, firstLine }: Paragraph): boolean {
-  const isFlush = lines.every(
-    (line) => !isSameColumn(firstLine, line) || Math.abs(line.left - firstLine.left) < INDENT_TOLERANCE_PT,
-  );
-  return isFlush && lines.length <= MAX_UNMARKED_ITEM_LINE_COUNT && !parseSectionNumber(text);
-}
-
-/** Browsers draw bullets as shapes, which leaves only the indent to show a list. */
-function startsUnmarkedList(
-  { firstLine }: Paragraph,
-  previous: Paragraph | undefined,
-  next: Paragraph | undefined,
-): boolean {
-  if (!isLeftIndented(firstLine)) return false;
-  const hasIndentedNeighbor = [previous, next].some(
-    (neighbor) =>
-      neighbor && !hasMarker(neighbor) && hasItemShape(neighbor) && isLeftIndented(neighbor.firstLine),
-  );
-  return hasIndentedNeighbor || (previous?.text.endsWith(':') ?? false);
+function createBodyBlock({ text, lines }: Paragraph, listDepth: number | undefined): DraftBlock {
+  const fields = { ...getPageSpan(lines), label: readLabel(lines) };
+  if (listDepth === undefined)
+    return { kind: 'paragraph', ...fields, text: parseSectionNumber(text)?.content ?? text };
+  return {
+    kind: 'listItem',
+    ...fields,
+    text,
+    depth: listDepth,
+    isOrdered: Boolean(parseListMarker(text)?.ordinal),
+  };
 }
 
 /** The emphasized words can wrap onto further lines. */
-function readLabel({ lines }: Paragraph): string | undefined {
-  const emphasizedLineCount = takeWhile(lines, (line) => line.fontStyle === 'bold').length;
-  const prefixes = lines.slice(0, emphasizedLineCount + 1).map((line) => line.emphasizedPrefix);
-  return prefixes.join(' ').trim() || undefined;
+function readLabel(lines: Line[]): string {
+  const boldLineCount = takeWhile(lines, (line) => line.fontStyle === 'bold').length;
+  const prefixes = lines.slice(0, boldLineCount + 1).map((line) => line.emphasizedPrefix);
+  return prefixes.join(' ').trim();
 }

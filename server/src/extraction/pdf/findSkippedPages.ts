@@ -11,8 +11,8 @@ const MIN_ENTRY_COUNT = 4;
 const MIN_ENTRY_RATIO = 0.4;
 const MAX_FRONT_MATTER_PAGE_RATIO = 0.15;
 const MIN_PAGE_COUNT_WITH_COVER = 4;
-const MAX_COVER_WORD_COUNT = 120;
-const MAX_COVER_STATEMENT_COUNT = 2;
+const MAX_COVER_WORD_COUNT = 80;
+const MAX_COVER_STATEMENT_COUNT = 3;
 
 /** Finds the pages that are left out whole. `pageLines[0]` holds the lines of page 1. */
 export function findSkippedPages(pageLines: Line[][]): Map<number, SkipReason> {
@@ -39,6 +39,8 @@ function countFrontMatterPages(pageLines: Line[][]): number {
 
 /** Without dot leaders, entries look like a table of figures, so they also need a title. */
 function isContentsPage(lines: Line[], followsContents: boolean): boolean {
+  if (followsContents && lines.some((line) => DOT_LEADER_ENTRY.test(line.text)) && !lines.some(isStatement))
+    return true;
   const isAnnounced = followsContents || lines.some((line) => CONTENTS_TITLE.test(line.text));
   return hasMostly(lines, DOT_LEADER_ENTRY) || (isAnnounced && hasMostly(lines, NUMBERED_ENTRY));
 }
@@ -48,10 +50,16 @@ function hasMostly(lines: Line[], entryPattern: RegExp): boolean {
   return entryCount >= Math.max(MIN_ENTRY_COUNT, lines.length * MIN_ENTRY_RATIO);
 }
 
+function isStatement({ text }: Line): boolean {
+  return hasSentenceEnd(text);
+}
+
 function isCoverPage(lines: Line[]): boolean {
-  const statementCount = lines.filter(({ text }) => hasSentenceEnd(text) || text.startsWith('•')).length;
+  const wordCount = sumBy(lines, (line) => countWords(line.text));
+  const hasList = lines.some((line) => line.text.startsWith('•'));
   return (
-    sumBy(lines, (line) => countWords(line.text)) <= MAX_COVER_WORD_COUNT &&
-    statementCount <= MAX_COVER_STATEMENT_COUNT
+    !hasList &&
+    wordCount <= MAX_COVER_WORD_COUNT &&
+    lines.filter(isStatement).length <= MAX_COVER_STATEMENT_COUNT
   );
 }

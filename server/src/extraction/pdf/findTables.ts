@@ -1,8 +1,9 @@
 import { last, sortBy } from 'es-toolkit';
 import type { NonEmptyArray } from '../collections.ts';
+import { parseListMarker } from '../prose/markers.ts';
 import type { Line } from './types.ts';
 
-export interface Span {
+interface Span {
   left: number;
   right: number;
 }
@@ -60,31 +61,32 @@ function mergeSpans(spans: Span[]): Span[] {
   return merged;
 }
 
-/** Takes lines from `neighbors`, which lead away from `seed`, until one bridges two columns. */
-function takeAlignedLines(seed: Line, neighbors: Line[], seedColumns: Span[]): Line[] {
+/** Takes lines from `neighbors`, which lead away from `seed`, until one bridges two of its columns. */
+function takeAlignedLines(seed: Line, neighbors: Line[], knownColumns: Span[]): Line[] {
   const aligned: NonEmptyArray<Line> = [seed];
-  let columns = seedColumns;
+  let columns = knownColumns;
   let confirmedCount = 1;
   for (const line of neighbors) {
     const gapEm = Math.abs(line.baseline - last(aligned).baseline) / seed.fontSize;
     const isTooLarge = line.segments.length === 1 && line.fontSize > seed.fontSize * MAX_CELL_SIZE_RATIO;
-    if (gapEm > MAX_ROW_GAP_EM || isTooLarge || hasBridge(line, columns)) break;
+    columns = mergeSpans([...columns, ...line.segments]);
+    if (gapEm > MAX_ROW_GAP_EM || isTooLarge || hasMergedCells(seed, columns)) break;
     // A line within the first column may be a heading next to the table, unless a row follows or it wraps a cell.
-    const isInFirstColumn =
-      line.right < (columns[1]?.left ?? 0) &&
-      line.left <= (columns[0]?.right ?? 0) &&
-      line.segments.length === 1;
+    const isInFirstColumn = line.right <= (columns[0]?.right ?? 0);
     const isWrappedCell = confirmedCount === aligned.length && gapEm < MAX_WRAPPED_LINE_GAP_EM;
     aligned.push(line);
-    columns = mergeSpans([...columns, ...line.segments]);
-    if (!isInFirstColumn || isWrappedCell) confirmedCount = aligned.length;
+    if (!isInFirstColumn || isWrappedCell || isListInColumns([seed, line])) confirmedCount = aligned.length;
   }
   return aligned.slice(1, confirmedCount);
 }
 
-function hasBridge(line: Line, columns: Span[]): boolean {
-  return line.segments.some(
-    (segment) =>
-      columns.filter((column) => column.left < segment.right && column.right > segment.left).length > 1,
+function hasMergedCells({ segments }: Line, columns: Span[]): boolean {
+  return columns.some(
+    (column) => segments.filter((cell) => cell.left >= column.left && cell.left <= column.right).length > 1,
   );
+}
+
+/** Whether every cell starts with a list marker, as when a question's options stand side by side. */
+export function isListInColumns(lines: Line[]): boolean {
+  return lines.every((line) => line.segments.every((segment) => parseListMarker(segment.text)));
 }

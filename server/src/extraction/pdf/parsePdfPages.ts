@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { findDominantValue } from '../collections.ts';
-import type { DraftBlock, DraftDocument } from '../draftBlock.ts';
+import { createGap, type DraftBlock, type DraftDocument } from '../draftBlock.ts';
 import { MaterialError } from '../MaterialError.ts';
 import { buildVocabulary, type Vocabulary } from '../prose/joinLines.ts';
 import { buildLines } from './buildLines.ts';
@@ -12,8 +12,10 @@ import { findSkippedPages } from './findSkippedPages.ts';
 import { findTables } from './findTables.ts';
 import { readTable } from './readTable.ts';
 import { removeFootnotes } from './removeFootnotes.ts';
+import { removeFormFields } from './removeFormFields.ts';
 import { removeRunningText } from './removeRunningText.ts';
 import { repairParagraphs } from './repairParagraphs.ts';
+import { repairRuns } from './repairRuns.ts';
 import { splitColumns } from './splitColumns.ts';
 import type { BodyFont, Line, RunPage, SegmentPage } from './types.ts';
 
@@ -22,7 +24,10 @@ const MIN_TEXT_PAGE_RATIO = 0.1;
 const TITLE_PAGE_COUNT = 2;
 
 export function parsePdfPages(runPages: RunPage[], metadataTitle: string | null): DraftDocument {
-  const segmentPages = runPages.map(({ runs, ...page }) => ({ ...page, segments: buildSegments(runs) }));
+  const segmentPages = runPages.map(({ runs, shapes, ...page }) => ({
+    ...page,
+    segments: buildSegments(repairRuns({ runs, shapes })),
+  }));
   const bodyFont = findBodyFont(segmentPages);
   const pageColumns = removeRunningText(segmentPages, bodyFont).map((page) => readColumns(page, bodyFont));
   const pageLines = pageColumns.map((columns) => columns.flat());
@@ -49,7 +54,9 @@ function findBodyFont(pages: SegmentPage[]): BodyFont {
 }
 
 function readColumns({ segments, pageNumber }: SegmentPage, bodyFont: BodyFont): Line[][] {
-  return splitColumns(segments).map((column) => removeFootnotes(buildLines(column, pageNumber), bodyFont));
+  return splitColumns(removeFormFields(segments)).map((column) =>
+    removeFootnotes(buildLines(column, pageNumber), bodyFont),
+  );
 }
 
 /** A scan can still carry a stamp on each page or a typed cover sheet. */
@@ -72,6 +79,10 @@ function buildBlocks(columns: Line[][], bodyFont: BodyFont, vocabulary: Vocabula
     vocabulary,
   );
   const blocksByLine = classifyParagraphs(repairParagraphs(paragraphs, bodyFont, vocabulary), bodyFont);
-  for (const table of tables) blocksByLine.set(table.lines[0], readTable(table, vocabulary));
+  for (const table of tables) {
+    const [firstLine] = table.lines;
+    const rows = readTable(table, vocabulary);
+    blocksByLine.set(firstLine, rows.length > 0 ? rows : [createGap(firstLine.pageNumber)]);
+  }
   return lines.flatMap((line) => blocksByLine.get(line) ?? []);
 }

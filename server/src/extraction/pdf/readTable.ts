@@ -2,9 +2,8 @@ import { last, sortBy, uniq } from 'es-toolkit';
 import { groupConsecutive } from '../collections.ts';
 import { createDefinition, createTableRow, type DraftBlock } from '../draftBlock.ts';
 import { joinLines, type Vocabulary } from '../prose/joinLines.ts';
-import { stripListMarker } from '../prose/markers.ts';
-import { countWords } from '../prose/sentences.ts';
-import type { Table } from './findTables.ts';
+import { countWords, hasOpenEnding } from '../prose/sentences.ts';
+import { isListInColumns, type Table } from './findTables.ts';
 import type { Segment } from './types.ts';
 
 interface Cell {
@@ -22,48 +21,56 @@ const MAX_TERM_WORD_COUNT = 9;
 const NUMERIC_CELL = /^[^\p{L}]*\d[^\p{L}]*$/u;
 const WORD = /\p{L}{2}/u;
 
-/** Returns rows with their headers, or a glossary's definitions. Any other table gives no blocks. */
+/** Returns rows with their headers, a glossary's definitions or a list's items. Any other table gives no blocks. */
 export function readTable(table: Table, vocabulary: Vocabulary): DraftBlock[] {
-  if (table.lines.some((line) => line.hasMath)) return [];
   const { pageNumber } = table.lines[0];
+  if (isListInColumns(table.lines))
+    return getSegments(table).map(({ text }) => ({ kind: 'paragraph', pageNumber, text }));
+  if (table.lines.some((line) => line.hasMath || line.fontStyle === 'monospace')) return [];
+
   const rows = readRows(table, vocabulary);
   const [header = [], ...body] = rows;
   const columnCount = Math.max(...rows.map((row) => row.length));
-
+  const getCompleteRows = (candidates: Cell[][]): string[][] =>
+    candidates.filter((row) => isCompleteRow(row, columnCount)).map(getTexts);
   if (isHeaderRow(header, body, columnCount)) {
-    if (hasRowGroups(body)) return [];
     const headers = [...(header.length < columnCount ? [''] : []), ...getTexts(header)];
-    return body
-      .filter((row) => isCompleteRow(row, columnCount))
-      .map((row) => createTableRow(headers, getTexts(row), pageNumber));
+    return hasRowGroups(body)
+      ? []
+      : getCompleteRows(body).map((values) => createTableRow(headers, values, pageNumber));
   }
   if (columnCount !== 2) return [];
-  return rows
-    .filter((row) => isCompleteRow(row, columnCount))
-    .flatMap((row) => {
-      const [term = '', definition = ''] = getTexts(row);
-      const isDefinition =
-        WORD.test(term) && countWords(term) <= MAX_TERM_WORD_COUNT && definition.length > term.length;
-      return isDefinition && WORD.test(definition) ? createDefinition(term, definition, pageNumber) : [];
-    });
+  return getCompleteRows(rows).flatMap(([term = '', definition = '']) =>
+    isDefinition(term, definition) ? createDefinition(term, definition, pageNumber) : [],
+  );
 }
 
-/** The content stream writes a table cell by cell, which keeps wrapped and centered cells together. */
-function readRows({ lines, columns }: Table, vocabulary: Vocabulary): Cell[][] {
-  const getColumnIndex = (segment: Segment): number =>
-    columns.findLastIndex((column) => column.left <= segment.left);
-  const segments = sortBy(
+function isDefinition(term: string, definition: string): boolean {
+  const isTerm = WORD.test(term) && countWords(term) <= MAX_TERM_WORD_COUNT;
+  return isTerm && WORD.test(definition) && definition.length > term.length;
+}
+
+function getSegments({ lines }: Table): Segment[] {
+  return sortBy(
     lines.flatMap((line) => line.segments),
     ['streamIndex'],
   );
+}
+
+/** The content stream writes a table cell by cell, which keeps wrapped and centered cells together. */
+function readRows(table: Table, vocabulary: Vocabulary): Cell[][] {
+  const getColumnIndex = (segment: Segment): number =>
+    table.columns.findLastIndex((column) => column.left <= segment.left);
   const groups = groupConsecutive(
-    segments,
+    getSegments(table),
     (segment, [first]) => getColumnIndex(segment) === getColumnIndex(first),
   );
   const cells = groups.map((group) => ({
-    text: joinLines(
-      group.map(({ text }) => (text.startsWith('•') ? stripListMarker(text) : text)),
-      vocabulary,
+    text: replaceBullets(
+      joinLines(
+        group.map(({ text }) => text),
+        vocabulary,
+      ),
     ),
     columnIndex: getColumnIndex(group[0]),
     isBold: group[0].fontStyle === 'bold',
@@ -72,6 +79,10 @@ function readRows({ lines, columns }: Table, vocabulary: Vocabulary): Cell[][] {
     hasStackedNumbers: group.filter((segment) => NUMERIC_CELL.test(segment.text)).length > 1,
   }));
   return groupConsecutive(cells, (cell, row) => cell.columnIndex > last(row).columnIndex);
+}
+
+function replaceBullets(text: string): string {
+  return text.replace(/^• ?/, '').replace(/([.,;:])? • ?/g, (_, punctuation = ',') => `${punctuation} `);
 }
 
 function getTexts(row: Cell[]): string[] {
@@ -97,5 +108,5 @@ function isCompleteRow(row: Cell[], columnCount: number): boolean {
   const isSideBySide = row.some((tallest) =>
     row.every((cell) => cell.top < tallest.bottom && cell.bottom > tallest.top),
   );
-  return row.length === columnCount && isSideBySide;
+  return row.length === columnCount && isSideBySide && !row.some((cell) => hasOpenEnding(cell.text));
 }

@@ -1,5 +1,6 @@
 import { groupBy, uniqBy } from 'es-toolkit';
 import { isPageNumber } from '../prose/isPageNumber.ts';
+import { stripNumbering } from '../prose/markers.ts';
 import type { BodyFont, Segment, SegmentPage } from './types.ts';
 
 interface MarginSegment {
@@ -9,6 +10,8 @@ interface MarginSegment {
 
 const MARGIN_HEIGHT_RATIO = 0.12;
 const POSITION_TOLERANCE_PT = 3;
+const SIZE_TOLERANCE_PT = 1;
+const MAX_LINE_DISTANCE_EM = 1.7;
 const MIN_RUNNING_PAGE_RATIO = 0.3;
 const MIN_LARGE_RUNNING_PAGE_RATIO = 0.6;
 const MAX_RUNNING_SIZE_RATIO = 1.05;
@@ -30,7 +33,9 @@ export function removeRunningText(pages: SegmentPage[], bodyFont: BodyFont): Seg
   return pages.map((page) => {
     const anchors = page.segments.filter((segment) => runningSegments.has(segment));
     const segments = page.segments.filter(
-      (segment) => !anchors.some((anchor) => isLevel(anchor, segment)) && !isLonePageNumber(segment, page),
+      (segment) =>
+        !isInMargin(segment, page) ||
+        !(anchors.some((anchor) => belongsToAnchor(segment, anchor)) || isLonePageNumber(segment, page)),
     );
     return { ...page, segments };
   });
@@ -40,17 +45,22 @@ function isInMargin({ baseline }: Segment, { height }: SegmentPage): boolean {
   return Math.min(baseline, height - baseline) < height * MARGIN_HEIGHT_RATIO;
 }
 
-function isLevel(a: Segment, b: Segment): boolean {
-  return Math.abs(a.baseline - b.baseline) < POSITION_TOLERANCE_PT;
+/** Whether `segment` is on the line of a running header, or is a chapter label directly under it. */
+function belongsToAnchor(segment: Segment, anchor: Segment): boolean {
+  if (Math.abs(segment.fontSize - anchor.fontSize) > SIZE_TOLERANCE_PT) return false;
+  const isChapterLabel = stripNumbering(segment.text) === '';
+  const maxDistance = isChapterLabel ? anchor.fontSize * MAX_LINE_DISTANCE_EM : POSITION_TOLERANCE_PT;
+  return Math.abs(segment.baseline - anchor.baseline) < maxDistance;
 }
 
 /** A number that a sentence wraps onto has a line just above it, which a page number does not. */
 function isLonePageNumber(segment: Segment, page: SegmentPage): boolean {
-  if (!isInMargin(segment, page) || !isPageNumber(segment.text)) return false;
+  if (!isPageNumber(segment.text)) return false;
   return !page.segments.some(
     (other) =>
       other !== segment &&
-      Math.hypot(other.left - segment.left, other.baseline - segment.baseline) < 2 * segment.fontSize,
+      Math.hypot(other.left - segment.left, other.baseline - segment.baseline) <
+        segment.fontSize * MAX_LINE_DISTANCE_EM,
   );
 }
 

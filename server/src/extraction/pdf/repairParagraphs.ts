@@ -9,27 +9,46 @@ const MAX_FIGURE_LABEL_SIZE_RATIO = 0.8;
 const MAX_FRAGMENT_WORD_COUNT = 7;
 const MAX_INTERRUPTION_PARAGRAPH_COUNT = 12;
 const MIN_PROSE_LETTER_RATIO = 0.45;
+const MIN_FULL_LINE_RATIO = 0.8;
+const FIGURE_CAPTION = /^(?:figure|fig\.) [\w.-]{1,6}[.:] /i;
+const NOTE_START = /^(?:[†‡]|[§¶] ?\p{L}|[⁰¹²³⁴-⁹]+ ?\p{L}{3})/u;
 const DECORATIVE_RULE = /^[-_=─]{4,} ?| ?(?<![-=─])[-=─]{4,}$/g;
 
-/** Undoes what figures, formulas and boxes do to the text around them. */
+/** Undoes what figures, notes, formulas and boxes do to the text around them. */
 export function repairParagraphs(
   paragraphs: Paragraph[],
   bodyFont: BodyFont,
   vocabulary: Vocabulary,
 ): Paragraph[] {
-  const textParagraphs = paragraphs.filter((paragraph) => !isFigureLabel(paragraph, bodyFont));
-  const joined = joinSplitParagraphs(textParagraphs, vocabulary);
-  return markDisplayFormulas(joined).map((paragraph) => ({
-    ...paragraph,
-    text: paragraph.text.replace(DECORATIVE_RULE, ''),
-  }));
+  const textParagraphs = removeSymbolNotes(removeFigureLabels(paragraphs, bodyFont));
+  return joinSplitParagraphs(textParagraphs, vocabulary).map((paragraph) => {
+    const isUnreadable = isDisplayFormula(paragraph) || isCodeListing(paragraph, bodyFont);
+    return { ...paragraph, text: isUnreadable ? UNREADABLE : paragraph.text.replace(DECORATIVE_RULE, '') };
+  });
 }
 
-function isFigureLabel({ text, firstLine }: Paragraph, bodyFont: BodyFont): boolean {
-  const isSmall = firstLine.fontSize < bodyFont.fontSize * MAX_FIGURE_LABEL_SIZE_RATIO;
-  return (
-    isSmall && countWords(text) <= MAX_FRAGMENT_WORD_COUNT && !parseListMarker(text) && !firstLine.hasMath
-  );
+/** A figure's labels are fragments in small print, or fragments away from the margin that lead up to a caption. */
+function removeFigureLabels(paragraphs: Paragraph[], bodyFont: BodyFont): Paragraph[] {
+  let captionPageNumber: number | null = null;
+  const kept = paragraphs.toReversed().filter(({ text, firstLine }) => {
+    const { pageNumber, left, columnLeft, fontSize, hasMath } = firstLine;
+    const isFragment = countWords(text) <= MAX_FRAGMENT_WORD_COUNT && !parseListMarker(text) && !hasMath;
+    const isSmall = fontSize < bodyFont.fontSize * MAX_FIGURE_LABEL_SIZE_RATIO;
+    const isInFigure = pageNumber === captionPageNumber && left > columnLeft + fontSize;
+    if (FIGURE_CAPTION.test(text)) captionPageNumber = pageNumber;
+    else if (!isFragment && !isSmall) captionPageNumber = null;
+    return !isFragment || !(isSmall || isInFigure);
+  });
+  return kept.reverse();
+}
+
+/** Removes the notes under a table. An asterisk is a bullet only if a neighbor has one too. */
+function removeSymbolNotes(paragraphs: Paragraph[]): Paragraph[] {
+  const hasAsterisk = (index: number): boolean => paragraphs[index]?.text.startsWith('*') ?? false;
+  return paragraphs.filter(({ text }, index) => {
+    const isAsteriskNote = hasAsterisk(index) && !hasAsterisk(index - 1) && !hasAsterisk(index + 1);
+    return !isAsteriskNote && !NOTE_START.test(text);
+  });
 }
 
 function joinSplitParagraphs(paragraphs: Paragraph[], vocabulary: Vocabulary): Paragraph[] {
@@ -57,6 +76,7 @@ function findStart({ text, firstLine }: Paragraph, recent: Paragraph[]): Paragra
     .findLast(
       (start) =>
         start.lastLine.fontSize === firstLine.fontSize &&
+        start.lastLine.fontFamily === firstLine.fontFamily &&
         !isSameColumn(start.lastLine, firstLine) &&
         firstLine.pageNumber - start.lastLine.pageNumber <= 1 &&
         isCutOff(start),
@@ -64,24 +84,13 @@ function findStart({ text, firstLine }: Paragraph, recent: Paragraph[]): Paragra
 }
 
 function isCutOff({ text, lastLine }: Paragraph): boolean {
-  const isFullLine = lastLine.columnRight - lastLine.right < (lastLine.columnRight - lastLine.columnLeft) / 5;
+  const isFullLine =
+    lastLine.right - lastLine.columnLeft > (lastLine.columnRight - lastLine.columnLeft) * MIN_FULL_LINE_RATIO;
   return isFullLine && !hasSentenceEnd(text) && !text.endsWith(':');
 }
 
-/** A displayed formula is unreadable, and so is the unfinished sentence that leads into it or resumes after it. */
-function markDisplayFormulas(paragraphs: Paragraph[]): Paragraph[] {
-  const formulaFlags = paragraphs.map(isDisplayFormula);
-  return paragraphs.map((paragraph, index) => {
-    const { text } = paragraph;
-    if (formulaFlags[index]) return { ...paragraph, text: UNREADABLE };
-    const prefix =
-      formulaFlags[index - 1] && startsInLowercase(text) && !parseListMarker(text) ? UNREADABLE : '';
-    const suffix =
-      formulaFlags[index + 1] && !hasSentenceEnd(text) && paragraph.firstLine.fontStyle !== 'bold'
-        ? UNREADABLE
-        : '';
-    return { ...paragraph, text: prefix + text + suffix };
-  });
+function isCodeListing({ lines }: Paragraph, bodyFont: BodyFont): boolean {
+  return lines.every((line) => line.fontStyle === 'monospace' && line.fontFamily !== bodyFont.fontFamily);
 }
 
 function isDisplayFormula({ text, lines }: Paragraph): boolean {

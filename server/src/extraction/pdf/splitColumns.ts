@@ -28,7 +28,7 @@ export function splitColumns(segments: Segment[]): Segment[][] {
   return groups.flatMap((bands) => {
     const bandSegments = bands.flatMap((band) => band.segments);
     if (!bands[0].hasColumns) return [bandSegments];
-    return partition(bandSegments, (segment) => segment.left < layout.gutter).flatMap(splitColumns);
+    return splitAtGutter(bandSegments, layout.gutter).flatMap(splitColumns);
   });
 }
 
@@ -65,4 +65,16 @@ function hasColumns(segments: Segment[], gutter: number): boolean {
     (segment, [first]) => isLeft(segment) === isLeft(first),
   );
   return visits.length <= Math.max(sides.length, segments.length / MIN_SEGMENTS_PER_VISIT);
+}
+
+/** A heading that stands above both columns comes first, even if it is set on the right. */
+function splitAtGutter(segments: Segment[], gutter: number): Segment[][] {
+  const [left, right] = partition(segments, (segment) => segment.left < gutter);
+  const isHeading = (segment: Segment): boolean =>
+    left.every(
+      (other) =>
+        segment.baseline < other.baseline - other.fontSize && segment.streamIndex < other.streamIndex,
+    );
+  const [heading, rightColumn] = partition(right, isHeading);
+  return [heading, left, rightColumn].filter((part) => part.length > 0);
 }

@@ -14,12 +14,21 @@ export interface TextRun extends Font {
   fontSize: number;
 }
 
+/** The bounding box of a small drawn path, such as a bullet or a fraction bar. */
+export interface Shape {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 export interface RunPage {
   pageNumber: number;
-  width: number;
+
   height: number;
   /** In content stream order. */
   runs: TextRun[];
+  shapes: Shape[];
 }
 
 /**
@@ -34,7 +43,7 @@ export interface Segment extends TextRun {
   hasMath: boolean;
 }
 
-export interface SegmentPage extends Omit<RunPage, 'runs'> {
+export interface SegmentPage extends Omit<RunPage, 'runs' | 'shapes'> {
   segments: Segment[];
 }
 

@@ -51,6 +51,8 @@ function resolveHyphen(lastToken: string, nextToken: string, vocabulary: Vocabul
   const tail = /^\p{L}*/u.exec(nextToken)?.[0] ?? '';
   if (tail && vocabulary.has((head + tail).toLowerCase())) return '';
   if (SUSPENDED_HYPHEN_CONJUNCTION.test(nextToken)) return '- ';
+  // Typesetters break a compound such as "point-of-care" only at its own hyphens.
+  if (/-\p{L}{1,3}-$/u.test(lastToken) && vocabulary.has(tail)) return '-';
   const isLowercaseBreak = /\p{Ll}$/u.test(head) && /^\p{Ll}/u.test(tail);
   return isLowercaseBreak && !isCompound(head.toLowerCase(), tail, vocabulary) ? '' : '-';
 }

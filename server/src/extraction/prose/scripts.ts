@@ -2,7 +2,7 @@ import { zip } from 'es-toolkit';
 import { UNREADABLE } from './characters.ts';
 
 const SUPERSCRIPTS = new Map(zip([...'0123456789+-−–()n'], [...'⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁽⁾ⁿ']));
-const SUBSCRIPTS = new Map(zip([...'0123456789'], [...'₀₁₂₃₄₅₆₇₈₉']));
+const SUBSCRIPTS = new Map(zip([...'0123456789ijkn'], [...'₀₁₂₃₄₅₆₇₈₉ᵢⱼₖₙ']));
 const BASELINE_SUPERSCRIPT = /^(?:st|nd|rd|th|[°®™.,’”]?)$/;
 const NOTE_MARKER = /^(?:[*∗†‡§¶#]+|TM|SM|\[.*\]|\d+(?:[,–-]\d+)+,?)$/;
 const WORD_SUBSCRIPT = /^[\p{L}\d]+$/u;
@@ -14,7 +14,7 @@ export function formatSuperscript(text: string): string {
   return mapCharacters(script, SUPERSCRIPTS) ?? UNREADABLE;
 }
 
-/** A subscript with letters is part of a name, as in HbA1c or Cmax, and stays on the baseline. */
+/** A subscript that is not an index is part of a name, as in HbA1c or Cmax, and stays on the baseline. */
 export function formatSubscript(text: string): string {
   const script = text.replace(/\s/g, '');
   return mapCharacters(script, SUBSCRIPTS) ?? (WORD_SUBSCRIPT.test(script) ? script : UNREADABLE);

@@ -3,7 +3,8 @@ const SENTENCE_BOUNDARY =
   /(?<=[.!?]["”’)\]]{0,2})(?<!\b(?:e\.g|i\.e|vs|Dr|Mrs?|Ms|St|No|Fig|U\.S|et al)\.) (?=["“(]?[\p{Lu}\uFFFD])/u;
 const OPEN_ENDING =
   /(?:[,(/&=<>≤≥]|\p{L}[-‐\u00AD]|(?:^| )(?:a|an|the|and|or|of|to|in|for|with|by|from|at|as|that|than|is|are|be|not))$/u;
-const MIN_CAPITALIZED_WORD_LENGTH = 5;
+const MINOR_WORD =
+  /^(?:an?|the|and|or|but|of|to|in|into|on|at|by|as|for|from|with|over|per|than|that|is|vs?\.?)$/;
 
 export function splitSentences(text: string): string[] {
   return text.split(SENTENCE_BOUNDARY);
@@ -32,8 +33,8 @@ export function isUppercase(text: string): boolean {
 }
 
 export function isTitleCase(text: string): boolean {
-  const longWords = text.split(' ').filter((word) => word.length >= MIN_CAPITALIZED_WORD_LENGTH);
-  return /^[\p{Lu}\d]/u.test(text) && longWords.length > 0 && !longWords.some(startsInLowercase);
+  const majorWords = text.split(' ').filter((word) => !MINOR_WORD.test(word));
+  return /^[\p{Lu}\d]/u.test(text) && !majorWords.some(startsInLowercase);
 }
 
 /** Returns a key under which texts that differ only in case, spacing and punctuation are equal. */

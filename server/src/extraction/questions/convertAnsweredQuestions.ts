@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit';
 import type { DraftBlock } from '../draftBlock.ts';
 import { stripListMarker } from '../prose/markers.ts';
 import { countWords } from '../prose/sentences.ts';
@@ -14,14 +15,15 @@ interface Pair {
 
 const ANSWER_PREFIX = /^(?:A|Ans|Answer) ?\d{0,4} ?[:.–-] /i;
 const INLINE_ANSWER_START = /(?<=\?) (?:[-–—] )?| (?=(?:A|Ans|Answer): )/;
-const MAX_ANSWER_WORD_COUNT = 45;
+const MAX_ANSWER_WORD_COUNT = 60;
+const MAX_ANSWER_BLOCK_COUNT = 4;
 const MIN_UNLABELLED_PAIR_COUNT = 3;
 const MIN_UNLABELLED_BLOCK_RATIO = 0.2;
 
 /** Converts "Q: … A: …" pairs, and lists of questions that each have one short answer, to question blocks. */
 export function convertAnsweredQuestions(blocks: DraftBlock[]): DraftBlock[] {
   const pairs = blocks.flatMap(
-    (block, index) => findTwoBlockPair(blocks, index) ?? findInlinePair(block, index) ?? [],
+    (block, index) => findPair(blocks, index) ?? findInlinePair(block, index) ?? [],
   );
   const isQuestionList =
     pairs.length >= Math.max(MIN_UNLABELLED_PAIR_COUNT, blocks.length * MIN_UNLABELLED_BLOCK_RATIO);
@@ -42,13 +44,20 @@ function isPrompt(text: string): boolean {
   return text.endsWith('?') || QUESTION_PREFIX.test(text);
 }
 
-function findTwoBlockPair(blocks: DraftBlock[], startIndex: number): Pair | null {
-  const [question, answer, next] = blocks.slice(startIndex, startIndex + 3);
-  if (!question || !isPrompt(question.text) || (answer?.kind !== 'paragraph' && answer?.kind !== 'listItem'))
-    return null;
-  const pair = createPair(question.text, answer.text, startIndex, 2);
-  const isWholeAnswer = !next || next.kind === 'heading' || isPrompt(next.text);
-  return pair?.isLabelled || isWholeAnswer ? pair : null;
+/** An answer with no label is everything up to the next question or heading. */
+function findPair(blocks: DraftBlock[], startIndex: number): Pair | null {
+  const [question, ...following] = blocks.slice(startIndex, startIndex + MAX_ANSWER_BLOCK_COUNT + 2);
+  if (!question || !isPrompt(question.text)) return null;
+  const answers = takeWhile(
+    following,
+    (block) => ['paragraph', 'listItem'].includes(block.kind) && !isPrompt(block.text),
+  ).map((block) => block.text);
+  const [firstAnswer] = answers;
+  if (!firstAnswer) return null;
+  if (ANSWER_PREFIX.test(firstAnswer) || answers.length === 1)
+    return createPair(question.text, firstAnswer, startIndex, 2);
+  if (answers.length > MAX_ANSWER_BLOCK_COUNT || answers.some((answer) => /[.:]$/.test(answer))) return null;
+  return createPair(question.text, answers.map(stripListMarker).join('; '), startIndex, answers.length + 1);
 }
 
 function findInlinePair(block: DraftBlock, startIndex: number): Pair | null {

@@ -5,15 +5,13 @@ import { createQuestion, QUESTION_PREFIX } from './createQuestion.ts';
 import {
   findChoiceGroups,
   getOptionIndex,
+  hasQuestionWording,
   splitInlineOptions,
   type ChoiceGroup,
 } from './findChoiceGroups.ts';
 
 /** A question pool's header, such as "G2B07 (C) [97.101]": an id, the key and a reference. */
 const POOL_HEADER = /^([A-Z\d][\w.-]{1,10}\d) \(([A-H])\)(?: ?\[.{0,80}\]?$| ?\[[^\]]{0,80}\] | |$)/;
-const QUESTION_WORDING = /\?|___/;
-const CHOICE_WORDING =
-  /\bwhich (?:one )?of (?:the following|these)\b|\bselect all\b|\b(?:which|what)\b[^.?]{0,150}\b(?:best|most|first|priority|should the)\b[^.?]{0,150}\?$/i;
 const MIN_TEST_QUESTION_COUNT = 3;
 
 /** Replaces each keyed multiple-choice question with a question block, and removes those that have no key. */
@@ -42,12 +40,6 @@ export function convertMultipleChoice(sourceBlocks: DraftBlock[]): DraftBlock[] 
   return replacements.flat();
 }
 
-/** A numbered list under a question is usually its answer, so numbered options need an exam's wording. */
-function hasQuestionWording({ stem, options, isLettered }: ChoiceGroup): boolean {
-  const hasOptionMarkers = isLettered || options.some((option) => option.isMarked);
-  return CHOICE_WORDING.test(stem.text) || (hasOptionMarkers && QUESTION_WORDING.test(stem.text));
-}
-
 interface QuestionLocation {
   startIndex: number;
   /** Exclusive. */
@@ -58,19 +50,18 @@ interface QuestionLocation {
 }
 
 function locateQuestion(
-  { stem, stemIndex, options }: ChoiceGroup,
+  { stem, startIndex, endIndex, options }: ChoiceGroup,
   blocks: DraftBlock[],
   answerKey: AnswerKey,
 ): QuestionLocation {
-  const precedingHeader = POOL_HEADER.exec(blocks[stemIndex - 1]?.text ?? '');
-  const [, poolId, poolKey] = precedingHeader ?? POOL_HEADER.exec(stem.text) ?? [];
-  const optionsEndIndex = stemIndex + 1 + options.length;
-  const answerLineIndexes = parseAnswerLine(blocks[optionsEndIndex]?.text ?? '', options);
-  const number = QUESTION_PREFIX.exec(stem.text)?.[1] ?? /^\d+/.exec(stem.text)?.[0] ?? '';
+  const precedingHeader = POOL_HEADER.exec(blocks[startIndex - 1]?.text ?? '');
+  const [, poolId, poolKey] = precedingHeader ?? POOL_HEADER.exec(stem) ?? [];
+  const answerLineIndexes = parseAnswerLine(blocks[endIndex]?.text ?? '', options);
+  const number = QUESTION_PREFIX.exec(stem)?.[1] ?? /^\d+/.exec(stem)?.[0] ?? '';
   const listedIndex = poolKey ? getOptionIndex(poolKey) : answerKey.optionIndexes.get(number)?.shift();
   return {
-    startIndex: precedingHeader ? stemIndex - 1 : stemIndex,
-    endIndex: answerLineIndexes ? optionsEndIndex + 1 : optionsEndIndex,
+    startIndex: precedingHeader ? startIndex - 1 : startIndex,
+    endIndex: answerLineIndexes ? endIndex + 1 : endIndex,
     keyIndexes: answerLineIndexes ?? (listedIndex === undefined ? null : [listedIndex]),
     poolId,
   };
@@ -85,7 +76,7 @@ function buildQuestion(
     options.map((option) => option.text),
     (_, index) => keyIndexes.includes(index),
   );
-  return createQuestion({ prompt: stem.text.replace(POOL_HEADER, ''), answers, distractors }, sourceBlocks);
+  return createQuestion({ prompt: stem.replace(POOL_HEADER, ''), answers, distractors }, sourceBlocks);
 }
 
 /** A pool introduces the questions G2B01, G2B02 and so on with a line "G2B - Topics". */

@@ -9,8 +9,10 @@ export interface Option {
 
 /** A block and the lettered, numbered or checkbox items after it: a multiple-choice question, or just a list. */
 export interface ChoiceGroup {
-  stem: DraftBlock;
-  stemIndex: number;
+  stem: string;
+  startIndex: number;
+  /** The index of the block after the last option. */
+  endIndex: number;
   options: Option[];
   isLettered: boolean;
 }
@@ -18,6 +20,9 @@ export interface ChoiceGroup {
 const OPTION = /^([*✓✔✅] ?)?(?:\(?([a-h1-8])[.)]|\[([ x])\]) (.+)$/iu;
 const CORRECT_SUFFIX = / ?(?:[*✓✔✅]|[([]correct(?: answer)?[)\]]|(?:<-+|←|[-–]) ?correct)$/iu;
 const INLINE_OPTION_START = / (?=\(?[a-eA-E]\) |[A-E]\. )/;
+const QUESTION_WORDING = /\?|___/;
+const CHOICE_WORDING =
+  /\bwhich (?:one )?of (?:the following|the below|these)\b|\bselect all\b|\b(?:which|what)\b[^.?]{0,150}\b(?:best|most (?:likely|appropriate)|first|priority)\b[^.?]{0,150}\?$/i;
 const MIN_OPTION_COUNT = 2;
 const MIN_INLINE_OPTION_COUNT = 3;
 
@@ -28,11 +33,27 @@ export function findChoiceGroups(blocks: DraftBlock[]): ChoiceGroup[] {
     const options = stemIndex < firstFreeIndex ? [] : readOptions(blocks, stemIndex + 1);
     if (options.length < MIN_OPTION_COUNT) continue;
     const isLettered = /^\W{0,3}a[.)]/i.test(blocks[stemIndex + 1]?.text ?? '');
-    groups.push({ stem, stemIndex, options, isLettered });
+    // A question can be followed by the start of a sentence that its options complete.
+    const question = blocks[stemIndex - 1]?.text ?? '';
+    const hasTwoParts =
+      stemIndex > firstFreeIndex && CHOICE_WORDING.test(question) && !/[.?]$/.test(stem.text);
+    groups.push({
+      stem: hasTwoParts ? `${question} ${stem.text}` : stem.text,
+      startIndex: hasTwoParts ? stemIndex - 1 : stemIndex,
+      endIndex: stemIndex + 1 + options.length,
+      options,
+      isLettered,
+    });
     // The last item of a numbered list can be the stem of lettered options.
     firstFreeIndex = stemIndex + options.length + (isLettered ? 1 : 0);
   }
   return groups;
+}
+
+/** A numbered list under a question is usually its answer, so numbered options need an exam's wording. */
+export function hasQuestionWording({ stem, options, isLettered }: ChoiceGroup): boolean {
+  const hasOptionMarkers = isLettered || options.some((option) => option.isMarked);
+  return CHOICE_WORDING.test(stem) || (hasOptionMarkers && QUESTION_WORDING.test(stem));
 }
 
 /** Gives each option of "Which…? A) one B) two C) three" a block of its own. */

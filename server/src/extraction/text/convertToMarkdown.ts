@@ -1,5 +1,6 @@
 import { groupConsecutive, type NonEmptyArray } from '../collections.ts';
 import { NestingStack } from '../NestingStack.ts';
+import { parseListMarker } from '../prose/markers.ts';
 import { parsePlainHeading } from './parsePlainHeading.ts';
 import type { TextLine } from './readTextLines.ts';
 
@@ -16,7 +17,7 @@ export function convertToMarkdown(lines: TextLine[]): string {
   // A single marked heading is only a title.
   const hasMarkedHeadings = lines.filter((line) => MARKDOWN_HEADING.test(line.text)).length > 1;
   const listStack = new NestingStack(1);
-  const groups = groupConsecutive(lines, isSameTable);
+  const groups = groupConsecutive(markIndentedItems(lines), isSameTable);
 
   const parts = groups.map((group, index) => {
     const [line] = group;
@@ -35,6 +36,21 @@ export function convertToMarkdown(lines: TextLine[]): string {
     );
   });
   return parts.join('\n\n');
+}
+
+/** An indented line directly under a list item or a lead-in is an item, even if its bullet is missing. */
+function markIndentedItems(lines: TextLine[]): TextLine[] {
+  const result: TextLine[] = [];
+  for (const line of lines) {
+    const previousText = result.at(-1)?.text ?? '';
+    const isInList =
+      line.indent > 1 &&
+      !line.followsBlankLine &&
+      (MARKDOWN_LIST_ITEM.test(previousText) || previousText.endsWith(':'));
+    const isPlainText = !parseListMarker(line.text) && !/^#|\|/.test(line.text) && line.cells.length === 1;
+    result.push(isInList && isPlainText ? { ...line, text: `- ${line.text}` } : line);
+  }
+  return result;
 }
 
 function isSameTable(line: TextLine, [first]: NonEmptyArray<TextLine>): boolean {

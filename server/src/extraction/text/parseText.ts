@@ -1,5 +1,5 @@
-import { parseHTML } from 'linkedom';
 import type { DraftBlock, DraftDocument } from '../draftBlock.ts';
+import { parseDocument } from '../html/parseDocument.ts';
 import { readHtmlBlocks } from '../html/readHtmlBlocks.ts';
 import { countWords, isTitleCase } from '../prose/sentences.ts';
 import { convertToMarkdown } from './convertToMarkdown.ts';
@@ -11,8 +11,7 @@ const MAX_TITLE_WORD_COUNT = 12;
 
 export function parseText(text: string): DraftDocument {
   const markdown = convertToMarkdown(unwrapLines(readTextLines(text)));
-  const { document } = parseHTML(`<html><body>${renderMarkdown(markdown)}</body></html>`);
-  const blocks = readHtmlBlocks(document.body);
+  const blocks = readHtmlBlocks(parseDocument(renderMarkdown(markdown)).body);
   return { title: findTitle(blocks), pageCount: null, blocks, skipReasons: new Map() };
 }
 
