@@ -85,13 +85,7 @@ export function createScratchDatabaseUrl(databaseUrl: string): string {
   return replaceDatabaseName(databaseUrl, `rehear_test_${randomBytes(6).toString('hex')}`);
 }
 
-export function copyDatabase(sourceUrl: string, targetUrl: string): Promise<void> {
-  const sourceName = escapeIdentifier(getDatabaseName(sourceUrl));
-  const targetName = escapeIdentifier(getDatabaseName(targetUrl));
-  return runMaintenanceStatement(targetUrl, `create database ${targetName} template ${sourceName}`);
-}
-
 export function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
-  return runMaintenanceStatement(databaseUrl, `drop database ${name} with (force)`);
+  return runMaintenanceStatement(databaseUrl, `drop database ${name}`);
 }
