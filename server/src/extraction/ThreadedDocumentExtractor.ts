@@ -1,55 +1,106 @@
+import { availableParallelism } from 'node:os';
+import { range } from 'es-toolkit';
 import PQueue from 'p-queue';
 import type { Piscina } from 'piscina';
 import { createThreadPool } from '../threads/createThreadPool.ts';
-import type { ExtractionResult } from './extractionThread.ts';
+import type { DocumentContent } from './buildDocument.ts';
+import { DEFAULT_EXTRACTION_LIMITS, type ExtractionLimits } from './limits.ts';
 import { MaterialError } from './MaterialError.ts';
+import type { PdfRequest } from './pdf/readPdf.ts';
+import type { PdfContent } from './pdf/types.ts';
+import { unwrapResult, type ThreadResult } from './threads/threadResult.ts';
 import type { DocumentExtractor, ExtractedDocument, Source } from './types.ts';
 
-interface ExtractionLimits {
-  timeoutMs: number;
-  maxHeapMb: number;
-}
+const MAX_CONCURRENT_DOCUMENT_COUNT = 2;
+const MAX_PDF_PART_COUNT = 3;
+const MIN_PDF_PART_BYTES = 256 * 1024;
+const MEMORY_CHECK_INTERVAL_MS = 50;
+const BYTES_PER_MB = 1024 * 1024;
 
-const DEFAULT_LIMITS: ExtractionLimits = { timeoutMs: 60_000, maxHeapMb: 320 };
-const THREAD_COUNT = 2;
-
-/** Extracts each document on a thread of its own, which is terminated when it exceeds a limit. */
+/** Extracts each document on threads of its own, which are terminated when it exceeds a limit. */
 export class ThreadedDocumentExtractor implements DocumentExtractor {
   private readonly limits: ExtractionLimits;
-  private readonly pool: Piscina<Source, ExtractionResult>;
-  // Documents wait here and not in the pool, so that waiting does not count toward the timeout.
-  private readonly queue = new PQueue({ concurrency: THREAD_COUNT });
+  private readonly readPool: Piscina<PdfRequest, ThreadResult<PdfContent>>;
+  private readonly buildPool: Piscina<DocumentContent, ThreadResult<ExtractedDocument>>;
+  // Documents wait here and not in a pool, so that waiting does not count toward the timeout.
+  private readonly queue = new PQueue({ concurrency: MAX_CONCURRENT_DOCUMENT_COUNT });
 
   constructor(limits: Partial<ExtractionLimits> = {}) {
-    this.limits = { ...DEFAULT_LIMITS, ...limits };
-    this.pool = createThreadPool(new URL('./extractionThread', import.meta.url), {
-      maxThreads: THREAD_COUNT,
-      resourceLimits: { maxOldGenerationSizeMb: this.limits.maxHeapMb },
+    this.limits = { ...DEFAULT_EXTRACTION_LIMITS, ...limits };
+    const resourceLimits = { maxOldGenerationSizeMb: this.limits.maxHeapMb };
+    this.readPool = createThreadPool(new URL('./threads/readPdfThread', import.meta.url), {
+      maxThreads: MAX_CONCURRENT_DOCUMENT_COUNT * MAX_PDF_PART_COUNT,
+      resourceLimits,
+    });
+    this.buildPool = createThreadPool(new URL('./threads/buildDocumentThread', import.meta.url), {
+      maxThreads: MAX_CONCURRENT_DOCUMENT_COUNT,
+      resourceLimits,
     });
   }
 
-  async extractDocument(source: Source): Promise<ExtractedDocument> {
-    const result = await this.queue.add(() => this.runWithinLimits(source));
-    if ('document' in result) return result.document;
-    throw new MaterialError(result.refusal.code, result.refusal.message, result.refusal.details);
+  extractDocument(source: Source): Promise<ExtractedDocument> {
+    return this.queue.add(() => this.extractWithinLimits(source));
   }
 
-  close(): Promise<void> {
-    return this.pool.destroy();
+  async close(): Promise<void> {
+    await Promise.all([this.readPool.destroy(), this.buildPool.destroy()]);
   }
 
-  private async runWithinLimits(source: Source): Promise<ExtractionResult> {
+  private async extractWithinLimits(source: Source): Promise<ExtractedDocument> {
     const { timeoutMs, maxHeapMb } = this.limits;
-    const signal = AbortSignal.timeout(timeoutMs);
+    const controller = new AbortController();
+    const { signal } = controller;
+    const timeout = setTimeout(() => controller.abort(createLimitError('timeoutMs', timeoutMs)), timeoutMs);
+    const memoryCheck = this.startMemoryCheck(controller);
     try {
-      return await this.pool.run(source, { signal });
+      const content = source.kind === 'pdf' ? await this.readPdfInParts(source.data, signal) : source;
+      return unwrapResult(await this.buildPool.run(content, { signal }));
     } catch (error) {
-      if (signal.aborted) throw new MaterialError('tooComplex', `extraction exceeded timeoutMs ${timeoutMs}`);
-      const isOutOfMemory =
-        error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
-      throw isOutOfMemory
-        ? new MaterialError('tooComplex', `extraction exceeded maxHeapMb ${maxHeapMb}`)
-        : error;
+      // This also stops the other parts of a PDF. An earlier abort keeps its own reason.
+      controller.abort(isOutOfMemory(error) ? createLimitError('maxHeapMb', maxHeapMb) : error);
+      throw signal.reason;
+    } finally {
+      clearTimeout(timeout);
+      clearInterval(memoryCheck);
     }
   }
+
+  private async readPdfInParts(data: Uint8Array, signal: AbortSignal): Promise<PdfContent> {
+    const partCount = Math.min(
+      Math.floor(data.length / MIN_PDF_PART_BYTES) + 1,
+      MAX_PDF_PART_COUNT,
+      availableParallelism(),
+    );
+    const parts = await Promise.all(
+      range(partCount).map((partIndex) => this.readPool.run({ data, partIndex, partCount }, { signal })),
+    );
+    const contents = parts.map(unwrapResult);
+    return {
+      kind: 'pdf',
+      metadataTitle: contents[0]?.metadataTitle ?? null,
+      pages: contents.flatMap((content) => content.pages),
+    };
+  }
+
+  /** Decompressed streams lie outside a thread's heap, so only the memory of the whole process shows them. */
+  private startMemoryCheck(controller: AbortController): NodeJS.Timeout {
+    const { maxMemoryGrowthMb } = this.limits;
+    const maxBytes = process.memoryUsage.rss() + maxMemoryGrowthMb * BYTES_PER_MB;
+    let hasSharedProcess = false;
+    return setInterval(() => {
+      hasSharedProcess ||= this.queue.pending > 1;
+      if (process.memoryUsage.rss() <= maxBytes) return;
+      const refusal = createLimitError('maxMemoryGrowthMb', maxMemoryGrowthMb);
+      // Another document may be the cause, in which case this one must fail in a way that the caller retries.
+      controller.abort(hasSharedProcess ? new Error(refusal.message) : refusal);
+    }, MEMORY_CHECK_INTERVAL_MS);
+  }
+}
+
+function createLimitError(limitName: keyof ExtractionLimits, limit: number): MaterialError {
+  return new MaterialError('tooComplex', `extraction exceeded ${limitName} ${limit}`);
+}
+
+function isOutOfMemory(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
 }

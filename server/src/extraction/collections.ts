@@ -2,6 +2,10 @@ import { maxBy } from 'es-toolkit';
 
 export type NonEmptyArray<Item> = [Item, ...Item[]];
 
+export function getLast<Item>(items: NonEmptyArray<Item>): Item {
+  return items.at(-1) ?? items[0];
+}
+
 /** Splits `items` into consecutive groups. `isContinuation` decides whether an item joins the open group. */
 export function groupConsecutive<Item>(
   items: readonly Item[],

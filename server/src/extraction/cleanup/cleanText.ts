@@ -10,7 +10,7 @@ const STRAY_PUNCTUATION = / (?=[.,;](?: |$))|(?<=[^.]\.) ?\.(?= |$)/g;
 
 const BROKEN_FORMULA_PATTERNS = [
   // Accents that have come off their letters, and operators whose operands are laid out in two dimensions.
-  /[ˆ¯˜˙\u0338∑∏∫⎛-⎭]/,
+  /[ˆ¯˜˙∑∏∫⎛-⎭]|\u0338/,
   /√(?![\d(])/,
   /\\(?:frac|sum|int|sqrt|begin|left|math[a-z]{2,4}|[([])/,
   // An operator that has lost an operand.

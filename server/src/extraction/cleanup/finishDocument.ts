@@ -1,4 +1,4 @@
-import { range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { DraftBlock, DraftDocument } from '../draftBlock.ts';
 import { MaterialError } from '../MaterialError.ts';
 import { normalizeCharacters } from '../prose/characters.ts';
@@ -9,6 +9,7 @@ import type { ExtractedDocument, SkipReason } from '../types.ts';
 import { cleanBlocks, removeSectionReferences } from './cleanBlocks.ts';
 import { cleanText } from './cleanText.ts';
 import { markInterruptedSentences, removeDanglingSentences } from './incompleteSentences.ts';
+import { listSkippedPages, type StepResult } from './listSkippedPages.ts';
 import { removeContents } from './removeContents.ts';
 import { removeEmptySections, removeFragments } from './removeFragments.ts';
 import { removeOverlays } from './removeOverlays.ts';
@@ -17,7 +18,7 @@ import { promoteHeadings, resolveLabels, resolveListMarkers } from './structure.
 
 interface CleanupStep {
   apply(blocks: DraftBlock[]): DraftBlock[];
-  /** Why a page is skipped when this step removes the last of its content. The default is 'nothingToTeach'. */
+  /** Why a page is skipped when this step removes most of its text. The default is 'nothingToTeach'. */
   skipReason?: SkipReason;
 }
 
@@ -45,32 +46,20 @@ const MAX_INSTRUCTIONS_RATIO = 0.25;
 
 /** Applies the cleanup that all kinds of source share, and accounts for every page. */
 export function finishDocument(draft: DraftDocument): ExtractedDocument {
-  const skipReasons = new Map(draft.skipReasons);
+  const steps: StepResult[] = [];
   let { blocks } = draft;
-  for (const { apply, skipReason } of CLEANUP_STEPS) {
-    const pageNumbers = findCoveredPages(blocks);
-    blocks = apply(blocks);
-    // Each step overwrites the reason of the pages that it was given, so the step that empties a page is the last to.
-    for (const pageNumber of pageNumbers) skipReasons.set(pageNumber, skipReason ?? 'nothingToTeach');
+  for (const { apply, skipReason = 'nothingToTeach' } of CLEANUP_STEPS) {
+    const output = apply(blocks);
+    steps.push({ input: blocks, output, skipReason });
+    blocks = output;
   }
-  const coveredPages = findCoveredPages(blocks);
   return {
     title: cleanText(draft.title ?? '') || null,
     pageCount: draft.pageCount,
     blocks: blocks.map((block, index) => ({ index, ...block })),
-    skippedPages: range(1, (draft.pageCount ?? 0) + 1)
-      .filter((pageNumber) => !coveredPages.has(pageNumber))
-      .map((pageNumber) => ({ pageNumber, reason: skipReasons.get(pageNumber) ?? 'nothingToTeach' })),
+    skippedPages: listSkippedPages(draft, steps, blocks),
     isEnglish: isEnglish(blocks.map((block) => block.text).join(' ')),
   };
-}
-
-function findCoveredPages(blocks: DraftBlock[]): Set<number> {
-  return new Set(
-    blocks.flatMap(({ pageNumber, lastPageNumber }) =>
-      pageNumber === null ? [] : range(pageNumber, (lastPageNumber ?? pageNumber) + 1),
-    ),
-  );
 }
 
 function normalizeBlocks(blocks: DraftBlock[]): DraftBlock[] {

@@ -3,20 +3,32 @@ import { UNREADABLE } from '../prose/characters.ts';
 import { hasOpenEnding, hasSentenceEnd, splitSentences, startsInLowercase } from '../prose/sentences.ts';
 import { hasAddress } from './cleanText.ts';
 
+const TERM_OR_QUOTATION_START = /^(?:[^.,:]{1,80}: |[("“])/;
+
 /** A sentence that runs into or out of a formula, listing or lost table is as unreadable as that is. */
 export function markInterruptedSentences(blocks: DraftBlock[]): DraftBlock[] {
   return blocks.map((block, index) => {
     if (block.kind !== 'paragraph' && block.kind !== 'listItem') return block;
     const { text, kind } = block;
-    const previousSentence = splitSentences(blocks[index - 1]?.text ?? '').at(-1);
-    const resumesAfterGap =
-      kind === 'paragraph' && startsInLowercase(text) && previousSentence?.includes(UNREADABLE);
     // A list item needs no period to be complete.
     const isUnfinished =
       kind === 'paragraph' ? !hasSentenceEnd(text) : hasOpenEnding(text) || text.endsWith(':');
     const leadsIntoGap = isUnfinished && isGap(blocks[index + 1]?.text ?? '');
-    return { ...block, text: (resumesAfterGap ? UNREADABLE : '') + text + (leadsIntoGap ? UNREADABLE : '') };
+    return {
+      ...block,
+      text:
+        (hasLostStart(block, blocks[index - 1]) ? UNREADABLE : '') + text + (leadsIntoGap ? UNREADABLE : ''),
+    };
   });
+}
+
+/** In a PDF, a paragraph of full sentences that starts in lowercase has been cut off from its beginning. */
+function hasLostStart(block: DraftBlock, previous: DraftBlock | undefined): boolean {
+  if (block.kind !== 'paragraph' || !previous || previous.kind === 'heading') return false;
+  if (!startsInLowercase(block.text) || TERM_OR_QUOTATION_START.test(block.text)) return false;
+  const isCutOffByLayout =
+    block.pageNumber !== null && hasSentenceEnd(block.text) && !previous.text.endsWith(':');
+  return isCutOffByLayout || (splitSentences(previous.text).at(-1) ?? '').includes(UNREADABLE);
 }
 
 function isGap(text: string): boolean {

@@ -1,6 +1,6 @@
 import { splitSentences } from '../prose/sentences.ts';
 
-const SUPERSCRIPT_NUMBER = /(?<![⁰¹²³⁴-⁹⁺⁻⁽ⁿ])[⁰¹²³⁴-⁹]{1,3}(?![⁰¹²³⁴-⁹⁺⁻⁾ⁿ/⁄]|\p{Lu}\p{Ll}?\b)/gu;
+const SUPERSCRIPT_NUMBER = /(?<![⁰¹²³⁴-⁹⁺⁻⁽ⁿ])[⁰¹²³⁴-⁹]{1,9}(?![⁰¹²³⁴-⁹⁺⁻⁾ⁿ/⁄]|\p{Lu}\p{Ll}?\b)/gu;
 const EXPONENT_BASE =
   /(?:(?<!\p{L})(?:\p{L}|[cdkmnµμ]m|ft|in|yd|mi|sec|sin|cos|tan|chi|mc|πr|[a-d][xyz])|\/\p{L}+|[-+−/][ \w.]{1,8}\))$/u;
 const COMMON_NUMERIC_BASE = /(?<![\d.-])(?:2|10|16)$/;
@@ -14,18 +14,29 @@ const NUMERIC_CITATION =
 const CROSS_REFERENCE =
   / ?(?:\[ ?see [^[\]]{1,250}\]|\((?:see|refer to) (?:[^()]|\([^()]{1,20}\)){1,200}\))/gi;
 const SOURCE_LOCATION =
-  / ?\((?:[\w-]{1,12},? ){0,2}(?:chpts?|chapters?|ch\.|pp?\.|pages?|figure|fig\.|table|slide) ?\d[\d ,&.–-]{0,20}\)/gi;
-const DOCUMENT_KEY = /( ?)\[((?:\d{1,3} )?[A-Z]{2,}[\w .,-]{0,30})\]/g;
+  / ?\((?:[\w-]{1,12},? ){0,2}(?:chpts?|section|chapters?|ch\.|pp?\.|pages?|figure|fig\.|table|slide) ?\d[\d ,&.–-]{0,20}\)/gi;
+const AUTHOR_YEAR_CITATION =
+  / ?\((?:e\.g\.,? )?\p{Lu}[\p{L}’'-]{1,30}(?: et al\.,?| (?:and|&) \p{Lu}\p{L}{1,30},?|,) (?:19|20)\d\d[a-z]?(?:[;,] [^()]{1,150})?\)/gu;
+const TRAILING_SOURCE = /(?<=\.) \[[^[\]]{1,100}\]$/g;
+const ASTERISK_MARKER = /(?<=\p{L}{3}|\.)\*{1,4}(?=$|[ .,;:])|(?<=^| )\*{1,4}(?=\p{L}{3})/gu;
+const CITATION_PATTERNS = [
+  NUMERIC_CITATION,
+  AUTHOR_YEAR_CITATION,
+  CROSS_REFERENCE,
+  SOURCE_LOCATION,
+  TRAILING_SOURCE,
+  ASTERISK_MARKER,
+];
+
+const DOCUMENT_KEY = /( ?)\[((?:\d{1,3} )?[A-Z]{2}[\w .,-]{0,30}|[A-Z][a-z]{1,4}\d\d)\]/g;
 const KEY_AS_NOUN_CONTEXT =
   /(?:^|[.,;:(]|\b(?:in|of|by|to|and|or|with|from|see|under|per|the|on|as|for|that))$/i;
 
 /** Removes footnote markers, citation markers and cross-references, none of which can be followed by ear. */
 export function removeCitations(text: string): string {
-  const withoutReferences = text
-    .replace(NUMERIC_CITATION, '')
-    .replace(CROSS_REFERENCE, '')
-    .replace(SOURCE_LOCATION, '');
-  return splitSentences(resolveDocumentKeys(withoutReferences)).map(removeFootnoteMarkers).join(' ');
+  let remainingText = text;
+  for (const pattern of CITATION_PATTERNS) remainingText = remainingText.replace(pattern, '');
+  return splitSentences(resolveDocumentKeys(remainingText)).map(removeFootnoteMarkers).join(' ');
 }
 
 function getTextBefore(text: string, offset: number): string {
@@ -51,7 +62,7 @@ function resolveDocumentKeys(text: string): string {
   return text.replace(DOCUMENT_KEY, (match, space: string, key: string, offset: number) => {
     const before = getTextBefore(text, offset);
     const nextCharacter = text.charAt(offset + match.length);
-    if (nextCharacter === '' && before.endsWith('.')) return '';
+
     if (KEY_AS_NOUN_CONTEXT.test(before)) return space + key;
     if (!/ .*\d/.test(key)) return `${space}(${key})`;
     return nextCharacter === ' ' ? space + key : '';

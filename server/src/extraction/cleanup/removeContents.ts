@@ -1,5 +1,5 @@
-import { clamp, last, uniqBy } from 'es-toolkit';
-import { groupConsecutive } from '../collections.ts';
+import { clamp, uniqBy } from 'es-toolkit';
+import { getLast, groupConsecutive } from '../collections.ts';
 import type { DraftBlock } from '../draftBlock.ts';
 import { stripNumbering } from '../prose/markers.ts';
 import { countWords, getComparisonKey } from '../prose/sentences.ts';
@@ -58,8 +58,8 @@ function findHeadingLists(blocks: DraftBlock[], keys: string[]): DraftBlock[] {
   const runs = groupConsecutive(
     [...blocks.keys()].filter(isEntry),
     (index, run) =>
-      index - last(run) <= MAX_UNMATCHED_ENTRY_COUNT + 1 &&
-      blocks.slice(last(run), index).every(hasEntryShape),
+      index - getLast(run) <= MAX_UNMATCHED_ENTRY_COUNT + 1 &&
+      blocks.slice(getLast(run), index).every(hasEntryShape),
   );
   const minEntryCount = clamp(
     lastHeadingIndexes.size / 2,
@@ -72,5 +72,5 @@ function findHeadingLists(blocks: DraftBlock[], keys: string[]): DraftBlock[] {
         uniqBy(run, (index) => keys[index]).length >= minEntryCount &&
         !blocks[run[0] - 1]?.text.endsWith(':'),
     )
-    .flatMap((run) => blocks.slice(run[0], last(run) + 1));
+    .flatMap((run) => blocks.slice(run[0], getLast(run) + 1));
 }

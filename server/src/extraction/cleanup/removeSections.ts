@@ -3,8 +3,8 @@ import { stripListMarker, stripNumbering } from '../prose/markers.ts';
 
 const FRONT_MATTER_TITLE =
   /^(?:acknowledge?ments?|preface|notes? to (?:the )?readers?|foreword|dedication|about the authors?|(?:copyright|legal) notices?|disclaimer|errata|keywords|(?:revision|document|version) history|colophon|.{0,40}feedback form|(?:package label\W)?principal display panel.*)$/i;
-const LEGAL_NOTICE =
-  /^(?:copyright )?(?:©|\(c\) \d{4})|^copyright \d{4}|\ball rights reserved\b|^ISBN\b|\bintentionally (?:left )?blank\b|^(?:written|edited|photo(?:graph)?s?) by /i;
+const FRONT_MATTER_NOTICE =
+  /^(?:keywords:|acknowledge?ments\b)|^(?:copyright )?(?:©|\(c\) \d{4})|^copyright \d{4}|\ball rights reserved\b|^ISBN\b|\bintentionally (?:left )?blank\b|^(?:written|edited|photo(?:graph)?s?) by /i;
 const REFERENCES_TITLE =
   /^(?:references?(?: list)?|bibliography|works cited|citations|footnotes|endnotes|notes and references|source documents|(?:further|suggested|recommended|related) readings?|external links|see also|(?:.{0,50} and )?(?:additional|other|online) resources|related (?:articles|links|posts))$/i;
 const REFERENCE_LABEL =
@@ -14,7 +14,7 @@ const JOURNAL_CITATION =
 const MAX_NOTICE_LENGTH = 500;
 
 export function removeFrontMatter(blocks: DraftBlock[]): DraftBlock[] {
-  return removeSections(blocks, FRONT_MATTER_TITLE).filter((block) => !isNotice(block, LEGAL_NOTICE));
+  return removeSections(blocks, FRONT_MATTER_TITLE).filter((block) => !isNotice(block, FRONT_MATTER_NOTICE));
 }
 
 export function removeReferences(blocks: DraftBlock[]): DraftBlock[] {

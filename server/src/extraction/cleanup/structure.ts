@@ -1,4 +1,3 @@
-import { omit } from 'es-toolkit';
 import type { DraftBlock } from '../draftBlock.ts';
 import { parseListMarker, parseSectionNumber, stripListMarker } from '../prose/markers.ts';
 import { countWords, hasOpenEnding, hasSentenceEnd } from '../prose/sentences.ts';
@@ -60,8 +59,7 @@ export function resolveLabels(blocks: DraftBlock[]): DraftBlock[] {
     const label = [emphasized, CLAUSE_WORD.test(plain) ? '' : plain].find((candidate) =>
       isLabel(candidate, block.text),
     );
-    if (label) return { ...block, label };
-    return block.kind === 'paragraph' ? omit(block, ['label']) : omit(block, ['label']);
+    return { ...block, label };
   });
 }
 

@@ -1,5 +1,5 @@
-import { last, maxBy, sortBy } from 'es-toolkit';
-import { groupConsecutive, type NonEmptyArray } from '../collections.ts';
+import { maxBy, sortBy } from 'es-toolkit';
+import { getLast, groupConsecutive, type NonEmptyArray } from '../collections.ts';
 import { stripListMarker } from '../prose/markers.ts';
 import type { Line, Segment } from './types.ts';
 
@@ -39,7 +39,7 @@ function attachMarkers(row: Segment[]): Segment[] {
     return isSectionNumber || NOTE_SYMBOL.test(marker.text) || stripListMarker(`${marker.text} `) === '';
   });
   return groups.map((group) => {
-    const { fontStyle, emphasizedPrefix } = last(group);
+    const { fontStyle, emphasizedPrefix } = getLast(group);
     return { ...mergeSegments(group), fontStyle, emphasizedPrefix };
   });
 }
@@ -50,7 +50,7 @@ function mergeSegments(segments: NonEmptyArray<Segment>): Segment {
     ...maxBy(segments, (segment) => segment.text.length),
     text: segments.map((segment) => segment.text).join(' '),
     left: first.left,
-    right: last(segments).right,
+    right: getLast(segments).right,
     fontStyle: segments.every((segment) => segment.fontStyle === first.fontStyle)
       ? first.fontStyle
       : 'regular',

@@ -1,5 +1,5 @@
-import { last, minBy, takeWhile } from 'es-toolkit';
-import { findDominantValue, type NonEmptyArray } from '../collections.ts';
+import { minBy, takeWhile } from 'es-toolkit';
+import { findDominantValue, getLast, type NonEmptyArray } from '../collections.ts';
 import { stripListMarker } from '../prose/markers.ts';
 import { isScriptSize, joinRuns } from './joinRuns.ts';
 import type { Segment, TextRun } from './types.ts';
@@ -17,7 +17,8 @@ interface RunChain {
 
 // An em is the font size.
 const MAX_OVERPRINT_OFFSET_EM = 0.13;
-const MAX_WORD_GAP_EM = 0.9;
+const MAX_SPACE_EM = 0.45;
+const MAX_JUSTIFIED_SPACE_EM = 0.9;
 const MAX_BASELINE_DRIFT_EM = 0.4;
 const MAX_SCRIPT_OFFSET_EM = 0.62;
 
@@ -38,9 +39,11 @@ export function buildSegments(pageRuns: TextRun[]): Segment[] {
   return chains.map(createSegment).filter((segment) => segment.text);
 }
 
-function isAdjacent({ base, right }: RunChain, run: TextRun): boolean {
+function isAdjacent({ runs, base, right }: RunChain, run: IndexedRun): boolean {
   const fontSize = Math.max(base.fontSize, run.fontSize);
-  if (run.left - right > fontSize * MAX_WORD_GAP_EM) return false;
+  // A run from elsewhere in the content stream usually belongs to the next cell or column.
+  const isNextInStream = Math.abs(run.streamIndex - getLast(runs).streamIndex) === 1;
+  if (run.left - right > fontSize * (isNextInStream ? MAX_JUSTIFIED_SPACE_EM : MAX_SPACE_EM)) return false;
   const hasScript = isScriptSize(run, base) || isScriptSize(base, run);
   const maxOffset = hasScript
     ? fontSize * MAX_SCRIPT_OFFSET_EM
@@ -49,7 +52,7 @@ function isAdjacent({ base, right }: RunChain, run: TextRun): boolean {
 }
 
 function appendRun(chain: RunChain, run: IndexedRun): void {
-  const previous = last(chain.runs);
+  const previous = getLast(chain.runs);
   // Simulated bold and text shadows draw the same text twice.
   if (run.text === previous.text && run.left - previous.left < run.fontSize * MAX_OVERPRINT_OFFSET_EM) return;
   if (isScriptSize(chain.base, run) || !LETTER_OR_DIGIT.test(chain.base.text)) chain.base = run;

@@ -3,7 +3,7 @@ import { getPageSpan, type DraftBlock } from '../draftBlock.ts';
 import { NestingStack } from '../NestingStack.ts';
 import { parseListMarker, parseSectionNumber } from '../prose/markers.ts';
 import { assignHeadingLevels } from './assignHeadingLevels.ts';
-import { isSameColumn } from './buildParagraphs.ts';
+import { isSameColumn } from './paragraphBreaks.ts';
 import { parseHeading } from './parseHeading.ts';
 import type { BodyFont, Line, Paragraph } from './types.ts';
 

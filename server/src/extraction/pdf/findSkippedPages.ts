@@ -6,6 +6,7 @@ import type { Line } from './types.ts';
 const DOT_LEADER_ENTRY = /(?:[.·…_] ?){4} ?(?:[A-Z\d]{1,2}-)?(?:\d{1,3}|[ivx]{1,5})$/;
 const NUMBERED_ENTRY = /[\p{L})?] (\d{1,3})$/u;
 const INDEX_ENTRY = /\p{L}\)?, \d{1,3}(?:[,–-] ?\d{1,3}){0,12}$/u;
+const BIBLIOGRAPHY_ENTRY = /^(?:\[?\d{1,3}[.\]] )?\p{Lu}[\p{L}-]+, \p{Lu}\.|\b(?:[Vv]ol|pp)\. \d/u;
 const CONTENTS_TITLE = /^(?:table of )?contents\b/i;
 const MIN_ENTRY_COUNT = 4;
 const MIN_ENTRY_RATIO = 0.4;
@@ -23,7 +24,8 @@ export function findSkippedPages(pageLines: Line[][]): Map<number, SkipReason> {
     const followsContents = skipReasons.get(pageNumber - 1) === 'contents';
     if (lines.length === 0) skipReasons.set(pageNumber, 'noText');
     else if (isContentsPage(lines, followsContents)) skipReasons.set(pageNumber, 'contents');
-    else if (hasMostly(lines, INDEX_ENTRY)) skipReasons.set(pageNumber, 'references');
+    else if (hasMostly(lines, INDEX_ENTRY) || hasMostly(lines, BIBLIOGRAPHY_ENTRY))
+      skipReasons.set(pageNumber, 'references');
     else if (pageNumber <= frontMatterPageCount) skipReasons.set(pageNumber, 'frontMatter');
   }
   return skipReasons;

@@ -1,6 +1,7 @@
-import { last, sortBy } from 'es-toolkit';
-import type { NonEmptyArray } from '../collections.ts';
+import { dropRightWhile, sortBy } from 'es-toolkit';
+import { getLast, type NonEmptyArray } from '../collections.ts';
 import { parseListMarker } from '../prose/markers.ts';
+import { startsInLowercase } from '../prose/sentences.ts';
 import type { Line } from './types.ts';
 
 interface Span {
@@ -32,7 +33,7 @@ export function findTables(lines: Line[]): Table[] {
       findColumns([seed, ...below]),
     );
     const tableLines: NonEmptyArray<Line> = [seed, ...below];
-    tableLines.unshift(...above.reverse());
+    tableLines.unshift(...dropRightWhile(above, isEndOfParagraph).reverse());
     // Justified text has wide gaps too, but they do not line up from one line to the next.
     const rowCount = tableLines.filter((line) => line.segments.length > 1).length;
     if (rowCount === 1 && getWidestGapEm(seed) < MIN_LONE_ROW_GAP_EM) continue;
@@ -40,6 +41,10 @@ export function findTables(lines: Line[]): Table[] {
     firstFreeIndex = index + below.length + 1;
   }
   return tables;
+}
+
+function isEndOfParagraph({ segments, text }: Line): boolean {
+  return segments.length === 1 && startsInLowercase(text);
 }
 
 function getWidestGapEm({ segments, fontSize }: Line): number {
@@ -67,7 +72,7 @@ function takeAlignedLines(seed: Line, neighbors: Line[], knownColumns: Span[]): 
   let columns = knownColumns;
   let confirmedCount = 1;
   for (const line of neighbors) {
-    const gapEm = Math.abs(line.baseline - last(aligned).baseline) / seed.fontSize;
+    const gapEm = Math.abs(line.baseline - getLast(aligned).baseline) / seed.fontSize;
     const isTooLarge = line.segments.length === 1 && line.fontSize > seed.fontSize * MAX_CELL_SIZE_RATIO;
     columns = mergeSpans([...columns, ...line.segments]);
     if (gapEm > MAX_ROW_GAP_EM || isTooLarge || hasMergedCells(seed, columns)) break;

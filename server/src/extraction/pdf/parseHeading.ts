@@ -1,4 +1,4 @@
-import { isDivisionTitle, parseListMarker, parseSectionNumber, stripNumbering } from '../prose/markers.ts';
+import { parseListMarker, parseSectionNumber, stripNumbering } from '../prose/markers.ts';
 import {
   countWords,
   hasOpenEnding,
@@ -56,13 +56,14 @@ function isHeading(
   if (!hasHeadingShape(text) || sizeRatio < MIN_HEADING_SIZE_RATIO) return false;
   if (startsInLowercase(stripNumbering(text))) return isLarge && isBold;
   if (isLarge || isBold) return true;
-  if (firstLine.hasMath || firstLine.fontStyle === 'monospace' || text.includes(':') || parseListMarker(text))
-    return false;
+  if (firstLine.hasMath || firstLine.fontStyle === 'monospace' || text.includes(':')) return false;
   if (!next || startsInLowercase(stripNumbering(next.text))) return false;
   const hasOwnFamily = ![bodyFont, next.firstLine].some(
     ({ fontFamily }) => fontFamily === firstLine.fontFamily,
   );
-  return (hasOwnFamily && sizeRatio > MIN_OTHER_FAMILY_SIZE_RATIO) || isPlainHeading(text, next.text);
+  if (hasOwnFamily && sizeRatio > MIN_OTHER_FAMILY_SIZE_RATIO) return true;
+  const isListItem = parseListMarker(text) && !isUppercase(text) && firstLine.fontStyle !== 'italic';
+  return !isListItem && isPlainHeading(text, next.text);
 }
 
 /** A remark in parentheses after a bold heading can be in the regular weight. */

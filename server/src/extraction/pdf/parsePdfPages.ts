@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { difference, sumBy } from 'es-toolkit';
 import { findDominantValue } from '../collections.ts';
 import { createGap, type DraftBlock, type DraftDocument } from '../draftBlock.ts';
 import { MaterialError } from '../MaterialError.ts';
@@ -13,6 +13,7 @@ import { findTables } from './findTables.ts';
 import { readTable } from './readTable.ts';
 import { removeFootnotes } from './removeFootnotes.ts';
 import { removeFormFields } from './removeFormFields.ts';
+import { removeMarginNotes } from './removeMarginNotes.ts';
 import { removeRunningText } from './removeRunningText.ts';
 import { repairParagraphs } from './repairParagraphs.ts';
 import { repairRuns } from './repairRuns.ts';
@@ -54,7 +55,7 @@ function findBodyFont(pages: SegmentPage[]): BodyFont {
 }
 
 function readColumns({ segments, pageNumber }: SegmentPage, bodyFont: BodyFont): Line[][] {
-  return splitColumns(removeFormFields(segments)).map((column) =>
+  return splitColumns(removeMarginNotes(removeFormFields(segments))).map((column) =>
     removeFootnotes(buildLines(column, pageNumber), bodyFont),
   );
 }
@@ -71,18 +72,26 @@ function assertTextLayer(pageLines: Line[][]): void {
 
 /** Tables are taken out first, so that a paragraph continues past one. */
 function buildBlocks(columns: Line[][], bodyFont: BodyFont, vocabulary: Vocabulary): DraftBlock[] {
-  const lines = columns.flat();
+  const lines = removeRepeatedLines(columns.flat());
   const tables = columns.flatMap(findTables);
-  const tableLines = new Set(tables.flatMap((table) => table.lines));
-  const paragraphs = buildParagraphs(
-    lines.filter((line) => !tableLines.has(line)),
-    vocabulary,
+  const proseLines = difference(
+    lines,
+    tables.flatMap((table) => table.lines),
   );
-  const blocksByLine = classifyParagraphs(repairParagraphs(paragraphs, bodyFont, vocabulary), bodyFont);
+  const paragraphs = repairParagraphs(buildParagraphs(proseLines, vocabulary), bodyFont, vocabulary);
+  const blocksByLine = classifyParagraphs(paragraphs, bodyFont);
   for (const table of tables) {
     const [firstLine] = table.lines;
     const rows = readTable(table, vocabulary);
     blocksByLine.set(firstLine, rows.length > 0 ? rows : [createGap(firstLine.pageNumber)]);
   }
   return lines.flatMap((line) => blocksByLine.get(line) ?? []);
+}
+
+/** A browser prints a line on both pages when the page break cuts through it. */
+function removeRepeatedLines(lines: Line[]): Line[] {
+  return lines.filter((line, index) => {
+    const previous = lines[index - 1];
+    return line.text !== previous?.text || line.pageNumber === previous.pageNumber;
+  });
 }

@@ -1,4 +1,5 @@
 import { AnnotationMode, Util, type PageViewport, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { findDominantValue } from '../collections.ts';
 import { classifyFont } from './classifyFont.ts';
 import { readShapes } from './readShapes.ts';
 import type { Font, RunPage, Shape, TextRun } from './types.ts';
@@ -10,6 +11,7 @@ interface TextItem {
   width: number;
 }
 
+const QUARTER_TURN_DEGREES = 90;
 const MAX_BASELINE_SLOPE = 0.05;
 
 /** `fonts` caches the document's fonts by their pdf.js id. */
@@ -18,10 +20,11 @@ export async function readPage(
   fonts: Map<string, Font>,
   hasDrawnBullets: boolean,
 ): Promise<RunPage> {
-  const viewport = page.getViewport({ scale: 1 });
   const items = (await page.getTextContent()).items
     .filter((item) => 'str' in item)
     .filter((item) => item.str.trim());
+
+  const viewport = findUprightViewport(page, items);
 
   // Font names and shapes come only with the operator list, which parses the page a second time.
   const hasNewFont = items.some((item) => !fonts.has(item.fontName));
@@ -40,6 +43,16 @@ export async function readPage(
     return createRun(item, font, viewport) ?? [];
   });
   return { pageNumber: page.pageNumber, height: viewport.height, runs, shapes };
+}
+
+/** A landscape table can lie on its side on a portrait page, so the page is turned to suit most of its text. */
+function findUprightViewport(page: PDFPageProxy, items: TextItem[]): PageViewport {
+  const texts = items.map(({ str, transform: [cosine = 1, sine = 0] }) => ({
+    text: str,
+    angle: Math.atan2(sine, cosine),
+  }));
+  const quarterTurnCount = findDominantValue(texts, ({ angle }) => Math.round(angle / (Math.PI / 2))) ?? 0;
+  return page.getViewport({ scale: 1, rotation: quarterTurnCount * QUARTER_TURN_DEGREES });
 }
 
 function readFont(page: PDFPageProxy, fontId: string): Font {

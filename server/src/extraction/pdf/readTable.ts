@@ -1,5 +1,5 @@
-import { last, sortBy, uniq } from 'es-toolkit';
-import { groupConsecutive } from '../collections.ts';
+import { sortBy, uniq } from 'es-toolkit';
+import { getLast, groupConsecutive } from '../collections.ts';
 import { createDefinition, createTableRow, type DraftBlock } from '../draftBlock.ts';
 import { joinLines, type Vocabulary } from '../prose/joinLines.ts';
 import { countWords, hasOpenEnding } from '../prose/sentences.ts';
@@ -75,10 +75,10 @@ function readRows(table: Table, vocabulary: Vocabulary): Cell[][] {
     columnIndex: getColumnIndex(group[0]),
     isBold: group[0].fontStyle === 'bold',
     top: group[0].baseline - group[0].fontSize,
-    bottom: last(group).baseline,
+    bottom: getLast(group).baseline,
     hasStackedNumbers: group.filter((segment) => NUMERIC_CELL.test(segment.text)).length > 1,
   }));
-  return groupConsecutive(cells, (cell, row) => cell.columnIndex > last(row).columnIndex);
+  return groupConsecutive(cells, (cell, row) => cell.columnIndex > getLast(row).columnIndex);
 }
 
 function replaceBullets(text: string): string {
@@ -108,5 +108,9 @@ function isCompleteRow(row: Cell[], columnCount: number): boolean {
   const isSideBySide = row.some((tallest) =>
     row.every((cell) => cell.top < tallest.bottom && cell.bottom > tallest.top),
   );
-  return row.length === columnCount && isSideBySide && !row.some((cell) => hasOpenEnding(cell.text));
+  return (
+    row.length === columnCount &&
+    isSideBySide &&
+    !row.some((cell) => hasOpenEnding(cell.text) || cell.text.startsWith('Yes No'))
+  );
 }

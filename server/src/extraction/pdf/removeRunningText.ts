@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { difference, groupBy, uniqBy } from 'es-toolkit';
 import { isPageNumber } from '../prose/isPageNumber.ts';
 import { stripNumbering } from '../prose/markers.ts';
 import type { BodyFont, Segment, SegmentPage } from './types.ts';
@@ -19,9 +19,11 @@ const MAX_RUNNING_SIZE_RATIO = 1.05;
 /** Removes running headers, running footers and page numbers. */
 export function removeRunningText(pages: SegmentPage[], bodyFont: BodyFont): SegmentPage[] {
   const marginSegments = pages.flatMap((page) =>
-    page.segments.filter((segment) => isInMargin(segment, page)).map((segment) => ({ segment, page })),
+    findMarginSegments(page).map((segment) => ({ segment, page })),
   );
-  const repeated = Object.values(groupBy(marginSegments, getRepetitionKey))
+  const repeated = Object.values(
+    groupBy(marginSegments, ({ segment }) => getRepetitionKey(segment, bodyFont)),
+  )
     .filter((occurrences) => isRepeated(occurrences, pages.length, bodyFont))
     .flat();
   // A footer's text can change with the chapter, but its position holds through the document.
@@ -32,17 +34,20 @@ export function removeRunningText(pages: SegmentPage[], bodyFont: BodyFont): Seg
 
   return pages.map((page) => {
     const anchors = page.segments.filter((segment) => runningSegments.has(segment));
-    const segments = page.segments.filter(
+    const removed = findMarginSegments(page).filter(
       (segment) =>
-        !isInMargin(segment, page) ||
-        !(anchors.some((anchor) => belongsToAnchor(segment, anchor)) || isLonePageNumber(segment, page)),
+        anchors.some((anchor) => belongsToAnchor(segment, anchor)) || isLonePageNumber(segment, page),
     );
-    return { ...page, segments };
+    return { ...page, segments: difference(page.segments, removed) };
   });
 }
 
-function isInMargin({ baseline }: Segment, { height }: SegmentPage): boolean {
-  return Math.min(baseline, height - baseline) < height * MARGIN_HEIGHT_RATIO;
+/** A book's margins can be wide, so the first and last lines of a page always count. */
+function findMarginSegments({ segments, height }: SegmentPage): Segment[] {
+  const baselines = segments.map((segment) => segment.baseline);
+  const top = Math.max(height * MARGIN_HEIGHT_RATIO, Math.min(...baselines) + POSITION_TOLERANCE_PT);
+  const bottom = Math.min(height * (1 - MARGIN_HEIGHT_RATIO), Math.max(...baselines) - POSITION_TOLERANCE_PT);
+  return segments.filter(({ baseline }) => baseline < top || baseline > bottom);
 }
 
 /** Whether `segment` is on the line of a running header, or is a chapter label directly under it. */
@@ -70,16 +75,20 @@ function getPositionKey({ segment, page }: MarginSegment): number {
   return Math.round(offset / POSITION_TOLERANCE_PT);
 }
 
-function getRepetitionKey({ segment }: MarginSegment): string {
-  return `text:${isPageNumber(segment.text) ? '#' : segment.text.replace(/\d+/g, '#')}`;
+/** Numbers are ignored, except in large text such as "Lecture 3", which is a different heading on each page. */
+function getRepetitionKey(segment: Segment, bodyFont: BodyFont): string {
+  if (isPageNumber(segment.text)) return 'page number';
+  return `text ${isLarge(segment, bodyFont) ? segment.text : segment.text.replace(/\d+/g, '#')}`;
+}
+
+function isLarge({ fontSize }: Segment, bodyFont: BodyFont): boolean {
+  return fontSize > bodyFont.fontSize * MAX_RUNNING_SIZE_RATIO;
 }
 
 /** Large text must be on most pages, since consecutive slides often share a title. */
 function isRepeated(occurrences: MarginSegment[], pageCount: number, bodyFont: BodyFont): boolean {
-  const isLarge = occurrences.every(
-    ({ segment }) => segment.fontSize > bodyFont.fontSize * MAX_RUNNING_SIZE_RATIO,
-  );
-  return countPages(occurrences) >= Math.max(2, isLarge ? pageCount * MIN_LARGE_RUNNING_PAGE_RATIO : 0);
+  const isTitle = occurrences.every(({ segment }) => isLarge(segment, bodyFont));
+  return countPages(occurrences) >= Math.max(2, isTitle ? pageCount * MIN_LARGE_RUNNING_PAGE_RATIO : 0);
 }
 
 function countPages(occurrences: MarginSegment[]): number {

@@ -2,7 +2,8 @@ import { UNREADABLE } from '../prose/characters.ts';
 import type { Vocabulary } from '../prose/joinLines.ts';
 import { isDivisionTitle, parseListMarker, stripNumbering } from '../prose/markers.ts';
 import { countWords, hasSentenceEnd, startsInLowercase } from '../prose/sentences.ts';
-import { createParagraph, isSameColumn } from './buildParagraphs.ts';
+import { createParagraph } from './buildParagraphs.ts';
+import { isSameColumn } from './paragraphBreaks.ts';
 import type { BodyFont, Paragraph } from './types.ts';
 
 const MAX_FIGURE_LABEL_SIZE_RATIO = 0.8;
@@ -11,7 +12,7 @@ const MAX_INTERRUPTION_PARAGRAPH_COUNT = 12;
 const MIN_PROSE_LETTER_RATIO = 0.45;
 const MIN_FULL_LINE_RATIO = 0.8;
 const FIGURE_CAPTION = /^(?:figure|fig\.) [\w.-]{1,6}[.:] /i;
-const NOTE_START = /^(?:[†‡]|[§¶] ?\p{L}|[⁰¹²³⁴-⁹]+ ?\p{L}{3})/u;
+const NOTE_START = /^(?:[†‡]|\*{2}|[§¶] ?\p{L}|[⁰¹²³⁴-⁹]+ ?\p{L}{3})/u;
 const DECORATIVE_RULE = /^[-_=─]{4,} ?| ?(?<![-=─])[-=─]{4,}$/g;
 
 /** Undoes what figures, notes, formulas and boxes do to the text around them. */
@@ -44,7 +45,7 @@ function removeFigureLabels(paragraphs: Paragraph[], bodyFont: BodyFont): Paragr
 
 /** Removes the notes under a table. An asterisk is a bullet only if a neighbor has one too. */
 function removeSymbolNotes(paragraphs: Paragraph[]): Paragraph[] {
-  const hasAsterisk = (index: number): boolean => paragraphs[index]?.text.startsWith('*') ?? false;
+  const hasAsterisk = (index: number): boolean => /^\*[^*]/.test(paragraphs[index]?.text ?? '');
   return paragraphs.filter(({ text }, index) => {
     const isAsteriskNote = hasAsterisk(index) && !hasAsterisk(index - 1) && !hasAsterisk(index + 1);
     return !isAsteriskNote && !NOTE_START.test(text);
@@ -83,10 +84,11 @@ function findStart({ text, firstLine }: Paragraph, recent: Paragraph[]): Paragra
     );
 }
 
+/** A list item can be complete without a period, so it never counts. */
 function isCutOff({ text, lastLine }: Paragraph): boolean {
   const isFullLine =
     lastLine.right - lastLine.columnLeft > (lastLine.columnRight - lastLine.columnLeft) * MIN_FULL_LINE_RATIO;
-  return isFullLine && !hasSentenceEnd(text) && !text.endsWith(':');
+  return isFullLine && !hasSentenceEnd(text) && !text.endsWith(':') && !parseListMarker(text);
 }
 
 function isCodeListing({ lines }: Paragraph, bodyFont: BodyFont): boolean {

@@ -31,6 +31,12 @@ export interface RunPage {
   shapes: Shape[];
 }
 
+export interface PdfContent {
+  kind: 'pdf';
+  metadataTitle: string | null;
+  pages: RunPage[];
+}
+
 /**
  * Adjacent runs on one baseline: a line of prose, or one line of a table cell. The size and family are those of
  * most characters; the style is 'regular' for a mixture.

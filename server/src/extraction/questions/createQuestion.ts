@@ -8,7 +8,7 @@ const OTHER_OPTIONS =
   /^(?:all|none|both|neither) (?:of )?(?:the above|these)\b|^(?:[Bb]oth )?[A-E](?:,| and| &) [A-E]\b/i;
 const MISSING_FIGURE =
   /\b(?:figure|exhibit|diagram|table) [A-Z]?-?\d|\bshown (?:above|below)|^\(?refer to\b/i;
-const HIGHLIGHT_BRACES = /\{([^{},]{1,300}|[^{}]{20,300})\}/g;
+const HIGHLIGHT_BRACES = /\{(?!\w{1,3}(?:, \w{1,3})+\})([^{}]{1,300})\}/g;
 
 interface QuestionParts {
   prompt: string;

@@ -1,5 +1,5 @@
-import { last, median } from 'es-toolkit';
-import { groupConsecutive } from '../collections.ts';
+import { median } from 'es-toolkit';
+import { getLast, groupConsecutive } from '../collections.ts';
 import { buildVocabulary, joinLines } from '../prose/joinLines.ts';
 import { parseListMarker } from '../prose/markers.ts';
 import { hasOpenEnding, hasSentenceEnd, startsInLowercase } from '../prose/sentences.ts';
@@ -18,7 +18,7 @@ export function unwrapLines(lines: TextLine[]): TextLine[] {
   const vocabulary = buildVocabulary(lines.map((line) => line.text));
   const wrapWidth = measureWrapWidth(lines);
   const groups = groupConsecutive(lines, (line, group) =>
-    isContinuation(line, group[0], last(group), wrapWidth),
+    isContinuation(line, group[0], getLast(group), wrapWidth),
   );
   return groups.map((group) => ({
     ...group[0],
