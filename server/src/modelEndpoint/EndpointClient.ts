@@ -36,7 +36,7 @@ export class EndpointClient {
     this.httpClient = got.extend({
       prefixUrl: new URL(baseUrl),
       headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
-      followRedirect: false,
+      maxRedirects: 0,
       signal: this.shutdown.signal,
       timeout: { request: timeoutMs },
       retry: {

@@ -13,6 +13,7 @@ export class FliteSpeechSynthesizer implements SpeechSynthesizer {
   private readonly pool = createThreadPool<SpeechTurn, Uint8Array>(
     new URL('./flite/synthesizeTurn', import.meta.url),
     {
+      name: 'synthesizeTurn',
       maxThreads: Math.min(availableParallelism(), MAX_THREAD_COUNT),
     },
   );

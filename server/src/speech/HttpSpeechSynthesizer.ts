@@ -30,7 +30,7 @@ export class HttpSpeechSynthesizer implements SpeechSynthesizer {
   private readonly scheduler = new TurnScheduler(MAX_CONCURRENT_TURN_COUNT);
   private readonly encoderPool = createThreadPool<TurnRecording, Uint8Array>(
     new URL('./audio/encodeTurn', import.meta.url),
-    { maxThreads: ENCODER_THREAD_COUNT },
+    { name: 'encodeTurn', maxThreads: ENCODER_THREAD_COUNT },
   );
 
   constructor(private readonly options: HttpSpeechOptions) {

@@ -1,3 +1,4 @@
+import { createThreadPool } from '../../threads/createThreadPool.ts';
 import { PassageIndexCache } from '../retrieval/PassageIndexCache.ts';
 import type {
   Answer,
@@ -9,6 +10,7 @@ import type {
   OutlineRequest,
 } from '../types.ts';
 import { ChatClient, type ChatOptions } from './ChatClient.ts';
+import type { CourseDraft } from './draftCourse.ts';
 import { writeAnswer } from './writeAnswer.ts';
 import { writeLesson } from './writeLesson.ts';
 import { writeOutline } from './writeOutline.ts';
@@ -22,14 +24,18 @@ export class LlmContentGenerator implements ContentGenerator {
   // Answers have their own client, so that a question never queues behind minutes of lesson writing.
   private readonly answerClient: ChatClient;
   private readonly indexCache = new PassageIndexCache();
+  private readonly draftPool = createThreadPool<OutlineRequest, CourseDraft>(
+    new URL('./draftCourse', import.meta.url),
+    { name: 'draftCourse', maxThreads: 1 },
+  );
 
   constructor(options: ChatOptions) {
     this.courseClient = new ChatClient({ timeoutMs: COURSE_TIMEOUT_MS, ...options });
     this.answerClient = new ChatClient({ timeoutMs: ANSWER_TIMEOUT_MS, ...options });
   }
 
-  generateOutline(request: OutlineRequest): Promise<CourseOutline> {
-    return writeOutline(this.courseClient, request);
+  async generateOutline(request: OutlineRequest): Promise<CourseOutline> {
+    return writeOutline(this.courseClient, request, await this.draftPool.run(request));
   }
 
   generateLesson(request: LessonRequest): Promise<LessonContent> {
@@ -43,5 +49,6 @@ export class LlmContentGenerator implements ContentGenerator {
   async close(): Promise<void> {
     this.courseClient.close();
     this.answerClient.close();
+    await this.draftPool.destroy();
   }
 }

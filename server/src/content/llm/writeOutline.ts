@@ -4,14 +4,13 @@ import { z } from 'zod';
 import { MaterialError } from '../../extraction/MaterialError.ts';
 import type { SkippedPage } from '../../extraction/types.ts';
 import { sliceRange } from '../partition/blockRanges.ts';
-import { chooseCourseTitle } from '../partition/chooseCourseTitle.ts';
-import { partitionDocument } from '../partition/partitionDocument.ts';
 import type { LessonPartition } from '../partition/types.ts';
 import type { CourseOutline, LessonOutline, OutlineRequest } from '../types.ts';
 import { assertNoProblems } from '../validation/ContentValidationError.ts';
 import { findQuantityProblems } from '../validation/findQuantityProblems.ts';
 import { MAX_CONCURRENT_REQUEST_COUNT, type ChatClient } from './ChatClient.ts';
 import { createTextSchema } from './createTextSchema.ts';
+import type { CourseDraft } from './draftCourse.ts';
 import { OUTLINE_INSTRUCTIONS } from './prompts.ts';
 import { toPromptBlocks } from './toPromptBlocks.ts';
 
@@ -29,29 +28,31 @@ const lessonPlanSchema = z.object({
 
 type LessonPlan = z.infer<typeof lessonPlanSchema>;
 
-/** The partition fixes each lesson's blocks, so coverage of the document never depends on the model. */
-export async function writeOutline(client: ChatClient, request: OutlineRequest): Promise<CourseOutline> {
-  const partition = partitionDocument(request.document);
-  const title = chooseCourseTitle(request.document, request.fallbackTitle);
+/** The draft fixes each lesson's blocks, so coverage of the document never depends on the model. */
+export async function writeOutline(
+  client: ChatClient,
+  request: OutlineRequest,
+  draft: CourseDraft,
+): Promise<CourseOutline> {
   const outlineLesson = async ({ wordCount, ...lesson }: LessonPartition): Promise<LessonOutline> => ({
     ...lesson,
-    ...(await planLesson(client, request, title, lesson)),
-    estMinutes: calculateLessonMinutes(wordCount, partition.lessons.length),
+    ...(await planLesson(client, request, draft.title, lesson)),
+    estMinutes: calculateLessonMinutes(wordCount, draft.lessons.length),
   });
 
   // Submitting a few lessons at a time lets other learners' requests in between.
   const queue = new PQueue({ concurrency: MAX_CONCURRENT_REQUEST_COUNT });
   const plannedLessons = await queue
-    .addAll(partition.lessons.map((lesson) => () => outlineLesson(lesson)))
+    .addAll(draft.lessons.map((lesson) => () => outlineLesson(lesson)))
     .finally(() => queue.clear());
 
   const lessons = plannedLessons.filter((lesson) => lesson.takeaways.length > 0);
   if (lessons.length === 0) {
     throw new MaterialError('nothingToTeach', `None of ${plannedLessons.length} lessons has a takeaway`);
   }
-  const skippedPages = [...partition.skippedPages, ...listDroppedPages(plannedLessons, lessons)];
+  const skippedPages = [...draft.skippedPages, ...listDroppedPages(plannedLessons, lessons)];
   return {
-    title,
+    title: draft.title,
     lessons: numberRepeatedTitles(lessons),
     skippedPages: sortBy(
       uniqBy(skippedPages, (page) => page.pageNumber),

@@ -1,5 +1,5 @@
-import wavefile from 'wavefile';
 import type { PcmAudio } from './pcm.ts';
+import { WaveFile } from './WaveFile.ts';
 
 const RIFF_HEADER_LENGTH = 12;
 const CHUNK_ID_LENGTH = 4;
@@ -10,7 +10,7 @@ const INT16_RANGE = 32_768;
 
 /** Decodes the first channel of a WAV file. Throws when the file is not WAV, is cut short or has no samples. */
 export function decodeWav(wavFile: Uint8Array): PcmAudio {
-  const wav = new wavefile.WaveFile(repairDataSize(wavFile));
+  const wav = new WaveFile(repairDataSize(wavFile));
   if (wav.bitDepth !== '16') wav.toBitDepth('16');
 
   const [firstChannel] = [wav.getSamples()].flat();

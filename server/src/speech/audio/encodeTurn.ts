@@ -39,7 +39,7 @@ export async function encodeMp3(audio: PcmAudio, outputSampleRate: Mp3SampleRate
   return Buffer.concat([frames, encoder.finalize()]);
 }
 
-/** The default export is the entry point of a worker thread. */
-export default function encodeTurn(recording: TurnRecording): Promise<Uint8Array> {
+/** Runs on a worker thread. */
+export function encodeTurn(recording: TurnRecording): Promise<Uint8Array> {
   return encodeMp3(assembleTurn(recording), recording.outputSampleRate);
 }

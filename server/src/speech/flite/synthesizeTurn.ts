@@ -1,4 +1,4 @@
-import encodeTurn, { type TurnRecording } from '../audio/encodeTurn.ts';
+import { encodeTurn, type TurnRecording } from '../audio/encodeTurn.ts';
 import { normalizeForFlite } from '../normalization/normalizeForFlite.ts';
 import { splitText } from '../splitText.ts';
 import type { SpeechTurn } from '../types.ts';
@@ -17,7 +17,7 @@ export async function recordTurn(turn: SpeechTurn): Promise<TurnRecording> {
   return { wavFiles, pauseAfterSec: turn.pauseAfterSec, outputSampleRate: FLITE_SAMPLE_RATE };
 }
 
-/** The default export is the entry point of a worker thread. */
-export default async function synthesizeTurn(turn: SpeechTurn): Promise<Uint8Array> {
+/** Runs on a worker thread. */
+export async function synthesizeTurn(turn: SpeechTurn): Promise<Uint8Array> {
   return encodeTurn(await recordTurn(turn));
 }

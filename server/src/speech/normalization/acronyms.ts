@@ -13,17 +13,23 @@ const RESPELLINGS = new Map(
     ASCII: 'ask E',
     CIDR: 'cider',
     COVID: 'co vid',
+    FiO2: 'F I O 2',
     gibibytes: 'ghibby bytes',
     HIPAA: 'hippa',
     IaaS: 'I as',
     IEEE: 'I triple E',
+    IPsec: 'I P sec',
     JSON: 'jason',
+    KCl: 'potassium chloride',
     MRSA: 'mursa',
+    NaCl: 'sodium chloride',
     NCLEX: 'N klecks',
     NOTAM: 'no tam',
     NSAID: 'N sed',
     NSAIDs: 'N seds',
     PaaS: 'pass',
+    PaCO2: 'P A C O 2',
+    PaO2: 'P A O 2',
     petabytes: 'petta bytes',
     SaaS: 'sass',
     SIEM: 'sim',
@@ -37,12 +43,15 @@ const DOTTED_ACRONYM = /\b(?:[A-Z]\.){1,5}[A-Z]\b(?:\.(?!$))?/g;
 const OPERATING_ROOM = /(?<=\b[Tt]he )OR\b/g;
 const LETTER_DIGIT_BOUNDARY = /(?<=[A-Za-z])(?=\d)|(?<=\d)(?!(?:st|nd|rd|th|s)\b)(?=[A-Za-z])/g;
 const WORD_WITH_CAPITAL = /\b[A-Za-z][a-z]*[A-Z][A-Za-z]*(?!\w|'[A-Z])/g;
-const CASE_SEGMENT = /[A-Z]{2,}s\b|[A-Z]+(?![a-z]{2})|[A-Z]?[a-z]+/g;
+// In order: "APIs", the "IP" of "IPv", the "XML" of "XMLParser", and an ordinary word.
+const CASE_SEGMENT = /[A-Z]{2,}s\b|[A-Z]{2,}(?=[a-z]\b)|[A-Z]+(?![a-z])|[A-Z]?[a-z]+/g;
 
 const SYLLABLE_ONSET =
   '(?:[BCFGPS]L|[BCDFGPTW]R|S[CKMNPTW]|S[CPT]R|SPL|SCH|[CPSTW]H|[CPT]HR|TW|KN|SQ|[^AEIOU])';
 const SYLLABLE_CODA =
   '(?:C[HKT]|F[FT]|GHT?|GN|L[DFKLMPT]|M[BP]|N[DGKT]|[NRT]CH|[LNR]TH|P[HT]|R[BDGKLMNT]|S[HKST]|TH|WN|XT|[^AEIOU])S?';
+// The "a" of aPTT and the "Hb" of HbA1c.
+const LOWER_CASE_INITIALS = /^(?:a|[^AEIOUY][^aeiouyA-Z])$/;
 const VOWEL_RUN = /[AEIOUY]+/;
 const ONSET_PATTERN = new RegExp(`^${SYLLABLE_ONSET}?$`);
 const CODA_PATTERN = new RegExp(`^(?:${SYLLABLE_CODA})?$`);
@@ -72,7 +81,7 @@ function readWord(word: string): string {
 
 function readSegment(segment: string): string {
   const capitals = segment.replace(/s$/, '');
-  if (segment === 'a') return spellLetters(segment);
+  if (LOWER_CASE_INITIALS.test(segment)) return spellLetters(segment);
   if (!/^[A-Z]+$/.test(capitals) || isSaidAsWord(capitals)) return segment;
   return spellLetters(capitals) + (capitals === segment ? '' : "'s");
 }

@@ -4,7 +4,7 @@ import { UNIT_SYMBOL } from './units.ts';
 const CURRENCY_NAMES: Record<string, string> = { $: 'dollar', '€': 'euro', '£': 'pound' };
 const SCALE_NAMES: Record<string, string> = { k: 'thousand', m: 'million', b: 'billion', bn: 'billion' };
 const MONEY = new RegExp(
-  String.raw`(?:\bUS)?([$€£]) ?(${NUMBER})(?: (thousand|million|billion|trillion)\b|([kKmMB]|bn)\b)?`,
+  String.raw`(?:\bUS)?([$€£]) ?(${NUMBER})(?: (thousand|million|billion|trillion)\b|([kKmMbB]|bn)\b)?`,
   'g',
 );
 const DOLLARS_WITH_CENTS = /(?<![\d,])([\d,]+)\.(\d\d) dollars\b/g;
@@ -26,8 +26,11 @@ const SIGNS: Replacement[] = [
 const MISSING_LEADING_ZERO = /(?<=^|[ (=<>≤≥~$–−-])\.(?=\d)/g;
 
 const FRACTION_CHARACTER = / ?([¼-¾⅐-⅞])/g;
-// A third number, as in 4/15/2024, makes a date.
-const NUMBER_PAIR = new RegExp(String.raw`(?<![\w/.,])(\d{1,3}[ -])?(${NUMBER})/(${NUMBER})(?![\d/])`, 'g');
+// 4/15/2024 and 8/2025 are dates.
+const NUMBER_PAIR = new RegExp(
+  String.raw`(?<![\w/.,])(\d{1,3}[ -])?(${NUMBER})/(?!19\d\d|20[1-9]\d)(${NUMBER})(?![\d/])`,
+  'g',
+);
 const NUMERATOR_NAMES = ['one', 'two', 'three', 'four', 'five', 'six', 'seven'];
 // Fifths and tenths are left out: 4/5 and 7/10 are more often scores.
 const DENOMINATOR_NAMES: Record<string, string> = {

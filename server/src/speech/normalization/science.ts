@@ -21,6 +21,7 @@ const OTHER_CHARGES: Replacement[] = [
 ];
 
 const SUPERSCRIPT = /[⁺⁻]?[⁰¹²³⁴-⁹ⁿ]+/g;
+const FOOTNOTE_MARKER = /(?<=[a-z][.,;:])[⁰¹²³⁴-⁹]+/g;
 const E_NOTATION = /(?<=\b\d(?:\.\d{1,9})?)e\+?(-?\d{1,3})\b/g;
 const POWERS: Replacement[] = [
   [E_NOTATION, ' × 10^$1'],
@@ -39,7 +40,7 @@ export function expandIons(text: string): string {
 
 export function expandExponents(text: string): string {
   return applyReplacements(
-    text.replace(SUPERSCRIPT, (exponent) => `^${exponent.normalize('NFKC')}`),
+    text.replace(FOOTNOTE_MARKER, '').replace(SUPERSCRIPT, (exponent) => `^${exponent.normalize('NFKC')}`),
     POWERS,
   );
 }

@@ -2,12 +2,8 @@ import { toCardinal, toOrdinal } from 'n2words/en-US';
 import { MONTH_NAMES } from './identifiers.ts';
 
 const MONTH = `(?:${MONTH_NAMES.join('|')})`;
-const YEAR_CUE = String.raw`(?:[Ii]n|[Ss]ince|[Uu]ntil|[Bb]efore|[Aa]fter|[Bb]y|[Ff]or|[Ff]rom|[Dd]uring|year|(?:Act|end|as) of|${MONTH}(?: \d{1,2},?)?)`;
-// A plural noun after the number makes it a count: "in 1500 milliliters".
-const YEAR = new RegExp(
-  String.raw`\b(1[1-9]|20(?!0))(\d\d)\b(?<=\b${YEAR_CUE} (?:\d{4} (?:to|and|or) )?\d{4})(?![.,]\d|(?: to \d+)? (?:[a-z]{3,}s|feet|people)\b)`,
-  'g',
-);
+// A plural noun after the number makes it a count: "1500 milliliters".
+const YEAR = /\b(?<![.,])(1[6-9]|20(?!0))(\d\d)\b(?![.,]\d|(?: to [\d,]+)? (?:[a-z]{3,}s|feet|hertz)\b)/g;
 const FOUR_DIGIT_DECADE = /\b(1[1-9]|20(?!0))(\d0)(?=s\b)/g;
 const FORM_NUMBER = /\b(?<=\bForms? )(\d\d)(\d\d)\b/g;
 const RETIREMENT_PLAN = /\b(4)(0[13])(?= [KBkb]\b)/g;

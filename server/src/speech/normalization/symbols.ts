@@ -7,16 +7,30 @@ const ASCII_OPERATORS: Replacement[] = [
   [/<\/?=|⩽|≦/g, '≤'],
   [/!=/g, '≠'],
   [/={2,}/g, '='],
-  [/(?<=\d) ?[x*·] ?(?=\d)|(?<=[\w)]) \* (?=[\w(])/g, '×'],
-  [/(?<=\d)x\b/g, '×'],
-  [/(?<=\b[A-G])#/g, ' sharp'],
-  [/(?<=\b(?:A|B|AB|O|Rh))[-−](?=[ .,;)]|$)(?! (?:and|or) \w-)/g, ' negative'],
-  [/(?<=\b(?:AB|O|Rh|HIV))\+/g, ' positive'],
-  [/(?<=\d|\b[a-zA-Z]) - (?=\d|[b-zA-Z]\b(?! [a-z]))|(?<== (?:\w{1,20} ){1,3})[-–](?= )/g, ' − '],
-  [/(?<=\d)-(?=\d)/g, ' dash '],
-  [/(?<=\d| )\/(?=\d)/g, ' slash '],
-  [/(?<== ?[\w(][\w ()+−]{0,12})\/(?= ?[\w(])/g, ' over '],
-  [/(?<=\w)\.(?=(?:com|org|gov|edu|net|io|js)\b)/g, ' dot '],
+];
+
+const MULTIPLICATION_SIGN = /(?<=\d)(?: ?[x*·] ?(?=\d)|x\b)(?<!\b0x)| \* /g;
+const SHARP_SIGN = /#(?<=\b[A-G]#)/g;
+const NEGATIVE_BLOOD_TYPE = /\b(A|B|AB|O|Rh)[-−](?=[ .,;)]|$)/g;
+const POSITIVE_STATUS = /\b(AB|O|Rh|HIV)\+/g;
+const MINUS_BETWEEN_OPERANDS = /(\d|\b[a-z](?<!'s)) - (?=\d|[b-z]\b)/g;
+const MINUS_IN_EQUATION = /(=(?: \w{1,20}){1,3}) [-–] /g;
+const SLASH_IN_EQUATION = /(= ?[\w(][\w ()+−]{0,12})\/(?= ?[\w(])/g;
+const HYPHEN_IN_CODE = /(?<=\d)-(?=\d)/g;
+const SLASH_BEFORE_NUMBER = /(?<=^|[\d ])\/(?=\d)/g;
+const DOT_IN_NAME = /\.(?=(?:com|org|gov|edu|net|io|js)\b)/g;
+
+const CONTEXTUAL_READINGS: Replacement[] = [
+  [MULTIPLICATION_SIGN, '×'],
+  [SHARP_SIGN, ' sharp'],
+  [NEGATIVE_BLOOD_TYPE, '$1 negative'],
+  [POSITIVE_STATUS, '$1 positive'],
+  [MINUS_BETWEEN_OPERANDS, '$1 minus '],
+  [MINUS_IN_EQUATION, '$1 minus '],
+  [SLASH_IN_EQUATION, '$1 over '],
+  [HYPHEN_IN_CODE, ' dash '],
+  [SLASH_BEFORE_NUMBER, ' slash '],
+  [DOT_IN_NAME, ' dot '],
 ];
 
 const SYMBOL_NAMES: Record<string, string> = {
@@ -33,6 +47,7 @@ const SYMBOL_NAMES: Record<string, string> = {
   '−': 'minus',
   '×': 'times',
   '⋅': 'times',
+  '∗': 'times',
   '÷': 'divided by',
   '√': 'the square root of',
   '∑': 'the sum of',
@@ -63,7 +78,7 @@ const GREEK_LETTER_NAMES =
 const GREEK_SYMBOL = /(?<!\p{Script=Greek})[α-ρσ-ωΑ-ΡΣ-Ω](?!\p{Script=Greek})/gu;
 
 export function expandSymbols(text: string): string {
-  return applyReplacements(text, ASCII_OPERATORS)
+  return applyReplacements(text, [...ASCII_OPERATORS, ...CONTEXTUAL_READINGS])
     .replace(SYMBOL, (symbol) => ` ${SYMBOL_NAMES[symbol]} `)
     .replace(GREEK_SYMBOL, (letter) => ` ${GREEK_LETTER_NAMES[GREEK_LETTERS.indexOf(letter.toLowerCase())]} `)
     .replaceAll('_', ' ');

@@ -1,7 +1,7 @@
 import { collapseSpaces } from './cleanText.ts';
 import { applyReplacements, type Replacement } from './replacements.ts';
 
-const OVERLONG_TOKEN = /\S{60}(?=\S)/gu;
+const OVERLONG_TOKEN = /[^ ]{60}(?=[^ ])/gu;
 const BLANK = /[$€£]?_{3,}/g;
 const SPACE_AT_PUNCTUATION = / (?=[,;:?!)]|\.(?!\w)|-[a-z]{2})|(?<=\() /g;
 

@@ -81,6 +81,7 @@ const UNIT_ROWS: UnitRow[] = [
   ['kPa', 'kilopascal'],
   ['atm', 'atmosphere'],
   ['N', 'newton'],
+  ['ft-lb ft-lbs', 'foot-pound'],
   ['J', 'joule'],
   ['kJ', 'kilojoule'],
   ['cal', 'calorie'],
@@ -104,8 +105,8 @@ const UNIT_ROWS: UnitRow[] = [
 
   ['KB kB', 'kilobyte'],
   ['MB', 'megabyte'],
-  ['GB', 'gigabyte'],
-  ['TB', 'terabyte'],
+  ['GB GBs', 'gigabyte'],
+  ['TB TBs', 'terabyte'],
   ['PB', 'petabyte'],
   ['KiB', 'kibibyte'],
   ['MiB', 'mebibyte'],

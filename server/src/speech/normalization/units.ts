@@ -31,7 +31,10 @@ const UNIT_AFTER_NUMBER = new RegExp(
   String.raw`(?<![\p{L}\d])(\d{0,3}[¼-¾⅐-⅞]|${NUMBER}|blank\b|[mb]illion\b)${NOT_A_UNIT}([ -]?)${UNIT}`,
   'gu',
 );
-const SLASH_BEFORE_NOUN = new RegExp(String.raw`(?<=\d(?: [a-z]{1,20}){0,3}) ?/ ?(?=${COUNTED_NOUN}\b)`, 'g');
+const SLASH_BEFORE_NOUN = new RegExp(
+  String.raw`/(?<=\d(?: [a-z]{1,20}){0,4} ?/) ?(?=${COUNTED_NOUN}\b)`,
+  'g',
+);
 
 const UNIT_WORD = createAlternation(
   [...UNIT_NAMES_BY_SYMBOL.values()].flatMap((name) => [name.singular, name.plural]),

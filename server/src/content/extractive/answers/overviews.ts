@@ -22,7 +22,7 @@ export function summarizeCourse(index: PassageIndex, lessons: LessonOutline[]): 
   if (lessons.length === 1) return summarizeLesson(index, firstLesson, 'This document');
 
   const titles = sampleEvenly(lessons, MAX_LISTED_LESSON_COUNT).map((lesson) => lesson.title);
-  const leadIn = `This document makes ${lessons.length} lessons${titles.length < lessons.length ? ', including' : ''}:`;
+  const leadIn = `This course has ${lessons.length} lessons${titles.length < lessons.length ? ', including' : ''}:`;
   const citedLessons = sampleEvenly(lessons, MAX_CITATION_COUNT).map((lesson) => ({
     ...lesson,
     takeaways: lesson.takeaways.slice(0, 1),
