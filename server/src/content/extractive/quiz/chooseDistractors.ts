@@ -1,7 +1,10 @@
+import { uniq } from 'es-toolkit';
 import { hasSimilarLength, isNamedIn, mayBeTrue, overlapsOption } from './guards/distractorGuards.ts';
 import type { Sentence } from './text/sentences.ts';
 import { DISTRACTOR_COUNT, type Proposal, type Technique } from './types.ts';
 
+/** Alternatives further down the list are too unlike the answer. */
+const MAX_ALTERNATIVE_COUNT = 20;
 /** The alternatives of these techniques are wrong by construction. */
 const EXACT_TECHNIQUES: Technique[] = ['keyedQuestion', 'quantity', 'minimalPair'];
 /** These put another phrase into a sentence, which could leave the sentence true. */
@@ -20,7 +23,7 @@ export function chooseDistractors(proposal: Proposal, documentSentences: Sentenc
     return proposal.listAlternatives().slice(0, DISTRACTOR_COUNT);
 
   const distractors: string[] = [];
-  for (const alternative of proposal.listAlternatives()) {
+  for (const alternative of uniq(proposal.listAlternatives()).slice(0, MAX_ALTERNATIVE_COUNT)) {
     if (distractors.length === DISTRACTOR_COUNT) break;
     const isDistinct = ![proposal.correctOption, ...distractors].some((option) =>
       overlapsOption(alternative, option),

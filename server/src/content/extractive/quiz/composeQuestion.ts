@@ -5,6 +5,7 @@ import { listStems } from './text/stems.ts';
 import { addTopic } from './text/topic.ts';
 import { BLANK, TERM_TECHNIQUES, type FactQuestion, type Proposal } from './types.ts';
 
+const MIN_DESCRIPTION_STEM_COUNT = 5;
 const MIN_SELF_CONTAINED_STEM_COUNT = 8;
 const ARTICLE_AND_BLANK = new RegExp(String.raw`\b(?:an?|^An?) ${BLANK}`);
 
@@ -29,8 +30,9 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
 
 /** A short prompt needs any topic. A longer one needs only its own scope, unless it describes a term. */
 function listNeededTopics({ technique, prompt }: Proposal, topics: string[]): string[] {
-  if (listStems(prompt).length < MIN_SELF_CONTAINED_STEM_COUNT) return topics;
-  return TERM_TECHNIQUES.includes(technique) ? [] : topics.slice(0, 1);
+  const stemCount = listStems(prompt).length;
+  if (TERM_TECHNIQUES.includes(technique)) return stemCount < MIN_DESCRIPTION_STEM_COUNT ? topics : [];
+  return stemCount < MIN_SELF_CONTAINED_STEM_COUNT ? topics : topics.slice(0, 1);
 }
 
 /** "An ____" would rule out every option that starts with a consonant. */

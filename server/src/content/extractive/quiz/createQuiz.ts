@@ -26,7 +26,7 @@ interface QuizRequest {
 }
 
 /** Enough for four questions that go together; guarding more would only take time. */
-const MAX_CANDIDATE_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 30;
 const UNGUARDED_SCORE = -200;
 
 /** Returns four questions with distinct concept names if canCreateQuiz(lessonFacts), and otherwise maybe fewer. */

@@ -1,10 +1,10 @@
 import type { Fact } from '../facts/types.ts';
-import { isTechnicalWord, isVagueTerm, listTermFamilies } from './blanks/termFamilies.ts';
+import { listTermFamilies } from './blanks/termFamilies.ts';
 import { listGlossaryEntries, type GlossaryEntry } from './text/glossary.ts';
 import { listSentences, type Sentence } from './text/sentences.ts';
 import { createPhraseKey } from './text/stems.ts';
 import { findNamedSubject, type Subject } from './text/subjects.ts';
-import { indexTerms, scoreProminence, type Term } from './text/terms.ts';
+import { indexTerms, isVagueTerm, scoreProminence, type Term } from './text/terms.ts';
 
 /** What the techniques need from the text around a lesson, to find distractors and to check that they are false. */
 export interface DocumentIndex {
@@ -49,7 +49,7 @@ function listDistractorTerms(terms: Term[]): Term[] {
 
 /** A phrase that occurs once, such as "brief report", is more often a description than a term. */
 function isEstablishedTerm(term: Term): boolean {
-  return term.isKeyTerm || term.mentionCount > 1 || term.letterCase !== 'lowerCase' || isTechnicalWord(term);
+  return scoreProminence(term) >= 0 || term.letterCase !== 'lowerCase';
 }
 
 function groupByFamily(terms: Term[]): Map<string, Term[]> {

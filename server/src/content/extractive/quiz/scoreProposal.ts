@@ -7,17 +7,17 @@ import type { Proposal, Technique } from './types.ts';
 const TECHNIQUE_SCORES: Record<Technique, number> = {
   keyedQuestion: 100,
   answeredQuestion: 90,
-  definition: 82,
+  definition: 90,
   quantity: 80,
   series: 80,
-  stepOrder: 80,
+  stepOrder: 88,
   category: 78,
-  minimalPair: 74,
+  minimalPair: 80,
   tableCell: 72,
   siblingTerm: 60,
-  subject: 58,
-  keyTerm: 40,
-  word: 10,
+  subject: 64,
+  keyTerm: 46,
+  word: -10,
 };
 
 const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
@@ -30,10 +30,13 @@ const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
 
 /** Wording which shows that a statement is not what an exam would ask. */
 const WORDING_BONUSES: [pattern: RegExp, bonus: number][] = [
-  [/\b(?:for (?:example|instance)|suppose|imagine|example:)/i, -25],
+  [
+    /\b(?:for (?:example|instance)|suppose|imagine|example:|if you (?:have|had|run|store)|you might|such as ["“])/i,
+    -25,
+  ],
   [/\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/, -10],
   [/\b(?:study|studies|trials?|survey|poll|respondents|rats|mice)\b/i, -20],
-  [/\b(?:following|preceding|here)\b(?!.*:)|§/, -15],
+  [/\b(?:following|preceding|here|earlier|can be found)\b(?!.*:)|§/, -15],
   // A sentence that extraction cut off, or that it joined to a heading.
   [/\b(?:an?|the|and|or|to|of|that|with)["”]?[.?]$|\b\p{Lu}{5,} \p{Lu}{3,}/u, -40],
   // A run of figures.
@@ -41,13 +44,21 @@ const WORDING_BONUSES: [pattern: RegExp, bonus: number][] = [
   [/\b(?:may|might|could)\b(?! not)/, -5],
 ];
 
+const ILLUSTRATIVE_HEADING = /\b(?:studies|example|practice|scenario|animal data)\b/i;
+const ILLUSTRATION_BONUS = -15;
 const COMFORTABLE_PROMPT_WORD_COUNT = 22;
 const EXTRA_WORD_BONUS = -0.8;
 
 export function scoreProposal({ technique, fact, prompt, bonus }: Proposal): number {
   const wordingBonus = sumBy(WORDING_BONUSES, ([pattern, value]) => (pattern.test(prompt) ? value : 0));
+  const sectionBonus = ILLUSTRATIVE_HEADING.test(fact.headingPath.at(-1) ?? '') ? ILLUSTRATION_BONUS : 0;
   const lengthBonus = EXTRA_WORD_BONUS * Math.max(0, countWords(prompt) - COMFORTABLE_PROMPT_WORD_COUNT);
   return (
-    TECHNIQUE_SCORES[technique] + bonus + (FACT_KIND_BONUSES[fact.kind] ?? 0) + wordingBonus + lengthBonus
+    TECHNIQUE_SCORES[technique] +
+    bonus +
+    (FACT_KIND_BONUSES[fact.kind] ?? 0) +
+    sectionBonus +
+    wordingBonus +
+    lengthBonus
   );
 }

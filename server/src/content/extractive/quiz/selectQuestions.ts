@@ -18,7 +18,7 @@ const PAIR_PENALTIES: [test: PairTest, penalty: number][] = [
   [(question, other) => overlapsOption(question.correctOption, other.correctOption), 80],
   [(question, other) => question.distractors.includes(other.correctOption), 10],
   [(question, other) => question.fact === other.fact, 15],
-  [(question, other) => question.technique === other.technique, 5],
+  [(question, other) => question.technique === other.technique, 6],
 ];
 
 /** Picks the best four candidates that go together, and returns them in the order that the lesson teaches them. */

@@ -3,8 +3,8 @@ import { DISTRACTOR_COUNT } from '../types.ts';
 
 /** The values that rules and specifications commonly use with a unit. */
 const CONVENTIONAL_SCALES: [unit: RegExp, values: number[]][] = [
-  [/^(?:second|minute)/, [1, 2, 3, 5, 10, 15, 20, 30, 45, 60, 90, 120]],
-  [/^hour/, [1, 2, 4, 6, 8, 12, 24, 48, 72, 96]],
+  [/^(?:second|minute)/, [1, 2, 3, 5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 240]],
+  [/^hour/, [1, 2, 4, 6, 8, 12, 24, 36, 48, 72, 96]],
   [/^day/, [15, 30, 45, 60, 90, 120, 180, 270, 365]],
   [/^day/, [1, 2, 3, 5, 7, 10, 14, 21, 28, 30, 60]],
   [/^month/, [1, 2, 3, 6, 9, 12, 18, 24, 36, 48, 60]],
@@ -22,7 +22,7 @@ const MAX_PERCENTAGE = 100;
 const RELATIVE_STEP = 0.15;
 /** Values that differ by 15% would be absurd for these units. */
 const RELATIVE_STEP_BY_UNIT = new Map([
-  ['calendarYear', 0.06],
+  ['calendarYear', 0.04],
   ['degree Celsius', 0.03],
   ['degree Fahrenheit', 0.01],
   ['pH', 0.015],

@@ -1,118 +1,64 @@
 import { NUMBER } from '../../../../speech/normalization/replacements.ts';
-import { UNIT_NAMES_BY_SYMBOL } from '../../../../speech/normalization/unitNames.ts';
 import { isInParentheses } from '../text/positions.ts';
+import { findUnit, isThreshold, type AmountContext } from './amountUnits.ts';
 import type { Blank } from './types.ts';
-import { COUNT_WORDS, varyAmount } from './varyAmount.ts';
+import { NUMBER_WORD_SCALES, varyAmount } from './varyAmount.ts';
 
-const SIGNED_NUMBER = `[$€£]?${NUMBER}`;
-const RANGE_SEPARATOR = String.raw`(?:%|°[CF])?(?: to | ?[–-] ?|(?<=between \S+) and |/(?=\d+ ?mm ?Hg))`;
+const NUMBER_WORD = `(?:${NUMBER_WORD_SCALES.flat().join('|')})`;
+const PRICED_NUMBER = `[$€£]?${NUMBER}`;
+const RANGE_SEPARATOR = String.raw`(?:%|°[CF])?(?: to | ?[–-] ?|(?<=between \S{1,20}) and |/(?=\d+ ?mm ?Hg))`;
+const NUMBER_END = String.raw`(?![\d/:^⁰¹²³⁴-⁹]|[.,–-]\d)`;
 const AMOUNT = new RegExp(
-  String.raw`(?<=^|[\s(~<>≤≥=])(?:${SIGNED_NUMBER}(?:${RANGE_SEPARATOR}${SIGNED_NUMBER})?(?![\d/:^⁰¹²³⁴-⁹]|[.,–-]\d)%?|(?:${COUNT_WORDS.join('|')})(?= ))`,
+  String.raw`(?<=^|[\s(~<>≤≥=])(?:${PRICED_NUMBER}(?:${RANGE_SEPARATOR}${PRICED_NUMBER})?${NUMBER_END}%?|${NUMBER_WORD}(?= ))`,
   'gi',
 );
-const MONTH = 'January|February|March|April|May|June|July|August|September|October|November|December';
-const REFERENCE_BEFORE = new RegExp(
-  String.raw`(?:\b(?:sections?|parts?|chapters?|articles?|title|version|form|number|no\.|step|type|class|category|level|stage|phase|grade|tier|layer|${MONTH})|§|\d,?) $`,
+
+const ANY_NUMBER = String.raw`(?:\d|\b(?:one|${NUMBER_WORD})\b)`;
+/** A series, a range or a conversion in parentheses narrows down the number that follows. */
+const REVEALING_BEFORE = new RegExp(
+  String.raw`${ANY_NUMBER}(?:%, |%?,? (?:to|and|or) |\S*(?: \S+)? \()$|\b(?:out of(?: every)?|per) $`,
   'i',
 );
-const DATE_AFTER = new RegExp(String.raw`^ (?:${MONTH})\b|^(?:st|nd|rd|th|s|'s)\b`);
-const ANY_NUMBER = String.raw`(?:\d|\b(?:one|${COUNT_WORDS.join('|')})\b)`;
-/** The other numbers of a series or range narrow down the one that is hidden. */
-const NUMBER_BEFORE = new RegExp(`${ANY_NUMBER}(?:%,|%?,? (?:to|and|or)) $`, 'i');
-const NUMBER_AFTER = new RegExp(`^(?:,|,? (?:to|and|or)) ${ANY_NUMBER}`, 'i');
+const REVEALING_AFTER = new RegExp(`^(?:,|,? (?:to|and|or)) ${ANY_NUMBER}`, 'i');
 /** A singular unit gives 1 away, and the wording usually gives away 0 and 100%. */
 const OBVIOUS_AMOUNT = /^(?:0%?|1|100%)$/;
-const FORMULA = /[=×*+√∑]/;
-const CALENDAR_YEAR = /^(?:1\d|20)\d\d$/;
-const YEAR_CUE = new RegExp(String.raw`\b(?:in|since|until|by|from|around|${MONTH}) $`, 'i');
-const FIRST_WORD =
-  /^[ -]?(?:(?:calendar|business|working|statute|nautical|consecutive|square)[ -])?(°?[\p{L}Ω]+\d?\p{L}?|°)/u;
-const UNIT_WORD =
-  /^(?:day|time|dose|bit|byte|dollar|beat|breath|inch|character|million|billion|metre|kilometre|litre)(?:e?s)?$/i;
-const COUNTED_NOUN = /^ (?:[a-z-]+ ){0,2}(?!is|was|has|as)[a-z]+s\b/;
-const UNCOUNTED_FOLLOWER = /^ (?:of|or|and|to|in|is|are)\b/;
-const THRESHOLD_BEFORE =
-  /(?:\b(?:at least|at most|within|up to|than|exceeds?|exceeding|below|above|under|over|max(?:imum)?|min(?:imum)?|every|limit(?:ed)?|between|after|is|are)(?: of| to)?|[<>≤≥:]) ?$/i;
-const THRESHOLD_AFTER =
-  /^\S*(?: \S+){0,3} (?:or (?:more|less|greater|higher|lower|older|fewer)|before|after)\b/;
-/** A percentage that is not round is a measurement, which nobody is expected to memorize. */
-const STATISTIC = /^(?!99)\d+(?:\.\d+|[1-46-9])%$/;
-const ENUMERATION_AFTER = /[:(—–]|,.* (?:and|or) /;
-const CONTEXT_UNITS: [unit: string, pattern: RegExp][] = [
-  ['age', /\bage[ds]?(?: of)? #|#[ -]years?[ -](?:old|of age)/i],
-  ['port', /\bports? #/i],
-  ['pH', /\bpH\b[^\d#]{0,25}#/],
-];
+/** A figure this precise is a measurement, which nobody is expected to memorize. */
+const STATISTIC = /^(?!99)\d+(?:\.\d+|[1-46-9])%$|^[1-9][\d.,]*\d\.?[1-9]$/;
+const PAST_TENSE = /\b(?:was|were|had)\b/;
+/** These units go into the options: "1 week" and "2 weeks" differ in number, and "____°F" cannot be spoken. */
+const OPTION_UNIT = /^(?: (?:second|minute|hour|day|week|month|year)s\b|°[CF])/;
 
 const THRESHOLD_BONUS = 10;
 const NO_UNIT_BONUS = -12;
 const CALENDAR_YEAR_BONUS = -14;
 const STATISTIC_BONUS = -14;
-const PARENTHESES_BONUS = -12;
-
-interface AmountContext {
-  amount: string;
-  before: string;
-  after: string;
-}
+const PARENTHESES_BONUS = -16;
 
 /** Finds the doses, limits, counts and years of `sentence`. */
 export function findQuantityBlanks(sentence: string): Blank[] {
   return [...sentence.matchAll(AMOUNT)].flatMap(({ 0: amount, index: start }): Blank[] => {
-    const end = start + amount.length;
-    const context = { amount, before: sentence.slice(0, start), after: sentence.slice(end) };
+    const context = {
+      amount,
+      before: sentence.slice(0, start),
+      after: sentence.slice(start + amount.length),
+    };
     const unit = findUnit(context);
-    if (unit === undefined) return [];
-    const bonus =
-      scoreAmount(context, unit) + (isInParentheses(sentence, { start, end }) ? PARENTHESES_BONUS : 0);
-    return [
-      {
-        technique: 'quantity',
-        start,
-        end,
-        listAlternatives: () => varyAmount(amount, unit, sentence + start),
-        bonus,
-      },
-    ];
+    if (unit === undefined || isGuessable(context)) return [];
+    const optionUnit = OPTION_UNIT.exec(context.after)?.[0] ?? '';
+    const span = { start, end: start + amount.length + optionUnit.length };
+    const bonus = scoreAmount(context, unit) + (isInParentheses(sentence, span) ? PARENTHESES_BONUS : 0);
+    const listAlternatives = (): string[] => varyAmount({ amount, unit, optionUnit, seed: sentence + start });
+    return [{ ...span, technique: 'quantity', listAlternatives, bonus }];
   });
 }
 
-/** Returns '' for a plain count, and undefined for a number that is a label, a date or part of a formula. */
-function findUnit(context: AmountContext): string | undefined {
-  const { amount, before, after } = context;
-  const measureUnit = findMeasureUnit(context);
-  if (DATE_AFTER.test(after) || NUMBER_BEFORE.test(before) || NUMBER_AFTER.test(after)) return undefined;
-  if (OBVIOUS_AMOUNT.test(amount)) return undefined;
-  if (measureUnit !== undefined) return measureUnit;
-  if (CALENDAR_YEAR.test(amount)) return YEAR_CUE.test(before) ? 'calendarYear' : undefined;
-  if (REFERENCE_BEFORE.test(before) || FORMULA.test(before + after) || /^[\p{L}-]/u.test(after))
-    return undefined;
-  return isCount(context) || (THRESHOLD_BEFORE.test(before) && /\d/.test(amount)) ? '' : undefined;
+function isGuessable({ amount, before, after }: AmountContext): boolean {
+  return OBVIOUS_AMOUNT.test(amount) || REVEALING_BEFORE.test(before) || REVEALING_AFTER.test(after);
 }
 
-function findMeasureUnit({ amount, before, after }: AmountContext): string | undefined {
-  const contextUnit = CONTEXT_UNITS.find(([, pattern]) => pattern.test(`${before}#${after}`));
-  if (contextUnit) return contextUnit[0];
-  if (amount.endsWith('%')) return 'percent';
-  if (/^[$€£]/.test(amount)) return 'money';
-  const word = FIRST_WORD.exec(after)?.[1] ?? '';
-  if (UNIT_WORD.test(word)) return word.toLowerCase();
-  const unitName =
-    UNIT_NAMES_BY_SYMBOL.get(word) ??
-    [...UNIT_NAMES_BY_SYMBOL.values()].find(({ singular, plural }) => [singular, plural].includes(word));
-  return unitName?.singular;
-}
-
-/** A count is not asked when the sentence goes on to list the things, or when it belongs to a name ("Route 53"). */
-function isCount({ amount, before, after }: AmountContext): boolean {
-  if (amount.toLowerCase() === 'two') return false;
-  if (/(?:\p{Lu}\S*|\bthe) $/u.test(before) || UNCOUNTED_FOLLOWER.test(after)) return false;
-  return COUNTED_NOUN.test(after) && !ENUMERATION_AFTER.test(after);
-}
-
-function scoreAmount({ amount, before, after }: AmountContext, unit: string): number {
+function scoreAmount(context: AmountContext, unit: string): number {
   if (unit === 'calendarYear') return CALENDAR_YEAR_BONUS;
-  if (STATISTIC.test(amount)) return STATISTIC_BONUS;
-  const isThreshold = THRESHOLD_BEFORE.test(before) || THRESHOLD_AFTER.test(after);
-  return (isThreshold ? THRESHOLD_BONUS : 0) + (unit === '' ? NO_UNIT_BONUS : 0);
+  if (unit === 'port') return THRESHOLD_BONUS;
+  if (STATISTIC.test(context.amount) || PAST_TENSE.test(context.before)) return STATISTIC_BONUS;
+  return (isThreshold(context) ? THRESHOLD_BONUS : 0) + (unit === 'none' ? NO_UNIT_BONUS : 0);
 }

@@ -1,4 +1,4 @@
-import { isCoordinated } from '../text/positions.ts';
+import { isInEnumeration } from '../text/positions.ts';
 import { DISTRACTOR_COUNT } from '../types.ts';
 import { pickNeighbors } from './pickNeighbors.ts';
 import type { Blank } from './types.ts';
@@ -19,13 +19,16 @@ const LENGTH_BY_SERIES = new Map([
   ['nerve', 12],
 ]);
 
+/** Many things come in two types only, which rules out two of the options. */
+const SHORT_SERIES_BONUS = -15;
+
 /** Finds the members of a numbered or lettered series, such as "Type II" and "Class B". */
 export function findSeriesBlanks(sentence: string): Blank[] {
   return [...sentence.matchAll(SERIES_MEMBER)].flatMap((match): Blank[] => {
     const [member, name = '', label = ''] = match;
     const span = { start: match.index, end: match.index + member.length };
     const scale = LABEL_SCALES.find((labels) => labels.includes(label));
-    if (!scale || isCoordinated(sentence, span)) return [];
+    if (!scale || isInEnumeration(sentence, span)) return [];
     const index = scale.indexOf(label);
     const seriesLength = Math.max(
       index + 1,
@@ -37,7 +40,7 @@ export function findSeriesBlanks(sentence: string): Blank[] {
         ...span,
         technique: 'series',
         listAlternatives: () => labels.map((other) => `${name} ${other}`),
-        bonus: 0,
+        bonus: name.toLowerCase() === 'type' && index < 2 ? SHORT_SERIES_BONUS : 0,
       },
     ];
   });

@@ -1,19 +1,21 @@
 import { sum, uniq } from 'es-toolkit';
 import { isPluralNoun } from '../../language/parseClause.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
+import { findKindBySuffix, isPerson } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
 import { findNounPhrases, type NounPhrase } from '../text/nounPhrases.ts';
 import { isAtClauseEnd, isInEnumeration, isInParentheses, isIntroducedByName } from '../text/positions.ts';
 import { scoreNameSimilarity } from '../text/similarity.ts';
 import { createPhraseKey } from '../text/stems.ts';
 import { findNamedSubject, scorePredicate } from '../text/subjects.ts';
-import { followsArticle, scoreProminence, type Term } from '../text/terms.ts';
-import { isPerson, isTechnicalWord, isVagueTerm, listTermFamilies } from './termFamilies.ts';
+import { followsArticle, isVagueTerm, scoreProminence, type Term } from '../text/terms.ts';
+import { listTermFamilies } from './termFamilies.ts';
 import type { Blank } from './types.ts';
 
 const LAST_WORD = /\p{L}+$/u;
 const NAMED_BONUS = 26;
 const SUBJECT_BONUS = 4;
+const LABEL_BONUS = -4;
 /** A sentence says less about its object than about its subject, so other terms often fit too. */
 const CLAUSE_END_BONUS = -14;
 const INNER_POSITION_BONUS = -20;
@@ -82,13 +84,14 @@ function inflectLike({ head }: NounPhrase, terms: Term[]): string[] {
 
 function scorePosition(sentence: string, phrase: NounPhrase): number {
   if (isIntroducedByName(sentence, phrase)) return NAMED_BONUS;
+  if (sentence.startsWith(`${phrase.text}: `)) return LABEL_BONUS;
   const subject = findNamedSubject(sentence);
   if (subject?.name === phrase.text) return SUBJECT_BONUS + scorePredicate(subject.clause);
   return isAtClauseEnd(sentence, phrase) ? CLAUSE_END_BONUS : INNER_POSITION_BONUS;
 }
 
 function scoreTerm(term: Term): number {
-  if (isTechnicalWord(term)) return EXCLUSIVE_FAMILY_BONUS;
+  if (findKindBySuffix(term.text)) return EXCLUSIVE_FAMILY_BONUS;
   const isRole = isPerson(term.text) && term.text.includes(' ');
   return scoreProminence(term) + (isRole ? EXCLUSIVE_FAMILY_BONUS : 0);
 }

@@ -5,25 +5,49 @@ import { DISTRACTOR_COUNT } from '../types.ts';
 import { createNumberScale, removeRoundingError } from './numberScales.ts';
 import { pickNeighbors } from './pickNeighbors.ts';
 
-export const COUNT_WORDS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten', 'twelve'];
+interface AmountVariation {
+  /** A number ("2,550", "three") or a range ("2 to 3"). */
+  amount: string;
+  /** The unit's name, which selects the scale. */
+  unit: string;
+  /** Text that follows the amount in each option, such as " days". */
+  optionUnit: string;
+  seed: string;
+}
+
+export const NUMBER_WORD_SCALES = [
+  ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'],
+  ['two', 'three', 'five', 'ten', 'fifteen', 'twenty', 'thirty'],
+  ['four', 'six', 'eight', 'twelve', 'sixteen', 'eighteen', 'twenty'],
+];
 
 const NUMBER_PATTERN = new RegExp(NUMBER, 'g');
 const MAX_NARROW_RANGE_RATIO = 1.5;
 const MAX_FRACTION_DIGIT_COUNT = 20;
 const UNGROUPED_THOUSANDS = /^\d{4}/;
 
-/** Returns three wrong amounts written like `amount`, which is a number ("2,550", "three") or a range ("2 to 3"). */
-export function varyAmount(amount: string, unit: string, seed: string): string[] {
-  const countIndex = COUNT_WORDS.indexOf(amount.toLowerCase());
-  if (countIndex !== -1) return pickNeighbors(COUNT_WORDS, countIndex, seed);
+/** Returns three wrong amounts that are written like `amount`. */
+export function varyAmount({ amount, unit, optionUnit, seed }: AmountVariation): string[] {
+  const key = amount.toLowerCase();
+  const scale = NUMBER_WORD_SCALES.find((words) => words.includes(key)) ?? createAmountScale(amount, unit);
+  // 1 would not agree with a plural unit that stays in the prompt.
+  const amounts = scale.filter((candidate) => candidate !== '1' || optionUnit !== '');
+  const index = amounts.findIndex((candidate) => candidate.toLowerCase() === key);
+  return pickNeighbors(amounts, index, seed).map(
+    (neighbor) => neighbor + (neighbor === '1' ? optionUnit.replace(/s$/, '') : optionUnit),
+  );
+}
 
+function createAmountScale(amount: string, unit: string): string[] {
   const values = (amount.match(NUMBER_PATTERN) ?? []).map(parseNumber);
-  const amounts = range(-DISTRACTOR_COUNT, DISTRACTOR_COUNT + 1).flatMap((stepCount) => {
+  return range(-DISTRACTOR_COUNT, DISTRACTOR_COUNT + 1).flatMap((stepCount) => {
     if (stepCount === 0) return amount;
-    const shiftedValues = shiftValues(values, unit, stepCount);
-    return canReplace(values, shiftedValues) ? replaceNumbers(amount, shiftedValues) : [];
+    const shiftedValues = shiftValues(values, unit, stepCount).filter((value) => value > 0);
+    const isComplete = shiftedValues.length === values.length;
+    return isComplete && getDirection(shiftedValues) === getDirection(values)
+      ? replaceNumbers(amount, shiftedValues)
+      : [];
   });
-  return pickNeighbors(amounts, amounts.indexOf(amount), seed);
 }
 
 /** A narrow range moves by its own width, so that no wrong range overlaps it. */
@@ -36,12 +60,6 @@ function shiftValues(values: number[], unit: string, stepCount: number): number[
     const scale = createNumberScale(value, unit);
     return scale[scale.indexOf(value) + stepCount] ?? [];
   });
-}
-
-/** 1 is left out, since it would not agree with a plural unit. */
-function canReplace(values: number[], shiftedValues: number[]): boolean {
-  const isComplete = shiftedValues.length === values.length && shiftedValues.every((value) => value > 0);
-  return isComplete && shiftedValues.at(-1) !== 1 && getDirection(shiftedValues) === getDirection(values);
 }
 
 function getDirection([first = 0, second = 0]: number[]): number {

@@ -1,9 +1,11 @@
 import { countWords } from '../../language/words.ts';
+import { chooseIndefiniteArticle } from '../text/articles.ts';
 import { findCategoryBlanks } from './lexiconBlanks.ts';
 import { findQuantityBlanks } from './quantityBlanks.ts';
 import { findSeriesBlanks } from './seriesBlanks.ts';
 
 const MAX_VALUE_WORD_COUNT = 5;
+const INDEFINITE_ARTICLE = /^an? $/i;
 
 /** Returns wrong versions of a short answer or table cell: "About 20 hours" for "About 10 hours". */
 export function varyValue(value: string): string[] {
@@ -14,7 +16,8 @@ export function varyValue(value: string): string[] {
     ...findCategoryBlanks(value),
   ];
   if (!blank || otherBlank) return [];
+  const [before, after] = [value.slice(0, blank.start), value.slice(blank.end)];
   return blank
     .listAlternatives()
-    .map((alternative) => value.slice(0, blank.start) + alternative + value.slice(blank.end));
+    .map((text) => before.replace(INDEFINITE_ARTICLE, `${chooseIndefiniteArticle(text)} `) + text + after);
 }

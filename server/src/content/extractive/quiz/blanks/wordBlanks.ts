@@ -1,6 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { tagTokens, type Token } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
+import { isRareWord } from '../lexicon/nounKinds.ts';
 import { isDescriptiveWord, isNoun } from '../text/nounPhrases.ts';
 import { createPhraseKey } from '../text/stems.ts';
 import type { Blank } from './types.ts';
@@ -9,6 +10,7 @@ const CONTENT_TAGS = createWordSet('NOUN PROPN ADJ VERB');
 const KEY_WORD = /^\p{L}[\p{L}\d]{2,}$/u;
 const INFLECTION = /(?:ing|ed|(?<![siu])s)$/;
 const NOUN_BONUS = 6;
+const RARE_WORD_BONUS = 8;
 
 /** Returns the content words of `sentences`, one for each stem. */
 export function listKeyWords(sentences: string[]): Token[] {
@@ -25,8 +27,7 @@ export function findWordBlanks(sentence: string, keyWords: Token[]): Blank[] {
     start: word.start,
     end: word.end,
     listAlternatives: () => rankAlternatives(word, sentence, keyWords),
-    // A longer word is more often a technical one.
-    bonus: (isNoun(word) ? NOUN_BONUS : 0) + word.text.length,
+    bonus: (isNoun(word) ? NOUN_BONUS : 0) + (isRareWord(word.lemma) ? RARE_WORD_BONUS : 0),
   }));
 }
 

@@ -86,7 +86,7 @@ const COMPUTING = String.raw`
   AES, RSA, SHA-256, MD5, Diffie-Hellman
   WEP, WPA, WPA2, WPA3
   IaaS, PaaS, SaaS, FaaS
-  router(s), hub(s), repeater(s), firewall(s), modem(s) @ network|traffic|packet
+  router(s), hub(s), repeater(s), firewall(s), modem(s) @ ^(an? |the )?# .*(network|traffic|packet)
   phishing, vishing, smishing, tailgating, spoofing
   worm(s), trojan(s), rootkit(s), keylogger(s) @ malware|network|software|computer
   preventive, detective, corrective, deterrent, compensating @ # control

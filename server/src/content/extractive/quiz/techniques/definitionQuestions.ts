@@ -1,8 +1,8 @@
 import type { DefinitionFact } from '../../facts/types.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
 import { capitalizeSentence } from '../../language/words.ts';
-import { isPerson } from '../blanks/termFamilies.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
+import { isPerson, listKinds } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
 import type { GlossaryEntry } from '../text/glossary.ts';
 import { scoreNameSimilarity, scoreProximity } from '../text/similarity.ts';
@@ -10,45 +10,63 @@ import { calculateCoverage } from '../text/stems.ts';
 import type { Proposal } from '../types.ts';
 
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any) /i;
+/** Tinnitus is an early sign of toxicity, but it is not the term for one. */
+const RELATIONAL_DESCRIPTION =
+  /^(?:an? (?:\S+ ){0,2}(?:sign|symptom|cause|effect|example|part|member|component)|the (?:\w+est|most|capital|antidote)) /;
 /** Two terms whose definitions share this much may be synonyms. */
 const SYNONYM_COVERAGE = 0.75;
+const SAME_GENUS_BONUS = 3;
+const UNDEFINED_TERM_BONUS = -2;
 const MIN_DISTINCTIVE_STEM_COUNT = 4;
 const MISSING_STEM_BONUS = -12;
 
 /** Asks for the term by its definition, with the document's other defined terms as the alternatives. */
-export function proposeDefinition(fact: DefinitionFact, { glossary }: DocumentIndex): Proposal[] {
-  const entry = glossary.find((candidate) => candidate.fact === fact);
+export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex): Proposal[] {
+  const entry = document.glossary.find((candidate) => candidate.fact === fact);
   if (!entry) return [];
   return [
     {
       technique: 'definition',
       fact,
       conceptName: capitalizeSentence(entry.term),
-      prompt: wordPrompt(entry.description),
+      prompt: wordPrompt(entry),
       correctOption: entry.term,
-      listAlternatives: () => listConfusableTerms(entry, glossary),
+      listAlternatives: () => listConfusableTerms(entry, document),
       explanation: splitSentences(fact.text)[0] ?? fact.text,
       bonus: MISSING_STEM_BONUS * Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - entry.descriptionStems.length),
     },
   ];
 }
 
-function wordPrompt(description: string): string {
+function wordPrompt({ term, description }: GlossaryEntry): string {
+  const noun = listKinds(term).includes('drug') ? 'drug' : 'term';
   if (!NOUN_PHRASE_OPENING.test(description))
-    return `Which term fits this description: “${capitalizeSentence(description)}”?`;
-  return `What is the term for ${description.replace(NOUN_PHRASE_OPENING, (word) => word.toLowerCase())}?`;
+    return `Which ${noun} fits this description: “${capitalizeSentence(description)}”?`;
+  const nounPhrase = description.replace(NOUN_PHRASE_OPENING, (word) => word.toLowerCase());
+  if (noun === 'drug') return `Which drug is ${nounPhrase}?`;
+  return RELATIONAL_DESCRIPTION.test(nounPhrase)
+    ? `What is ${nounPhrase}?`
+    : `What is the term for ${nounPhrase}?`;
 }
 
-function listConfusableTerms(
-  { fact, term, descriptionStems }: GlossaryEntry,
-  glossary: GlossaryEntry[],
-): string[] {
-  const others = glossary.filter(
-    (other) =>
-      isPerson(other.term) === isPerson(term) &&
-      calculateCoverage(descriptionStems, other.descriptionStems) < SYNONYM_COVERAGE,
-  );
-  const scoreEntry = (other: GlossaryEntry): number =>
-    scoreNameSimilarity(term, other.term) + scoreProximity(fact, other.fact);
-  return rankBy(others, scoreEntry).map((other) => other.term);
+/** Prefers other defined terms, but takes any key term or subject that is much more like the answer. */
+function listConfusableTerms(entry: GlossaryEntry, { glossary, subjects }: DocumentIndex): string[] {
+  const isSynonym = (other: GlossaryEntry): boolean =>
+    calculateCoverage(entry.descriptionStems, other.descriptionStems) >= SYNONYM_COVERAGE;
+  const synonyms = glossary.filter(isSynonym).map(({ term }) => term);
+  const options = [
+    ...glossary.map(({ term, fact, genus }) => ({
+      name: term,
+      fact,
+      bonus: genus === entry.genus ? SAME_GENUS_BONUS : 0,
+    })),
+    ...subjects
+      .filter(({ prominence }) => prominence >= 0)
+      .map(({ name, fact }) => ({ name, fact, bonus: UNDEFINED_TERM_BONUS })),
+  ].filter(({ name }) => !synonyms.includes(name) && isPerson(name) === isPerson(entry.term));
+  return rankBy(
+    options,
+    ({ name, fact, bonus }) =>
+      scoreNameSimilarity(entry.term, name) + scoreProximity(entry.fact, fact) + bonus,
+  ).map(({ name }) => name);
 }

@@ -1,66 +1,76 @@
-import { orderBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit';
 import type { Fact, KeyedQuestionFact } from '../../facts/types.ts';
 import { tagTokens } from '../../language/tagTokens.ts';
-import { countWords } from '../../language/words.ts';
+import { createWordSet } from '../../language/vocabulary.ts';
 import { varyValue } from '../blanks/varyValue.ts';
-import { nameLeadingPhrase } from '../text/conceptName.ts';
-import { calculateCoverage, listStems } from '../text/stems.ts';
+import { rankBy } from '../rankBy.ts';
+import { nameLongestPhrase } from '../text/conceptName.ts';
+import { scoreNameSimilarity } from '../text/similarity.ts';
+import { calculateCoverage, listStems, removeArticle } from '../text/stems.ts';
 import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
 
-const OPTION_LIST_SUBJECT =
-  /^Which of (?:the following|these) (?=(?:is|are|can|could|would|should|must|might|may|will|describes|best|has) )/;
 const NEEDS_OPTIONS =
   /\bthe following\b|\bof these\b|\bstatements?\b|\bis true\b|\bNOT\b|\bEXCEPT\b|\b[Ff]igure\b/;
-const REFERS_TO_OPTIONS = /\b(?:all|none|both|any|either) of (?:these|the above)\b|\b[A-D] and [A-D]\b/i;
-const REWORDED_BONUS = -8;
-const BORROWED_ANSWERS_BONUS = -14;
+const REFERS_TO_OPTIONS =
+  /\b(?:[Aa]ll|[Nn]one|[Bb]oth|[Aa]ny|[Ee]ither)(?: of)? (?:these|the above)\b|\b[A-D] and [A-D]\b/;
+const FUNCTION_WORD_TAGS = createWordSet('ADP SCONJ PART PRON ADV');
 /** Two prompts that share this much may have interchangeable answers. */
 const SAME_QUESTION_COVERAGE = 0.85;
+const PROMPT_COVERAGE_WEIGHT = 10;
+const BORROWED_ANSWERS_BONUS = -45;
+const RELATEDNESS_WEIGHT = 4;
 
+/** Asks a question of the source, with its own distractors, variants of its answer or other questions' answers. */
 export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fact[]): Proposal[] {
-  const prompt = fact.prompt.replace(OPTION_LIST_SUBJECT, 'What ');
-  if (NEEDS_OPTIONS.test(prompt) || REFERS_TO_OPTIONS.test(fact.answer)) return [];
-  const bonus = prompt === fact.prompt ? 0 : REWORDED_BONUS;
+  const { prompt, answer } = fact;
+  // An answer with semicolons joins several right options.
+  if (NEEDS_OPTIONS.test(prompt) || answer.includes('; ')) return [];
   const question = {
     fact,
-    conceptName: nameLeadingPhrase(prompt),
+    conceptName: nameLongestPhrase(prompt),
     prompt,
-    correctOption: fact.answer,
+    correctOption: answer,
     explanation: fact.text,
-    bonus,
   };
 
   const distractors = fact.distractors.filter((distractor) => !REFERS_TO_OPTIONS.test(distractor));
-  if (distractors.length >= DISTRACTOR_COUNT)
-    return [{ ...question, technique: 'keyedQuestion', listAlternatives: () => distractors }];
-
-  const variants = [...distractors, ...varyValue(fact.answer)];
-  if (variants.length >= DISTRACTOR_COUNT)
-    return [{ ...question, technique: 'answeredQuestion', listAlternatives: () => variants }];
-
-  const listAlternatives = (): string[] => [...distractors, ...listSimilarAnswers(fact, documentFacts)];
-  // A long answer to another question is easily recognized as off the subject.
-  const borrowedBonus = bonus + BORROWED_ANSWERS_BONUS - countWords(fact.answer);
-  return [{ ...question, technique: 'answeredQuestion', listAlternatives, bonus: borrowedBonus }];
+  if (distractors.length >= DISTRACTOR_COUNT) {
+    return [{ ...question, technique: 'keyedQuestion', listAlternatives: () => distractors, bonus: 0 }];
+  }
+  const variants = [...distractors, ...varyValue(answer)];
+  if (variants.length >= DISTRACTOR_COUNT) {
+    return [{ ...question, technique: 'answeredQuestion', listAlternatives: () => variants, bonus: 0 }];
+  }
+  const related = listRelatedAnswers(fact, documentFacts);
+  if (distractors.length + related.length < DISTRACTOR_COUNT) return [];
+  const relatedness = meanBy(related.slice(0, DISTRACTOR_COUNT), (other) => other.relatedness);
+  const listAlternatives = (): string[] => [...distractors, ...related.map((other) => other.answer)];
+  const bonus = BORROWED_ANSWERS_BONUS + RELATEDNESS_WEIGHT * relatedness;
+  return [{ ...question, technique: 'answeredQuestion', listAlternatives, bonus }];
 }
 
 /** Returns the answers of the same grammatical form to other questions, the most closely related first. */
-function listSimilarAnswers(fact: KeyedQuestionFact, documentFacts: Fact[]): string[] {
-  const promptStems = listStems(fact.prompt);
+function listRelatedAnswers(
+  fact: KeyedQuestionFact,
+  documentFacts: Fact[],
+): { answer: string; relatedness: number }[] {
   const form = classifyAnswerForm(fact.answer);
-  const others = documentFacts
-    .filter((other) => other.kind === 'keyedQuestion')
-    .filter(({ answer }) => classifyAnswerForm(answer) === form)
-    .map(({ prompt, answer }) => ({ answer, coverage: calculateCoverage(promptStems, listStems(prompt)) }))
-    .filter(({ coverage }) => coverage < SAME_QUESTION_COVERAGE);
-  return orderBy(others, ['coverage'], ['desc']).map(({ answer }) => answer);
+  const related = documentFacts.flatMap((other) => {
+    if (other.kind !== 'keyedQuestion' || classifyAnswerForm(other.answer) !== form) return [];
+    const coverage = calculateCoverage(listStems(fact.prompt), listStems(other.prompt));
+    if (coverage >= SAME_QUESTION_COVERAGE) return [];
+    const similarity = scoreNameSimilarity(removeArticle(fact.answer), removeArticle(other.answer));
+    return { answer: other.answer, relatedness: PROMPT_COVERAGE_WEIGHT * coverage + similarity };
+  });
+  return rankBy(related, ({ relatedness }) => relatedness);
 }
 
 function classifyAnswerForm(answer: string): string {
-  const [first] = tagTokens(answer);
-  if (!first || /^\d/.test(answer)) return 'quantity';
-  if (['ADP', 'SCONJ', 'PART', 'PRON', 'ADV'].includes(first.pos)) return first.lemma;
+  const tokens = tagTokens(answer);
+  const [first] = tokens;
+  if (!first || first.pos === 'NUM') return 'quantity';
+  if (FUNCTION_WORD_TAGS.has(first.pos)) return first.lemma;
   if (first.text.endsWith('ing')) return 'gerund';
   if (first.pos === 'VERB') return 'instruction';
-  return tagTokens(answer).some(({ pos }) => pos === 'AUX') ? 'sentence' : 'nounPhrase';
+  return tokens.some(({ pos }) => pos === 'AUX') ? 'sentence' : 'nounPhrase';
 }

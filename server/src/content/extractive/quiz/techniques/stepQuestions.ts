@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { ListFact } from '../../facts/types.ts';
 import { countWords, formatSentence, trimPunctuation } from '../../language/words.ts';
-import { nameLeadingPhrase } from '../text/conceptName.ts';
+import { nameLongestPhrase } from '../text/conceptName.ts';
 import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
 
 /** Numbered lists often hold items whose order means nothing. */
@@ -23,7 +23,7 @@ export function proposeStepOrder(fact: ListFact): Proposal[] {
     {
       technique: 'stepOrder',
       fact,
-      conceptName: nameLeadingPhrase(fact.leadIn),
+      conceptName: nameLongestPhrase(fact.leadIn),
       prompt: `${formatSentence(fact.leadIn)} ${question}`,
       correctOption: step,
       listAlternatives: () =>

@@ -3,8 +3,8 @@ import type { Fact } from '../../facts/types.ts';
 import type { Clause } from '../../language/parseClause.ts';
 import { MODAL_VERBS } from '../../language/vocabulary.ts';
 import { capitalizeSentence, trimPunctuation } from '../../language/words.ts';
-import { isPerson } from '../blanks/termFamilies.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
+import { isPerson } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
 import type { Sentence } from '../text/sentences.ts';
 import { scoreNameSimilarity, scoreProximity } from '../text/similarity.ts';
@@ -17,6 +17,7 @@ import { BLANK, type Proposal } from '../types.ts';
 const SECOND_CLAUSE = /[;:]| [—–] |, (?:so|but|while|whereas|(?:and|or) (?:the|an?|it|they))\b/;
 /** These words may agree with a plural subject too. */
 const PLURAL_AGREEMENT = /\b(?:they|their|them|each other|and|or|but)\b/;
+const PROMINENCE_WEIGHT = 0.1;
 const SIBILANT_ENDING = /(?:[sxzo]|[cs]h)$/;
 const CONSONANT_Y_ENDING = /(?<![aeo])y$/;
 
@@ -79,7 +80,7 @@ function listOtherSubjects(subject: Subject, fact: Fact, document: DocumentIndex
       scoreProximity(fact, other.fact),
       Number(other.clause.verb.lemma === subject.clause.verb.lemma),
       Number((other.text === other.name) === (subject.text === subject.name)),
-      Math.sign(other.prominence),
+      PROMINENCE_WEIGHT * other.prominence,
     ]),
   );
   return [...subjects, ...document.distractorTerms]

@@ -3,6 +3,7 @@ import { isAspectTitle } from '../../../partition/titleText.ts';
 import type { DefinitionFact, Fact } from '../../facts/types.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
 import { countWords, trimPunctuation } from '../../language/words.ts';
+import { findNounPhrases } from './nounPhrases.ts';
 import { createPhraseKey, listStems } from './stems.ts';
 
 export interface GlossaryEntry {
@@ -12,11 +13,16 @@ export interface GlossaryEntry {
   /** The main clause of the definition. */
   description: string;
   descriptionStems: string[];
+  /** The noun that the description builds on: "hormone" in "a hormone that…". */
+  genus: string | undefined;
 }
 
 const TERM_DECORATION = /^(?:an?|the) | ?\([^()]*\)|["“”]/gi;
-const NUMBERED_DIVISION = /^(?:task|domain|step|chapter|part|section|table|figure|question|week|day) \S*\d/i;
-const SECOND_CLAUSE = /(?:, (?:although|but|so|and (?:is|are|it))| and (?:is|are)) .*/;
+/** Labels such as "Step 2" and "Note" give a text structure and name nothing. */
+const NON_TERM_LABEL =
+  /^(?:task|domain|step|chapter|part|section|table|figure|question|week|day) \S*\d|^(?:all|both|note|other)\b| - /i;
+const SECOND_CLAUSE = /(?:, (?:although|but|so|and (?:is|are|it))| and (?:is|are|must)) .*/;
+const LINKING_VERB = /^(?:\w+ly )?(?:refers? to|means) /i;
 const SEMICOLON_OUTSIDE_PARENTHESES = /; (?![^(]*\))/;
 const LOWER_CASE_CONTENT_WORD = /(?:^| )\p{Ll}{4}/u;
 const MAX_TERM_WORD_COUNT = 6;
@@ -38,7 +44,7 @@ export function listGlossaryEntries(facts: Fact[]): GlossaryEntry[] {
 }
 
 export function isTerm(text: string): boolean {
-  return countWords(text) <= MAX_TERM_WORD_COUNT && !NUMBERED_DIVISION.test(text) && !isAspectTitle(text);
+  return countWords(text) <= MAX_TERM_WORD_COUNT && !NON_TERM_LABEL.test(text) && !isAspectTitle(text);
 }
 
 function createEntry(fact: DefinitionFact): GlossaryEntry {
@@ -48,11 +54,12 @@ function createEntry(fact: DefinitionFact): GlossaryEntry {
     term: fact.term.replace(TERM_DECORATION, ''),
     description,
     descriptionStems: listStems(description),
+    genus: findNounPhrases(description)[0]?.head.lemma,
   };
 }
 
 function shortenDefinition(definition: string): string {
-  const [sentence = ''] = splitSentences(definition.replace(SECOND_CLAUSE, ''));
+  const [sentence = ''] = splitSentences(definition.replace(LINKING_VERB, '').replace(SECOND_CLAUSE, ''));
   const [firstClause = ''] = sentence.split(SEMICOLON_OUTSIDE_PARENTHESES);
   return trimPunctuation(countWords(sentence) > MAX_DESCRIPTION_WORD_COUNT ? firstClause : sentence);
 }

@@ -1,6 +1,7 @@
 import { parseClause } from '../../language/parseClause.ts';
 import { tagTokens, type Token } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
+import { cacheByText } from './cacheByText.ts';
 
 export interface Span {
   start: number;
@@ -15,7 +16,8 @@ export interface NounPhrase extends Span {
 }
 
 const NOUN_TAGS = createWordSet('NOUN PROPN');
-const OBJECT_OPENERS = createWordSet('a an the its their how');
+/** Matches three words whose middle one is a verb. */
+const VERB_CONTEXT = /^(?:may|can|must|should|will) |^(?:that|which|who) \w+s | (?:an?|the|its|their|how)$/;
 const PHRASE_WORD = /^\p{L}[\p{L}\d-]*$/u;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 const PARTICIPLE = /(?:ing|ed)$/;
@@ -40,7 +42,7 @@ const VAGUE_NOUNS = createWordSet(`
   variety way work year facility individual organization person
 `);
 
-export function findNounPhrases(sentence: string): NounPhrase[] {
+export const findNounPhrases = cacheByText((sentence): NounPhrase[] => {
   const tokens = tagTokens(sentence);
   const mainVerb = parseClause(sentence)?.verb;
   const runs: Token[][] = [[]];
@@ -52,7 +54,7 @@ export function findNounPhrases(sentence: string): NounPhrase[] {
     else runs.push([]);
   }
   return runs.flatMap((run) => createNounPhrase(run, sentence) ?? []);
-}
+});
 
 export function isNoun({ pos }: Token): boolean {
   return NOUN_TAGS.has(pos);
@@ -96,5 +98,8 @@ function isAttributiveParticiple(tokens: readonly Token[], index: number): boole
 
 /** The tagger reads "signs" in "the sponsor signs the charter" as a noun. */
 function isMistaggedVerb(tokens: readonly Token[], index: number): boolean {
-  return OBJECT_OPENERS.has(tokens[index + 1]?.text ?? '');
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]].map(
+    (item) => item?.text ?? '',
+  );
+  return VERB_CONTEXT.test(`${previous} ${token} ${next}`);
 }

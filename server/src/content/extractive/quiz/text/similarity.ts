@@ -1,34 +1,38 @@
-import { sum } from 'es-toolkit';
+import { intersection, sum } from 'es-toolkit';
 import type { Fact } from '../../facts/types.ts';
 import { isPluralNoun } from '../../language/parseClause.ts';
-import { classifyLetterCase } from './terms.ts';
+import { isAcronym, listKinds } from '../lexicon/nounKinds.ts';
 
+const SAME_KIND_WEIGHT = 4;
 const SHARED_WORD_WEIGHT = 2;
-const ACRONYM_WEIGHT = 2;
-const WORD_COUNT_WEIGHT = 0.5;
+const ACRONYM_MISMATCH_WEIGHT = -2;
+const WORD_COUNT_WEIGHT = -0.5;
 const SAME_HEADING_WEIGHT = 2;
+const SECOND_SENSE_AGREEMENT = 0.7;
+const UNKNOWN_KIND_AGREEMENT = 0.3;
 
-/** Higher for names that look alike, which are the ones that a learner confuses. */
+/** Higher, up to 7, for names that a learner could confuse: those that look alike and name the same kind of thing. */
 export function scoreNameSimilarity(name: string, otherName: string): number {
   const [words, otherWords] = [name.toLowerCase().split(' '), otherName.toLowerCase().split(' ')];
   return sum([
+    SAME_KIND_WEIGHT * calculateKindAgreement(name, otherName),
     SHARED_WORD_WEIGHT * Number(words[0] === otherWords[0] || words.at(-1) === otherWords.at(-1)),
-    ACRONYM_WEIGHT * Number(isAcronym(name) === isAcronym(otherName)),
+    ACRONYM_MISMATCH_WEIGHT * Number(isAcronym(name) !== isAcronym(otherName)),
     Number(isPluralNoun(name) === isPluralNoun(otherName)),
-    Number(name.endsWith('ing') === otherName.endsWith('ing')),
-    -WORD_COUNT_WEIGHT * Math.abs(words.length - otherWords.length),
+    WORD_COUNT_WEIGHT * Math.abs(words.length - otherWords.length),
   ]);
 }
 
 /** Higher for facts that stand side by side. */
 export function scoreProximity(fact: Fact, other: Fact): number {
   const blockDistance = Math.abs((fact.blockIndexes[0] ?? 0) - (other.blockIndexes[0] ?? 0));
-  return (
-    SAME_HEADING_WEIGHT * Number(fact.headingPath.at(-1) === other.headingPath.at(-1)) -
-    Math.log10(1 + blockDistance)
-  );
+  const hasSameHeading = fact.headingPath.at(-1) === other.headingPath.at(-1);
+  return SAME_HEADING_WEIGHT * Number(hasSameHeading) - Math.log10(1 + blockDistance);
 }
 
-function isAcronym(name: string): boolean {
-  return classifyLetterCase(name) === 'acronym';
+function calculateKindAgreement(name: string, otherName: string): number {
+  const [kinds, otherKinds] = [listKinds(name), listKinds(otherName)];
+  if (kinds.length === 0 || otherKinds.length === 0) return UNKNOWN_KIND_AGREEMENT;
+  if (kinds[0] === otherKinds[0]) return 1;
+  return intersection(kinds, otherKinds).length > 0 ? SECOND_SENSE_AGREEMENT : 0;
 }

@@ -1,7 +1,6 @@
 import { stemmer } from 'stemmer';
-import { splitWords } from '../../../retrieval/extractTerms.ts';
-
-export { extractTerms as listStems } from '../../../retrieval/extractTerms.ts';
+import { extractTerms, splitWords } from '../../../retrieval/extractTerms.ts';
+import { cacheByText } from './cacheByText.ts';
 
 const LEADING_ARTICLE = /^(?:an?|the) /i;
 
@@ -9,9 +8,12 @@ const LEADING_ARTICLE = /^(?:an?|the) /i;
  * Returns the stem of every word, each between spaces. One text mentions another when its key includes the
  * other's, whatever their letter case, punctuation and inflection.
  */
-export function createPhraseKey(text: string): string {
-  return ` ${splitWords(removeArticle(text)).map(stemmer).join(' ')} `;
-}
+export const createPhraseKey = cacheByText(
+  (text) => ` ${splitWords(removeArticle(text)).map(stemmer).join(' ')} `,
+);
+
+/** Returns the stems of the content words and numbers. */
+export const listStems = cacheByText(extractTerms);
 
 /** The share, from 0 to 1, of the distinct `stems` that `otherStems` holds too. */
 export function calculateCoverage(stems: readonly string[], otherStems: readonly string[]): number {

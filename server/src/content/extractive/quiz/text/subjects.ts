@@ -1,5 +1,6 @@
 import { parseClause, type Clause } from '../../language/parseClause.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
+import { cacheByText } from './cacheByText.ts';
 import { isTerm } from './glossary.ts';
 import { isDescriptiveWord } from './nounPhrases.ts';
 import { listStems, removeArticle } from './stems.ts';
@@ -13,12 +14,13 @@ export interface Subject {
 }
 
 const PARENTHESIS = / ?\([^()]*\)/g;
-const PLAIN_NAME = /^\p{L}[\p{L}\d'’/. -]*$/u;
+const PLAIN_NAME = /^\p{L}[\p{L}\d'’/. -]*(?<!\w\w[^e]ed)$/u;
 /** "Card issued by a state" is a fragment, although its participle looks like a verb. */
 const PARTICIPLE_PHRASE = /^\w+ed (?:by|in|into|to|for|with|on|or)\b/;
 const CHARACTERIZING_VERB =
-  /^(?:(?:is|are) (?:an?|the|always|used (?:to|for)|responsible|defined|designed|when)\b|(?:mean|refer|describe|measure|consist|determine|define|represent|involve|convert|contain|prevent)s?\b|identif(?:y|ies)\b|(?:occur|happen)s? when|results? from)/;
+  /^(?:(?:is|are) (?:an?|any|the|always|used (?:to|for)|responsible|defined|designed|when)\b|(?:mean|refer|describe|measure|consist|determine|define|represent|involve|convert|contain|prevent)s?\b|identif(?:y|ies)\b|(?:occur|happen)s? when|results? from)/;
 const HEDGING_VERB = /^(?:can|should|will|would|may|might|could)\b|^\S+ (?:also|not)\b/;
+const CONNECTIVE_ADVERB = /also|therefore|then|thus/;
 const CHARACTERIZING_BONUS = 8;
 const HEDGING_BONUS = -8;
 const MIN_DISTINCTIVE_STEM_COUNT = 5;
@@ -26,7 +28,7 @@ const MISSING_STEM_BONUS = -4;
 const NON_NAME_TAGS = createWordSet('PRON DET SCONJ ADV AUX');
 
 /** Returns the subject of `sentence` if it names a thing, unlike "They", "Some of the rules" or "Other drugs". */
-export function findNamedSubject(sentence: string): Subject | undefined {
+export const findNamedSubject = cacheByText((sentence): Subject | undefined => {
   const clause = parseClause(sentence);
   if (!clause || PARTICIPLE_PHRASE.test(getVerbPhrase(clause))) return undefined;
   const text = clause.subject.replace(PARENTHESIS, '');
@@ -34,7 +36,7 @@ export function findNamedSubject(sentence: string): Subject | undefined {
   const nameTokens = clause.subjectTokens.slice(name === text ? 0 : 1);
   const isName = nameTokens.every((token) => !NON_NAME_TAGS.has(token.pos) && !isDescriptiveWord(token.text));
   return isName && PLAIN_NAME.test(name) && isTerm(name) ? { text, name, clause } : undefined;
-}
+});
 
 /** Higher for a predicate that is likely to be true of its own subject alone. */
 export function scorePredicate(clause: Clause): number {
@@ -42,7 +44,7 @@ export function scorePredicate(clause: Clause): number {
   const brevityBonus =
     MISSING_STEM_BONUS * Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - listStems(verbPhrase).length);
   if (CHARACTERIZING_VERB.test(verbPhrase)) return brevityBonus + CHARACTERIZING_BONUS;
-  const isHedged = HEDGING_VERB.test(verbPhrase) || clause.adverbs === 'also';
+  const isHedged = HEDGING_VERB.test(verbPhrase) || CONNECTIVE_ADVERB.test(clause.adverbs);
   return brevityBonus + (isHedged ? HEDGING_BONUS : 0);
 }
 

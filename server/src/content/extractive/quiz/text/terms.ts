@@ -1,4 +1,6 @@
 import { isPluralNoun } from '../../language/parseClause.ts';
+import { findKindBySuffix, isAcronym, isRareWord } from '../lexicon/nounKinds.ts';
+import { isTerm } from './glossary.ts';
 import { findNounPhrases, isVagueNoun, type NounPhrase } from './nounPhrases.ts';
 import { isIntroducedByName } from './positions.ts';
 import type { Sentence } from './sentences.ts';
@@ -28,12 +30,8 @@ interface Mention {
 }
 
 const KEY_TERM_SCORE = 6;
-const PASSING_MENTION_SCORE = -12;
-/** "Sterilization" more often names a concept than "the kit" or "tools" does. */
-const ABSTRACT_WORD_SCORE = -4;
-const COUNTABLE_WORD_SCORE = -16;
-const VAGUE_TERM_SCORE = -25;
-const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
+const PASSING_MENTION_SCORE = -10;
+const EVERYDAY_WORD_SCORE = -22;
 const INITIAL_CAPITAL = /^\p{Lu}/u;
 const SENTENCE_CASE = /^\p{Lu}\p{Ll}[\p{Ll}-]*(?: \P{Lu}.*| \p{Lu}(?!\p{Ll}).* \p{Ll}+)?$/u;
 const ARTICLE_BEFORE = /\b(?:an?|the) $/i;
@@ -45,11 +43,17 @@ export function followsArticle(sentence: string, start: number): boolean {
 /** Positive for a term that the document teaches, and negative for a phrase that it only uses. */
 export function scoreProminence(term: Term | undefined): number {
   if (!term) return PASSING_MENTION_SCORE;
-  if (term.isKeyTerm) return KEY_TERM_SCORE;
-  if (isVagueNoun(term.headLemma)) return VAGUE_TERM_SCORE;
-  const isPlainWord = term.letterCase === 'lowerCase' && !term.text.includes(' ');
-  if (!isPlainWord) return term.mentionCount === 1 ? PASSING_MENTION_SCORE : 0;
-  return term.isPlural || term.takesArticle ? COUNTABLE_WORD_SCORE : ABSTRACT_WORD_SCORE;
+  if (term.isKeyTerm || findKindBySuffix(term.text)) return KEY_TERM_SCORE;
+  if (isVagueTerm(term) || isEverydayWord(term)) return EVERYDAY_WORD_SCORE;
+  return term.mentionCount === 1 ? PASSING_MENTION_SCORE : 0;
+}
+
+export function isVagueTerm(term: Term): boolean {
+  return !isTerm(term.text) || (isVagueNoun(term.headLemma) && !term.isKeyTerm);
+}
+
+function isEverydayWord({ text, letterCase }: Term): boolean {
+  return letterCase === 'lowerCase' && !text.includes(' ') && !isRareWord(text);
 }
 
 /** Returns the noun phrases of `sentences` by key. */
@@ -96,6 +100,6 @@ function createTerm(key: string, mentions: [Mention, ...Mention[]], labelKeys: S
 }
 
 export function classifyLetterCase(text: string): LetterCase {
-  if (ACRONYM.test(text)) return 'acronym';
+  if (isAcronym(text)) return 'acronym';
   return text.split(' ').every((word) => INITIAL_CAPITAL.test(word)) ? 'name' : 'lowerCase';
 }

@@ -1,14 +1,18 @@
 import type { SourceBlock } from '../../../../extraction/types.ts';
 import { isAspectTitle, isGenericTitle } from '../../../partition/titleText.ts';
+import { findQuantities } from '../../../validation/findQuantities.ts';
 import { findQuantityProblems } from '../../../validation/findQuantityProblems.ts';
 import type { Fact } from '../../facts/types.ts';
 import { capitalizeSentence, countWords } from '../../language/words.ts';
+import { cacheByText } from './cacheByText.ts';
 import { calculateCoverage, listStems } from './stems.ts';
 
 const MAX_TOPIC_WORD_COUNT = 9;
 /** A statement that has this share of a heading's words already names its topic. */
 const NAMED_TOPIC_COVERAGE = 0.6;
-const NON_TOPIC_HEADING = /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|readers)$|[?=]/i;
+const NON_TOPIC_HEADING = /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|notes)$|[?=]/i;
+
+const hasQuantity = cacheByText((text) => findQuantities(text).length > 0);
 
 /** Returns the headings that could give `fact` its scope, innermost first. */
 export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
@@ -40,5 +44,6 @@ function isTopicHeading(heading: string): boolean {
 }
 
 function hasSupportedQuantities(text: string, { blockIndexes }: Fact, blocks: SourceBlock[]): boolean {
+  if (!hasQuantity(text)) return true;
   return findQuantityProblems({ path: 'topic', text, blockIndexes }, blocks).length === 0;
 }

@@ -1,0 +1,100 @@
+import { sumBy, uniq } from 'es-toolkit';
+import { createWordSet } from '../../language/vocabulary.ts';
+import { cacheByText } from '../text/cacheByText.ts';
+import { removeArticle } from '../text/stems.ts';
+import { listSenses, type Sense } from './wordNet.ts';
+
+const LEXICOGRAPHER_FILES_BY_KIND = {
+  activity: [4, 11, 22],
+  organism: [5, 20],
+  object: [6],
+  property: [7, 19, 23, 24, 25],
+  bodyPart: [8],
+  concept: [9],
+  message: [10],
+  group: [14],
+  place: [15, 17],
+  person: [18],
+  asset: [21],
+  condition: [12, 26],
+  substance: [13, 27],
+  time: [28],
+};
+
+/** WordNet lacks most drugs, and files the others with tools and machines. */
+const KINDS_BY_SUFFIX: [kind: string, suffix: RegExp][] = [
+  [
+    'drug',
+    /\w(?:[oa]lol|pril|itril|sartan|statin|dipine|semide|thiazide|parin|farin|goxin|formin|cillin|m[yi]cin|cycline|floxacin|azole|azepam|oxetine|lactone|odarone|isone|[tu]erol(?<!sterol)|phine|profen|spirin|glycerin|ytoin|ithium|azosin|onidine|[lz]azine|apamil|iazem|grel|xaban|gatran|teplase|utamine|tolamine|rinone|tropine|oxone|caine|ophen|mab)$/,
+  ],
+  ['condition', /\w{3}(?:itis|emia|pathy|penia|uria|cardia|pnea|plegia|edema|toxicity)$/],
+  ['enzyme', /\w{2}(?:[lnpt]ase|erase|idase)s?$/],
+  ['cell', /\w{3}(?:cyte|ophage|phil|blast)s?$/],
+];
+
+/** People whose noun also names a thing, as "server" does, or names a group. */
+const PERSON_NOUNS = createWordSet(`
+  adult architect broker child children client lead counsel controller custodian director engineer individual manager
+  manufacturer member minor nurse officer official operator patient people person personnel pic pilot provider staff
+  steward team user worker
+`);
+const COMPLEMENT = / (?:of|in|for|with|on|to) .*| ?\(.*/;
+const PLURAL_ENDINGS: [ending: RegExp, replacement: string][] = [
+  [/(?<!s)s$/, ''],
+  [/es$/, ''],
+  [/ies$/, 'y'],
+];
+const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
+const USUAL_SENSE_COUNT = 2;
+const MAX_RARE_OCCURRENCE_COUNT = 5;
+
+/** Returns what kinds of thing a noun phrase usually names, such as "drug" or "activity"; none when unknown. */
+export const listKinds = cacheByText((phrase): string[] => {
+  const name = removeArticle(phrase).replace(COMPLEMENT, '');
+  const head = name.split(/[ -]/).at(-1) ?? '';
+  const suffixKind = findKindBySuffix(head);
+  if (suffixKind) return [suffixKind];
+  if (listBaseForms(head).some((form) => PERSON_NOUNS.has(form))) return ['person'];
+  if (isAcronym(head)) return [];
+
+  const senses = [name, head].map(listNounSenses).find(({ length }) => length > 0) ?? [];
+  const kinds = senses.map(getKind);
+  if (kinds.length > 0 && kinds.every((kind) => kind === 'person')) return ['person'];
+  const usualKinds = kinds.filter((kind) => kind !== 'person').slice(0, USUAL_SENSE_COUNT);
+  return uniq(head.endsWith('ing') ? ['activity', ...usualKinds] : usualKinds);
+});
+
+export function findKindBySuffix(word: string): string | undefined {
+  return KINDS_BY_SUFFIX.find(([, suffix]) => suffix.test(word))?.[0];
+}
+
+export function isPerson(phrase: string): boolean {
+  return listKinds(phrase).includes('person');
+}
+
+export function isAcronym(text: string): boolean {
+  return ACRONYM.test(text);
+}
+
+/** A word that general English seldom uses is likely to be a term of the field. */
+export function isRareWord(word: string): boolean {
+  const senses = listBaseForms(word).flatMap(listSenses);
+  return sumBy(senses, ({ occurrenceCount }) => occurrenceCount) <= MAX_RARE_OCCURRENCE_COUNT;
+}
+
+function listBaseForms(text: string): string[] {
+  const lowerCaseText = text.toLowerCase();
+  const singulars = PLURAL_ENDINGS.map(([ending, replacement]) => lowerCaseText.replace(ending, replacement));
+  return uniq([...singulars, lowerCaseText]);
+}
+
+function listNounSenses(text: string): Sense[] {
+  return listBaseForms(text)
+    .flatMap(listSenses)
+    .filter(({ isNoun }) => isNoun);
+}
+
+function getKind({ lexicographerFile }: Sense): string {
+  const entries = Object.entries(LEXICOGRAPHER_FILES_BY_KIND);
+  return entries.find(([, files]) => files.includes(lexicographerFile))?.[0] ?? 'concept';
+}
