@@ -5,7 +5,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('react-native-reanimated', () => ({
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+// Reanimated's mock, which expo-router/testing-library also installs, lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
