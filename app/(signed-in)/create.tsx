@@ -1,0 +1,1 @@
+export { CreateCourseScreen as default } from '@/components/create-course/CreateCourseScreen';
