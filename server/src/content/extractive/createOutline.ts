@@ -9,8 +9,10 @@ import { selectLessonFacts } from './facts/selectLessonFacts.ts';
 import type { Fact } from './facts/types.ts';
 import { countWords } from './language/words.ts';
 import { canCreateQuiz } from './quiz/canCreateQuiz.ts';
-import { addTopic } from './script/describeTopic.ts';
 import { writeScript } from './script/writeScript.ts';
+
+/** The average length of the question that precedes a fact. */
+const QUESTION_WORD_COUNT = 7;
 
 /** Returns null when the document has too few facts for one quiz. */
 export function createOutline({ document, fallbackTitle }: OutlineRequest): CourseOutline | null {
@@ -30,7 +32,7 @@ export function createOutline({ document, fallbackTitle }: OutlineRequest): Cour
 function weighBlocks(blocks: SourceBlock[], facts: Fact[]): number[] {
   const weights = blocks.map(() => 0);
   for (const { text, blockIndexes } of facts) {
-    const share = countWords(text) / blockIndexes.length;
+    const share = (countWords(text) + QUESTION_WORD_COUNT) / blockIndexes.length;
     for (const index of blockIndexes) weights[index] = (weights[index] ?? 0) + share;
   }
   return weights;
@@ -43,7 +45,7 @@ function outlineLesson(lesson: LessonPartition, lessonIndex: number, facts: Fact
   return {
     title,
     topics,
-    examples: examples.map((fact) => addTopic(fact.text, fact)),
+    examples: examples.map((fact) => fact.text),
     takeaways: turns.filter(({ role }) => role === 'recap').map(({ text }) => text),
     estMinutes: round(durationSec / 60, 1),
     firstBlockIndex,

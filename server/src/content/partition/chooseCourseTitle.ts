@@ -5,6 +5,7 @@ import { createAcronymTest } from './createAcronymTest.ts';
 import { findKeyPhrases } from './findKeyPhrases.ts';
 import { joinTitles, shortenTitle } from './titleText.ts';
 
+const MAX_COURSE_TITLE_LENGTH = 80;
 const DEFAULT_TITLE = 'My notes';
 const KEY_PHRASE_BLOCK_COUNT = 100;
 const FILE_EXTENSION = /\.pdf$/i;
@@ -16,7 +17,7 @@ export function chooseCourseTitle(document: ExtractedDocument, fallbackTitle: st
     formatFileName(fallbackTitle ?? '') ||
     nameByKeyPhrases(document) ||
     DEFAULT_TITLE;
-  return shortenTitle(capitalizeSentence(title));
+  return shortenTitle(capitalizeSentence(title), MAX_COURSE_TITLE_LENGTH);
 }
 
 function formatFileName(fileName: string): string {
@@ -25,6 +26,5 @@ function formatFileName(fileName: string): string {
 }
 
 function nameByKeyPhrases({ blocks }: ExtractedDocument): string {
-  const texts = blocks.slice(0, KEY_PHRASE_BLOCK_COUNT).map((block) => block.text);
-  return joinTitles(findKeyPhrases(texts).slice(0, 2));
+  return joinTitles(findKeyPhrases(blocks.slice(0, KEY_PHRASE_BLOCK_COUNT)).slice(0, 2));
 }

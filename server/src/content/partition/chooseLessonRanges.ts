@@ -5,7 +5,7 @@ import type { BlockRange } from './types.ts';
 
 const MAX_LESSON_WORD_COUNT = 2500;
 /** A ten-minute lesson teaches about this many words of its source without condensing them. */
-const UNCONDENSED_WEIGHT = 950;
+const UNCONDENSED_WEIGHT = 1000;
 const WEIGHT_LIMIT_FACTOR = 60;
 const TARGET_SHARE_OF_LIMIT = 0.75;
 const MIN_SEGMENT_WORD_COUNT = 40;

@@ -1,31 +1,32 @@
-const DIVISION_NAME =
-  '(?:chapter|section|part|appendix|unit|module|lesson|lecture|week|domain|topic|task|step|subelement)';
-const DIVISION_NUMBER = String.raw`(?:[a-z]?-?\d+(?:\.\d+)*[a-z]?|[ivx]+|[a-z]|one|two|three|four|five|six|seven|eight|nine|ten)`;
-const NAMED_DIVISION = new RegExp(String.raw`^${DIVISION_NAME}[ -]${DIVISION_NUMBER}(?:[\s.:–—-]+|$)`, 'i');
-const ENUMERATOR =
-  /^(?:(?:\d{1,2}|[A-Z]|[IVX]+)(?:\.\d{1,2})+\.?|\(?(?:\d{1,3}|[A-Za-z]|[IVX]+)[.):]|\d{1,2}(?= \p{Lu})|[A-Z]\d[A-Z] [–—-])\s+/u;
+import { stripNumbering } from '../../extraction/prose/markers.ts';
+import { isUppercase } from '../../extraction/prose/sentences.ts';
+
+const LETTERED_NUMERAL = /^[IVX]{1,4}\.[a-z]\. /;
 const TRAILING_REFERENCE =
-  / ?\((?:cont(?:inued|'d|\.)?|\d+(?:\/\d+)?|[^()]{0,30}\b(?:chpts?|chapters?|ch|pages?|pp?|sections?)\.? \d[^()]{0,30})\)$/i;
+  / ?\((?:cont(?:inued|'d|\.)?|\d+(?:\/\d+)?|[^()]{0,30}\b(?:chpts?|chapters?|ch|pages?|pp?|sections?)\.? \d[^()]{0,30})\)/i;
 const EDGE_DECORATION = /^[^\p{L}\p{N}"“(]{1,10}|[\s.:;,–—\-\p{Extended_Pictographic}]{1,10}$/gu;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}'’]*/gu;
-const MINOR_WORD = /^(?:a|an|and|as|at|by|for|from|in|of|on|or|the|to|vs|with)$/i;
+const MINOR_WORD = /(?<= )(?:A|AN|AND|AS|AT|BY|FOR|FROM|IN|OF|ON|OR|THE|TO|VS|WITH)(?= )/g;
 const CODE_WORD = /\d|^[IVX]+$|^[^AEIOUY]+$/;
-const LOWER_CASE_WORD = /\p{Ll}{2}/u;
+/** In a heading of mixed case, a shorter word in capitals is taken for an acronym. */
+const MAX_ACRONYM_LENGTH = 7;
 
 /** Removes numbering and decoration, and rewrites ALL CAPS in title case. A bare "Chapter 3" gives "". */
 export function cleanHeading(text: string, isAcronym: (word: string) => boolean): string {
-  const title = removeNumbering(text).replace(TRAILING_REFERENCE, '').replace(EDGE_DECORATION, '');
-  return LOWER_CASE_WORD.test(title) ? title : convertCapitalsToTitleCase(title, isAcronym);
+  const title = stripNumbering(text.trim().replace(LETTERED_NUMERAL, ''))
+    .replace(TRAILING_REFERENCE, '')
+    .replace(EDGE_DECORATION, '');
+  if (!isUppercase(title)) return lowerCapitals(title, () => true);
+  return lowerCapitals(
+    title.replace(MINOR_WORD, (word) => word.toLowerCase()),
+    isAcronym,
+  );
 }
 
-function removeNumbering(text: string): string {
-  return text.trim().replace(NAMED_DIVISION, '').replace(ENUMERATOR, '');
-}
-
-function convertCapitalsToTitleCase(title: string, isAcronym: (word: string) => boolean): string {
-  return title.replace(WORD, (word: string, offset: number) => {
-    if (offset > 0 && MINOR_WORD.test(word) && offset + word.length < title.length) return word.toLowerCase();
-    if (CODE_WORD.test(word) || word !== word.toUpperCase() || isAcronym(word)) return word;
+function lowerCapitals(title: string, isAcronym: (word: string) => boolean): string {
+  return title.replace(WORD, (word) => {
+    if (word !== word.toUpperCase() || CODE_WORD.test(word)) return word;
+    if (word.length <= MAX_ACRONYM_LENGTH && isAcronym(word)) return word;
     return word.charAt(0) + word.slice(1).toLowerCase();
   });
 }

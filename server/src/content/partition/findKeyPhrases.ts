@@ -1,38 +1,51 @@
-import { groupBy, orderBy } from 'es-toolkit';
+import { groupBy, orderBy, sumBy } from 'es-toolkit';
+import type { SourceBlock } from '../../extraction/types.ts';
 import { splitSentences } from '../extractive/language/splitSentences.ts';
-import { tagTokens, type Token } from '../extractive/language/tagTokens.ts';
+import {
+  decapitalizeSentence,
+  isCommonWord,
+  tagTokens,
+  type Token,
+} from '../extractive/language/tagTokens.ts';
+import { NOUN_TAGS, VAGUE_WORDS } from '../extractive/language/vocabulary.ts';
 import { countWords } from '../extractive/language/words.ts';
 
-const NOUN_TAGS = ['NOUN', 'PROPN'];
+const MAX_PHRASE_COUNT = 12;
 const MAX_PHRASE_WORD_COUNT = 4;
-const SINGLE_WORD_SCORE_FACTOR = 0.3;
+const MIN_PHRASE_LENGTH = 3;
+const MAX_SENTENCE_LENGTH = 900;
+const COMMON_WORD_SCORE = 0.25;
+const RARE_WORD_SCORE = 0.7;
 const PHRASE_WORD = /^\p{L}[\p{L}\d]*$/u;
-const VAGUE_WORD =
-  /^(?:other|such|many|most|more|same|several|various|different|certain|following|example|number|way|thing|type|kind|case|use|part|time|year|term|name|result|purpose|reason)$/;
-
-/** Returns the noun phrases that `texts` repeat most, best first, no two of them with the same last word. */
-export function findKeyPhrases(texts: string[]): string[] {
-  const occurrences = texts.flatMap(splitSentences).flatMap(findNounPhrases);
-  const groups = Object.values(groupBy(occurrences, (phrase) => `phrase:${phrase.key}`));
-  const phraseByHead = new Map<string, string>();
-  for (const group of orderBy(groups, [scoreOccurrences], ['desc'])) {
-    const phrase = group.find(({ start }) => start > 0) ?? group[0];
-    if (phrase && !phraseByHead.has(phrase.head)) phraseByHead.set(phrase.head, phrase.text);
-  }
-  return [...phraseByHead.values()];
-}
+// The tokenizer splits a word at some accented letters, and "mEq/L" at its slash.
+const ATTACHED_CHARACTER = /[\p{L}\d/]/u;
 
 interface NounPhrase {
   text: string;
-  /** The same for "T cell" and "T cells". */
-  key: string;
-  head: string;
-  start: number;
+  lemmas: string[];
+  isSentenceStart: boolean;
 }
 
-function scoreOccurrences(occurrences: NounPhrase[]): number {
-  const isSingleWord = occurrences.every((phrase) => countWords(phrase.text) === 1);
-  return occurrences.length * (isSingleWord ? SINGLE_WORD_SCORE_FACTOR : 1);
+/** Returns the noun phrases that `blocks` repeat most, best first. No two of them share a word. */
+export function findKeyPhrases(blocks: SourceBlock[]): string[] {
+  const occurrences = blocks
+    .flatMap((block) => splitSentences(block.text))
+    .filter((sentence) => sentence.length <= MAX_SENTENCE_LENGTH)
+    .flatMap(findNounPhrases);
+  const groups = Object.values(groupBy(occurrences, ({ lemmas }) => JSON.stringify(lemmas)));
+  const selected: NounPhrase[] = [];
+  for (const group of orderBy(groups, [(phrases) => sumBy(phrases, scoreOccurrence)], ['desc'])) {
+    if (selected.length === MAX_PHRASE_COUNT) break;
+    const phrase = group.find(({ isSentenceStart }) => !isSentenceStart) ?? group[0];
+    const usedLemmas = selected.flatMap(({ lemmas }) => lemmas);
+    if (phrase?.lemmas.every((lemma) => !usedLemmas.includes(lemma))) selected.push(phrase);
+  }
+  return selected.map(({ text, isSentenceStart }) => (isSentenceStart ? decapitalizeSentence(text) : text));
+}
+
+function scoreOccurrence({ text }: NounPhrase): number {
+  if (text.includes(' ')) return 1;
+  return isCommonWord(text.toLowerCase()) ? COMMON_WORD_SCORE : RARE_WORD_SCORE;
 }
 
 function findNounPhrases(sentence: string): NounPhrase[] {
@@ -43,18 +56,19 @@ function findNounPhrases(sentence: string): NounPhrase[] {
   }
   return runs.flatMap((run) => {
     const [first, last] = [run[0], run.at(-1)];
-    if (!first || !last || first.text === '-' || !NOUN_TAGS.includes(last.pos)) return [];
+    if (!first || !last || first.text === '-' || !NOUN_TAGS.has(last.pos)) return [];
     const text = sentence.slice(first.start, last.end);
-    if (countWords(text) > MAX_PHRASE_WORD_COUNT || text.length === 1) return [];
-    return [{ text, key: run.map(({ lemma }) => lemma).join(' '), head: last.lemma, start: first.start }];
+    const followsNumber = /\d[ -]$/.test(sentence.slice(0, first.start));
+    if (followsNumber || countWords(text) > MAX_PHRASE_WORD_COUNT || text.length < MIN_PHRASE_LENGTH)
+      return [];
+    const lemmas = run.map(({ lemma }) => lemma).filter((lemma) => lemma !== '-');
+    return [{ text, lemmas, isSentenceStart: first.start === 0 }];
   });
 }
 
-function isPhraseToken(token: Token, sentence: string): boolean {
-  const neighbors = sentence.charAt(token.start - 1) + sentence.charAt(token.end);
-  if (token.text === '-') return PHRASE_WORD.test(neighbors);
-  if (!PHRASE_WORD.test(token.text)) return false;
-  return (
-    neighbors.includes('-') || (!VAGUE_WORD.test(token.lemma) && [...NOUN_TAGS, 'ADJ'].includes(token.pos))
-  );
+function isPhraseToken({ text, pos, lemma, start, end }: Token, sentence: string): boolean {
+  const neighbors = sentence.charAt(start - 1) + sentence.charAt(end);
+  if (text === '-') return PHRASE_WORD.test(neighbors);
+  if (!PHRASE_WORD.test(text) || ATTACHED_CHARACTER.test(neighbors)) return false;
+  return neighbors.includes('-') || (!VAGUE_WORDS.has(lemma) && (NOUN_TAGS.has(pos) || pos === 'ADJ'));
 }

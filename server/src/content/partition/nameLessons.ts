@@ -1,131 +1,115 @@
-import { once, orderBy, sortBy, sum, uniqBy } from 'es-toolkit';
+import { once, sum, sumBy, uniqBy } from 'es-toolkit';
+import { stemmer } from 'stemmer';
 import type { SourceBlock } from '../../extraction/types.ts';
 import { capitalizeSentence } from '../extractive/language/words.ts';
-import { intersectRanges, isInRange, sliceRange } from './blockRanges.ts';
+import { isInRange, sliceRange } from './blockRanges.ts';
 import { findKeyPhrases } from './findKeyPhrases.ts';
+import {
+  countSubsections,
+  DOMINANT_SHARE,
+  findLessonSections,
+  selectLargestSections,
+  type LessonSections,
+} from './findLessonSections.ts';
 import { findSections } from './findSections.ts';
 import { isAspectTitle, joinTitles, MAX_TITLE_LENGTH, shortenTitle } from './titleText.ts';
 import type { BlockRange, Section } from './types.ts';
 
-const MAX_TOPIC_COUNT = 5;
-const MIN_TOPIC_COUNT = 3;
-const DOMINANT_SHARE = 0.7;
-const MIN_NAMED_SHARE = 0.25;
+const MAX_HEADING_TOPIC_COUNT = 6;
+const KEY_PHRASE_TOPIC_COUNT = 4;
+/** Headings that cover less of a lesson than this do not describe it. */
+const MIN_NAMED_SHARE = 0.3;
+/** A section that holds more of the document than this is the document's own title. */
+const MAX_SECTION_SHARE = 0.9;
 
-export interface NamedLesson extends BlockRange {
+interface NamedLesson extends BlockRange {
   title: string;
   topics: string[];
 }
 
-interface LessonSection extends Section {
-  /** The fraction of the lesson that lies in the section. */
-  share: number;
-}
-
-interface LessonStructure {
+interface LessonStructure extends LessonSections {
   range: BlockRange;
-  /** The innermost section that holds most of the lesson. */
-  enclosingSection: LessonSection | undefined;
-  /** The sections that lie mostly in the lesson, in document order. */
-  ownedSections: LessonSection[];
+  /** Lazy, because only a lesson without usable headings needs the tagger. */
   getKeyPhrases(): string[];
 }
 
 /** Gives each lesson a distinct title and topics: from its headings where they name it, else its key phrases. */
 export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: BlockRange[]): NamedLesson[] {
-  const sections = findSections(blocks).filter((section) => !isAspectTitle(section.title));
+  const maxSectionWeight = ranges.length > 1 ? MAX_SECTION_SHARE * sum(weights) : Infinity;
+  const canNameLesson = (section: Section): boolean =>
+    !isAspectTitle(section.title) && sum(sliceRange(weights, section)) <= maxSectionWeight;
+  const sections = findSections(blocks).filter(canNameLesson);
   const usedNames = new Set<string>();
-  const isUnused = (name: string): boolean => !usedNames.has(name.toLowerCase());
+  const isUnused = (name: string): boolean => !usedNames.has(stemmer(name));
+  const isUsable = (title: string): boolean =>
+    title !== '' && title.length <= MAX_TITLE_LENGTH && isUnused(title);
+
   return ranges.map((range, index) => {
-    const getKeyPhrases = once(() => {
-      const texts = sliceRange(blocks, range).map((block) => block.text);
-      return findKeyPhrases(texts).filter(isUnused).slice(0, MAX_TOPIC_COUNT);
-    });
+    const getKeyPhrases = once(() => findKeyPhrases(sliceRange(blocks, range)).filter(isUnused));
     const structure = { ...findLessonSections(sections, weights, range), range, getKeyPhrases };
-    const title = chooseHeadingTitle(structure, isUnused) ?? chooseKeyPhraseTitle(structure, isUnused);
+    const title =
+      listHeadingTitles(structure).find(isUsable) ??
+      listKeyPhraseTitles(structure).find(isUsable) ??
+      `Lesson ${index + 1}`;
     const topics = chooseTopics(structure, title);
-    for (const name of [
-      title ?? '',
-      ...topics.filter((topic) => title?.toLowerCase().includes(topic.toLowerCase())),
-    ]) {
-      usedNames.add(name.toLowerCase());
-    }
-    return { ...range, title: title ?? `Lesson ${index + 1}`, topics };
+    const namesInTitle = [title, ...topics].filter((name) => includesPhrase(title, name));
+    for (const name of namesInTitle) usedNames.add(stemmer(name));
+    return { ...range, title, topics };
   });
 }
 
-function findLessonSections(
-  sections: Section[],
-  weights: number[],
-  range: BlockRange,
-): Pick<LessonStructure, 'enclosingSection' | 'ownedSections'> {
-  const sumWeights = (blockRange: BlockRange): number => sum(sliceRange(weights, blockRange));
-  const lessonWeight = sumWeights(range);
-  const overlapping = sections
-    .map((section) => ({ ...section, share: sumWeights(intersectRanges(section, range)) / lessonWeight }))
-    .filter(({ share }) => share > 0);
-  return {
-    enclosingSection: overlapping.findLast(({ share }) => share >= DOMINANT_SHARE),
-    ownedSections: overlapping.filter(
-      (section) => section.share * lessonWeight >= DOMINANT_SHARE * sumWeights(section),
-    ),
-  };
-}
-
-function chooseHeadingTitle(
-  { range, enclosingSection, ownedSections }: LessonStructure,
-  isUnused: (name: string) => boolean,
-): string | undefined {
+function listHeadingTitles({ range, enclosingSection, ownedSections }: LessonStructure): string[] {
+  const enclosing = enclosingSection ? [enclosingSection] : [];
   const largest = selectLargestSections(ownedSections, 1);
   const largestTwo = selectLargestSections(ownedSections, 2);
-  const enclosing = enclosingSection ? [enclosingSection] : [];
   const candidates = [
-    enclosing.filter((section) => ownedSections.includes(section)),
-    sumShares(largestTwo) >= DOMINANT_SHARE ? largestTwo : [],
-    enclosing.filter((section) => isInRange(section.firstBlockIndex, range)),
-    largestTwo,
-    largest,
+    { sections: largest, minShare: DOMINANT_SHARE },
+    { sections: largestTwo, minShare: DOMINANT_SHARE },
+    {
+      sections: enclosing.filter((section) => isInRange(section.firstBlockIndex, range)),
+      minShare: DOMINANT_SHARE,
+    },
+    { sections: largestTwo, minShare: MIN_NAMED_SHARE },
+    { sections: largest, minShare: MIN_NAMED_SHARE / 2 },
   ];
   return candidates
-    .filter(
-      (candidate) => candidate.length > 0 && sumShares([...candidate, ...ownedSections]) >= MIN_NAMED_SHARE,
-    )
-    .map((candidate) => joinTitles(candidate.map(({ title }) => shortenTitle(title))))
-    .find((title) => title.length <= MAX_TITLE_LENGTH && isUnused(title));
+    .filter(({ sections, minShare }) => sumBy(sections, ({ share }) => share) >= minShare)
+    .map(({ sections }) => capitalizeSentence(joinTitles(sections.map(({ title }) => shortenTitle(title)))));
 }
 
-function chooseKeyPhraseTitle(
-  { enclosingSection, getKeyPhrases }: LessonStructure,
-  isUnused: (name: string) => boolean,
-): string | undefined {
-  const heading = enclosingSection?.title ?? '';
-  const phrases = getKeyPhrases().filter((phrase) => !heading.toLowerCase().includes(phrase.toLowerCase()));
-  const subject = joinTitles(phrases.slice(0, 2));
-  const candidates = [
-    heading && subject && `${heading}: ${subject}`,
-    shortenTitle(capitalizeSentence(subject)),
-  ];
-  return candidates.find((title) => title !== '' && title.length <= MAX_TITLE_LENGTH && isUnused(title));
-}
-
-function chooseTopics({ ownedSections, getKeyPhrases }: LessonStructure, title = ''): string[] {
-  const subsections = ownedSections.filter(({ share }) => share < DOMINANT_SHARE);
-  const headings = selectLargestSections(subsections, MAX_TOPIC_COUNT).map((section) => section.title);
-  const names =
-    headings.length > 1 ? headings : [...headings, ...getKeyPhrases()].slice(0, MIN_TOPIC_COUNT + 1);
-  const topics = uniqBy(names.map(shortenTitle).map(capitalizeSentence), (topic) => topic.toLowerCase());
-  return headings.length > 1 ? topics : topics.filter((topic) => topic.toLowerCase() !== title.toLowerCase());
-}
-
-/** Selects among the outermost of `sections`, and returns them in document order. */
-function selectLargestSections(sections: LessonSection[], count: number): LessonSection[] {
-  const headingIndexes = new Set(sections.map((section) => section.firstBlockIndex));
-  const outermost = sections.filter(({ ancestors }) =>
-    ancestors.every((ancestor) => !headingIndexes.has(ancestor.firstBlockIndex)),
+function listKeyPhraseTitles({ enclosingSection, getKeyPhrases }: LessonStructure): string[] {
+  const heading = enclosingSection?.title;
+  const phrases = getKeyPhrases().filter((phrase) => !includesPhrase(heading ?? '', phrase));
+  const subjects = [joinTitles(phrases.slice(0, 2)), ...phrases.slice(0, 1)].filter(
+    (subject) => subject !== '',
   );
-  return sortBy(orderBy(outermost, ['share'], ['desc']).slice(0, count), ['firstBlockIndex']);
+  const subtitles = heading ? subjects.map((subject) => `${heading}: ${subject}`) : [];
+  return [...subtitles, ...subjects].map(capitalizeSentence);
 }
 
-function sumShares(sections: LessonSection[]): number {
-  return sum(sections.map(({ share }) => share));
+function chooseTopics({ ownedSections, getKeyPhrases }: LessonStructure, title: string): string[] {
+  // A large section is described better by its subsections.
+  const subsections = ownedSections.filter(
+    (section) =>
+      section.share < MIN_NAMED_SHARE ||
+      (section.share < DOMINANT_SHARE && countSubsections(section, ownedSections) < 2),
+  );
+  const headings = selectLargestSections(subsections, MAX_HEADING_TOPIC_COUNT).map(
+    (section) => section.title,
+  );
+  const names =
+    headings.length > 1
+      ? headings
+      : [...headings, ...getKeyPhrases().filter((phrase) => stemmer(phrase) !== stemmer(title))].slice(
+          0,
+          KEY_PHRASE_TOPIC_COUNT,
+        );
+  return uniqBy(
+    names.map((name) => capitalizeSentence(shortenTitle(name))),
+    (topic) => stemmer(topic),
+  );
+}
+
+function includesPhrase(text: string, phrase: string): boolean {
+  return text.toLowerCase().includes(phrase.toLowerCase());
 }

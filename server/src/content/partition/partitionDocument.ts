@@ -25,10 +25,10 @@ export function partitionDocument(
   }
   const ranges = mergeUnviableLessons(chooseLessonRanges(blocks, blockWeights), isViableLesson);
   const findTaughtPages = (candidates: SourceBlock[]): number[] =>
-    candidates.flatMap(({ index, pageNumber }) => (blockWeights[index] && pageNumber ? [pageNumber] : []));
+    candidates.filter(({ index }) => blockWeights[index] !== 0).flatMap(listPages);
   const lessons = nameLessons(blocks, blockWeights, ranges).map((lesson) => {
     const lessonBlocks = sliceRange(blocks, lesson);
-    const pageNumbers = findTaughtPages(lessonBlocks);
+    const pageNumbers = findTaughtPages(lessonBlocks).toSorted((first, second) => first - second);
     return {
       ...lesson,
       firstPageNumber: pageNumbers[0] ?? null,
@@ -37,6 +37,10 @@ export function partitionDocument(
     };
   });
   return { lessons, skippedPages: listSkippedPages(document, new Set(findTaughtPages(blocks))) };
+}
+
+function listPages({ pageNumber, lastPageNumber }: SourceBlock): number[] {
+  return pageNumber === null ? [] : range(pageNumber, (lastPageNumber ?? pageNumber) + 1);
 }
 
 function countBodyWords(block: SourceBlock): number {

@@ -1,14 +1,16 @@
+import { removeParentheticals, trimPunctuation } from '../extractive/language/words.ts';
+
 /** About two lines of a list row on a phone. */
 export const MAX_TITLE_LENGTH = 64;
 
 const GENERIC_TITLE =
   /^(?:introduction|overview|summary|general|background|discussion|practice|recap|review|notes?|remarks?|conclusions?|description|outline|key (?:points|takeaways)|miscellaneous|other|(?:exam )?tips?)$/i;
 const ASPECT_TITLE =
-  /^(?:(?:key|common|main|nursing|patient|clinical|adverse|side|expected|potential|primary|supporting) )?(?:purposes?|scope|applicability|objectives|examples?|definitions?|exceptions?|cautions?|warnings?|uses?|use cases?|features|benefits|advantages|disadvantages|pros|cons|limitations|causes|signs|symptoms|signs and symptoms|treatment|diagnosis|prevention|effects|indications|contraindications|interactions|considerations|interventions?|teaching|monitoring|mechanism(?: of action)?|actions?|dose|dosage|antidote|impact|recommendations|requirements|types|steps|properties|inputs|outputs|responsibility|roles|pricing)$/i;
-const SUBTITLE_SEPARATOR = /\s\(|[:;]\s|\s[–—-]\s/g;
+  /^(?:(?:key|common|main|nursing|patient|clinical|adverse|side|expected|potential|primary|supporting) )?(?:purposes?|scope|applicability|objectives|examples?|definitions?|exceptions?|cautions?|warnings?|uses?|use cases?|features|benefits|advantages|disadvantages|pros|cons|limitations|causes|signs|symptoms|signs and symptoms|treatment|diagnosis|prevention|effects|indications|contraindications|interactions|considerations|interventions?|teaching|monitoring|mechanism(?: of action)?|actions?|dose|dosage|antidote|toxicity|challenges|complications|risk factors|impact|recommendations|requirements|types|steps|properties|inputs|outputs|responsibility|roles|pricing)$/i;
+const SUBTITLE_SEPARATOR = /[:;]\s|\s[–-]\s|—/g;
 const PHRASE_SEPARATOR = /,\s|\s(?:and|or|for|in|of|to|with|when|that|from|on|by)\s/gi;
 const WORD_SEPARATOR = /\s/g;
-const MIN_SHORTENED_LENGTH = 20;
+const MIN_SHORTENED_LENGTH = 8;
 const CONJUNCTION = /,|&|\band\b|\?/i;
 
 /** A generic title, such as "Overview", does not say what its section is about. */
@@ -21,16 +23,21 @@ export function isAspectTitle(title: string): boolean {
   return ASPECT_TITLE.test(title);
 }
 
-/** Cuts `title` to MAX_TITLE_LENGTH at the strongest boundary that it has. */
-export function shortenTitle(title: string): string {
-  if (title.length <= MAX_TITLE_LENGTH) return title;
-  for (const separator of [SUBTITLE_SEPARATOR, PHRASE_SEPARATOR, WORD_SEPARATOR]) {
-    const boundary = [...title.matchAll(separator)].findLast(
-      ({ index }) => index >= MIN_SHORTENED_LENGTH && index <= MAX_TITLE_LENGTH,
+/** Cuts `title` to `maxLength` at the strongest boundary that it has. A cut inside a phrase ends in "…". */
+export function shortenTitle(title: string, maxLength = MAX_TITLE_LENGTH): string {
+  if (title.length <= maxLength) return title;
+  const text = removeParentheticals(title);
+  if (text.length <= maxLength) return text;
+  const cutAt = (separator: RegExp): string | undefined => {
+    const boundary = [...text.matchAll(separator)].findLast(
+      ({ index }) => index >= MIN_SHORTENED_LENGTH && index < maxLength,
     );
-    if (boundary) return title.slice(0, boundary.index);
-  }
-  return [...title].slice(0, MAX_TITLE_LENGTH).join('');
+    return boundary && trimPunctuation(text.slice(0, boundary.index));
+  };
+  return (
+    cutAt(SUBTITLE_SEPARATOR) ??
+    `${cutAt(PHRASE_SEPARATOR) ?? cutAt(WORD_SEPARATOR) ?? [...text].slice(0, maxLength - 1).join('')}…`
+  );
 }
 
 export function joinTitles(titles: string[]): string {

@@ -21,9 +21,9 @@ type PassageContent =
   | { kind: 'question'; block: QuestionBlock };
 
 /** The smallest run of blocks whose facts can be extracted without reading its neighbors. */
-export type Passage = PassageContent & BlockRange & { headingPath: string[] };
+export type Passage = PassageContent & BlockRange & { headingPath: string[]; opensSection: boolean };
 
-const LIST_INTRODUCTION = /[^.!?"”)]$|\b(?:the following|as follows)\b[^.]{0,120}\.$/i;
+const LIST_INTRODUCTION = /(?:[^.!?"”)]|\.{3})$|\b(?:the following|as follows)\b[^.]{0,120}\.$/i;
 
 export function buildPassages(blocks: SourceBlock[]): Passage[] {
   const sectionByHeading = new Map(findSections(blocks).map((section) => [section.firstBlockIndex, section]));
@@ -41,7 +41,8 @@ export function buildPassages(blocks: SourceBlock[]): Passage[] {
     } else {
       const headingPath = openSections.map(({ title }) => title);
       const range = { firstBlockIndex: block.index, lastBlockIndex: block.index };
-      passages.push({ ...createContent(block), ...range, headingPath });
+      const opensSection = openSections.at(-1)?.firstBlockIndex === block.index - 1;
+      passages.push({ ...createContent(block), ...range, headingPath, opensSection });
     }
   }
   return passages;

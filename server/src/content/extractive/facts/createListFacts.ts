@@ -1,84 +1,60 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { sumBy, takeWhile, uniq } from 'es-toolkit';
+import { isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
-import { countWords, formatSentence, formatSeries, trimPunctuation } from '../language/words.ts';
+import { countWords, formatSentence, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
-import { isSpeakable } from './findRejectionReason.ts';
+import { isSpeakable, isTruncated } from './findRejectionReason.ts';
+import { joinListItems, trimConjunction, type ListItem } from './joinListItems.ts';
 import { removeReferences } from './removeReferences.ts';
 import type { FactScope, ListFact } from './types.ts';
 
-export interface ListItem {
-  text: string;
-  blockIndexes: number[];
-  isOrdered: boolean;
-}
-
 const MAX_WHOLE_LIST_WORD_COUNT = 100;
 const MAX_CHUNK_WORD_COUNT = 65;
-const MAX_SERIES_ITEM_WORD_COUNT = 8;
-const OWN_CONJUNCTION = /^(?:and|or)\b|\b(?:and|or)$/i;
-const TRAILING_CONJUNCTION = /[,;]? (and\/or|and|or)$/i;
-// After such a lead-in the items may be alternatives, so an added "and" could change the rule.
-const CONDITIONAL_LEAD_IN =
-  /\b(?:if|when|unless|either|any of|one of|one or more|not|never|may be|can be)\b/i;
-const CONTINUING_LEAD_IN = /\b(?:includes?|including|such as|are|is|to|by|of|for|with|must|should|if|when)$/i;
+const CONTINUING_LEAD_IN = /\b(?:includes?|including|such as|are|is|to|by|of|for|with|must|should)$/i;
 
+/** Returns undefined for an item that cannot be spoken, or is too long to be spoken as part of a list. */
 export function readListItem({ block, children }: TextNode): ListItem | undefined {
-  const sentences = splitSentences(removeReferences(block.text));
-  const rejectedIndex = sentences.findIndex((sentence) => !isSpeakable(sentence));
-  const ownText = trimPunctuation(
-    sentences.slice(0, rejectedIndex === -1 ? undefined : rejectedIndex).join(' '),
-  );
-  if (ownText === '') return undefined;
+  const sentences = takeWhile(splitSentences(removeReferences(block.text)), isSpeakable);
+  const ownText = trimPunctuation(sentences.join(' '));
   const subitems = children.flatMap((child) => readListItem(child) ?? []);
+  const text = subitems.length > 0 ? `${ownText}: ${joinListItems(ownText, subitems)}` : ownText;
+  const lacksSubitems = subitems.length === 0 && block.text.endsWith(':');
+  if (ownText === '' || lacksSubitems || isTruncated(text) || countWords(text) > MAX_WHOLE_LIST_WORD_COUNT) {
+    return undefined;
+  }
   return {
-    text: subitems.length > 0 ? `${ownText}: ${joinItems(ownText, subitems)}` : ownText,
+    text,
     blockIndexes: [block.index, ...subitems.flatMap((item) => item.blockIndexes)],
     isOrdered: block.kind === 'listItem' && block.isOrdered,
+    isSentence: block.text.endsWith('.') && isSentence(sentences[0] ?? ''),
   };
 }
 
 /**
- * Speaks `items` after `leadIn`. A long list becomes several facts that each repeat the lead-in.
- * An undefined item is one that cannot be spoken; a list without it is announced as partial.
+ * Speaks the items of `nodes` after `leadIn`. A long list becomes several facts that each repeat the lead-in.
+ * A fact that lacks some of the items that a sentence introduces says so.
  */
-export function createListFacts(
-  leadIn: string,
-  items: (ListItem | undefined)[],
-  scope: FactScope,
-): ListFact[] {
-  const chunks = splitIntoChunks(items.filter((item) => item !== undefined));
-  const isPartial = chunks.length > 1 || items.includes(undefined);
-  return chunks.map((chunk) => ({
-    kind: 'list',
-    text: formatSentence(`${formatLeadIn(leadIn, isPartial)} ${joinItems(leadIn, chunk)}`),
-    blockIndexes: uniq([...chunk.flatMap((item) => item.blockIndexes), ...scope.blockIndexes]),
-    headingPath: scope.headingPath,
-    leadIn,
-    items: chunk.map((item) => item.text.replace(TRAILING_CONJUNCTION, '')),
-    isOrdered: !isPartial && chunk.every((item) => item.isOrdered),
-  }));
-}
-
-function formatLeadIn(leadIn: string, isPartial: boolean): string {
-  if (isPartial) return `${leadIn}, among other things:`;
-  return CONTINUING_LEAD_IN.test(leadIn) ? leadIn : `${leadIn}:`;
-}
-
-function joinItems(leadIn: string, items: ListItem[]): string {
-  const texts = items.map((item) => decapitalizeSentence(item.text));
-  const isPlainSeries =
-    !CONDITIONAL_LEAD_IN.test(leadIn) &&
-    texts.every(
-      (text) =>
-        countWords(text) <= MAX_SERIES_ITEM_WORD_COUNT && !OWN_CONJUNCTION.test(text) && !text.includes(': '),
+export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactScope): ListFact[] {
+  const items = nodes.flatMap((node) => readListItem(node) ?? []).filter(({ text }) => text !== leadIn);
+  return splitIntoChunks(items).map((chunk) => {
+    const isWhole = chunk.length === nodes.length;
+    const spokenItems = joinListItems(
+      leadIn,
+      isWhole ? chunk : chunk.map((item) => ({ ...item, isOrdered: false })),
     );
-  if (isPlainSeries) return formatSeries(texts);
-  return trimPunctuation(texts.map(terminateItem).join(' ')).replace(TRAILING_CONJUNCTION, '');
-}
-
-function terminateItem(text: string): string {
-  return TRAILING_CONJUNCTION.test(text) ? text.replace(TRAILING_CONJUNCTION, '; $1') : `${text};`;
+    const qualifier = isWhole || leadIn === scope.headingPath.at(-1) ? '' : ', among other things';
+    const isOneClause = isWhole && CONTINUING_LEAD_IN.test(leadIn) && !/[;.] /.test(spokenItems);
+    return {
+      kind: 'list',
+      text: formatSentence(`${leadIn}${qualifier}${isOneClause ? '' : ':'} ${spokenItems}`),
+      blockIndexes: uniq([...chunk.flatMap((item) => item.blockIndexes), ...scope.blockIndexes]),
+      headingPath: scope.headingPath,
+      leadIn,
+      items: chunk.map((item) => trimConjunction(item.text)),
+      spokenItems,
+      isOrdered: isWhole && chunk.every((item) => item.isOrdered),
+    };
+  });
 }
 
 function splitIntoChunks(items: ListItem[]): ListItem[][] {

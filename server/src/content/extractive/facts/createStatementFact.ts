@@ -1,4 +1,4 @@
-import { parseClause } from '../language/parseClause.ts';
+import { parseClause, type Clause } from '../language/parseClause.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { createWordSet } from '../language/vocabulary.ts';
 import { trimPunctuation } from '../language/words.ts';
@@ -37,6 +37,15 @@ export function createStatementFact(text: string, scope: FactScope): StatementFa
   return { ...scope, kind: kind ?? 'statement', text };
 }
 
+/** "Angina is chest pain that…" defines its subject with a noun that has no article. */
+function isBareNounDefinition({ verb, predicateTokens }: Clause): boolean {
+  const end = predicateTokens.findIndex(({ pos }) => pos !== 'NOUN' && pos !== 'ADJ');
+  const isQualifiedNoun =
+    predicateTokens[end - 1]?.pos === 'NOUN' &&
+    ['that', 'to', 'of'].includes(predicateTokens[end]?.text ?? '');
+  return ['is', 'are'].includes(verb.text) && isQualifiedNoun;
+}
+
 function findDefinition(sentence: string): Pick<DefinitionFact, 'term' | 'definition'> | undefined {
   const clause = parseClause(sentence);
   if (!clause || clause.opener !== '' || clause.adverbs !== '') return undefined;
@@ -48,6 +57,8 @@ function findDefinition(sentence: string): Pick<DefinitionFact, 'term' | 'defini
     termTokens.length <= MAX_TERM_TOKEN_COUNT &&
     termTokens.every(({ pos }) => TERM_TAGS.has(pos)) &&
     !DESCRIPTIVE_WORD.test(term);
-  if (!isTerm || !DEFINING_VERB.test(verbPhrase)) return undefined;
+  if (!isTerm) return undefined;
+  if (isBareNounDefinition(clause)) return { term, definition: trimPunctuation(clause.predicate) };
+  if (!DEFINING_VERB.test(verbPhrase)) return undefined;
   return { term, definition: trimPunctuation(verbPhrase.replace(DEFINING_VERB, '')) };
 }

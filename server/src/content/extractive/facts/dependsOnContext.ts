@@ -6,7 +6,7 @@ const ADDITIVE_CONNECTIVE =
   /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly|in fact|indeed|of course|in short|in summary|notably|importantly),\s+/i;
 const DEPENDENT_OPENING = new RegExp(
   `^(?:${[
-    'that|those|both(?! \\S+(?: \\S+){0,4} and )|neither is|another|others|here|there, |the (?:former|latter|same|others?|rest|result is|reason is|second|third|last|two)',
+    'that|those|both(?! \\S+(?: \\S+){0,4} and )|neither is|another|others|here|there, |the (?:former|latter|same|others?|rest|result is|reason is|difference is|second|third|last|two)',
     'however|but|and|or|so|yet|still|then|next|also|thus|hence|therefore|consequently|accordingly|otherwise|instead(?! of)|rather(?! than)',
     'conversely|alternatively|nevertheless|nonetheless|meanwhile|again|specifically|more specifically|afterwards?|thereafter|subsequently',
     'for (?:example|instance)|as (?:a result(?! of)|such)|(?:in|by) (?:contrast|comparison|turn|particular|other words)|on the other hand',
@@ -15,7 +15,10 @@ const DEPENDENT_OPENING = new RegExp(
   'i',
 );
 const DEMONSTRATIVE =
-  /\b(?:this|these|such(?! (?:as|that)\b)|(?:in|at|for|of|after|by) that (?:case|time|point|reason|way)|the (?:former|latter)|do(?:es|ing)? so)\b/i;
+  /\b(?:this|these|such(?! (?:as|that)\b)|(?:in|at|for|of|after|by|from|on) that \w+|the (?:former|latter)|do(?:es|ing)? so)\b/i;
+const INNER_CONNECTIVE =
+  /\b(?:therefore|however|thus|for (?:example|instance),(?<!include, for example,))|^(?:\S+ ){1,4}(?<!(?:,|and) )then\b/;
+const MAX_CONNECTIVE_OFFSET = 50;
 const EXPLETIVE_IT =
   /\bit(?:['’]s| (?:is|was|(?:may|can|would|will|should) be|becomes))(?: \w+){0,2} (?:important|necessary|possible|impossible|essential|critical|crucial|vital|recommended|best|better|useful|helpful|easy|easier|difficult|hard|common|likely|unlikely|illegal|safe|unsafe|noted|estimated|responsibility)\b/gi;
 const PRONOUNS = createWordSet('it its they their them');
@@ -34,6 +37,7 @@ export function dependsOnContext(sentence: string): boolean {
   return (
     DEPENDENT_OPENING.test(sentence) ||
     DEMONSTRATIVE.test(firstClause) ||
+    INNER_CONNECTIVE.test(firstClause.slice(0, MAX_CONNECTIVE_OFFSET)) ||
     PERSONAL_PRONOUN_OPENING.test(sentence) ||
     hasPronounWithoutAntecedent(sentence)
   );

@@ -1,49 +1,61 @@
 import { isAspectTitle, isGenericTitle } from '../../partition/titleText.ts';
-import { isPluralNoun, parseClause } from '../language/parseClause.ts';
+import { mentionsTopic } from '../language/mentionsTopic.ts';
+import { isNounPhrase, isPredicate, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
-import { decapitalizeSentence, tagTokens } from '../language/tagTokens.ts';
-import { countWords, trimPunctuation } from '../language/words.ts';
+import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { isPluralNoun, QUANTITY } from '../language/vocabulary.ts';
+import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import { createStatementFact } from './createStatementFact.ts';
-import { dependsOnContext } from './dependsOnContext.ts';
+import { createTableRowFacts } from './createTableRowFacts.ts';
 import { groupSentences } from './groupSentences.ts';
 import type { LabeledText } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
-const MIN_STATEMENT_WORD_COUNT = 4;
+const MIN_STATEMENT_WORD_COUNT = 3;
 /** The tagger misses some verbs, so a sentence of this length is trusted to have one. */
 const MIN_UNPARSED_WORD_COUNT = 8;
 const ARTICLE_OPENING = /^(?:an?|the|any(?:thing|one)?) /i;
-const PREDICATE_OPENING = /^(?:\w{2,}s|can|cannot|may|must|should|is|are) /i;
+const ACRONYM = /^\p{Lu}{2,8}$/u;
+const INITIAL = /\b\p{Lu}/gu;
 const EQUATION = /\S = \S/;
 
 export function extractProseFacts({ label, body }: LabeledText, scope: FactScope): Fact[] {
-  const [firstSentence = '', ...laterSentences] = splitSentences(body);
-  if (label === '' || isGenericTitle(label) || isStandaloneSentence(firstSentence)) {
-    const sentences = [firstSentence, ...laterSentences];
+  const sentences = splitSentences(body);
+  const [firstSentence = '', ...laterSentences] = sentences;
+  if (label === '' || isRunInHeading(label, sentences)) {
     return createStatementFacts(groupSentences(sentences), extendScope(scope, label));
   }
-  const statements = groupSentences([joinLabel(label, firstSentence), ...laterSentences]);
-  const [text, ...laterStatements] = statements;
-  if (!text?.toLowerCase().startsWith(label.toLowerCase())) {
-    return createStatementFacts(statements, extendScope(scope, label));
+  const heading = scope.headingPath.at(-1);
+  if (isAspectTitle(label) && heading && isNounPhrase(heading) && laterSentences.length === 0) {
+    // "Antidote: naloxone" under "Morphine" is a table row in all but layout.
+    const cells = [
+      { header: '', value: removeParentheticals(heading) },
+      { header: label, value: body },
+    ];
+    return createTableRowFacts(cells, scope);
   }
-  const labelFact: Fact = isAspectTitle(label)
-    ? { ...scope, kind: 'statement', text }
-    : { ...scope, kind: 'definition', text, term: label, definition: trimPunctuation(firstSentence) };
-  return [labelFact, ...createStatementFacts(laterStatements, extendScope(scope, label))];
-}
-
-/** True for a whole sentence, false for a phrase that needs its label or heading as a subject. */
-export function isStandaloneSentence(text: string): boolean {
-  return (
-    !startsWithVerb(text) &&
-    (parseClause(text) !== undefined || (dependsOnContext(text) && text.endsWith('.')))
+  return groupSentences([joinLabel(label, firstSentence), ...laterSentences]).flatMap(
+    (text, index): Fact[] => {
+      const isDefinition = index === 0 && text.startsWith(capitalizeSentence(label)) && !isAspectTitle(label);
+      if (!isDefinition) return createStatementFacts([text], extendScope(scope, label));
+      return [
+        { ...scope, kind: 'definition', text, term: label, definition: trimPunctuation(firstSentence) },
+      ];
+    },
   );
 }
 
 export function extendScope(scope: FactScope, heading: string): FactScope {
   if (heading === '' || isGenericTitle(heading)) return scope;
   return { ...scope, headingPath: [...scope.headingPath, heading] };
+}
+
+/** A run-in heading only names the subject of whole sentences, which make sense without it. */
+function isRunInHeading(label: string, [firstSentence, ...laterSentences]: string[]): boolean {
+  if (firstSentence === undefined || isGenericTitle(label)) return true;
+  if (/^(?:it|this|they|these) /i.test(firstSentence)) return false;
+  const isFullSentence = isSentence(firstSentence) && firstSentence.endsWith('.');
+  return isFullSentence && (laterSentences.length > 0 || mentionsTopic(firstSentence, label));
 }
 
 function createStatementFacts(statements: string[], scope: FactScope): Fact[] {
@@ -53,22 +65,18 @@ function createStatementFacts(statements: string[], scope: FactScope): Fact[] {
 function isCompleteStatement(text: string): boolean {
   const [sentence = text] = splitSentences(text);
   if (countWords(text) < MIN_STATEMENT_WORD_COUNT) return false;
-  return (
-    countWords(sentence) >= MIN_UNPARSED_WORD_COUNT ||
-    EQUATION.test(sentence) ||
-    isStandaloneSentence(sentence)
-  );
+  if (countWords(sentence) >= MIN_UNPARSED_WORD_COUNT) return true;
+  return EQUATION.test(sentence) || QUANTITY.test(sentence) || isSentence(sentence);
 }
 
 function joinLabel(label: string, phrase: string): string {
+  if (ACRONYM.test(label) && phrase.match(INITIAL)?.join('') === label)
+    return `${label} stands for ${phrase}`;
   const continuation = decapitalizeSentence(phrase);
-  if (isAspectTitle(label) || isPluralNoun(label) || parseClause(label)) return `${label}: ${continuation}`;
-  if (startsWithVerb(phrase)) return `${label} ${continuation}`;
-  return ARTICLE_OPENING.test(phrase) ? `${label} is ${continuation}` : `${label}: ${continuation}`;
-}
-
-function startsWithVerb(phrase: string): boolean {
-  const [first, second] = tagTokens(phrase);
-  const isVerb = first?.pos === 'VERB' || first?.pos === 'AUX';
-  return isVerb && second?.lemma !== 'of' && PREDICATE_OPENING.test(phrase);
+  const isSingularTerm =
+    isNounPhrase(label) && !isAspectTitle(label) && !isPluralNoun(removeParentheticals(label));
+  if (isSingularTerm && isPredicate(phrase)) return `${label} ${continuation}`;
+  if (isSingularTerm && ARTICLE_OPENING.test(phrase) && !isSentence(phrase))
+    return `${label} is ${continuation}`;
+  return `${label}: ${continuation}`;
 }

@@ -1,20 +1,29 @@
-import { parseClause } from '../language/parseClause.ts';
+import { isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { countWords, formatSentence, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
+import {
+  announcesList,
+  hasLabel,
+  isDependent,
+  isSelfContained,
+  isSubheading,
+  splitIntoRuns,
+} from './classifyNodes.ts';
 import { createListFacts, readListItem } from './createListFacts.ts';
-import { dependsOnContext } from './dependsOnContext.ts';
-import { extendScope, extractProseFacts, isStandaloneSentence } from './extractProseFacts.ts';
+import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
+import { extendScope, extractProseFacts } from './extractProseFacts.ts';
 import { isSpeakable } from './findRejectionReason.ts';
+import { MAX_STATEMENT_WORD_COUNT } from './groupSentences.ts';
 import { splitLabel } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
-const MAX_SUBHEADING_WORD_COUNT = 9;
-const LIST_ANNOUNCEMENT =
-  /:$|\b(?:the following|as follows)\b|\b(?:includes?|including|such as|are|to|by|of|for|with|if|when)$/i;
+const DEFAULT_LEAD_IN = 'From the notes';
 /** The items under such a lead-in are true only together with it. */
 const BINDING_LEAD_IN =
-  /\b(?:if|when|unless|must|shall|should|may|not|never|avoid|except|requires?|required|to|by|that)\b/i;
+  /\b(?:if|when|unless|must|shall|should|may|not|never|avoid|except|requires?|required|to|by|that|myths?|mistakes|errors|unsafe)\b/i;
+/** In a lead-in, "these steps" points forward to the list. */
+const FORWARD_REFERENCE = /\b(?:these|this)(?=(?: [\w-]+){1,3}$)/;
 
 /** Extracts the facts of a paragraph or list item and of the items nested in it. */
 export function extractNodeFacts({ block, children }: TextNode, parentScope: FactScope): Fact[] {
@@ -30,12 +39,12 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
     return extractSiblingFacts(children, extendScope(scope, trimPunctuation(body)));
   }
   const childScope = extendScope(scope, label);
-  if (!LIST_ANNOUNCEMENT.test(lastSentence)) {
+  if (!announcesList(lastSentence)) {
     return extractSiblingFacts(children, childScope, extractProseFacts({ label, body }, scope));
   }
   const precedingFacts = extractProseFacts({ label, body: bodyWithoutLeadIn }, scope);
-  const leadIn = resolveLeadIn(lastSentence, label, precedingFacts);
-  if (leadIn === undefined) return [...precedingFacts, ...extractLabeledItemFacts(children, childScope)];
+  const leadIn = resolveLeadIn(lastSentence, label, precedingFacts.at(-1));
+  if (leadIn === undefined) return [...precedingFacts, ...extractEach(children.filter(hasLabel), childScope)];
   const unusedFacts = precedingFacts.filter((fact) => !leadIn.startsWith(fact.text));
   return [...unusedFacts, ...extractIntroducedFacts(leadIn, children, childScope)];
 }
@@ -45,86 +54,63 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
  * the parent item's fact, or else take the nearest heading as their subject.
  */
 export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentFacts: Fact[] = []): Fact[] {
-  const facts = [...parentFacts];
-  let canContinue = facts.length > 0;
+  const factGroups = [parentFacts];
   for (const [index, run] of splitIntoRuns(nodes).entries()) {
-    const previousCount = facts.length;
-    const previous = facts.at(-1);
-    const isDependent = run.slice(0, 1).some((node) => dependsOnContext(splitLabel(node.block).body));
-    const heading = scope.headingPath.at(-1);
+    const previousFacts = factGroups.at(-1) ?? [];
+    const needsPrevious = run.slice(0, 1).some(isDependent);
     if (run.every(isSelfContained)) {
-      facts.push(...run.flatMap((node) => extractNodeFacts(node, scope)));
-    } else if (previous && canContinue && (isDependent || index === 0)) {
-      facts.splice(-1, 1, continueFact(previous, run));
-    } else if (!isDependent || index === 0) {
-      facts.push(...createListFacts(heading ?? 'Key points', run.map(readListItem), scope));
+      factGroups.push(extractEach(run, scope));
+      continue;
     }
-    canContinue = facts.length > previousCount;
+    const continued = index === 0 || needsPrevious ? continueFact(previousFacts.at(-1), run) : undefined;
+    if (continued) {
+      previousFacts.splice(-1, 1, continued);
+    } else {
+      const phrases = index === 0 ? run : run.filter((node) => !isDependent(node));
+      factGroups.push(createListFacts(scope.headingPath.at(-1) ?? DEFAULT_LEAD_IN, phrases, scope));
+    }
   }
-  return facts;
+  return factGroups.flat();
 }
 
 function extractIntroducedFacts(leadIn: string, nodes: TextNode[], scope: FactScope): Fact[] {
-  const listFacts = createListFacts(leadIn, nodes.map(readListItem), scope);
-  const labels = nodes.map((node) => splitLabel(node.block).label);
-  if (labels.includes('') || nodes.length === 1) {
-    const canStandAlone = !BINDING_LEAD_IN.test(leadIn) && nodes.every(isSelfContained);
-    return listFacts.length > 1 && canStandAlone ? extractSiblingFacts(nodes, scope) : listFacts;
+  if (nodes.length > 1 && nodes.every(hasLabel)) {
+    const labelNodes = nodes.map(({ block }) => ({
+      block: { ...block, text: splitLabel(block).label },
+      children: [],
+    }));
+    return [...createListFacts(leadIn, labelNodes, scope), ...extractEach(nodes, scope)];
   }
-  const labelItems = nodes.map(({ block }, index) =>
-    readListItem({ block: { ...block, text: labels[index] ?? '' }, children: [] }),
-  );
-  return [...createListFacts(leadIn, labelItems, scope), ...extractLabeledItemFacts(nodes, scope)];
+  const listFacts = createListFacts(leadIn, nodes, scope);
+  if (listFacts.length > 1 && !BINDING_LEAD_IN.test(leadIn) && nodes.every(isSelfContained)) {
+    return extractEach(nodes, scope);
+  }
+  const longSublists = nodes.filter((node) => node.children.length > 0 && !readListItem(node));
+  return [...listFacts, ...extractEach(longSublists, scope)];
 }
 
-function extractLabeledItemFacts(nodes: TextNode[], scope: FactScope): Fact[] {
-  return nodes
-    .filter((node) => splitLabel(node.block).label !== '')
-    .flatMap((node) => extractNodeFacts(node, scope));
+function extractEach(nodes: TextNode[], scope: FactScope): Fact[] {
+  return nodes.flatMap((node) => extractNodeFacts(node, scope));
 }
 
 /** Makes a list's lead-in self-contained, or returns undefined when that is impossible. */
-function resolveLeadIn(sentence: string, label: string, precedingFacts: Fact[]): string | undefined {
-  const leadIn = trimPunctuation(sentence);
-  const previous = precedingFacts.at(-1);
+function resolveLeadIn(sentence: string, label: string, previous: Fact | undefined): string | undefined {
+  const leadIn = trimPunctuation(removeAdditiveConnective(sentence));
   if (!isSpeakable(sentence)) return undefined;
-  if (label !== '' && !previous && !parseClause(leadIn)) return `${label}: ${leadIn}`;
-  if (!dependsOnContext(sentence)) return leadIn;
+  if (label !== '' && !previous && !isSentence(leadIn)) return `${label}: ${leadIn}`;
+  if (!dependsOnContext(leadIn.replace(FORWARD_REFERENCE, 'the'))) return leadIn;
   return previous && `${previous.text} ${leadIn}`;
 }
 
-function continueFact(fact: Fact, nodes: TextNode[]): Fact {
+/** Returns undefined when there is no fact to continue, or the result would be too long. */
+function continueFact(fact: Fact | undefined, nodes: TextNode[]): Fact | undefined {
+  if (!fact) return undefined;
   const items = nodes.flatMap((node) => readListItem(node) ?? []);
+  const text = [fact.text, ...items.map((item) => formatSentence(item.text))].join(' ');
+  if (countWords(text) > MAX_STATEMENT_WORD_COUNT) return undefined;
   return {
     ...fact,
-    text: [fact.text, ...items.map((item) => formatSentence(item.text))].join(' '),
+    text,
     blockIndexes: [...fact.blockIndexes, ...items.flatMap((item) => item.blockIndexes)],
   };
-}
-
-/** Each self-contained item is a run of its own, and consecutive other items share one. */
-function splitIntoRuns(nodes: TextNode[]): TextNode[][] {
-  const runs: TextNode[][] = [[]];
-  for (const node of nodes) {
-    if (isSelfContained(node)) runs.push([node], []);
-    else runs.at(-1)?.push(node);
-  }
-  return runs.filter((run) => run.length > 0);
-}
-
-function isSelfContained({ block, children }: TextNode): boolean {
-  const { label, body } = splitLabel(block);
-  const [sentence = ''] = splitSentences(body);
-  if (label !== '') return true;
-  return !dependsOnContext(sentence) && (children.length > 0 || isStandaloneSentence(sentence));
-}
-
-function isSubheading(text: string): boolean {
-  const phrase = trimPunctuation(text);
-  return (
-    countWords(phrase) <= MAX_SUBHEADING_WORD_COUNT &&
-    isSpeakable(phrase) &&
-    !LIST_ANNOUNCEMENT.test(phrase) &&
-    !parseClause(phrase)?.predicate
-  );
 }

@@ -9,17 +9,21 @@ const CROSS_REFERENCE = new RegExp(
     String.raw`(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit)\b`,
     String.raw`\bfor (?:more|further|additional) (?:information|details|guidance)`,
     String.raw`\b(?:tables?|figures?|fig\.|exhibit|chapters?|paragraphs?|pages?|slide) (?:[a-z]-?)?\d`,
+    String.raw`\b(?:can be found|(?:is|are) (?:also )?(?:discussed|described|listed|summarized|presented|shown|detailed)) (?:in|at|on|elsewhere)\b`,
+    String.raw`\b(?:guidance|information|details|materials)\b.{0,120} (?:is|are) (?:provided in|also available|available (?:at|from|in|on))\b`,
     String.raw`\bappendi(?:x|ces) [a-z\d]\b`,
-    String.raw`\b(?:shown|listed|described|discussed|mentioned|noted|outlined|defined|given|provided|stated) (?:above|below|earlier|previously|later|here)\b`,
-    String.raw`\bthe (?:above|below|(?:following|next|previous|preceding) (?:table|figure|section|chapter|diagram|graph|slide|page)s?)\b`,
+    String.raw`\b(?:shown|listed|described|discussed|mentioned|noted|outlined|defined|given|provided|presented|stated) (?:above|below|earlier|previously|later|here)\b`,
+    String.raw`\bthe (?:above|below|(?:following|next|previous|preceding) (?:table|figure|section|chapter|diagram|graph|slide|page|paragraph|example)s?)\b`,
     String.raw`\b(?:table|figure|diagram|graph|list|example|section)s? (?:above|below)\b`,
   ].join('|'),
   'i',
 );
 const SELF_REFERENCE =
-  /\b(?:this|these) (?:document|chapter|section|subsection|appendix|publication|guide|guideline|article|book|paper|page|slide|notes|table|figure|checklist|circular|handout)s?\b|©|\ball rights reserved\b/i;
+  /\b(?:this|these|the following) (?:document|chapter|section|subsection|appendix|publication|guide|guidance|guideline|AC|article|book|paper|page|slide|notes|table|figure|checklist|circular|handout)s?\b|\b(?:we['’]ll|let['’]s|earlier we)\b|©|\ball rights reserved\b/i;
 const MARKUP = /[{}\\|`*_#\uFFFD\p{Co}]|<\/?[a-z]+>|\[|\]|\S{45}/u;
 const QUESTION_END = /\?["”)]?$/;
+const TRUNCATED_ENDING =
+  /(?:\b(?:a|an|the|than|including|following|follows)\.?|\b(?:of|by|that|is|are|should|must)|[=,(] ?\.)$/;
 const LETTER = /\p{L}/gu;
 
 const REJECTION_TESTS: Record<string, (sentence: string) => boolean> = {
@@ -39,6 +43,11 @@ export function findRejectionReason(sentence: string): string | undefined {
 
 export function isSpeakable(sentence: string): boolean {
   return findRejectionReason(sentence) === undefined;
+}
+
+/** True for text that stops where no sentence can. */
+export function isTruncated(text: string): boolean {
+  return TRUNCATED_ENDING.test(text);
 }
 
 /** False for a row of figures or a formula. */

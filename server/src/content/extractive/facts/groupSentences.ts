@@ -1,8 +1,8 @@
 import { countWords, formatSentence } from '../language/words.ts';
 import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
-import { isMostlyWords, isSpeakable } from './findRejectionReason.ts';
+import { isMostlyWords, isSpeakable, isTruncated } from './findRejectionReason.ts';
 
-const MAX_STATEMENT_WORD_COUNT = 120;
+export const MAX_STATEMENT_WORD_COUNT = 110;
 
 /**
  * Groups a paragraph's sentences into self-contained statements. A sentence that depends on the one before
@@ -13,7 +13,7 @@ export function groupSentences(sentences: string[]): string[] {
   let openGroup: string[] | undefined;
   for (const sentence of sentences) {
     const bareSentence = removeAdditiveConnective(sentence);
-    if (!isSpeakable(sentence) || !isMostlyWords(sentence)) {
+    if (!isSpeakable(sentence) || !isMostlyWords(sentence) || isTruncated(sentence)) {
       openGroup = undefined;
     } else if (!dependsOnContext(bareSentence)) {
       openGroup = [bareSentence];

@@ -25,6 +25,8 @@ export interface ListFact extends FactBase {
   /** The sentence, parent item or heading that introduces the items, without a final colon. */
   leadIn: string;
   items: string[];
+  /** The part of `text` that speaks the items. */
+  spokenItems: string;
   isOrdered: boolean;
 }
 

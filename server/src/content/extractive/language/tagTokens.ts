@@ -48,7 +48,8 @@ export function decapitalizeSentence(text: string): string {
   });
 }
 
-function isCommonWord(word: string): boolean {
+/** `word` is in lower case. */
+export function isCommonWord(word: string): boolean {
   return !getEmptyDocument().isOOV(word) && tagTokens(word)[0]?.pos !== 'PROPN';
 }
 

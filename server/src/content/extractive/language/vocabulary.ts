@@ -2,13 +2,35 @@ export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
+const PLURAL_NOUN = /(?:[^sui]s|people|children|women|personnel)$/;
+
+export function isPluralNoun(word: string): boolean {
+  return PLURAL_NOUN.test(word);
+}
+
+/** A number with a unit. */
+export const QUANTITY =
+  /\d ?(?:%|°|(?:percent|[mnkµ]?c?g|mEq|mmol|mL|mm|mmHg|bpm|feet|foot|miles?|knots|pounds|[kMG]Hz|[KMGT]B|beats|(?:calendar.)?(?:second|minute|hour|day|week|month|year)s?)\b)/;
+
+export const NOUN_TAGS = createWordSet('NOUN PROPN');
+
+export const SUBORDINATORS = createWordSet(
+  'that which who whose where when how if because while unless whether',
+);
+
+/** Words that never help to name a topic. */
+export const VAGUE_WORDS = createWordSet(`
+  additional case certain different example following further kind many more most name number other part purpose
+  reason result same several such term thing time today type use various way year
+`);
+
 export const MODAL_VERBS = createWordSet('must should shall may can cannot could might will would');
 
 /** Verbs that start an instruction. The tagger reads many of them as nouns in that position. */
 export const IMPERATIVE_VERBS = createWordSet(`
   add adhere adjust administer advise allow apply ask assess assign assume assure avoid be begin calculate call
-  change check choose classify clean compare conduct confirm consider consult contact correct count cover create
-  define describe determine develop discard discontinue disinfect dispose do document draw educate elevate enable
+  change check choose classify clean cleanse compare conduct confirm consider consult contact correct count cover create
+  dedicate define describe determine develop discard discontinue disinfect dispose do document draw educate elevate enable
   encourage encrypt ensure establish evaluate expect explain find flush follow give hold identify implement include
   increase inform infuse initiate inject inspect instruct keep know leave limit listen look maintain make measure
   mix monitor note notify observe obtain offer perform place plan post prepare prevent protect provide put read
@@ -18,8 +40,10 @@ export const IMPERATIVE_VERBS = createWordSet(`
 `);
 
 /** Verbs that the tagger tends to read as a noun or adjective when they follow their subject. */
-export const AMBIGUOUS_VERBS = createWordSet(`
+const AMBIGUOUS_BASE_FORMS = createWordSet(`
   act bind block cause change control cover decrease drop fall form help increase last lead limit lower mask mean
   measure need offer open peak range release result reverse rise slow spare start stop store support treat trigger
   use work
 `);
+
+export const AMBIGUOUS_VERBS = new Set([...AMBIGUOUS_BASE_FORMS].flatMap((verb) => [verb, `${verb}s`]));

@@ -1,11 +1,9 @@
-const WORD = /\S+/g;
-const LOWER_CASE_FIRST_WORD = /^[a-z](?![\p{L}\d]*[\p{Lu}\d])/u;
-const TRAILING_SEPARATOR = /[\s.,;:]{1,5}$/;
-const SENTENCE_END = /[.!?]["”’]?$/;
+export { countWords } from '../../../extraction/prose/sentences.ts';
 
-export function countWords(text: string): number {
-  return text.match(WORD)?.length ?? 0;
-}
+const LOWER_CASE_FIRST_WORD = /^[a-z](?![\p{L}\d]*[\p{Lu}\d])/u;
+const TRAILING_PUNCTUATION = /[\s.,;:!…]{1,8}$/;
+const SENTENCE_END = /[^.!][.!?]["”’]?$/;
+const PARENTHETICAL = / ?\([^()]*(?:\([^()]*\)[^()]*)?\)/g;
 
 /** Leaves a first word such as "eGFR" or "pH" as it is. */
 export function capitalizeSentence(text: string): string {
@@ -13,7 +11,11 @@ export function capitalizeSentence(text: string): string {
 }
 
 export function trimPunctuation(text: string): string {
-  return text.replace(TRAILING_SEPARATOR, '');
+  return text.replace(TRAILING_PUNCTUATION, '');
+}
+
+export function removeParentheticals(text: string): string {
+  return text.replace(PARENTHETICAL, '');
 }
 
 /** Gives `text` an initial capital and final punctuation. */
@@ -22,10 +24,10 @@ export function formatSentence(text: string): string {
 }
 
 /** Joins `items` as "a, b, and c", with semicolons when an item has a comma of its own. */
-export function formatSeries(items: string[], conjunction = 'and'): string {
+export function formatSeries(items: string[]): string {
   const hasComma = items.some((item) => item.includes(', '));
-  if (items.length === 1 || (items.length === 2 && !hasComma)) return items.join(` ${conjunction} `);
+  if (items.length === 1 || (items.length === 2 && !hasComma)) return items.join(' and ');
   return items
-    .map((item, index) => (index === items.length - 1 ? `${conjunction} ${item}` : item))
+    .map((item, index) => (index === items.length - 1 ? `and ${item}` : item))
     .join(hasComma ? '; ' : ', ');
 }

@@ -1,46 +1,61 @@
 import { isAttributeCell } from '../facts/createTableRowFacts.ts';
 import type { DefinitionFact, Fact, ListFact, TableRowFact } from '../facts/types.ts';
-import { isPluralNoun, parseClause } from '../language/parseClause.ts';
+import { parseClause } from '../language/parseClause.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
-import { formatSeries } from '../language/words.ts';
+import { isPluralNoun } from '../language/vocabulary.ts';
+import { formatSeries, removeParentheticals } from '../language/words.ts';
 import { askAboutClause } from './askAboutClause.ts';
-import { getSimpleSubject, removeParentheticals } from './clauseText.ts';
+import { getSimpleSubject, invertClause } from './clauseText.ts';
 import type { HostQuestion } from './types.ts';
 
-const COUNTED_ITEMS =
-  /^(?:there are|the) ((?:two|three|four|five|six|seven|eight|nine|ten|\d+) [^,:;]{3,70}?)(?: (?:are|include)(?: as follows)?)?$/i;
+const COUNT = String.raw`(?:two|three|four|five|six|seven|eight|nine|ten|\d+)`;
+const NAMED_ITEMS = new RegExp(
+  `^(?:there are |the )?((?:${COUNT}|(?:types|kinds|signs|causes|benefits|advantages|examples|phases|stages) of) [^,:;.]{3,70}?)(?: (?:are|include)(?: as follows)?)?$`,
+  'i',
+);
+const ANNOUNCED_ITEMS = new RegExp(
+  `^([^,:;.]{0,70}?) ?(?:these|the following|(?<=\\b(?:has|have|into) )${COUNT})(?: ${COUNT})? ((?:[\\w-]+ ){0,2}\\w+s)$`,
+);
+const STEP_COUNT = new RegExp(`^([^,:;.]{1,70}) in (?:${COUNT} steps|this order)$`);
 
 /** Lists the specific questions that `fact` answers, the best first. Many facts have none. */
 export function askAboutFact(fact: Fact): HostQuestion[] {
+  if (fact.kind === 'keyedQuestion')
+    return fact.prompt.endsWith('?') ? [{ technique: 'keyed', text: fact.prompt }] : [];
+  if (fact.kind === 'tableRow') return askAboutTableRow(fact);
   const [sentence = fact.text] = splitSentences(fact.text);
-  switch (fact.kind) {
-    case 'keyedQuestion':
-      return fact.prompt.endsWith('?') ? [{ technique: 'keyed', text: fact.prompt }] : [];
-    case 'tableRow':
-      return askAboutTableRow(fact);
-    case 'definition':
-      return [...askAboutDefinition(fact, sentence), ...askAboutClause(sentence)];
-    case 'list':
-      return [...askAboutList(fact), ...askAboutClause(sentence)];
-    default:
-      return askAboutClause(sentence);
+  const clauseQuestions = askAboutClause(sentence);
+  if (fact.kind === 'list') {
+    const text = askAboutList(fact);
+    return text ? [{ technique: 'list', text }, ...clauseQuestions] : clauseQuestions;
   }
+  // "What is the antidote for heparin?" teaches more than "What is protamine?".
+  const isDefinition = fact.kind === 'definition' && clauseQuestions[0]?.technique !== 'subject';
+  return isDefinition ? [...askAboutDefinition(fact, sentence), ...clauseQuestions] : clauseQuestions;
 }
 
-function askAboutDefinition({ term }: DefinitionFact, sentence: string): HostQuestion[] {
+function askAboutDefinition(fact: DefinitionFact, sentence: string): HostQuestion[] {
   const clause = parseClause(sentence);
-  const subject = clause?.subject.toLowerCase().endsWith(term.toLowerCase()) && getSimpleSubject(clause);
-  if (!clause || !subject) return [];
+  const term = clause?.subject.toLowerCase().endsWith(fact.term.toLowerCase()) && getSimpleSubject(clause);
+  if (!clause || !term) return [];
   const { verb } = clause;
-  if (verb.lemma === 'be') return [{ technique: 'definition', text: `What ${verb.text} ${subject}?` }];
+  if (verb.lemma === 'be') return [{ technique: 'definition', term, text: `What ${verb.text} ${term}?` }];
   if (verb.lemma !== 'mean' && verb.lemma !== 'refer') return [];
-  return [{ technique: 'definition', text: `What is meant by ${subject}?` }];
+  return [{ technique: 'definition', term, text: `What is meant by ${term}?` }];
 }
 
-function askAboutList({ leadIn }: ListFact): HostQuestion[] {
-  const items = COUNTED_ITEMS.exec(leadIn)?.[1];
-  return items ? [{ technique: 'list', text: `What are the ${items}?` }] : [];
+function askAboutList({ leadIn, items }: ListFact): string | undefined {
+  if (items.length === 1) return undefined;
+  const itemsName = NAMED_ITEMS.exec(leadIn)?.[1];
+  if (itemsName && !parseClause(itemsName)) return `What are the ${decapitalizeSentence(itemsName)}?`;
+  const clause = parseClause(leadIn);
+  if (!clause) return undefined;
+  const [, procedure] = STEP_COUNT.exec(clause.predicate) ?? [];
+  const [, stem, noun] = ANNOUNCED_ITEMS.exec(clause.predicate) ?? [];
+  const predicate = procedure ?? stem;
+  const inverted = predicate === undefined ? undefined : invertClause(clause, predicate);
+  return inverted && `${procedure ? 'How' : `Which ${noun}`} ${inverted}?`;
 }
 
 function askAboutTableRow({ cells: [rowCell, ...valueCells] }: TableRowFact): HostQuestion[] {

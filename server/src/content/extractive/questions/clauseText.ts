@@ -1,36 +1,43 @@
+import { isPastForm } from '../language/findMainVerb.ts';
 import type { Clause } from '../language/parseClause.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
-import { createWordSet } from '../language/vocabulary.ts';
-import { countWords } from '../language/words.ts';
+import { decapitalizeSentence, type Token } from '../language/tagTokens.ts';
+import { createWordSet, NOUN_TAGS } from '../language/vocabulary.ts';
+import { countWords, removeParentheticals } from '../language/words.ts';
 
 const MAX_SUBJECT_WORD_COUNT = 10;
-const PARENTHETICAL = / ?\([^()]*\)/g;
-const COMPLEX_SUBJECT_WORDS = createWordSet(
-  ', ; : no none neither not only few there we i it they that which who what whether if when some many other',
+const UNASKABLE_SUBJECT_WORDS = createWordSet(
+  ', ; : " “ = no none neither not only few there we i it they this these which what whether if when some many other following',
 );
-const PERFECT_PREDICATE = /^(?:not |\w+ly |also )?(?:been|\w+ed)\b/;
-const ADDITIVE_ADVERB = /\b(?:also|then|therefore|thus) /;
-
-export function removeParentheticals(text: string): string {
-  return text.replace(PARENTHETICAL, '');
-}
+const PERFECT_PREDICATE = /^(?:not |\w+ly |also )?(?:been|become|\w+(?:ed|wn))\b/;
+const CONTRACTION = /^n?['’]/;
+const CONNECTIVE_ADVERB = /\b(?:also|then|therefore|thus) /;
 
 /** Returns the subject as a question can repeat it, or undefined when it is too long, vague or negative. */
 export function getSimpleSubject({ subject, subjectTokens }: Clause): string | undefined {
   const text = removeParentheticals(subject);
   const isSimple =
-    text !== '' &&
     countWords(text) <= MAX_SUBJECT_WORD_COUNT &&
+    subjectTokens.some(({ pos, lemma }) => NOUN_TAGS.has(pos) || lemma === 'you') &&
     subjectTokens.every(
-      (token) => token.pos !== 'AUX' && !COMPLEX_SUBJECT_WORDS.has(token.text.toLowerCase()),
+      (token) => token.pos !== 'AUX' && !UNASKABLE_SUBJECT_WORDS.has(token.text.toLowerCase()),
     );
   return isSimple ? decapitalizeSentence(text) : undefined;
+}
+
+/** The lemma of a verb that was tagged as an adjective is wrong: "low" for "lower". */
+export function getBaseForm({ pos, text, lemma }: Token): string {
+  return pos === 'ADJ' ? text.toLowerCase() : lemma;
+}
+
+export function chooseDoForm(verb: Token): string {
+  if (isPastForm(verb)) return 'did';
+  return verb.text === getBaseForm(verb) ? 'do' : 'does';
 }
 
 /** Puts a clause into question order, with `predicate` in place of its own: "does warfarin block…". */
 export function invertClause(clause: Clause, predicate: string): string | undefined {
   const words = clause.subject === '' ? invertInstruction(clause) : invertStatement(clause);
-  return words && [...words, predicate].filter(Boolean).join(' ').replace(ADDITIVE_ADVERB, '');
+  return words && [...words, predicate].filter(Boolean).join(' ').replace(CONNECTIVE_ADVERB, '');
 }
 
 function invertInstruction({ verb, adverbs, predicate }: Clause): string[] | undefined {
@@ -41,13 +48,10 @@ function invertInstruction({ verb, adverbs, predicate }: Clause): string[] | und
 function invertStatement(clause: Clause): string[] | undefined {
   const { verb, adverbs, predicate } = clause;
   const subject = getSimpleSubject(clause);
-  if (!subject || /^n['’]t/.test(predicate) || /^['’]/.test(verb.text)) return undefined;
+  const isCapitalized = verb.text !== verb.text.toLowerCase();
+  if (!subject || isCapitalized || CONTRACTION.test(predicate) || CONTRACTION.test(verb.text))
+    return undefined;
   const isAuxiliary = verb.lemma === 'have' ? PERFECT_PREDICATE.test(predicate) : verb.pos === 'AUX';
   if (isAuxiliary) return [verb.text, subject, adverbs];
-  return [chooseDoForm(verb.text, verb.lemma), subject, adverbs, verb.lemma];
-}
-
-function chooseDoForm(verb: string, lemma: string): string {
-  if (verb === lemma) return 'do';
-  return verb.endsWith('s') ? 'does' : 'did';
+  return [chooseDoForm(verb), subject, adverbs, getBaseForm(verb)];
 }

@@ -8,6 +8,8 @@ export const HOST_NAMES: Record<Speaker, string> = { hostA: 'Maya', hostB: 'Theo
 /** Collects turns, giving each to the host who did not speak last unless told otherwise. */
 export class Dialogue {
   readonly turns: ScriptTurn[] = [];
+  /** The turn that first states each fact, in teaching order. */
+  readonly turnIndexByFact = new Map<Fact, number>();
   private nextSpeaker: Speaker = 'hostA';
 
   get nextHostName(): string {
@@ -15,6 +17,9 @@ export class Dialogue {
   }
 
   addTurn(role: ScriptTurn['role'], text: string, facts: Fact[] = [], pauseAfterSec = 0): void {
+    for (const fact of facts) {
+      if (!this.turnIndexByFact.has(fact)) this.turnIndexByFact.set(fact, this.turns.length);
+    }
     const blockIndexes = uniq(facts.flatMap((fact) => fact.blockIndexes));
     this.turns.push({ speaker: this.nextSpeaker, role, text, blockIndexes, pauseAfterSec });
     this.switchSpeaker();

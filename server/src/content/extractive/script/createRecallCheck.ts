@@ -1,14 +1,18 @@
 import { maxBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
+import { mentionsTopic } from '../language/mentionsTopic.ts';
+import { isNounPhrase } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { decapitalizeSentence, tagTokens } from '../language/tagTokens.ts';
-import { countWords, formatSentence, trimPunctuation } from '../language/words.ts';
+import { createWordSet } from '../language/vocabulary.ts';
+import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
-import { addTopic, mentionsTopic } from './describeTopic.ts';
+import { getFactName } from './describeTopic.ts';
+import { wordAnswer } from './planExchanges.ts';
 import { scoreFact } from './scoreFact.ts';
 
 /** A question for the listener about a fact that the hosts have already taught. */
-export interface RecallCheck {
+interface RecallCheck {
   fact: Fact;
   question: string;
   answer: string;
@@ -16,17 +20,23 @@ export interface RecallCheck {
 
 type Wording = Omit<RecallCheck, 'fact'>;
 
-const MAX_PROMPT_WORD_COUNT = 28;
+const MIN_QUESTION_WORD_COUNT = 5;
+const MAX_QUESTION_WORD_COUNT = 28;
 const WORD_SCORE = -0.04;
 const COUNTED_UNIT =
-  /(?<=\b(?:within|least|than|to|for|every|below|above|under|over|is|are|of|after|exceed|lasts?) )\d[\d,.]*(?: to \d[\d,.]*)? ((?:calendar.)?(?:seconds|minutes|hours|days|weeks|months|years)|feet|miles|knots|pounds|beats|breaths|percent|times|watts|volts)\b/;
+  /(?<=\b(?:within|least|than|up to|for|every|below|above|under|over|is|are|of|after|about|exceed|lasts?) )\d[\d,.]*(?: to \d[\d,.]*)? ((?:calendar.)?(?:seconds|minutes|hours|days|weeks|months|years)|feet|miles|knots|pounds|percent|watts|volts|(?:beats|breaths|liters) per minute)\b/;
+const TRAILING_REASON = /, (?:because|so) .*/;
 const DIGIT = /\d/;
+const DESCRIPTION_OPENING = /^(?:an?|the|any) /i;
+const PAUSE_TAGS = createWordSet('VERB AUX ADP');
+const PAUSE_POSITION = 0.6;
 
 /** Each technique with its score: a short, definite answer suits a three-second pause best. */
 const TECHNIQUES: [(fact: Fact, sentence: string) => Wording | undefined, number][] = [
-  [askForNumber, 4],
-  [askForTerm, 3],
-  [askSpecificQuestion, 3],
+  [askForNumber, 8],
+  [askForTerm, 6],
+  [askSpecificQuestion, 6],
+  [askOpenQuestion, 2],
   [askForEnding, 0],
 ];
 
@@ -41,48 +51,58 @@ export function createRecallCheck(facts: Fact[]): RecallCheck | undefined {
       return [{ check: { ...wording, fact }, score: techniqueScore + scoreFact(fact) + lengthScore }];
     });
   });
-  const check = maxBy(candidates, ({ score }) => score)?.check;
-  if (!check || check.fact.kind === 'keyedQuestion' || check.fact.kind === 'definition') return check;
-  return { ...check, question: addTopic(check.question, check.fact) };
-}
-
-export function getReplyText(fact: Fact): string {
-  return fact.kind === 'keyedQuestion' && fact.prompt.endsWith('?') ? formatSentence(fact.answer) : fact.text;
+  return maxBy(candidates, ({ score }) => score)?.check;
 }
 
 function askForNumber(fact: Fact, sentence: string): Wording | undefined {
-  const quantity = COUNTED_UNIT.exec(sentence)?.[0];
-  const question = sentence.replace(COUNTED_UNIT, 'how many $1');
-  if (!quantity || sentence !== fact.text || DIGIT.test(question)) return undefined;
-  if (countWords(sentence) > MAX_PROMPT_WORD_COUNT) return undefined;
-  return { question: `${trimPunctuation(question)}?`, answer: `${quantity}. ${sentence}` };
+  const statement = trimPunctuation(removeParentheticals(sentence).replace(TRAILING_REASON, ''));
+  const quantity = COUNTED_UNIT.exec(statement)?.[0];
+  const question = statement.replace(COUNTED_UNIT, 'how many $1');
+  if (!quantity || sentence !== fact.text || DIGIT.test(question) || !hasQuestionLength(question))
+    return undefined;
+  return { question: `${question}?`, answer: `${quantity}. ${sentence}` };
 }
 
 function askForTerm(fact: Fact): Wording | undefined {
-  if (fact.kind !== 'definition') return undefined;
+  const term = askAboutFact(fact)[0]?.term;
+  if (fact.kind !== 'definition' || !term) return undefined;
   const [description = ''] = fact.definition.split('; ');
-  const isFair = /^(?:an?|the|any) /i.test(description) && !mentionsTopic(description, fact.term);
-  if (!isFair || countWords(description) > MAX_PROMPT_WORD_COUNT || countWords(description) < 6)
-    return undefined;
+  const isFair = DESCRIPTION_OPENING.test(description) && !mentionsTopic(description, fact.term);
+  if (!isFair || !hasQuestionLength(description)) return undefined;
   return {
     question: `What do we call ${decapitalizeSentence(description)}?`,
-    answer: formatSentence(fact.term),
+    answer: `${capitalizeSentence(term)}.`,
   };
 }
 
 function askSpecificQuestion(fact: Fact): Wording | undefined {
-  const question = askAboutFact(fact).find(({ technique }) => technique !== 'action');
-  return question && { question: question.text, answer: getReplyText(fact) };
+  const question = askAboutFact(fact).find(
+    ({ technique, text }) => technique === 'keyed' || (technique !== 'action' && hasQuestionLength(text)),
+  );
+  return question && { question: question.text, answer: wordAnswer(fact) };
 }
 
-/** The last resort stops the sentence after the verb or preposition nearest to its middle. */
+function askOpenQuestion(fact: Fact): Wording | undefined {
+  const name = fact.kind === 'list' ? fact.leadIn : getFactName(fact);
+  if (!name || !isNounPhrase(name) || (fact.kind === 'list' && name !== fact.headingPath.at(-1)))
+    return undefined;
+  return {
+    question: `${capitalizeSentence(removeParentheticals(name))}: what do you remember?`,
+    answer: fact.text,
+  };
+}
+
+/** The last resort stops the sentence after a verb or preposition a little past its middle. */
 function askForEnding(fact: Fact, sentence: string): Wording | undefined {
   const tokens = tagTokens(sentence).filter(({ end }) => sentence.charAt(end) === ' ');
-  const cut = maxBy(tokens, ({ pos, end }) => {
-    const distance = Math.abs(end / sentence.length - 0.6);
-    return ['VERB', 'AUX', 'ADP'].includes(pos) ? 1 - distance : -distance;
+  const lastToken = maxBy(tokens, ({ pos, end }) => {
+    const distance = Math.abs(end / sentence.length - PAUSE_POSITION);
+    return PAUSE_TAGS.has(pos) ? 1 - distance : -distance;
   });
-  if (!cut) return undefined;
-  const beginning = trimPunctuation(sentence.slice(0, cut.end));
-  return { question: `How does this sentence end? "${beginning}…"`, answer: fact.text };
+  if (!lastToken) return undefined;
+  return { question: `"${trimPunctuation(sentence.slice(0, lastToken.end))}…" what?`, answer: fact.text };
+}
+
+function hasQuestionLength(text: string): boolean {
+  return countWords(text) >= MIN_QUESTION_WORD_COUNT && countWords(text) <= MAX_QUESTION_WORD_COUNT;
 }

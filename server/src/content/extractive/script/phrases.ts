@@ -14,6 +14,27 @@ export const NEXT_TOPIC = [
   'Next on the list: {}',
 ];
 
+export const FIRST_SUBTOPIC = ['To begin: {}', 'First: {}', 'For a start: {}'];
+
+export const RESUMED_TOPIC = [
+  'Back to the wider topic: {}',
+  'Returning to the main subject: {}',
+  'Zooming out again: {}',
+];
+
+export const OPENING_QUESTIONS = [
+  'What do we need to know?',
+  "What's the main point?",
+  'What are the essentials?',
+];
+
+export const DEFINITION_QUESTIONS = [
+  'What do we mean by {}?',
+  'Can you define {}?',
+  'And what about {}?',
+  'How would you describe {}?',
+];
+
 export const TOPIC_QUESTIONS = [
   'What should we know about {}?',
   'What matters when it comes to {}?',
@@ -31,14 +52,28 @@ export const TERM_QUESTIONS = [
   'And how about {}?',
   'Can you sum up {}?',
   'What do we have on {}?',
-  'Where does the material stand on {}?',
-  'Tell me about {}.',
+  'What should come to mind for {}?',
+  'Can you fill me in on {}?',
 ];
 
 export const FOLLOW_UP_QUESTIONS = [
   'What else should we know about {}?',
   'What more is there on {}?',
   'What else could come up about {}?',
+  'Is there another point about {}?',
+];
+
+export const CONTINUATION_QUESTIONS = [
+  'What comes next?',
+  'What else is worth knowing?',
+  'Is there more to it?',
+  "What's the next point?",
+];
+
+export const LIST_CONTINUATION_QUESTIONS = [
+  'What else is on that list?',
+  'Is there anything to add?',
+  'Does the list go on?',
 ];
 
 export const ROLE_SWAPS = [
@@ -59,4 +94,10 @@ export const TAKEAWAY_INTRODUCTIONS = [
   "Let's close with the takeaways.",
   "Before we go, here's what to take away.",
   'To finish, the takeaways.',
+];
+
+export const SIGN_OFFS = [
+  "That's the lesson. The quiz is waiting whenever your hands are free.",
+  "That's it for this one. Try the quiz when it's safe to look at your phone.",
+  'And that wraps it up. Four quiz questions are ready when you are.',
 ];

@@ -1,115 +1,75 @@
-import type { Fact } from '../facts/types.ts';
-import { parseClause } from '../language/parseClause.ts';
-import { splitSentences } from '../language/splitSentences.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
+import type { Fact, ListFact } from '../facts/types.ts';
 import { countWords, formatSentence } from '../language/words.ts';
-import { askAboutFact } from '../questions/askAboutFact.ts';
-import { getSimpleSubject, removeParentheticals } from '../questions/clauseText.ts';
-import { describeTopic, isNounPhrase, isSpeakableHeading, mentionsTopic } from './describeTopic.ts';
+import { findTopicChange } from './findTopicChange.ts';
+import { Interviewer } from './Interviewer.ts';
 import type { PhraseBook } from './PhraseBook.ts';
-import { FIRST_TOPIC, FOLLOW_UP_QUESTIONS, NEXT_TOPIC, TERM_QUESTIONS, TOPIC_QUESTIONS } from './phrases.ts';
 
-/** One host's prompt, if any, and the facts with which the other replies. */
+/** One host's prompt, if any, and the other's reply. */
 export interface Exchange {
   prompt: string | undefined;
+  reply: string;
   facts: Fact[];
 }
 
-const MAX_REPLY_WORD_COUNT = 55;
-const MAX_SUBJECT_TOKEN_COUNT = 5;
+const FIRST_QUESTION = 'Where do we start?';
+const MAX_REPLY_WORD_COUNT = 50;
+/** A reply this short is extended even by a fact that could have an open question of its own. */
+const SHORT_REPLY_WORD_COUNT = 30;
 
 export function planExchanges(facts: Fact[], phraseBook: PhraseBook): Exchange[] {
+  const interviewer = new Interviewer(phraseBook);
   const exchanges: Exchange[] = [];
-  const askedQuestions = new Set<string>();
   for (const fact of facts) {
     const previous = exchanges.at(-1);
-    const question = askAboutFact(fact).find(
-      ({ text }) => fact.kind === 'keyedQuestion' || !askedQuestions.has(text),
-    )?.text;
-    if (question) askedQuestions.add(question);
-    const topic = findNewTopic(fact, previous?.facts.at(-1));
-    if (topic !== undefined) {
-      exchanges.push({
-        prompt: openTopic(topic, fact, question, previous === undefined, phraseBook),
-        facts: [fact],
-      });
-    } else if (previous && !question && canExtendReply(previous, fact)) {
+    const reply = wordReply(fact, previous);
+    const prompt = choosePrompt(fact, previous, interviewer);
+    if (previous && prompt === undefined && fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT)) {
+      previous.reply += ` ${reply}`;
       previous.facts.push(fact);
     } else {
-      const prompt = question ?? askAboutName(fact, phraseBook) ?? askFollowUp(fact, previous, phraseBook);
-      exchanges.push({ prompt, facts: [fact] });
+      exchanges.push({ prompt, reply: prompt === undefined ? fact.text : reply, facts: [fact] });
     }
   }
   return exchanges;
 }
 
-/** Names the headings that `fact` is under and `previous` was not. */
-function findNewTopic({ headingPath }: Fact, previous: Fact | undefined): string | undefined {
-  const previousPath = previous?.headingPath ?? headingPath.slice(0, -1);
-  if (headingPath.at(-1) === previousPath.at(-1) && headingPath.at(-2) === previousPath.at(-2))
-    return undefined;
-  const topic = describeTopic(headingPath);
-  const parent = headingPath.at(-2);
-  if (!topic || !parent || previousPath.includes(parent)) return topic;
-  return isSpeakableHeading(parent) && isNounPhrase(parent) && !mentionsTopic(topic, parent)
-    ? `${parent}, starting with ${decapitalizeSentence(topic)}`
-    : topic;
+/** The answer to a question about `fact`, which for a keyed question does not repeat the prompt. */
+export function wordAnswer(fact: Fact): string {
+  return fact.kind === 'keyedQuestion' && fact.prompt.endsWith('?') ? formatSentence(fact.answer) : fact.text;
 }
 
-function openTopic(
-  topic: string,
+function wordReply(fact: Fact, previous: Exchange | undefined): string {
+  if (fact.kind !== 'list' || !continuesList(fact, previous)) return wordAnswer(fact);
+  return `Also, ${fact.text.slice(fact.text.lastIndexOf(fact.spokenItems))}`;
+}
+
+function choosePrompt(
   fact: Fact,
-  specificQuestion: string | undefined,
-  isFirst: boolean,
-  phraseBook: PhraseBook,
-): string {
-  if (topic.endsWith('?') && fact.kind !== 'keyedQuestion') return topic;
-  const question = specificQuestion ?? askAboutName(fact, phraseBook);
-  if (question && mentionsTopic(question, topic)) return question;
-  if (!question && isNounPhrase(topic)) {
-    const topicQuestion = phraseBook.takePhrase(TOPIC_QUESTIONS, decapitalizeSentence(topic));
-    if (topicQuestion) return topicQuestion;
+  previous: Exchange | undefined,
+  interviewer: Interviewer,
+): string | undefined {
+  const previousFact = previous?.facts.at(-1);
+  if (fact.kind === 'list' && previous && continuesList(fact, previous)) {
+    return fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT) ? undefined : interviewer.askForMoreItems();
   }
-  const transition = phraseBook.takePhrase(isFirst ? FIRST_TOPIC : NEXT_TOPIC, decapitalizeSentence(topic));
-  return [formatSentence(transition ?? topic), question].filter(Boolean).join(' ');
+  const question = interviewer.askSpecificQuestion(fact, previousFact);
+  const topicChange = findTopicChange(fact, previousFact);
+  if (topicChange) return interviewer.openTopic(topicChange, question);
+  if (question) return question;
+  if (!previous) return FIRST_QUESTION;
+  if (fitsInReply(previous, fact, SHORT_REPLY_WORD_COUNT)) return undefined;
+  // After an answer the other host may simply add a fact, but two unprompted turns never follow each other.
+  const needsFollowUp = previous.prompt === undefined && !fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT);
+  return interviewer.askAboutSubject(fact) ?? (needsFollowUp ? interviewer.askFollowUp(fact) : undefined);
 }
 
-function canExtendReply({ facts }: Exchange, fact: Fact): boolean {
-  const reply = [...facts, fact];
-  return (
-    getName(fact) === undefined &&
-    reply.every(({ kind }) => kind !== 'keyedQuestion' && kind !== 'tableRow') &&
-    countWords(reply.map(({ text }) => text).join(' ')) <= MAX_REPLY_WORD_COUNT
-  );
+function continuesList(fact: ListFact, previous: Exchange | undefined): boolean {
+  const isSameList = (other: Fact): boolean =>
+    other.kind === 'list' && other.leadIn === fact.leadIn && other.headingPath === fact.headingPath;
+  return previous?.facts.some(isSameList) ?? false;
 }
 
-function getName(fact: Fact): string | undefined {
-  if (fact.kind === 'definition') return fact.term;
-  return fact.kind === 'tableRow' ? fact.cells[0]?.value : undefined;
-}
-
-function askAboutName(fact: Fact, phraseBook: PhraseBook): string | undefined {
-  const name = getName(fact);
-  if (name === undefined || !isNounPhrase(name)) return undefined;
-  return phraseBook.takePhrase(TERM_QUESTIONS, decapitalizeSentence(removeParentheticals(name)));
-}
-
-/** After a question the other host may simply add a fact, but two unprompted turns never follow each other. */
-function askFollowUp(fact: Fact, previous: Exchange | undefined, phraseBook: PhraseBook): string | undefined {
-  const subject = findNamedSubject(fact);
-  if (subject && !previous?.prompt?.includes(subject)) return phraseBook.takePhrase(TOPIC_QUESTIONS, subject);
-  const topic = describeTopic(fact.headingPath);
-  if (previous?.prompt !== undefined || topic === undefined || !isNounPhrase(topic)) return undefined;
-  return phraseBook.takePhrase(FOLLOW_UP_QUESTIONS, decapitalizeSentence(topic));
-}
-
-/** Returns the subject when it is a compound noun, such as "hand hygiene", which makes a topic of its own. */
-function findNamedSubject({ text }: Fact): string | undefined {
-  const clause = parseClause(splitSentences(text)[0] ?? text);
-  const tokens = clause?.subjectTokens.filter(({ lemma }) => !['the', 'a', 'an', '-'].includes(lemma)) ?? [];
-  const isCompoundNoun =
-    tokens.length > 1 &&
-    tokens.length <= MAX_SUBJECT_TOKEN_COUNT &&
-    tokens.every(({ pos }) => ['NOUN', 'PROPN', 'ADJ'].includes(pos));
-  return clause && isCompoundNoun ? getSimpleSubject(clause) : undefined;
+function fitsInReply({ reply, facts }: Exchange, fact: Fact, maxWordCount: number): boolean {
+  const isProse = [...facts, fact].every(({ kind }) => kind !== 'keyedQuestion' && kind !== 'tableRow');
+  return isProse && countWords(`${reply} ${fact.text}`) <= maxWordCount;
 }

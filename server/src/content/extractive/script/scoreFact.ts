@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
+import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords } from '../language/words.ts';
 
 const KIND_SCORES: Record<Fact['kind'], number> = {
@@ -14,19 +15,21 @@ const KIND_SCORES: Record<Fact['kind'], number> = {
   statement: 1,
 };
 
-const QUANTITY =
-  /\d ?(?:%|°|(?:percent|m?c?g|mEq|mL|mm|feet|foot|miles?|knots|pounds|[kMG]Hz|[KMGT]B|beats|(?:calendar.)?(?:second|minute|hour|day|week|month|year)s?)\b)/;
 const EMPHASIS =
   /\b(?:always|never|only|first|most|main|primary|key|essential|critical|antidote|fatal|known as|called)\b/i;
 const AUTHOR_VOICE = /\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s)\b/;
 const NOTATION = /§|[=±]|\([^()]*\([^()]*\)/;
+const ACRONYM_EXPANSION = /^\S+ stands for [^.,;]+\.$/;
 const CUE_SCORES: [RegExp, number][] = [
   [QUANTITY, 1.25],
   [EMPHASIS, 0.5],
   [AUTHOR_VOICE, -0.75],
   [NOTATION, -0.5],
+  [ACRONYM_EXPANSION, -2],
 ];
 
+const MIN_WORD_COUNT = 8;
+const MISSING_WORD_SCORE = -0.5;
 const COMFORTABLE_WORD_COUNT = 40;
 const EXCESS_WORD_SCORE = -0.02;
 
@@ -34,5 +37,8 @@ const EXCESS_WORD_SCORE = -0.02;
 export function scoreFact({ kind, text }: Fact): number {
   const cueScore = sumBy(CUE_SCORES, ([cue, score]) => (cue.test(text) ? score : 0));
   const excessWordCount = Math.max(countWords(text) - COMFORTABLE_WORD_COUNT, 0);
-  return KIND_SCORES[kind] + cueScore + excessWordCount * EXCESS_WORD_SCORE;
+  const missingWordCount = Math.max(MIN_WORD_COUNT - countWords(text), 0);
+  return (
+    KIND_SCORES[kind] + cueScore + missingWordCount * MISSING_WORD_SCORE + excessWordCount * EXCESS_WORD_SCORE
+  );
 }

@@ -4,6 +4,7 @@ import { scoreFact } from './scoreFact.ts';
 
 const SECTION_OPENING_SCORE = 1;
 const SECTION_RANK_SCORE = -0.1;
+const FORM_FIELD_SCORE = -3;
 
 /**
  * Keeps `requiredFacts` and the best of the others, up to `maxLength` characters of text, in document order.
@@ -23,10 +24,14 @@ export function selectFacts(facts: Fact[], requiredFacts: Fact[], maxLength: num
 /** Orders `facts` best first. A section's later picks rank lower, so that every section is heard. */
 export function rankFacts(facts: Fact[]): Fact[] {
   const sections = Object.values(groupBy(facts, (fact) => JSON.stringify(fact.headingPath)));
+  const formFields = findFormFields(facts);
   const entries = sections.flatMap((sectionFacts) => {
     const scored = sectionFacts.map((fact, index) => ({
       fact,
-      score: scoreFact(fact) + (index === 0 ? SECTION_OPENING_SCORE : 0),
+      score:
+        scoreFact(fact) +
+        (index === 0 ? SECTION_OPENING_SCORE : 0) +
+        (formFields.has(fact) ? FORM_FIELD_SCORE : 0),
     }));
     return orderBy(scored, ['score'], ['desc']).map(({ fact, score }, rank) => ({
       fact,
@@ -34,6 +39,13 @@ export function rankFacts(facts: Fact[]): Fact[] {
     }));
   });
   return orderBy(entries, ['score'], ['desc']).map(({ fact }) => fact);
+}
+
+/** A label that recurs, such as "Primary responsibility", is a field of a form and defines nothing. */
+function findFormFields(facts: Fact[]): Set<Fact> {
+  const definitions = facts.filter((fact) => fact.kind === 'definition');
+  const groups = Object.values(groupBy(definitions, ({ term }) => JSON.stringify(term)));
+  return new Set(groups.filter((group) => group.length > 1).flat());
 }
 
 /** "Monitor potassium" under two drugs is two facts. */

@@ -1,13 +1,12 @@
-import { clamp, range } from 'es-toolkit';
-import type { ScriptTurn } from '../../types.ts';
+import { clamp, difference, range } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
-import { formatSentence, formatSeries } from '../language/words.ts';
-import { createRecallCheck, getReplyText } from './createRecallCheck.ts';
-import { addTopic, isNounPhrase, isSpeakableHeading } from './describeTopic.ts';
+import { isNounPhrase } from '../language/phraseShape.ts';
+import { formatSentence, formatSeries, removeParentheticals } from '../language/words.ts';
+import { createRecallCheck } from './createRecallCheck.ts';
+import { addTopic, isSpeakableHeading } from './describeTopic.ts';
 import { Dialogue, HOST_NAMES } from './Dialogue.ts';
-import { PhraseBook } from './PhraseBook.ts';
-import { LISTENER_PROMPTS, ROLE_SWAPS, TAKEAWAY_INTRODUCTIONS } from './phrases.ts';
+import type { PhraseBook } from './PhraseBook.ts';
+import { LISTENER_PROMPTS, ROLE_SWAPS, SIGN_OFFS, TAKEAWAY_INTRODUCTIONS } from './phrases.ts';
 import { planExchanges, type Exchange } from './planExchanges.ts';
 
 export interface LessonHeader {
@@ -16,34 +15,37 @@ export interface LessonHeader {
   lessonIndex: number;
 }
 
-export interface Script {
-  turns: ScriptTurn[];
-  /** The turn that first teaches each fact. */
-  turnIndexByFact: Map<Fact, number>;
-}
-
 const RECALL_PAUSE_SEC = 3;
 const MIN_PART_COUNT = 2;
 const MAX_PART_COUNT = 4;
 const EXCHANGES_PER_PART = 8;
 
 /** A lesson is an introduction, two to four parts that each end with a recall check, and the takeaways. */
-export function writeDialogue(header: LessonHeader, facts: Fact[], takeaways: Fact[]): Script {
+export function writeDialogue(
+  header: LessonHeader,
+  facts: Fact[],
+  takeaways: Fact[],
+  phraseBook: PhraseBook,
+): Dialogue {
   const dialogue = new Dialogue();
-  const phraseBook = new PhraseBook(header.lessonIndex);
-  const turnIndexByFact = new Map<Fact, number>();
-  addIntroduction(dialogue, header);
-  for (const [index, part] of splitIntoParts(planExchanges(facts, phraseBook)).entries()) {
-    if (index > 0) swapRoles(dialogue, part, phraseBook);
-    for (const exchange of part) {
-      addExchange(dialogue, exchange);
-      for (const fact of exchange.facts) turnIndexByFact.set(fact, dialogue.turns.length - 1);
+  const checkedFacts: Fact[] = [];
+  addIntroduction(dialogue, header, phraseBook);
+  for (const [partIndex, part] of splitIntoParts(planExchanges(facts, phraseBook)).entries()) {
+    for (const [index, exchange] of part.entries()) {
+      addExchange(
+        dialogue,
+        partIndex > 0 && index === 0 ? swapRoles(dialogue, exchange, phraseBook) : exchange,
+      );
     }
-    const partFacts = part.flatMap((exchange) => exchange.facts);
-    addRecallCheck(dialogue, partFacts.length > 0 ? partFacts : facts.slice(-1), phraseBook);
+    const check = createRecallCheck(listRecallCandidates(dialogue, part, checkedFacts, takeaways));
+    if (!check) continue;
+    const question = `${phraseBook.takePhrase(LISTENER_PROMPTS)} ${addTopic(check.question, check.fact, phraseBook)}`;
+    dialogue.addTurn('question', question, [], RECALL_PAUSE_SEC);
+    dialogue.addTurn('answer', check.answer, [check.fact]);
+    checkedFacts.push(check.fact);
   }
   addClosing(dialogue, takeaways, phraseBook);
-  return { turns: dialogue.turns, turnIndexByFact };
+  return dialogue;
 }
 
 function splitIntoParts(exchanges: Exchange[]): Exchange[][] {
@@ -52,42 +54,54 @@ function splitIntoParts(exchanges: Exchange[]): Exchange[][] {
   return range(partCount).map((index) => exchanges.slice(getStart(index), getStart(index + 1)));
 }
 
-function addIntroduction(dialogue: Dialogue, { title, topics, lessonIndex }: LessonHeader): void {
-  const name = isSpeakableHeading(title) ? `: ${title}` : '';
-  dialogue.addTurn(
-    'framing',
-    `${formatSentence(`Welcome to lesson ${lessonIndex + 1}${name}`)} I'm ${HOST_NAMES.hostA}.`,
-  );
-  const subjects = topics.filter(isSpeakableHeading).filter(isNounPhrase).map(decapitalizeSentence);
-  const agenda = subjects.length > 0 ? formatSeries(subjects) : 'the key points, one at a time';
-  dialogue.addTurn('framing', `And I'm ${HOST_NAMES.hostB}. We'll cover ${agenda}.`);
+function addIntroduction(
+  dialogue: Dialogue,
+  { title, topics, lessonIndex }: LessonHeader,
+  phraseBook: PhraseBook,
+): void {
+  const welcome = `Welcome to lesson ${lessonIndex + 1}${isSpeakableHeading(title) ? `: ${title}` : ''}`;
+  dialogue.addTurn('framing', `${formatSentence(welcome)} I'm ${HOST_NAMES.hostA}.`);
+  const subjects = topics.map(removeParentheticals).filter(isSpeakableHeading);
+  const agenda = wordAgenda(subjects.map((subject) => phraseBook.matchCase(subject)));
+  dialogue.addTurn('framing', `And I'm ${HOST_NAMES.hostB}. ${agenda}`);
 }
 
-function swapRoles(dialogue: Dialogue, [exchange]: Exchange[], phraseBook: PhraseBook): void {
-  if (exchange?.prompt === undefined) return;
-  exchange.prompt = `${phraseBook.takePhrase(ROLE_SWAPS, dialogue.nextHostName)} ${exchange.prompt}`;
+function wordAgenda(subjects: string[]): string {
+  if (subjects.length === 0) return "We'll go through the key points one at a time.";
+  const fitsInSeries = subjects.every((subject) => isNounPhrase(subject) && !subject.includes(' and '));
+  return fitsInSeries
+    ? `We'll cover ${formatSeries(subjects)}.`
+    : formatSentence(`Here's what we'll cover: ${subjects.join('; ').replaceAll('?', '')}`);
+}
+
+/** The host who has just answered asks the next question. */
+function swapRoles(dialogue: Dialogue, exchange: Exchange, phraseBook: PhraseBook): Exchange {
+  if (exchange.prompt === undefined) return exchange;
+  const handover = phraseBook.takePhrase(ROLE_SWAPS, dialogue.nextHostName);
   dialogue.switchSpeaker();
+  return { ...exchange, prompt: `${handover} ${exchange.prompt}` };
 }
 
-function addExchange(dialogue: Dialogue, { prompt, facts }: Exchange): void {
+function addExchange(dialogue: Dialogue, { prompt, reply, facts }: Exchange): void {
   if (prompt !== undefined) dialogue.addTurn(prompt.endsWith('?') ? 'question' : 'framing', prompt);
-  dialogue.addTurn('fact', facts.map(getReplyText).join(' '), facts);
+  dialogue.addTurn('fact', reply, facts);
 }
 
-function addRecallCheck(dialogue: Dialogue, facts: Fact[], phraseBook: PhraseBook): void {
-  const check = createRecallCheck(facts);
-  if (!check) return;
-  dialogue.addTurn(
-    'question',
-    `${phraseBook.takePhrase(LISTENER_PROMPTS)} ${check.question}`,
-    [],
-    RECALL_PAUSE_SEC,
-  );
-  dialogue.addTurn('answer', check.answer, [check.fact]);
+/** Prefers facts of this part that were not heard a moment ago and will not be heard again as takeaways. */
+function listRecallCandidates(
+  dialogue: Dialogue,
+  part: Exchange[],
+  checkedFacts: Fact[],
+  takeaways: Fact[],
+): Fact[] {
+  const taughtFacts = [...dialogue.turnIndexByFact.keys()];
+  const earlierFacts = part.slice(0, -1).flatMap((exchange) => exchange.facts);
+  const pools = [difference(earlierFacts, takeaways), difference(taughtFacts, checkedFacts)];
+  return pools.find((pool) => pool.length > 0) ?? taughtFacts;
 }
 
 function addClosing(dialogue: Dialogue, takeaways: Fact[], phraseBook: PhraseBook): void {
   dialogue.addTurn('framing', phraseBook.takePhrase(TAKEAWAY_INTRODUCTIONS) ?? '');
-  for (const fact of takeaways) dialogue.addTurn('recap', addTopic(fact.text, fact), [fact]);
-  dialogue.addTurn('framing', "That's the lesson. The quiz is waiting whenever your hands are free.");
+  for (const fact of takeaways) dialogue.addTurn('recap', addTopic(fact.text, fact, phraseBook), [fact]);
+  dialogue.addTurn('framing', phraseBook.takePhrase(SIGN_OFFS) ?? '');
 }

@@ -1,0 +1,61 @@
+import { hasSentenceEnd } from '../../../extraction/prose/sentences.ts';
+import { parseClause } from '../language/parseClause.ts';
+import { isSentence } from '../language/phraseShape.ts';
+import { splitSentences } from '../language/splitSentences.ts';
+import { countWords, trimPunctuation } from '../language/words.ts';
+import type { TextNode } from './buildPassages.ts';
+import { dependsOnContext } from './dependsOnContext.ts';
+import { isSpeakable } from './findRejectionReason.ts';
+import { splitLabel } from './splitLabel.ts';
+
+const MAX_SUBHEADING_WORD_COUNT = 12;
+/** A shorter instruction in notes, such as "hold if HR < 60", leaves its object to the heading. */
+const MIN_INSTRUCTION_WORD_COUNT = 12;
+const LIST_ANNOUNCEMENT =
+  /(?::|…|\.{3})$|\b(?:the following|as follows)\b|\b(?:includes?|including|such as|are|to|by|of|for|with|if|when|that|you|must|should|may)$/i;
+
+export function announcesList(sentence: string): boolean {
+  return LIST_ANNOUNCEMENT.test(sentence);
+}
+
+/** True for a parent item that only names the subject of its children, such as "Naming convention". */
+export function isSubheading(text: string): boolean {
+  const phrase = trimPunctuation(text);
+  return (
+    countWords(phrase) <= MAX_SUBHEADING_WORD_COUNT &&
+    isSpeakable(phrase) &&
+    !announcesList(phrase) &&
+    !/^(?:if|when|to|for) /i.test(phrase) &&
+    !dependsOnContext(phrase) &&
+    !parseClause(phrase)?.predicate
+  );
+}
+
+export function hasLabel({ block }: TextNode): boolean {
+  return splitLabel(block).label !== '';
+}
+
+export function isDependent({ block }: TextNode): boolean {
+  return dependsOnContext(splitSentences(splitLabel(block).body)[0] ?? '');
+}
+
+/** True for a list item that needs neither its heading nor the item before it. */
+export function isSelfContained(node: TextNode): boolean {
+  if (hasLabel(node)) return true;
+  if (isDependent(node)) return false;
+  if (node.children.length > 0) return true;
+  const [sentence = ''] = splitSentences(splitLabel(node.block).body);
+  const isLong = countWords(sentence) >= MIN_INSTRUCTION_WORD_COUNT;
+  if (hasSentenceEnd(sentence)) return isSentence(sentence);
+  return isSentence(sentence) && (isLong || parseClause(sentence)?.subject !== '');
+}
+
+/** Each self-contained item is a run of its own, and consecutive other items share one. */
+export function splitIntoRuns(nodes: TextNode[]): TextNode[][] {
+  const runs: TextNode[][] = [[]];
+  for (const node of nodes) {
+    if (isSelfContained(node)) runs.push([node], []);
+    else runs.at(-1)?.push(node);
+  }
+  return runs.filter((run) => run.length > 0);
+}

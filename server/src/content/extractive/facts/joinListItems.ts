@@ -1,0 +1,55 @@
+import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { countWords, formatSentence, formatSeries, trimPunctuation } from '../language/words.ts';
+
+export interface ListItem {
+  /** Without final punctuation. */
+  text: string;
+  blockIndexes: number[];
+  isOrdered: boolean;
+  isSentence: boolean;
+}
+
+const MAX_SERIES_ITEM_WORD_COUNT = 8;
+const OWN_SEPARATOR = /^(?:and|or|must|can)\b|\b(?:and|or)$|[:,;] /i;
+const TRAILING_CONJUNCTION = /[,;]? (and\/or|and|or)$/i;
+// After such a lead-in the items may be alternatives, so an added "and" could change the rule.
+const CONDITIONAL_LEAD_IN =
+  /\b(?:if|when|unless|either|any of|one of|one or more|not|never|may be|can be)\b/i;
+const SEQUENCE_LEAD_IN = /\b(?:steps|process|procedure|order|sequence|phases|stages)\b/i;
+
+/** Joins items as numbered steps, sentences, a series with "and", or else with semicolons alone. */
+export function joinListItems(leadIn: string, items: ListItem[]): string {
+  const texts = items.map((item) => decapitalizeSentence(item.text));
+  if (items.length > 1 && items.every((item) => item.isOrdered) && SEQUENCE_LEAD_IN.test(leadIn)) {
+    return joinSentences(
+      texts.map((text, index) => `${nameStep(index, texts.length)}, ${trimConjunction(text)}`),
+    );
+  }
+  if (CONDITIONAL_LEAD_IN.test(leadIn)) return joinWithSemicolons(texts);
+  if (items.every((item) => item.isSentence)) return joinSentences(texts);
+  const isSeries = texts.every(
+    (text) => countWords(text) <= MAX_SERIES_ITEM_WORD_COUNT && !OWN_SEPARATOR.test(text),
+  );
+  return isSeries ? formatSeries(texts) : joinWithSemicolons(texts);
+}
+
+export function trimConjunction(text: string): string {
+  return text.replace(TRAILING_CONJUNCTION, '');
+}
+
+function nameStep(index: number, stepCount: number): string {
+  if (index === 0) return 'first';
+  if (index === stepCount - 1) return 'finally';
+  return index % 2 === 1 ? 'next' : 'then';
+}
+
+function joinSentences(texts: string[]): string {
+  return trimPunctuation(decapitalizeSentence(texts.map(formatSentence).join(' ')));
+}
+
+function joinWithSemicolons(texts: string[]): string {
+  const terminated = texts.map((text) =>
+    TRAILING_CONJUNCTION.test(text) ? text.replace(TRAILING_CONJUNCTION, '; $1') : `${text};`,
+  );
+  return trimConjunction(trimPunctuation(terminated.join(' ')));
+}

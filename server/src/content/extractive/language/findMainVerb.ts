@@ -1,0 +1,100 @@
+import type { Token } from './tagTokens.ts';
+import {
+  AMBIGUOUS_VERBS,
+  createWordSet,
+  IMPERATIVE_VERBS,
+  isPluralNoun,
+  NOUN_TAGS,
+  SUBORDINATORS,
+} from './vocabulary.ts';
+
+const NON_SUBJECT_TAGS = createWordSet('SCONJ ADP PART CCONJ AUX');
+const TAGS_BEFORE_NON_FINITE_VERB = createWordSet('AUX PART CCONJ');
+const TAGS_BEFORE_MODIFIER = createWordSet('DET ADP');
+const TAGS_AFTER_NOUN = createWordSet('AUX VERB PUNCT CCONJ PRON');
+const OBJECT_START_TAGS = createWordSet('DET PRON NOUN PROPN ADJ NUM SCONJ');
+const CLAUSE_SUBJECT_WORDS = createWordSet('a an the it you we they');
+const NON_FINITE_FORM = /^(?:be|been|\w{2,}ing|given|taken|known|shown|written|chosen|driven|done|seen)$/i;
+const YEAR = /^(?:1\d|20)\d\ds?$/;
+const PERSONAL_SUBJECT = /^(?:\p{Lu}\p{Ll}+|we|he|she|they)$/u;
+
+export function findImperativeVerb(tokens: Token[]): number | undefined {
+  const index = tokens[0]?.pos === 'ADV' && !SUBORDINATORS.has(tokens[0].lemma) ? 1 : 0;
+  const [verb, next] = [tokens[index], tokens[index + 1]];
+  if (!verb || !next || !IMPERATIVE_VERBS.has(verb.text.toLowerCase())) return undefined;
+  if (next.lemma === 'of' || next.text === '-' || next.text === ';') return undefined;
+  // In "Test results are confidential" and "Use cases: backups" the first word is part of a noun phrase.
+  const afterNouns = tokens.slice(index + 1).find(({ pos }) => !NOUN_TAGS.has(pos));
+  const isNounPhrase =
+    afterNouns && (afterNouns.text === ':' || (isVerbForm(afterNouns) && !isPastForm(afterNouns)));
+  return isNounPhrase ? undefined : index;
+}
+
+/** Each subordinate clause inside the subject takes one verb for itself. */
+export function findFiniteVerb(tokens: Token[]): number | undefined {
+  if (NON_SUBJECT_TAGS.has(tokens[0]?.pos ?? '')) return undefined;
+  let openClauseCount = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (token.text === ':' || token.text === ';') return undefined;
+    if (opensClause(token, tokens[index - 1])) openClauseCount++;
+    if (!isFiniteVerb(tokens, index)) continue;
+    if (openClauseCount === 0) return index;
+    openClauseCount--;
+  }
+  return undefined;
+}
+
+export function isPastForm({ pos, text, lemma }: Token): boolean {
+  if (pos === 'AUX') return ['was', 'were', 'had', 'did'].includes(text);
+  return pos === 'VERB' && text.toLowerCase() !== lemma && !text.endsWith('s');
+}
+
+/** A relative clause may omit its "that": "the time it takes". */
+function opensClause(token: Token, previous: Token | undefined): boolean {
+  if (!previous) return false;
+  return SUBORDINATORS.has(token.lemma) || (previous.pos === 'NOUN' && CLAUSE_SUBJECT_WORDS.has(token.text));
+}
+
+function isFiniteVerb(tokens: Token[], index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (!token || !(isVerbForm(token) || AMBIGUOUS_VERBS.has(token.text))) return false;
+  const previous = tokens.slice(0, index).findLast(({ pos }) => pos !== 'ADV');
+  if (!previous || previous.text === '-' || next?.text === '-') return false;
+  if (!isVerbForm(token)) return isMistaggedVerb(previous, token, tokens.slice(index + 1));
+  if (TAGS_BEFORE_NON_FINITE_VERB.has(previous.pos)) return false;
+  if (token.pos === 'AUX') return true;
+  if (index > 1 && (TAGS_BEFORE_MODIFIER.has(previous.pos) || previous.text === 'for')) return false;
+  return next?.pos !== 'AUX' && !(isPastForm(token) && isParticiple(tokens, index));
+}
+
+function isVerbForm({ pos, text }: Token): boolean {
+  return (pos === 'VERB' || pos === 'AUX') && !NON_FINITE_FORM.test(text);
+}
+
+/** "Warfarin blocks vitamin K": a word that can be a verb, agrees with the noun before it and has no rival. */
+function isMistaggedVerb(previous: Token, token: Token, following: Token[]): boolean {
+  const [next] = following;
+  if (!next || !NOUN_TAGS.has(previous.pos) || next.lemma === 'of' || TAGS_AFTER_NOUN.has(next.pos))
+    return false;
+  const agreesWithSubject = isPluralNoun(previous.text) !== token.text.endsWith('s');
+  return agreesWithSubject && !hasVerbInSameClause(following);
+}
+
+/** "Data stored on tape is encrypted" and "A device designed to block noise" have no past tense. */
+function isParticiple(tokens: Token[], index: number): boolean {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  if (previous?.pos === 'DET' || hasVerbInSameClause(tokens.slice(index + 1))) return true;
+  const hasPersonalSubject = previous?.pos !== 'NOUN' && PERSONAL_SUBJECT.test(previous?.text ?? '');
+  const isNarrative = hasPersonalSubject || tokens.some(({ text }) => YEAR.test(text));
+  return next?.text === 'by' || !(isNarrative || OBJECT_START_TAGS.has(next?.pos ?? ''));
+}
+
+function hasVerbInSameClause(tokens: Token[]): boolean {
+  const isClearVerb = (token: Token): boolean =>
+    isVerbForm(token) && (token.pos === 'AUX' || token.text.endsWith('s'));
+  const verbIndex = tokens.findIndex(isClearVerb);
+  if (verbIndex === -1 || tokens[verbIndex - 1]?.pos === 'CCONJ') return false;
+  return !tokens
+    .slice(0, verbIndex)
+    .some(({ lemma }) => SUBORDINATORS.has(lemma) || lemma === ',' || lemma === ';');
+}

@@ -1,0 +1,92 @@
+import type { Fact } from '../facts/types.ts';
+import { mentionsTopic } from '../language/mentionsTopic.ts';
+import { isNounPhrase } from '../language/phraseShape.ts';
+import { formatSentence, removeParentheticals } from '../language/words.ts';
+import { askAboutFact } from '../questions/askAboutFact.ts';
+import { findNamedSubject } from '../questions/findNamedSubject.ts';
+import { describeTopic, getFactName } from './describeTopic.ts';
+import type { TopicChange } from './findTopicChange.ts';
+import type { PhraseBook } from './PhraseBook.ts';
+import * as phrases from './phrases.ts';
+
+/** Words the asking host's turns for one lesson, and never repeats a question. */
+export class Interviewer {
+  private readonly usedKeys = new Set<string>();
+
+  constructor(private readonly phraseBook: PhraseBook) {}
+
+  /** Returns a question made from the fact's own words, or one about the term that it explains. */
+  askSpecificQuestion(fact: Fact, previous: Fact | undefined): string | undefined {
+    const question = askAboutFact(fact).find(
+      ({ technique, text }) => technique === 'keyed' || this.claim(text),
+    );
+    if (question?.term && previous?.kind === 'definition') {
+      return this.fillTemplate(phrases.DEFINITION_QUESTIONS, question.term) ?? question.text;
+    }
+    const name = getFactName(fact);
+    if (question || name === undefined || !isNounPhrase(name) || !this.claim(name)) return question?.text;
+    return this.fillTemplate(phrases.TERM_QUESTIONS, removeParentheticals(name));
+  }
+
+  /** Returns an open question about the fact's grammatical subject. */
+  askAboutSubject(fact: Fact): string | undefined {
+    const subject = findNamedSubject(fact.text);
+    if (!subject) return undefined;
+    return this.fillTemplate(
+      this.claim(subject) ? phrases.TOPIC_QUESTIONS : phrases.FOLLOW_UP_QUESTIONS,
+      subject,
+    );
+  }
+
+  askFollowUp(fact: Fact): string | undefined {
+    const topic = describeTopic(fact.headingPath);
+    const question = topic && isNounPhrase(topic) && this.fillTemplate(phrases.FOLLOW_UP_QUESTIONS, topic);
+    return question || this.phraseBook.takePhrase(phrases.CONTINUATION_QUESTIONS);
+  }
+
+  askForMoreItems(): string | undefined {
+    return this.phraseBook.takePhrase(phrases.LIST_CONTINUATION_QUESTIONS);
+  }
+
+  /** Announces a topic, unless `question` already names it, and asks about it when there is no `question`. */
+  openTopic({ kind, topic, parent }: TopicChange, question: string | undefined): string {
+    const parentTransition =
+      parent && this.announce(kind === 'first' ? phrases.FIRST_TOPIC : phrases.NEXT_TOPIC, parent);
+    const topicQuestion = question ?? this.askAboutTopic(topic);
+    if (topicQuestion && mentionsTopic(topicQuestion, topic))
+      return joinSentences(parentTransition, topicQuestion);
+    const templates = {
+      first: phrases.FIRST_TOPIC,
+      next: phrases.NEXT_TOPIC,
+      resumed: phrases.RESUMED_TOPIC,
+    }[kind];
+    const transition = this.announce(parent ? phrases.FIRST_SUBTOPIC : templates, topic);
+    return joinSentences(parentTransition, transition, topicQuestion);
+  }
+
+  private askAboutTopic(topic: string): string | undefined {
+    const isNew = this.claim(topic);
+    if (topic.endsWith('?')) return isNew ? topic : undefined;
+    if (!isNounPhrase(topic)) return this.phraseBook.takePhrase(phrases.OPENING_QUESTIONS);
+    return this.fillTemplate(isNew ? phrases.TOPIC_QUESTIONS : phrases.FOLLOW_UP_QUESTIONS, topic);
+  }
+
+  private announce(templates: string[], topic: string): string {
+    return formatSentence(this.fillTemplate(templates, topic) ?? topic);
+  }
+
+  private fillTemplate(templates: string[], subject: string): string | undefined {
+    return this.phraseBook.takePhrase(templates, this.phraseBook.matchCase(subject));
+  }
+
+  /** Returns false when `text` has been used before. */
+  private claim(text: string): boolean {
+    const isNew = !this.usedKeys.has(text.toLowerCase());
+    this.usedKeys.add(text.toLowerCase());
+    return isNew;
+  }
+}
+
+function joinSentences(...sentences: (string | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
