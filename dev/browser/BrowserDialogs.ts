@@ -10,7 +10,7 @@ function createTextElement(tagName: string, textContent: string): HTMLElement {
 }
 
 /** Resolves to the label of the button that was pressed, or to an empty string after Escape. */
-function showDialog({ title, message }: DialogMessage, buttonLabels: string[]): Promise<string> {
+export function showDialog({ title, message }: DialogMessage, buttonLabels: string[]): Promise<string> {
   const dialog = Object.assign(document.createElement('dialog'), { role: 'alertdialog', ariaLabel: title });
   dialog.style.cssText = DIALOG_STYLE;
   dialog.append(createTextElement('strong', title), createTextElement('p', message));

@@ -1,5 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
+import { BillingError } from '@/dependencies/Billing';
 import type { ErrorReporter } from '@/dependencies/ErrorReporter';
 import type { Connectivity } from '@/services/connectivity/Connectivity';
 
@@ -21,7 +22,7 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 
 export function createQueryClient({ connectivity, errorReporter }: QueryClientOptions): QueryClient {
   function reportUnexpectedError(error: Error): void {
-    if (!isRequestError(error)) {
+    if (!isRequestError(error) && !(error instanceof BillingError)) {
       errorReporter.captureError(error);
     }
   }

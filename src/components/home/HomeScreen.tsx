@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useAccount } from '@/data/account';
 import { useCourses } from '@/data/courses';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
@@ -14,6 +15,7 @@ import { HomeSkeleton } from './HomeSkeleton';
 
 export function HomeScreen(): ReactElement {
   const { data: courses, error, refetch } = useCourses();
+  const { data: account } = useAccount();
   const isOffline = useIsOffline();
 
   if (courses === undefined) {
@@ -32,10 +34,13 @@ export function HomeScreen(): ReactElement {
   const newCourseButton = courses.length > 0 && (
     <Button pill icon="plus" label="New course" {...createAction} />
   );
+  const offer = account?.user.freeLessonUsed
+    ? 'Two hosts will teach it to you.'
+    : 'Your first lesson and its quiz are free.';
   const emptyState = (
     <EmptyState
       title="Turn reading into listening"
-      message="Add a PDF, your notes or an article, and two hosts will teach it to you."
+      message={`Add a PDF, your notes or an article. ${offer}`}
       action={{ label: 'Create your first course', ...createAction }}
     />
   );

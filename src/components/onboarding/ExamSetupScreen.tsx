@@ -36,7 +36,7 @@ export function ExamSetupScreen(): ReactElement {
     <Screen header={<ScreenHeader />} footer={footer}>
       <OnboardingHeading
         stepNumber={2}
-        title="Have an exam coming up?"
+        title="When is your exam?"
         message="A date gives you a countdown and a daily target. You can also add it later, in Plan."
       />
       <TextField

@@ -11,7 +11,7 @@ export function ReminderPermissionCard(): ReactElement {
 
   const rowsByPermission = {
     undetermined: {
-      subtitle: 'One nudge a day, with what’s due.',
+      subtitle: 'See what’s due each day.',
       trailing: (
         <Button
           pill

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
@@ -6,14 +7,20 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { useDependencies } from '@/dependencies/DependenciesContext';
 
-/** Replaces the root navigator, whose state is lost with it, so `retry` starts again from the first route. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error }: ErrorBoundaryProps): ReactElement {
   const { errorReporter } = useDependencies();
+  const navigation = useNavigation();
+  const rootRoute = useRoute();
 
   useEffect(() => {
     hideSplashScreen();
     errorReporter.captureError(error);
   }, [error, errorReporter]);
+
+  // The boundary's `retry` would render the failing route again. A new root route has no navigation state.
+  function restartNavigation(): void {
+    navigation.dispatch(StackActions.replace(rootRoute.name));
+  }
 
   return (
     <Screen>
@@ -21,7 +28,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         title="Something went wrong"
         message="Your courses, downloads and progress are safe."
         retryLabel="Back to Home"
-        onRetry={retry}
+        onRetry={restartNavigation}
       />
     </Screen>
   );

@@ -20,6 +20,7 @@ export class Session {
   private readonly storedUser = new StoredValue('session', sessionUserSchema);
   private readonly userServices: UserService[] = [];
   private token: string | null = null;
+  private serviceStartup = Promise.resolve();
 
   constructor(private readonly dependencies: Pick<AppDependencies, 'errorReporter' | 'tokenStore'>) {}
 
@@ -86,12 +87,15 @@ export class Session {
 
   private async activate(token: string, user: SessionUser): Promise<void> {
     this.token = token;
-    await this.runEach(this.userServices, (service) => service.start(user.userId));
+    this.serviceStartup = this.runEach(this.userServices, (service) => service.start(user.userId));
+    await this.serviceStartup;
     this.setState({ status: 'signedIn', ...user });
   }
 
   private async deactivate(status: 'signedOut' | 'expired'): Promise<void> {
     this.token = null;
+    // One service's first request can receive a 401 before the next service has started.
+    await this.serviceStartup;
     await this.runEach([...this.userServices].reverse(), (service) => service.stop());
     this.setState({ status });
     await this.dependencies.tokenStore.deleteToken();
