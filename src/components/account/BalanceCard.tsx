@@ -40,7 +40,7 @@ export function BalanceCard({ account }: { account: Account }): ReactElement {
         <BalanceSplit balance={balance} />
         {balance.reservedCredits > 0 && (
           <Text variant="caption">
-            {formatNumber(balance.reservedCredits)} of these reserved for lessons being made
+            {formatNumber(balance.reservedCredits)} of these reserved for new lessons
           </Text>
         )}
         <Text variant="caption">{getBalanceNote(account, new Date())}</Text>

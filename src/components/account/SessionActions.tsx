@@ -37,7 +37,7 @@ export function SessionActions({ account }: { account: Account | undefined }): R
       <ListRow
         icon="logout"
         title="Sign out"
-        value={account?.user.email}
+        subtitle={account?.user.email}
         loading={signOut.isPending}
         onPress={confirmSignOut}
       />

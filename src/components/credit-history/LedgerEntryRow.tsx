@@ -1,11 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { LedgerEntry } from '@/data/types';
+import type { Tone } from '@/theme/colors';
 import { formatNumber, joinDetails } from '@/utils/format';
 import { formatDate } from '@/utils/formatDate';
+
+const ENTRY_ICONS: Record<LedgerEntry['type'], { icon: IconName; tone: Tone }> = {
+  grant: { icon: 'calendar-star', tone: 'success' },
+  purchase: { icon: 'plus', tone: 'success' },
+  reserve: { icon: 'timer-sand', tone: 'primary' },
+  settle: { icon: 'headphones', tone: 'neutral' },
+  release: { icon: 'arrow-u-left-top', tone: 'success' },
+  expireRollover: { icon: 'calendar-remove-outline', tone: 'warning' },
+};
 
 function getEntryTitle({ type, courseTitle }: LedgerEntry): string {
   const course = courseTitle ?? 'a deleted course';
@@ -22,7 +34,7 @@ function getEntryTitle({ type, courseTitle }: LedgerEntry): string {
 
 interface LedgerEntryRowProps {
   entry: LedgerEntry;
-  /** Shows the title on one line, without the date. */
+  /** Shows the title on one line, without the icon and the date. */
   compact?: boolean;
 }
 
@@ -33,7 +45,8 @@ export function LedgerEntryRow({ entry, compact }: LedgerEntryRowProps): ReactEl
   const magnitude = formatNumber(Math.abs(entry.amount));
 
   return (
-    <Row accessible gap="lg">
+    <Row accessible gap="md">
+      {!compact && <IconTile {...ENTRY_ICONS[entry.type]} size={40} />}
       <View style={styles.description}>
         <Text numberOfLines={compact ? 1 : 3}>{getEntryTitle(entry)}</Text>
         {!compact && (

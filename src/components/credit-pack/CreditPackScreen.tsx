@@ -20,9 +20,9 @@ import { BUTTON_HEIGHT } from '@/theme/tokens';
 import { formatCount } from '@/utils/format';
 
 const BENEFITS = [
-  'One payment, and they never expire',
-  'Used after your subscription credits',
-  'Yours to spend whenever Pro is active',
+  'One payment, no expiry date',
+  'Used after your Pro credits',
+  'Spend them while Pro is active',
 ];
 
 export function CreditPackScreen(): ReactElement {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LessonBadge } from '@/components/course/LessonBadge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Lesson } from '@/data/types';
@@ -32,23 +33,30 @@ export function OutlineLessonCard({ lesson, action }: OutlineLessonCardProps): R
           </Text>
         </View>
         <View style={styles.titles}>
-          <Text variant="row">{lesson.title}</Text>
-          {lesson.topics.length > 0 && (
-            <Text variant="caption" color="textSecondary" numberOfLines={isExpanded ? undefined : 2}>
+          <Row style={styles.line}>
+            <Text variant="row" style={styles.lineText}>
+              {lesson.title}
+            </Text>
+            <Text variant="caption" color="textSecondary" style={styles.minutes}>
+              {formatMinutes(lesson.estMinutes)}
+            </Text>
+          </Row>
+          <Row gap="xs" style={styles.line}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={isExpanded ? undefined : 2}
+              style={styles.lineText}
+            >
               {joinDetails(lesson.topics)}
             </Text>
-          )}
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />
+          </Row>
           {!action && lesson.state !== 'outlined' && (
             <View style={styles.badge}>
               <LessonBadge status={lesson.state} />
             </View>
           )}
-        </View>
-        <View style={styles.trailing}>
-          <Text variant="caption" color="textSecondary">
-            {formatMinutes(lesson.estMinutes)}
-          </Text>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />
         </View>
       </Touchable>
       {isExpanded && <LessonDetails lesson={lesson} />}
@@ -62,5 +70,7 @@ const styles = StyleSheet.create({
   number: { alignItems: 'center', minWidth: 28, padding: spacing.xs, borderRadius: radius.pill },
   titles: { flex: 1, gap: 2, paddingTop: 2 },
   badge: { alignSelf: 'flex-start', paddingTop: spacing.xs },
-  trailing: { alignItems: 'flex-end', paddingTop: spacing.xs },
+  line: { alignItems: 'flex-start' },
+  lineText: { flex: 1 },
+  minutes: { paddingTop: 2 },
 });

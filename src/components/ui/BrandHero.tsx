@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 import { CourseArtwork } from './CourseArtwork';
 import { Text } from './Text';
+
+/** On a shorter phone the artwork would push the screen's content out of view. */
+const MIN_WINDOW_HEIGHT_WITH_ARTWORK = 700;
 
 interface BrandHeroProps {
   title: string;
@@ -12,9 +15,11 @@ interface BrandHeroProps {
 }
 
 export function BrandHero({ title, subtitle }: BrandHeroProps): ReactElement {
+  const { height } = useWindowDimensions();
+
   return (
     <View style={styles.hero}>
-      <CourseArtwork width={150} color="primary" />
+      {height >= MIN_WINDOW_HEIGHT_WITH_ARTWORK && <CourseArtwork width={150} color="primary" />}
       <Text role="heading" variant="title" centered>
         {title}
       </Text>

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '@/theme/colors';
@@ -10,6 +10,9 @@ import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import { ScreenBannerContext } from './ScreenBannerContext';
+
+/** With larger text a pinned footer would cover most of a small phone, so it scrolls with the body. */
+const MAX_FONT_SCALE_WITH_PINNED_FOOTER = 1.5;
 
 interface ScreenProps {
   children: ReactNode;
@@ -36,6 +39,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const { fontScale } = useWindowDimensions();
+  const isFooterPinned = !scrollable || fontScale <= MAX_FONT_SCALE_WITH_PINNED_FOOTER;
 
   return (
     <View
@@ -58,11 +63,12 @@ export function Screen({
             contentContainerStyle={screenContentStyle}
           >
             {children}
+            {!isFooterPinned && footer}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {isFooterPinned && footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
