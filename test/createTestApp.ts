@@ -2,6 +2,7 @@ import { createAppServices } from '@/services/createAppServices';
 
 import { buildAccount } from './builders';
 import { createTestDependencies } from './createTestDependencies';
+import { buildStudyChanges } from './studyBuilders';
 
 export type TestApp = ReturnType<typeof createTestApp>;
 
@@ -11,6 +12,7 @@ export function createTestApp({ isSignedIn = true, isOnboarded = true } = {}) {
   dependencies.api.setResponse('GET /health', {});
   dependencies.api.setResponse('GET /account', buildAccount());
   dependencies.api.setResponse('GET /courses', { courses: [] });
+  dependencies.api.setResponse('POST /study/sync', buildStudyChanges());
 
   const app = { ...dependencies, services: createAppServices(dependencies), start, restart };
 

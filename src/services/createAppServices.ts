@@ -11,6 +11,8 @@ import type { AppDependencies } from '@/dependencies/AppDependencies';
 import { Connectivity } from './connectivity/Connectivity';
 import { PurchaseService } from './purchases/PurchaseService';
 import { Session } from './session/Session';
+import { StudyStore } from './study/StudyStore';
+import { StudySync } from './sync/StudySync';
 
 /** The objects that outlive every screen. Components reach them with `useServices`. */
 export interface AppServices {
@@ -19,6 +21,8 @@ export interface AppServices {
   purchases: PurchaseService;
   queryClient: QueryClient;
   session: Session;
+  study: StudyStore;
+  studySync: StudySync;
   /** Reads the network state and restores the stored session, which starts its user services. */
   start(): Promise<void>;
 }
@@ -37,10 +41,15 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   session.addUserService(purchases);
   invalidateCreditsOnJobProgress(queryClient);
 
+  const study = new StudyStore();
+  const studySync = new StudySync({ ...dependencies, api, connectivity, queryClient, study });
+  session.addUserService(study);
+  session.addUserService(studySync);
+
   async function start(): Promise<void> {
     await connectivity.start().catch(dependencies.errorReporter.captureError);
     await session.restore();
   }
 
-  return { api, connectivity, purchases, queryClient, session, start };
+  return { api, connectivity, purchases, queryClient, session, study, studySync, start };
 }
