@@ -15,16 +15,27 @@ interface SourcePassageButtonProps {
   documentId: string;
   /** The caller supplies the text, so the sheet needs no request and works offline. */
   passage: Passage;
+  /** The sheet closes if this component unmounts, so a list can use this to keep it mounted. */
+  onSheetVisibleChange?: (isVisible: boolean) => void;
 }
 
-export function SourcePassageButton({ documentId, passage }: SourcePassageButtonProps): ReactElement {
+export function SourcePassageButton({
+  documentId,
+  passage,
+  onSheetVisibleChange,
+}: SourcePassageButtonProps): ReactElement {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { blockIndex, pageNumber, text } = passage;
 
+  function changeSheetVisibility(isVisible: boolean): void {
+    setIsSheetVisible(isVisible);
+    onSheetVisibleChange?.(isVisible);
+  }
+
   function openSource(): void {
-    setIsSheetVisible(false);
+    changeSheetVisibility(false);
     const position = pageNumber === null ? { blockIndex } : { pageNumber };
     router.push({ pathname: '/documents/[documentId]/source', params: { documentId, ...position } });
   }
@@ -50,12 +61,12 @@ export function SourcePassageButton({ documentId, passage }: SourcePassageButton
       <Chip
         icon="file-document-outline"
         label={pageNumber === null ? 'Source' : `Page ${pageNumber}`}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => changeSheetVisibility(true)}
       />
       <Sheet
         visible={isSheetVisible}
         title="From your material"
-        onClose={() => setIsSheetVisible(false)}
+        onClose={() => changeSheetVisibility(false)}
         footer={footer}
       >
         <View style={[styles.quote, { borderColor: colors.primary }]}>
