@@ -1,15 +1,23 @@
 import { uniq } from 'es-toolkit';
-import { hasSimilarLength, isNamedIn, mayBeTrue, overlapsOption } from './guards/distractorGuards.ts';
-import type { Sentence } from './text/sentences.ts';
-import { DISTRACTOR_COUNT, type Proposal, type Technique } from './types.ts';
+import {
+  hasSimilarLength,
+  isNamedIn,
+  isOtherKind,
+  mayBeTrue,
+  mayBeVariant,
+  overlapsOption,
+} from './guards/distractorGuards.ts';
+import type { DocumentIndex } from './indexDocument.ts';
+import { DISTRACTOR_COUNT, TERM_TECHNIQUES, type Proposal, type Technique } from './types.ts';
 
 /** Alternatives further down the list are too unlike the answer. */
 const MAX_ALTERNATIVE_COUNT = 20;
 /** The alternatives of these techniques are wrong by construction. */
-const EXACT_TECHNIQUES: Technique[] = ['keyedQuestion', 'quantity', 'minimalPair'];
+const EXACT_TECHNIQUES: Technique[] = ['keyedQuestion', 'quantity', 'minimalPair', 'stepOrder'];
 /** These put another phrase into a sentence, which could leave the sentence true. */
 const SUBSTITUTING_TECHNIQUES: Technique[] = [
   'series',
+  'designation',
   'category',
   'siblingTerm',
   'subject',
@@ -18,28 +26,33 @@ const SUBSTITUTING_TECHNIQUES: Technique[] = [
 ];
 
 /** Returns the first three alternatives that pass the guards, or fewer. */
-export function chooseDistractors(proposal: Proposal, documentSentences: Sentence[]): string[] {
-  if (EXACT_TECHNIQUES.includes(proposal.technique))
-    return proposal.listAlternatives().slice(0, DISTRACTOR_COUNT);
+export function chooseDistractors(proposal: Proposal, document: DocumentIndex): string[] {
+  const alternatives = uniq(proposal.listAlternatives()).slice(0, MAX_ALTERNATIVE_COUNT);
+  if (EXACT_TECHNIQUES.includes(proposal.technique)) return alternatives.slice(0, DISTRACTOR_COUNT);
 
   const distractors: string[] = [];
-  for (const alternative of uniq(proposal.listAlternatives()).slice(0, MAX_ALTERNATIVE_COUNT)) {
-    if (distractors.length === DISTRACTOR_COUNT) break;
+  for (const alternative of alternatives) {
     const isDistinct = ![proposal.correctOption, ...distractors].some((option) =>
       overlapsOption(alternative, option),
     );
-    if (isDistinct && isPlausibleAndWrong(alternative, proposal, documentSentences))
+    if (isDistinct && isPlausible(alternative, proposal) && isWrong(alternative, proposal, document))
       distractors.push(alternative);
+    if (distractors.length === DISTRACTOR_COUNT) break;
   }
   return distractors;
 }
 
-function isPlausibleAndWrong(
+function isPlausible(alternative: string, { technique, prompt, correctOption }: Proposal): boolean {
+  if (TERM_TECHNIQUES.includes(technique) && isOtherKind(alternative, correctOption)) return false;
+  return hasSimilarLength(alternative, correctOption) && !isNamedIn(prompt, alternative);
+}
+
+function isWrong(
   alternative: string,
-  proposal: Proposal,
-  documentSentences: Sentence[],
+  { technique, prompt, correctOption }: Proposal,
+  document: DocumentIndex,
 ): boolean {
-  const { technique, prompt, correctOption } = proposal;
-  if (!hasSimilarLength(alternative, correctOption) || isNamedIn(prompt, alternative)) return false;
-  return !SUBSTITUTING_TECHNIQUES.includes(technique) || !mayBeTrue(alternative, prompt, documentSentences);
+  if (TERM_TECHNIQUES.includes(technique) && mayBeVariant(alternative, correctOption, document.labelKeys))
+    return false;
+  return !SUBSTITUTING_TECHNIQUES.includes(technique) || !mayBeTrue(alternative, prompt, document.sentences);
 }

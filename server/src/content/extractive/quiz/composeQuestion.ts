@@ -1,5 +1,5 @@
 import { capitalizeSentence, trimPunctuation } from '../language/words.ts';
-import { abbreviatesAnswer, echoesAnswer, type Wording } from './guards/questionGuards.ts';
+import { revealsAnswer, type Wording } from './guards/questionGuards.ts';
 import { chooseIndefiniteArticle } from './text/articles.ts';
 import { listStems } from './text/stems.ts';
 import { addTopic } from './text/topic.ts';
@@ -7,12 +7,13 @@ import { BLANK, TERM_TECHNIQUES, type FactQuestion, type Proposal } from './type
 
 const MIN_DESCRIPTION_STEM_COUNT = 5;
 const MIN_SELF_CONTAINED_STEM_COUNT = 8;
+const ASIDE = / \((?:e\.g\.|i\.e\.)[^()_]*\)/g;
 const ARTICLE_AND_BLANK = new RegExp(String.raw`\b(?:an?|^An?) ${BLANK}`);
 
 /** `topics` are the headings that could scope the question, innermost first. */
 export function composeQuestion(proposal: Proposal, distractors: string[], topics: string[]): FactQuestion {
   const { technique, fact, conceptName, prompt, correctOption, explanation } = proposal;
-  const wording = moveArticleIntoOptions({ prompt, correctOption, distractors });
+  const wording = moveArticleIntoOptions({ prompt: prompt.replace(ASIDE, ''), correctOption, distractors });
   const promptTopic = listNeededTopics(proposal, topics).find(
     (topic) => !revealsAnswer({ ...wording, prompt: topic }),
   );
@@ -47,10 +48,6 @@ function moveArticleIntoOptions(wording: Wording): Wording {
     correctOption: addArticle(correctOption),
     distractors: distractors.map(addArticle),
   };
-}
-
-function revealsAnswer(wording: Wording): boolean {
-  return echoesAnswer(wording) || abbreviatesAnswer(wording);
 }
 
 function formatOption(option: string): string {

@@ -47,11 +47,10 @@ function* generateCandidates({ lessonFacts, documentFacts, blocks }: QuizRequest
 
   function* generateFairCandidates(proposals: Proposal[]): Generator<Candidate> {
     for (const proposal of rankBy(proposals, scoreProposal)) {
-      const distractors = chooseDistractors(proposal, document.sentences);
-      if (distractors.length < DISTRACTOR_COUNT) continue;
+      const distractors = chooseDistractors(proposal, document);
+      if (!isFair({ ...proposal, distractors })) continue;
       const question = composeQuestion(proposal, distractors, getTopics(proposal.fact));
-      if (isFair(question))
-        yield { question, score: scoreProposal(proposal) + scoreOptions(question, document) };
+      yield { question, score: scoreProposal(proposal) + scoreOptions(question, document) };
     }
   }
 

@@ -1,3 +1,4 @@
+import { countBy, uniq } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { listTermFamilies } from './blanks/termFamilies.ts';
 import { listGlossaryEntries, type GlossaryEntry } from './text/glossary.ts';
@@ -6,50 +7,78 @@ import { createPhraseKey } from './text/stems.ts';
 import { findNamedSubject, type Subject } from './text/subjects.ts';
 import { indexTerms, isVagueTerm, scoreProminence, type Term } from './text/terms.ts';
 
+export interface DocumentSubject extends Subject {
+  fact: Fact;
+  prominence: number;
+}
+
 /** What the techniques need from the text around a lesson, to find distractors and to check that they are false. */
 export interface DocumentIndex {
   facts: Fact[];
   sentences: Sentence[];
   glossary: GlossaryEntry[];
-  subjects: (Subject & { fact: Fact; prominence: number })[];
+  /** The phrase keys of the headings and the defined terms. */
+  labelKeys: Set<string>;
+  /** The stems that so many sentences use that they tell none apart. */
+  commonStems: Set<string>;
   termsByKey: Map<string, Term>;
+  distractorSubjects: DocumentSubject[];
   distractorTerms: Term[];
   termsByFamily: Map<string, Term[]>;
 }
 
 /** A document with fewer established terms than this needs all its phrases as distractors. */
 const MIN_ESTABLISHED_TERM_COUNT = 30;
+const MAX_DISTINCTIVE_SENTENCE_COUNT = 4;
 
 export function indexDocument(facts: Fact[]): DocumentIndex {
   const sentences = facts.flatMap(listSentences);
-  const termsByKey = indexTerms(sentences);
-  const distractorTerms = listDistractorTerms([...termsByKey.values()]);
-  const subjects = sentences.flatMap(({ text, fact }) => {
-    const subject = findNamedSubject(text);
-    return subject
-      ? { ...subject, fact, prominence: scoreProminence(termsByKey.get(createPhraseKey(subject.name))) }
-      : [];
-  });
+  const glossary = listGlossaryEntries(facts);
+  const labels = [...facts.flatMap(({ headingPath }) => headingPath), ...glossary.map(({ term }) => term)];
+  const labelKeys = new Set(labels.map(createPhraseKey));
+  const termsByKey = indexTerms(sentences, labelKeys);
+
+  const terms = [...termsByKey.values()].filter((term) => !isVagueTerm(term));
+  const establishedTerms = terms.filter(isEstablishedTerm);
+  const isShort = establishedTerms.length < MIN_ESTABLISHED_TERM_COUNT;
+  const distractorTerms = isShort ? terms : establishedTerms;
   return {
     facts,
     sentences,
-    glossary: listGlossaryEntries(facts),
-    subjects,
+    glossary,
+    labelKeys,
+    commonStems: findCommonStems(sentences),
     termsByKey,
+    distractorSubjects: listSubjects(sentences, termsByKey).filter(
+      ({ prominence }) => isShort || prominence >= 0,
+    ),
     distractorTerms,
     termsByFamily: groupByFamily(distractorTerms),
   };
 }
 
-function listDistractorTerms(terms: Term[]): Term[] {
-  const specificTerms = terms.filter((term) => !isVagueTerm(term));
-  const establishedTerms = specificTerms.filter(isEstablishedTerm);
-  return establishedTerms.length < MIN_ESTABLISHED_TERM_COUNT ? specificTerms : establishedTerms;
-}
-
 /** A phrase that occurs once, such as "brief report", is more often a description than a term. */
 function isEstablishedTerm(term: Term): boolean {
   return scoreProminence(term) >= 0 || term.letterCase !== 'lowerCase';
+}
+
+function findCommonStems(sentences: Sentence[]): Set<string> {
+  const sentenceCounts = countBy(
+    sentences.flatMap(({ stems }) => uniq(stems)),
+    (stem) => stem,
+  );
+  const commonEntries = Object.entries(sentenceCounts).filter(
+    ([, count]) => count > MAX_DISTINCTIVE_SENTENCE_COUNT,
+  );
+  return new Set(commonEntries.map(([stem]) => stem));
+}
+
+function listSubjects(sentences: Sentence[], termsByKey: Map<string, Term>): DocumentSubject[] {
+  return sentences.flatMap(({ text, fact }) => {
+    const subject = findNamedSubject(text);
+    if (!subject) return [];
+    return { ...subject, fact, prominence: scoreProminence(termsByKey.get(createPhraseKey(subject.name))) };
+  });
 }
 
 function groupByFamily(terms: Term[]): Map<string, Term[]> {

@@ -1,7 +1,7 @@
 import { meanBy } from 'es-toolkit';
 import type { DocumentIndex } from './indexDocument.ts';
 import { scoreNameSimilarity } from './text/similarity.ts';
-import { createPhraseKey, removeArticle } from './text/stems.ts';
+import { createPhraseKey, listStems, removeArticle } from './text/stems.ts';
 import { TERM_TECHNIQUES, type FactQuestion } from './types.ts';
 
 const MIN_DOMINANT_MENTION_COUNT = 6;
@@ -10,13 +10,17 @@ const DOMINANT_ANSWER_BONUS = -22;
 /** The similarity of two single words of the same kind. */
 const TYPICAL_SIMILARITY = 5;
 const SIMILARITY_WEIGHT = 5;
+const MIN_DISTINCTIVE_STEM_COUNT = 4;
+const MISSING_STEM_BONUS = -5;
 
 /** Scores what shows only once the distractors are chosen. */
 export function scoreOptions(question: FactQuestion, document: DocumentIndex): number {
   const isTermQuestion = TERM_TECHNIQUES.includes(question.technique);
-  if (!isTermQuestion && question.technique !== 'category') return 0;
+  if (!isTermQuestion && !['category', 'designation'].includes(question.technique)) return 0;
   const dominanceBonus = hasDominantAnswer(question, document) ? DOMINANT_ANSWER_BONUS : 0;
-  return dominanceBonus + (isTermQuestion ? scoreLikeness(question) : 0);
+  return (
+    dominanceBonus + (isTermQuestion ? scoreLikeness(question) + scoreDistinctiveness(question, document) : 0)
+  );
 }
 
 /** A listener who knows nothing picks the option that the document opens with or keeps repeating. */
@@ -37,4 +41,10 @@ function scoreLikeness({ correctOption, distractors }: FactQuestion): number {
     scoreNameSimilarity(answer, removeArticle(distractor)),
   );
   return SIMILARITY_WEIGHT * Math.min(0, similarity - TYPICAL_SIMILARITY);
+}
+
+/** A prompt made only of the document's commonest words fits many of its terms. */
+function scoreDistinctiveness({ prompt }: FactQuestion, { commonStems }: DocumentIndex): number {
+  const distinctiveStems = listStems(prompt).filter((stem) => !commonStems.has(stem));
+  return MISSING_STEM_BONUS * Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - distinctiveStems.length);
 }

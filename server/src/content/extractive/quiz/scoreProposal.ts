@@ -16,6 +16,7 @@ const TECHNIQUE_SCORES: Record<Technique, number> = {
   tableCell: 72,
   siblingTerm: 60,
   subject: 64,
+  designation: 60,
   keyTerm: 46,
   word: -10,
 };
@@ -39,6 +40,8 @@ const WORDING_BONUSES: [pattern: RegExp, bonus: number][] = [
   [/\b(?:following|preceding|here|earlier|can be found)\b(?!.*:)|§/, -15],
   // A sentence that extraction cut off, or that it joined to a heading.
   [/\b(?:an?|the|and|or|to|of|that|with)["”]?[.?]$|\b\p{Lu}{5,} \p{Lu}{3,}/u, -40],
+  // The letters of an abbreviation show what it stands for.
+  [/\bstands for\b/, -100],
   // A run of figures.
   [/(?:\b\d[\d.,]*\b\D+){4}/, -12],
   [/\b(?:may|might|could)\b(?! not)/, -5],

@@ -10,6 +10,7 @@ export type Technique =
   | 'answeredQuestion'
   | 'quantity'
   | 'series'
+  | 'designation'
   | 'definition'
   | 'stepOrder'
   | 'tableCell'

@@ -13,7 +13,7 @@ const LABEL_BEFORE = new RegExp(
   'i',
 );
 const DATE_OR_ORDINAL_AFTER = new RegExp(String.raw`^ (?:${MONTH})\b|^(?:st|nd|rd|th|'?s)\b`);
-const NAME_AFTER = /^[\p{L}-]/u;
+const NAME_AFTER = /^[\p{L}-]|^ (?:CFR|U\.?S\.?C)\b/u;
 const FORMULA = /[=×*+√∑]/;
 const CALENDAR_YEAR = /^(?:1\d|20)\d\d(?:\D+\d{4})?$/;
 const YEAR_CUE = new RegExp(String.raw`\b(?:in|since|until|by|from|around|${MONTH}) $`, 'i');

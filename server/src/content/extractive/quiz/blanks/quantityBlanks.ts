@@ -1,4 +1,5 @@
 import { NUMBER } from '../../../../speech/normalization/replacements.ts';
+import { isNamedIn } from '../guards/distractorGuards.ts';
 import { isInParentheses } from '../text/positions.ts';
 import { findUnit, isThreshold, type AmountContext } from './amountUnits.ts';
 import type { Blank } from './types.ts';
@@ -23,10 +24,13 @@ const REVEALING_AFTER = new RegExp(`^(?:,|,? (?:to|and|or)) ${ANY_NUMBER}`, 'i')
 /** A singular unit gives 1 away, and the wording usually gives away 0 and 100%. */
 const OBVIOUS_AMOUNT = /^(?:0%?|1|100%)$/;
 /** A figure this precise is a measurement, which nobody is expected to memorize. */
-const STATISTIC = /^(?!99)\d+(?:\.\d+|[1-46-9])%$|^[1-9][\d.,]*\d\.?[1-9]$/;
+const STATISTIC =
+  /^(?!99)\d+(?:\.\d+|[1-46-9])%$|^\D?[1-9](?:[.,]?\d){2,}(?<!\.)[1-9]0*$|^[1-9]\.\d[1-46-9]$/;
+const UNIT_TEXT = /^ ?\p{L}+/u;
 const PAST_TENSE = /\b(?:was|were|had)\b/;
 /** These units go into the options: "1 week" and "2 weeks" differ in number, and "____°F" cannot be spoken. */
-const OPTION_UNIT = /^(?: (?:second|minute|hour|day|week|month|year)s\b|°[CF])/;
+const OPTION_UNIT =
+  /^(?: (?:(?:calendar|business|statute|nautical)[ -])?(?:seconds|minutes|hours|days|weeks|months|years|miles|pounds|inches)\b|°[CF])/;
 
 const THRESHOLD_BONUS = 10;
 const NO_UNIT_BONUS = -12;
@@ -53,7 +57,11 @@ export function findQuantityBlanks(sentence: string): Blank[] {
 }
 
 function isGuessable({ amount, before, after }: AmountContext): boolean {
-  return OBVIOUS_AMOUNT.test(amount) || REVEALING_BEFORE.test(before) || REVEALING_AFTER.test(after);
+  const [unitText = ''] = UNIT_TEXT.exec(after) ?? [];
+  const isRepeated = isNamedIn(`${before} ${after}`, amount + unitText);
+  return (
+    isRepeated || OBVIOUS_AMOUNT.test(amount) || REVEALING_BEFORE.test(before) || REVEALING_AFTER.test(after)
+  );
 }
 
 function scoreAmount(context: AmountContext, unit: string): number {

@@ -1,5 +1,5 @@
 import { sum, uniq } from 'es-toolkit';
-import { isPluralNoun } from '../../language/parseClause.ts';
+import { isPluralNoun } from '../../language/vocabulary.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
 import { findKindBySuffix, isPerson } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
@@ -56,10 +56,7 @@ function listSiblingTerms(term: Term, document: DocumentIndex): Term[] {
 
 function listSameShapeTerms(term: Term, hasArticle: boolean, document: DocumentIndex): Term[] {
   return document.distractorTerms.filter(
-    (other) =>
-      other.letterCase === term.letterCase &&
-      (other.isPlural || other.takesArticle === hasArticle) &&
-      isPerson(other.text) === isPerson(term.text),
+    (other) => other.letterCase === term.letterCase && (other.isPlural || other.takesArticle === hasArticle),
   );
 }
 

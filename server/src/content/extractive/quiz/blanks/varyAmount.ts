@@ -22,6 +22,7 @@ export const NUMBER_WORD_SCALES = [
 ];
 
 const NUMBER_PATTERN = new RegExp(NUMBER, 'g');
+const PLURAL_ENDING = /(?<=ch)es$|s$/;
 const MAX_NARROW_RANGE_RATIO = 1.5;
 const MAX_FRACTION_DIGIT_COUNT = 20;
 const UNGROUPED_THOUSANDS = /^\d{4}/;
@@ -34,7 +35,7 @@ export function varyAmount({ amount, unit, optionUnit, seed }: AmountVariation):
   const amounts = scale.filter((candidate) => candidate !== '1' || optionUnit !== '');
   const index = amounts.findIndex((candidate) => candidate.toLowerCase() === key);
   return pickNeighbors(amounts, index, seed).map(
-    (neighbor) => neighbor + (neighbor === '1' ? optionUnit.replace(/s$/, '') : optionUnit),
+    (neighbor) => neighbor + (neighbor === '1' ? optionUnit.replace(PLURAL_ENDING, '') : optionUnit),
   );
 }
 

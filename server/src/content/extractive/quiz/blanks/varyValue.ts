@@ -4,7 +4,7 @@ import { findCategoryBlanks } from './lexiconBlanks.ts';
 import { findQuantityBlanks } from './quantityBlanks.ts';
 import { findSeriesBlanks } from './seriesBlanks.ts';
 
-const MAX_VALUE_WORD_COUNT = 5;
+const MAX_VALUE_WORD_COUNT = 12;
 const INDEFINITE_ARTICLE = /^an? $/i;
 
 /** Returns wrong versions of a short answer or table cell: "About 20 hours" for "About 10 hours". */

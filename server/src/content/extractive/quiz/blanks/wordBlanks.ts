@@ -1,8 +1,8 @@
 import { sortBy, uniqBy } from 'es-toolkit';
-import { tagTokens, type Token } from '../../language/tagTokens.ts';
+import type { Token } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
-import { isRareWord } from '../lexicon/nounKinds.ts';
-import { isDescriptiveWord, isNoun } from '../text/nounPhrases.ts';
+import { isEverydayWord } from '../lexicon/nounKinds.ts';
+import { isDescriptiveWord, isNoun, tagCorrectedTokens } from '../text/nounPhrases.ts';
 import { createPhraseKey } from '../text/stems.ts';
 import type { Blank } from './types.ts';
 
@@ -15,7 +15,7 @@ const RARE_WORD_BONUS = 8;
 /** Returns the content words of `sentences`, one for each stem. */
 export function listKeyWords(sentences: string[]): Token[] {
   const words = sentences
-    .flatMap((sentence) => tagTokens(sentence))
+    .flatMap(tagCorrectedTokens)
     .filter(({ text, pos }) => CONTENT_TAGS.has(pos) && KEY_WORD.test(text) && !isDescriptiveWord(text));
   return uniqBy(words, ({ text }) => createPhraseKey(text));
 }
@@ -27,7 +27,7 @@ export function findWordBlanks(sentence: string, keyWords: Token[]): Blank[] {
     start: word.start,
     end: word.end,
     listAlternatives: () => rankAlternatives(word, sentence, keyWords),
-    bonus: (isNoun(word) ? NOUN_BONUS : 0) + (isRareWord(word.lemma) ? RARE_WORD_BONUS : 0),
+    bonus: (isNoun(word) ? NOUN_BONUS : 0) + (isEverydayWord(word.lemma) ? 0 : RARE_WORD_BONUS),
   }));
 }
 

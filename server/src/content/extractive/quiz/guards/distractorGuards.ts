@@ -1,4 +1,5 @@
 import { isSubset } from 'es-toolkit';
+import { listKinds } from '../lexicon/nounKinds.ts';
 import type { Sentence } from '../text/sentences.ts';
 import { calculateCoverage, createPhraseKey, listStems } from '../text/stems.ts';
 import { BLANK } from '../types.ts';
@@ -18,6 +19,17 @@ export function overlapsOption(distractor: string, option: string): boolean {
   return createAcronym(distractor) === option || createAcronym(option) === distractor;
 }
 
+/** Writers vary the last word, as in "drug vial" and "drug container". Only terms that both have a label surely differ. */
+export function mayBeVariant(distractor: string, correctOption: string, labelKeys: Set<string>): boolean {
+  const keys = [distractor, correctOption].map(createPhraseKey);
+  const [stems = [], otherStems = []] = keys.map((key) => key.trim().split(' '));
+  return (
+    stems[0] === otherStems[0] &&
+    stems.at(-1) !== otherStems.at(-1) &&
+    !keys.every((key) => labelKeys.has(key))
+  );
+}
+
 export function createAcronym(phrase: string): string {
   return (phrase.match(WORD_INITIAL) ?? []).join('').toUpperCase();
 }
@@ -25,6 +37,13 @@ export function createAcronym(phrase: string): string {
 /** A learner rules out an option that the prompt already names. */
 export function isNamedIn(text: string, option: string): boolean {
   return createPhraseKey(text).includes(createPhraseKey(option));
+}
+
+/** Other kinds blur into each other, but nobody mistakes a person or a drug for anything else. */
+export function isOtherKind(distractor: string, correctOption: string): boolean {
+  return ['person', 'drug'].some(
+    (kind) => listKinds(distractor).includes(kind) !== listKinds(correctOption).includes(kind),
+  );
 }
 
 export function hasSimilarLength(distractor: string, correctOption: string): boolean {

@@ -1,7 +1,9 @@
+import { uniq } from 'es-toolkit';
 import type { DraftQuestion } from '../../../types.ts';
+import { trimPunctuation } from '../../language/words.ts';
 import { listStems } from '../text/stems.ts';
 import { DISTRACTOR_COUNT } from '../types.ts';
-import { createAcronym } from './distractorGuards.ts';
+import { createAcronym, isNamedIn } from './distractorGuards.ts';
 
 export type Wording = Pick<DraftQuestion, 'prompt' | 'correctOption' | 'distractors'>;
 
@@ -10,21 +12,32 @@ const ROOT_LENGTH = 5;
 const MIN_PROMPT_STEM_COUNT = 2;
 const STANDOUT_LENGTH_RATIO = 1.3;
 const STANDOUT_LENGTH_DIFFERENCE = 6;
+const LETTER = /\p{L}/u;
 const ACRONYM = /\b\p{Lu}{2,}(?=s?\b)/gu;
 
 export function isFair(wording: Wording): boolean {
-  return ![lacksOptions, lacksContext, echoesAnswer, abbreviatesAnswer, hasStandoutAnswer].some((hasFault) =>
+  return ![lacksOptions, lacksContext, revealsAnswer, hasStandoutAnswer].some((hasFault) =>
     hasFault(wording),
   );
 }
 
 export function lacksOptions({ correctOption, distractors }: Wording): boolean {
-  const options = [correctOption, ...distractors].map((option) => option.trim().toLowerCase());
+  const options = [correctOption, ...distractors].map((option) =>
+    trimPunctuation(option).trim().toLowerCase(),
+  );
   return options.includes('') || new Set(options).size <= DISTRACTOR_COUNT;
 }
 
+export function revealsAnswer(wording: Wording): boolean {
+  return namesAnswer(wording) || echoesAnswer(wording) || abbreviatesAnswer(wording);
+}
+
+function namesAnswer({ prompt, correctOption }: Wording): boolean {
+  return LETTER.test(correctOption) && isNamedIn(prompt, correctOption);
+}
+
 /** True when the prompt repeats more words of the correct option than of most distractors. */
-export function echoesAnswer({ prompt, correctOption, distractors }: Wording): boolean {
+function echoesAnswer({ prompt, correctOption, distractors }: Wording): boolean {
   const promptRoots = new Set(listRoots(prompt));
   const countEchoes = (option: string): number =>
     listRoots(option).filter((root) => promptRoots.has(root)).length;
@@ -32,7 +45,7 @@ export function echoesAnswer({ prompt, correctOption, distractors }: Wording): b
   return weakerDistractors.length * 2 > distractors.length;
 }
 
-export function abbreviatesAnswer({ prompt, correctOption }: Wording): boolean {
+function abbreviatesAnswer({ prompt, correctOption }: Wording): boolean {
   const isSpelledOutInPrompt =
     /^\p{Lu}{3,}$/u.test(correctOption) && createAcronym(prompt).includes(correctOption);
   return isSpelledOutInPrompt || (prompt.match(ACRONYM)?.includes(createAcronym(correctOption)) ?? false);
@@ -50,6 +63,8 @@ export function lacksContext({ prompt }: Wording): boolean {
   return listStems(prompt).length < MIN_PROMPT_STEM_COUNT;
 }
 
+/** Leaves out numbers, since "5 GB" says nothing about "5 TB". */
 function listRoots(text: string): string[] {
-  return [...new Set(listStems(text).map((stem) => (/^\d/.test(stem) ? stem : stem.slice(0, ROOT_LENGTH))))];
+  const stems = listStems(text).filter((stem) => LETTER.test(stem));
+  return uniq(stems.map((stem) => stem.slice(0, ROOT_LENGTH)));
 }

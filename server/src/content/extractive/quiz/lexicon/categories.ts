@@ -58,12 +58,15 @@ const SCIENCE = String.raw`
   covalent, ionic, metallic, hydrogen @ # bond
   conduction, convection, radiation, evaporation, condensation, sublimation @ heat|water|vapor
   reflection, refraction, diffraction, polarization @ light|wave
-  velocity, acceleration, momentum, displacement @ mass|motion|rate of change
+  velocity, acceleration, momentum, displacement @ mass (times|and|multiplied)|proportional|rate of change
   gravitational, electromagnetic, frictional, nuclear @ # force
   kinetic energy, potential energy, thermal energy, chemical energy
-  resistance, capacitance, inductance, voltage @ circuit|current|electric|ohm
+  resistance, capacitance, inductance, voltage @ ^#$|circuit|current|electric|ohm
   ohm(s), volt(s), ampere(s), watt(s), farad(s), joule(s) @ ^\D*$
   resistor(s), capacitor(s), inductor(s), diode(s), transistor(s)
+  conductor(s), insulator(s), semiconductor(s), electrolyte(s) @ ^\S* ?#$|electric|current
+  oscillator(s), mixer(s), amplifier(s), rectifier(s), transformer(s) @ ^\S* ?#$|signal|current|voltage
+  MF, HF, VHF, UHF, SHF
   voltmeter, ammeter, ohmmeter, wattmeter
   troposphere, stratosphere, mesosphere, ionosphere
   cumulus, stratus, cirrus, cumulonimbus
@@ -124,6 +127,7 @@ const GENERAL = String.raw`
   rises, falls, stays the same, drops to zero @ \b(as|when|if)\b.* #[.;]
   goes up, goes down, stays flat, drops to zero @ \b(as|when|if)\b.* #[.;]
   higher, lower, unchanged, zero @ \b(as|when|if)\b.*\b(is|are|be) #[.,;]
+  not required, always required, never allowed, usually required @ \b(is|are) #
   northeast, northwest, southeast, southwest
   Africa, Asia, Europe, South America, North America
   Atlantic, Pacific, Indian, Arctic @ # ocean

@@ -76,11 +76,11 @@ export function isAcronym(text: string): boolean {
   return ACRONYM.test(text);
 }
 
-/** A word that general English seldom uses is likely to be a term of the field. */
-export function isRareWord(word: string): boolean {
-  const senses = listBaseForms(word).flatMap(listSenses);
-  return sumBy(senses, ({ occurrenceCount }) => occurrenceCount) <= MAX_RARE_OCCURRENCE_COUNT;
-}
+/** True for a single word that general English uses often, which is unlikely to be a term of the field. */
+export const isEverydayWord = cacheByText((text): boolean => {
+  const senses = text.includes(' ') ? [] : listBaseForms(text).flatMap(listSenses);
+  return sumBy(senses, ({ occurrenceCount }) => occurrenceCount) > MAX_RARE_OCCURRENCE_COUNT;
+});
 
 function listBaseForms(text: string): string[] {
   const lowerCaseText = text.toLowerCase();

@@ -1,4 +1,5 @@
 import { capitalizeSentence } from '../../language/words.ts';
+import { findDesignationBlanks } from '../blanks/designationBlanks.ts';
 import { findCategoryBlanks } from '../blanks/lexiconBlanks.ts';
 import { findQuantityBlanks } from '../blanks/quantityBlanks.ts';
 import { findSeriesBlanks } from '../blanks/seriesBlanks.ts';
@@ -18,6 +19,7 @@ export function proposeSingleBlanks(sentence: Sentence, document: DocumentIndex)
   const blanks = [
     ...findQuantityBlanks(sentence.text),
     ...findSeriesBlanks(sentence.text),
+    ...findDesignationBlanks(sentence.text, document.sentences),
     ...findCategoryBlanks(sentence.text),
     ...findTermBlanks(sentence.text, document),
   ];

@@ -2,7 +2,7 @@ import type { DefinitionFact } from '../../facts/types.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
 import { capitalizeSentence } from '../../language/words.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
-import { isPerson, listKinds } from '../lexicon/nounKinds.ts';
+import { isEverydayWord, listKinds } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
 import type { GlossaryEntry } from '../text/glossary.ts';
 import { scoreNameSimilarity, scoreProximity } from '../text/similarity.ts';
@@ -15,10 +15,11 @@ const RELATIONAL_DESCRIPTION =
   /^(?:an? (?:\S+ ){0,2}(?:sign|symptom|cause|effect|example|part|member|component)|the (?:\w+est|most|capital|antidote)) /;
 /** Two terms whose definitions share this much may be synonyms. */
 const SYNONYM_COVERAGE = 0.75;
-const SAME_GENUS_BONUS = 3;
+const SIBLING_BONUS = 3;
 const UNDEFINED_TERM_BONUS = -2;
 const MIN_DISTINCTIVE_STEM_COUNT = 4;
-const MISSING_STEM_BONUS = -12;
+const MISSING_STEM_BONUS = -22;
+const EVERYDAY_WORD_BONUS = -12;
 
 /** Asks for the term by its definition, with the document's other defined terms as the alternatives. */
 export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex): Proposal[] {
@@ -33,9 +34,15 @@ export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex)
       correctOption: entry.term,
       listAlternatives: () => listConfusableTerms(entry, document),
       explanation: splitSentences(fact.text)[0] ?? fact.text,
-      bonus: MISSING_STEM_BONUS * Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - entry.descriptionStems.length),
+      bonus: scoreEntry(entry),
     },
   ];
+}
+
+/** A brief description fits several terms, and everyone knows what an everyday word means. */
+function scoreEntry({ term, descriptionStems }: GlossaryEntry): number {
+  const missingStemCount = Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - descriptionStems.length);
+  return MISSING_STEM_BONUS * missingStemCount + (isEverydayWord(term) ? EVERYDAY_WORD_BONUS : 0);
 }
 
 function wordPrompt({ term, description }: GlossaryEntry): string {
@@ -50,23 +57,33 @@ function wordPrompt({ term, description }: GlossaryEntry): string {
 }
 
 /** Prefers other defined terms, but takes any key term or subject that is much more like the answer. */
-function listConfusableTerms(entry: GlossaryEntry, { glossary, subjects }: DocumentIndex): string[] {
-  const isSynonym = (other: GlossaryEntry): boolean =>
-    calculateCoverage(entry.descriptionStems, other.descriptionStems) >= SYNONYM_COVERAGE;
-  const synonyms = glossary.filter(isSynonym).map(({ term }) => term);
-  const options = [
-    ...glossary.map(({ term, fact, genus }) => ({
-      name: term,
-      fact,
-      bonus: genus === entry.genus ? SAME_GENUS_BONUS : 0,
-    })),
-    ...subjects
-      .filter(({ prominence }) => prominence >= 0)
-      .map(({ name, fact }) => ({ name, fact, bonus: UNDEFINED_TERM_BONUS })),
-  ].filter(({ name }) => !synonyms.includes(name) && isPerson(name) === isPerson(entry.term));
-  return rankBy(
-    options,
+function listConfusableTerms(
+  entry: GlossaryEntry,
+  { glossary, distractorSubjects }: DocumentIndex,
+): string[] {
+  const synonyms = glossary.filter((other) => mayBeSynonym(entry, other)).map(({ term }) => term);
+  const definedTerms = glossary.map((other) => ({
+    name: other.term,
+    fact: other.fact,
+    bonus: scoreSibling(entry, other),
+  }));
+  const otherTerms = distractorSubjects.map(({ name, fact }) => ({
+    name,
+    fact,
+    bonus: UNDEFINED_TERM_BONUS,
+  }));
+  const rankedTerms = rankBy(
+    [...definedTerms, ...otherTerms].filter(({ name }) => !synonyms.includes(name)),
     ({ name, fact, bonus }) =>
       scoreNameSimilarity(entry.term, name) + scoreProximity(entry.fact, fact) + bonus,
-  ).map(({ name }) => name);
+  );
+  return rankedTerms.map(({ name }) => name);
+}
+
+function mayBeSynonym(entry: GlossaryEntry, other: GlossaryEntry): boolean {
+  return calculateCoverage(entry.descriptionStems, other.descriptionStems) >= SYNONYM_COVERAGE;
+}
+
+function scoreSibling(entry: GlossaryEntry, other: GlossaryEntry): number {
+  return SIBLING_BONUS * (Number(other.genus === entry.genus) + Number(other.runIndex === entry.runIndex));
 }

@@ -2,6 +2,7 @@ import { meanBy } from 'es-toolkit';
 import type { Fact, KeyedQuestionFact } from '../../facts/types.ts';
 import { tagTokens } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
+import { countWords } from '../../language/words.ts';
 import { varyValue } from '../blanks/varyValue.ts';
 import { rankBy } from '../rankBy.ts';
 import { nameLongestPhrase } from '../text/conceptName.ts';
@@ -19,6 +20,8 @@ const SAME_QUESTION_COVERAGE = 0.85;
 const PROMPT_COVERAGE_WEIGHT = 10;
 const BORROWED_ANSWERS_BONUS = -45;
 const RELATEDNESS_WEIGHT = 4;
+/** The longer an answer to another question, the easier it is to see that it is off the subject. */
+const ANSWER_WORD_BONUS = -3;
 
 /** Asks a question of the source, with its own distractors, variants of its answer or other questions' answers. */
 export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fact[]): Proposal[] {
@@ -45,7 +48,8 @@ export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fa
   if (distractors.length + related.length < DISTRACTOR_COUNT) return [];
   const relatedness = meanBy(related.slice(0, DISTRACTOR_COUNT), (other) => other.relatedness);
   const listAlternatives = (): string[] => [...distractors, ...related.map((other) => other.answer)];
-  const bonus = BORROWED_ANSWERS_BONUS + RELATEDNESS_WEIGHT * relatedness;
+  const bonus =
+    BORROWED_ANSWERS_BONUS + RELATEDNESS_WEIGHT * relatedness + ANSWER_WORD_BONUS * countWords(answer);
   return [{ ...question, technique: 'answeredQuestion', listAlternatives, bonus }];
 }
 

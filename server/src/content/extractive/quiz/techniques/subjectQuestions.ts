@@ -74,7 +74,7 @@ function mayBePersonalName({ text, name }: Subject): boolean {
 
 /** Short notes have too few subjects, so their other noun phrases follow. */
 function listOtherSubjects(subject: Subject, fact: Fact, document: DocumentIndex): string[] {
-  const subjects = rankBy(document.subjects, (other) =>
+  const subjects = rankBy(document.distractorSubjects, (other) =>
     sum([
       scoreNameSimilarity(subject.name, other.name),
       scoreProximity(fact, other.fact),
@@ -83,7 +83,5 @@ function listOtherSubjects(subject: Subject, fact: Fact, document: DocumentIndex
       PROMINENCE_WEIGHT * other.prominence,
     ]),
   );
-  return [...subjects, ...document.distractorTerms]
-    .map(({ text }) => text)
-    .filter((text) => isPerson(text) === isPerson(subject.name));
+  return [...subjects, ...document.distractorTerms].map(({ text }) => text);
 }

@@ -1,50 +1,67 @@
 import type { Fact, TableRowFact } from '../../facts/types.ts';
 import { capitalizeSentence, countWords, trimPunctuation } from '../../language/words.ts';
 import { varyValue } from '../blanks/varyValue.ts';
+import { rankBy } from '../rankBy.ts';
 import { isTerm } from '../text/glossary.ts';
+import { scoreProximity } from '../text/similarity.ts';
+import { calculateCoverage, listStems } from '../text/stems.ts';
 import { BLANK, type Proposal } from '../types.ts';
 
-type Cell = TableRowFact['cells'][number];
+/** A cell together with the name of its row. */
+interface Entry {
+  rowName: string;
+  header: string;
+  value: string;
+}
 
 const NAME = /^\p{L}/u;
+const SAMPLE_SIZE = / ?\(n ?= ?\d+\)/i;
 const MAX_OPTION_WORD_COUNT = 6;
+/** Two cells that share this much say nearly the same. */
+const SAME_VALUE_COVERAGE = 0.7;
 
 /** Asks for a short cell by its row and column, and for the row by a long cell. */
 export function proposeTableCells(fact: TableRowFact, documentFacts: Fact[]): Proposal[] {
-  const [nameCell, ...valueCells] = fact.cells;
-  if (!nameCell || !isTerm(nameCell.value) || !NAME.test(nameCell.value)) return [];
-  const otherRows = documentFacts.flatMap((other) =>
-    other.kind === 'tableRow' && other.cells[0]?.header === nameCell.header ? [other.cells] : [],
+  // A cell with semicolons is a list, which overlaps the lists of other rows.
+  const entries = listEntries(fact).filter(
+    ({ rowName, header, value }) =>
+      isTerm(rowName) && NAME.test(rowName) && NAME.test(header) && !value.includes('; '),
   );
-  return valueCells.flatMap((cell): Proposal[] => {
-    const differingRows = otherRows.filter((row) => ![undefined, cell.value].includes(findValue(row, cell)));
-    const isAmbiguous = differingRows.some((row) => findValue(row, nameCell) === nameCell.value);
-    if (isAmbiguous || !NAME.test(cell.header)) return [];
-
-    const isShortValue = countWords(cell.value) <= MAX_OPTION_WORD_COUNT;
-    const answerCell = isShortValue ? cell : nameCell;
-    const columnValues = differingRows.flatMap((row) => findValue(row, answerCell) ?? []);
-    return [
-      {
-        technique: 'tableCell',
-        fact,
-        conceptName: capitalizeSentence(`${nameCell.value}: ${cell.header}`),
-        prompt: isShortValue
-          ? describeCell(nameCell.value, { ...cell, value: BLANK })
-          : describeCell(BLANK, cell),
-        correctOption: answerCell.value,
-        listAlternatives: () => [...columnValues, ...varyValue(answerCell.value)],
-        explanation: describeCell(nameCell.value, cell),
-        bonus: 0,
-      },
-    ];
+  return entries.map((entry) => {
+    const askedField = countWords(entry.value) <= MAX_OPTION_WORD_COUNT ? 'value' : 'rowName';
+    return {
+      technique: 'tableCell',
+      fact,
+      conceptName: capitalizeSentence(`${entry.rowName}: ${entry.header}`),
+      prompt: describeEntry({ ...entry, [askedField]: BLANK }),
+      correctOption: entry[askedField],
+      listAlternatives: () => [
+        ...listContrastingEntries(entry, fact, documentFacts).map((other) => other[askedField]),
+        ...varyValue(entry[askedField]),
+      ],
+      explanation: describeEntry(entry),
+      bonus: 0,
+    };
   });
 }
 
-function findValue(row: Cell[], column: Cell): string | undefined {
-  return row.find(({ header }) => header === column.header)?.value;
+function listEntries({ cells: [nameCell, ...valueCells] }: TableRowFact): Entry[] {
+  return valueCells.map(({ header, value }) => ({
+    rowName: nameCell?.value ?? '',
+    header: header.replace(SAMPLE_SIZE, ''),
+    value,
+  }));
 }
 
-function describeCell(rowName: string, { header, value }: Cell): string {
+/** Returns the entries of the same column that differ in both row and value, the nearest first. */
+function listContrastingEntries(entry: Entry, fact: Fact, documentFacts: Fact[]): Entry[] {
+  const rows = documentFacts.filter((other) => other.kind === 'tableRow');
+  return rankBy(rows, (row) => scoreProximity(fact, row))
+    .flatMap(listEntries)
+    .filter(({ rowName, header }) => header === entry.header && rowName !== entry.rowName)
+    .filter(({ value }) => calculateCoverage(listStems(entry.value), listStems(value)) < SAME_VALUE_COVERAGE);
+}
+
+function describeEntry({ rowName, header, value }: Entry): string {
   return capitalizeSentence(`${header} for ${rowName}: ${trimPunctuation(value)}.`);
 }

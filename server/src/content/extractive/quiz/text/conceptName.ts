@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import { tagTokens } from '../../language/tagTokens.ts';
 import { capitalizeSentence, countWords, trimPunctuation } from '../../language/words.ts';
-import { isRareWord } from '../lexicon/nounKinds.ts';
+import { isEverydayWord } from '../lexicon/nounKinds.ts';
 import { findNounPhrases, isNoun, type Span } from './nounPhrases.ts';
 import { isInParentheses } from './positions.ts';
 import { calculateCoverage, listStems } from './stems.ts';
@@ -12,7 +12,7 @@ const PREPOSITION_LINK = /^ (?:of|for|in|on|to) (?:an? |the )?$/;
 const SUBJECT_OR_COMPLEMENT_BEFORE = /(?:^|\b(?:of|for|after|in|on) )(?:an? |the )?$/i;
 /** The words between a measure and its value: "pulse is below 60", "dose of 5". */
 const MEASURE_LINK =
-  /^(?:[ :,<>≤≥~]|\([^)]*\)|\b(?:is|are|was|be|must|should|of|at|least|about|below|above|under|over|between|less|more|greater|than|falls|exceeds?|up|to|not|no)\b)*$/;
+  /^(?:[ :,<>≤≥~]|\([^)]*\)|\b(?:is|are|was|be|must|should|of|at|least|about|below|above|under|between|less|more|greater|than|falls|exceeds?|up|to|not|no)\b)*$/;
 
 /** Names `text` by its longest noun phrase: "Starting dose of heparin". */
 export function nameLongestPhrase(text: string): string {
@@ -22,7 +22,7 @@ export function nameLongestPhrase(text: string): string {
 /** Names what `sentence` is about and the `aspect` of it that is asked: "Digoxin: apical pulse". */
 export function nameAspect(sentence: string, aspect: string): string {
   const names = [findNamedSubject(sentence)?.name ?? [], ...listPhraseNames(sentence)].flat();
-  const subject = formatName(names.find(isSpecific) ?? names[0] ?? sentence);
+  const subject = formatName(names.find((name) => !isEverydayWord(name)) ?? names[0] ?? sentence);
   if (calculateCoverage(listStems(aspect), listStems(subject)) === 1) return subject;
   const name = `${subject}: ${aspect}`;
   return countWords(name) <= MAX_NAME_WORD_COUNT ? name : capitalizeSentence(aspect);
@@ -56,11 +56,6 @@ function listPhraseNames(text: string): string[] {
     const linkedName = text.slice(phrase.start, next.end);
     return countWords(linkedName) < MAX_NAME_WORD_COUNT ? linkedName : phrase.text;
   });
-}
-
-/** "Enoxaparin" and "apical pulse" say what a question is about, and "nurse" does not. */
-function isSpecific(name: string): boolean {
-  return name.includes(' ') || isRareWord(name);
 }
 
 function formatName(text: string): string {

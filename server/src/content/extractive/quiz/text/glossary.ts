@@ -15,12 +15,15 @@ export interface GlossaryEntry {
   descriptionStems: string[];
   /** The noun that the description builds on: "hormone" in "a hormone that…". */
   genus: string | undefined;
+  /** Shared by definitions that follow each other under one heading, as the members of a set do. */
+  runIndex: number;
 }
 
 const TERM_DECORATION = /^(?:an?|the) | ?\([^()]*\)|["“”]/gi;
 /** Labels such as "Step 2" and "Note" give a text structure and name nothing. */
 const NON_TERM_LABEL =
-  /^(?:task|domain|step|chapter|part|section|table|figure|question|week|day) \S*\d|^(?:all|both|note|other)\b| - /i;
+  /^(?:task|domain|step|chapter|part|section|table|figure|question|option|week|day) (?:\S*\d|one|two|three|four|five)|^(?:all|both|note|other)\b| - /i;
+const CAPITALIZED_HEADING = /\p{Lu}{5,} \p{Lu}{2}|\p{Lu}{2} \p{Lu}{5}/u;
 const SECOND_CLAUSE = /(?:, (?:although|but|so|and (?:is|are|it))| and (?:is|are|must)) .*/;
 const LINKING_VERB = /^(?:\w+ly )?(?:refers? to|means) /i;
 const SEMICOLON_OUTSIDE_PARENTHESES = /; (?![^(]*\))/;
@@ -32,7 +35,14 @@ const MAX_LABEL_COUNT = 2;
 
 /** Returns the definitions among `facts` that define a real term. */
 export function listGlossaryEntries(facts: Fact[]): GlossaryEntry[] {
-  const entries = facts.filter((fact) => fact.kind === 'definition').map(createEntry);
+  let runIndex = 0;
+  const entries = facts.flatMap((fact, index) => {
+    if (fact.kind !== 'definition') return [];
+    const previous = facts[index - 1];
+    if (previous?.kind !== 'definition' || previous.headingPath.at(-1) !== fact.headingPath.at(-1))
+      runIndex++;
+    return createEntry(fact, runIndex);
+  });
   const labelCounts = countBy(entries, ({ term }) => createPhraseKey(term));
   return entries.filter(
     ({ term, description }) =>
@@ -44,10 +54,15 @@ export function listGlossaryEntries(facts: Fact[]): GlossaryEntry[] {
 }
 
 export function isTerm(text: string): boolean {
-  return countWords(text) <= MAX_TERM_WORD_COUNT && !NON_TERM_LABEL.test(text) && !isAspectTitle(text);
+  return (
+    countWords(text) <= MAX_TERM_WORD_COUNT &&
+    !NON_TERM_LABEL.test(text) &&
+    !isAspectTitle(text) &&
+    !CAPITALIZED_HEADING.test(text)
+  );
 }
 
-function createEntry(fact: DefinitionFact): GlossaryEntry {
+function createEntry(fact: DefinitionFact, runIndex: number): GlossaryEntry {
   const description = shortenDefinition(fact.definition);
   return {
     fact,
@@ -55,6 +70,7 @@ function createEntry(fact: DefinitionFact): GlossaryEntry {
     description,
     descriptionStems: listStems(description),
     genus: findNounPhrases(description)[0]?.head.lemma,
+    runIndex,
   };
 }
 

@@ -1,6 +1,6 @@
 import { parseClause } from '../../language/parseClause.ts';
 import { tagTokens, type Token } from '../../language/tagTokens.ts';
-import { createWordSet } from '../../language/vocabulary.ts';
+import { createWordSet, NOUN_TAGS } from '../../language/vocabulary.ts';
 import { cacheByText } from './cacheByText.ts';
 
 export interface Span {
@@ -15,7 +15,6 @@ export interface NounPhrase extends Span {
   head: Token;
 }
 
-const NOUN_TAGS = createWordSet('NOUN PROPN');
 /** Matches three words whose middle one is a verb. */
 const VERB_CONTEXT = /^(?:may|can|must|should|will) |^(?:that|which|who) \w+s | (?:an?|the|its|their|how)$/;
 const PHRASE_WORD = /^\p{L}[\p{L}\d-]*$/u;
@@ -31,7 +30,7 @@ const DESCRIPTIVE_WORDS = createWordSet(`
   greater important intended key least less likely main many more most much multiple necessary new next numerous other
   overall own particular possible potential previous proper reasonable recent related relevant required respective
   resulting same selected several significant similar simple single specific such sufficient suitable timely typical
-  useful usual various whole correct organizational primary proposed responsible safe
+  useful usual various whole term one correct organizational primary proposed responsible safe
 `);
 
 /** Nouns so general that two phrases ending in one need not be the same kind of thing. */
@@ -43,18 +42,26 @@ const VAGUE_NOUNS = createWordSet(`
 `);
 
 export const findNounPhrases = cacheByText((sentence): NounPhrase[] => {
-  const tokens = tagTokens(sentence);
-  const mainVerb = parseClause(sentence)?.verb;
+  const tokens = tagCorrectedTokens(sentence);
   const runs: Token[][] = [[]];
   for (const [index, token] of tokens.entries()) {
     const isInPhrase =
       isCompoundPart(token, sentence) || isNounOrModifier(token) || isAttributiveParticiple(tokens, index);
-    const isVerb = token.start === mainVerb?.start || isMistaggedVerb(tokens, index);
-    if (isInPhrase && !isVerb) runs.at(-1)?.push(token);
+    if (isInPhrase) runs.at(-1)?.push(token);
     else runs.push([]);
   }
   return runs.flatMap((run) => createNounPhrase(run, sentence) ?? []);
 });
+
+/** The tagger reads "signs" in "the sponsor signs the charter" as a noun. */
+export function tagCorrectedTokens(sentence: string): Token[] {
+  const mainVerb = parseClause(sentence)?.verb;
+  return tagTokens(sentence).map((token, index, tokens) => {
+    const context = [tokens[index - 1]?.text, token.text, tokens[index + 1]?.text].join(' ');
+    const isVerb = token.start === mainVerb?.start || VERB_CONTEXT.test(context);
+    return isVerb && isNounOrModifier(token) ? { ...token, pos: 'VERB' } : token;
+  });
+}
 
 export function isNoun({ pos }: Token): boolean {
   return NOUN_TAGS.has(pos);
@@ -78,7 +85,7 @@ function createNounPhrase(run: Token[], sentence: string): NounPhrase | undefine
 }
 
 function isNounOrModifier(token: Token): boolean {
-  if (!PHRASE_WORD.test(token.text)) return false;
+  if (!PHRASE_WORD.test(token.text) || token.text === 'term') return false;
   return isNoun(token) || (token.pos === 'ADJ' && !isDescriptiveWord(token.text));
 }
 
@@ -94,12 +101,4 @@ function isAttributiveParticiple(tokens: readonly Token[], index: number): boole
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (!token || !next || previous?.pos !== 'DET' || isDescriptiveWord(token.text)) return false;
   return token.pos === 'VERB' && PARTICIPLE.test(token.text) && isNounOrModifier(next);
-}
-
-/** The tagger reads "signs" in "the sponsor signs the charter" as a noun. */
-function isMistaggedVerb(tokens: readonly Token[], index: number): boolean {
-  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]].map(
-    (item) => item?.text ?? '',
-  );
-  return VERB_CONTEXT.test(`${previous} ${token} ${next}`);
 }

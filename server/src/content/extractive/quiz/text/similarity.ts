@@ -1,6 +1,6 @@
 import { intersection, sum } from 'es-toolkit';
 import type { Fact } from '../../facts/types.ts';
-import { isPluralNoun } from '../../language/parseClause.ts';
+import { isPluralNoun } from '../../language/vocabulary.ts';
 import { isAcronym, listKinds } from '../lexicon/nounKinds.ts';
 
 const SAME_KIND_WEIGHT = 4;

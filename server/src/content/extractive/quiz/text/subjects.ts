@@ -1,9 +1,10 @@
 import { parseClause, type Clause } from '../../language/parseClause.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
+import { removeParentheticals } from '../../language/words.ts';
 import { cacheByText } from './cacheByText.ts';
 import { isTerm } from './glossary.ts';
 import { isDescriptiveWord } from './nounPhrases.ts';
-import { listStems, removeArticle } from './stems.ts';
+import { removeArticle } from './stems.ts';
 
 export interface Subject {
   /** With its article, if it has one, and without a parenthesis: "The critical path". */
@@ -13,7 +14,6 @@ export interface Subject {
   clause: Clause;
 }
 
-const PARENTHESIS = / ?\([^()]*\)/g;
 const PLAIN_NAME = /^\p{L}[\p{L}\d'’/. -]*(?<!\w\w[^e]ed)$/u;
 /** "Card issued by a state" is a fragment, although its participle looks like a verb. */
 const PARTICIPLE_PHRASE = /^\w+ed (?:by|in|into|to|for|with|on|or)\b/;
@@ -23,15 +23,13 @@ const HEDGING_VERB = /^(?:can|should|will|would|may|might|could)\b|^\S+ (?:also|
 const CONNECTIVE_ADVERB = /also|therefore|then|thus/;
 const CHARACTERIZING_BONUS = 8;
 const HEDGING_BONUS = -8;
-const MIN_DISTINCTIVE_STEM_COUNT = 5;
-const MISSING_STEM_BONUS = -4;
 const NON_NAME_TAGS = createWordSet('PRON DET SCONJ ADV AUX');
 
 /** Returns the subject of `sentence` if it names a thing, unlike "They", "Some of the rules" or "Other drugs". */
 export const findNamedSubject = cacheByText((sentence): Subject | undefined => {
   const clause = parseClause(sentence);
   if (!clause || PARTICIPLE_PHRASE.test(getVerbPhrase(clause))) return undefined;
-  const text = clause.subject.replace(PARENTHESIS, '');
+  const text = removeParentheticals(clause.subject);
   const name = removeArticle(text);
   const nameTokens = clause.subjectTokens.slice(name === text ? 0 : 1);
   const isName = nameTokens.every((token) => !NON_NAME_TAGS.has(token.pos) && !isDescriptiveWord(token.text));
@@ -41,11 +39,10 @@ export const findNamedSubject = cacheByText((sentence): Subject | undefined => {
 /** Higher for a predicate that is likely to be true of its own subject alone. */
 export function scorePredicate(clause: Clause): number {
   const verbPhrase = getVerbPhrase(clause);
-  const brevityBonus =
-    MISSING_STEM_BONUS * Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - listStems(verbPhrase).length);
-  if (CHARACTERIZING_VERB.test(verbPhrase)) return brevityBonus + CHARACTERIZING_BONUS;
+
+  if (CHARACTERIZING_VERB.test(verbPhrase)) return CHARACTERIZING_BONUS;
   const isHedged = HEDGING_VERB.test(verbPhrase) || CONNECTIVE_ADVERB.test(clause.adverbs);
-  return brevityBonus + (isHedged ? HEDGING_BONUS : 0);
+  return isHedged ? HEDGING_BONUS : 0;
 }
 
 function getVerbPhrase({ verb, predicate }: Clause): string {

@@ -1,5 +1,5 @@
-import { isPluralNoun } from '../../language/parseClause.ts';
-import { findKindBySuffix, isAcronym, isRareWord } from '../lexicon/nounKinds.ts';
+import { isPluralNoun } from '../../language/vocabulary.ts';
+import { findKindBySuffix, isAcronym, isEverydayWord, isPerson } from '../lexicon/nounKinds.ts';
 import { isTerm } from './glossary.ts';
 import { findNounPhrases, isVagueNoun, type NounPhrase } from './nounPhrases.ts';
 import { isIntroducedByName } from './positions.ts';
@@ -42,9 +42,9 @@ export function followsArticle(sentence: string, start: number): boolean {
 
 /** Positive for a term that the document teaches, and negative for a phrase that it only uses. */
 export function scoreProminence(term: Term | undefined): number {
-  if (!term) return PASSING_MENTION_SCORE;
+  if (!term) return EVERYDAY_WORD_SCORE;
   if (term.isKeyTerm || findKindBySuffix(term.text)) return KEY_TERM_SCORE;
-  if (isVagueTerm(term) || isEverydayWord(term)) return EVERYDAY_WORD_SCORE;
+  if (isVagueTerm(term) || (isEverydayWord(term.text) && !isPerson(term.text))) return EVERYDAY_WORD_SCORE;
   return term.mentionCount === 1 ? PASSING_MENTION_SCORE : 0;
 }
 
@@ -52,12 +52,8 @@ export function isVagueTerm(term: Term): boolean {
   return !isTerm(term.text) || (isVagueNoun(term.headLemma) && !term.isKeyTerm);
 }
 
-function isEverydayWord({ text, letterCase }: Term): boolean {
-  return letterCase === 'lowerCase' && !text.includes(' ') && !isRareWord(text);
-}
-
 /** Returns the noun phrases of `sentences` by key. */
-export function indexTerms(sentences: Sentence[]): Map<string, Term> {
+export function indexTerms(sentences: Sentence[], labelKeys: Set<string>): Map<string, Term> {
   const mentionsByKey = new Map<string, [Mention, ...Mention[]]>();
   for (const { text: sentence } of sentences) {
     for (const phrase of findNounPhrases(sentence)) {
@@ -65,11 +61,6 @@ export function indexTerms(sentences: Sentence[]): Map<string, Term> {
       mentionsByKey.set(key, [{ phrase, sentence }, ...(mentionsByKey.get(key) ?? [])]);
     }
   }
-  const labels = sentences.flatMap(({ fact }) => [
-    ...fact.headingPath,
-    fact.kind === 'definition' ? fact.term : '',
-  ]);
-  const labelKeys = new Set([...new Set(labels)].map(createPhraseKey));
   return new Map([...mentionsByKey].map(([key, mentions]) => [key, createTerm(key, mentions, labelKeys)]));
 }
 

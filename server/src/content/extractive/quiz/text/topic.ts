@@ -3,13 +3,11 @@ import { isAspectTitle, isGenericTitle } from '../../../partition/titleText.ts';
 import { findQuantities } from '../../../validation/findQuantities.ts';
 import { findQuantityProblems } from '../../../validation/findQuantityProblems.ts';
 import type { Fact } from '../../facts/types.ts';
-import { capitalizeSentence, countWords } from '../../language/words.ts';
+import { mentionsTopic } from '../../language/mentionsTopic.ts';
+import { capitalizeSentence, countWords, removeParentheticals } from '../../language/words.ts';
 import { cacheByText } from './cacheByText.ts';
-import { calculateCoverage, listStems } from './stems.ts';
 
 const MAX_TOPIC_WORD_COUNT = 9;
-/** A statement that has this share of a heading's words already names its topic. */
-const NAMED_TOPIC_COVERAGE = 0.6;
 const NON_TOPIC_HEADING = /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|notes)$|[?=]/i;
 
 const hasQuantity = cacheByText((text) => findQuantities(text).length > 0);
@@ -17,9 +15,9 @@ const hasQuantity = cacheByText((text) => findQuantities(text).length > 0);
 /** Returns the headings that could give `fact` its scope, innermost first. */
 export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
   if (fact.kind === 'keyedQuestion') return [];
-  const headings = fact.headingPath.filter(
-    (heading) => isTopicHeading(heading) && hasSupportedQuantities(heading, fact, blocks),
-  );
+  const headings = fact.headingPath
+    .map(removeParentheticals)
+    .filter((heading) => isTopicHeading(heading) && hasSupportedQuantities(heading, fact, blocks));
   const topics = headings.flatMap((heading, index) => {
     const parent = headings[index - 1];
     if (!isAspectTitle(heading)) return heading;
@@ -30,7 +28,7 @@ export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
 
 /** Puts `topic` before `text`, unless `text` names it already. */
 export function addTopic(text: string, topic: string | undefined): string {
-  if (!topic || calculateCoverage(listStems(topic), listStems(text)) >= NAMED_TOPIC_COVERAGE) return text;
+  if (!topic || mentionsTopic(text, topic)) return text;
   const separator = `${topic} ${text}`.includes(': ') ? '.' : ':';
   return `${capitalizeSentence(topic)}${separator} ${text}`;
 }
