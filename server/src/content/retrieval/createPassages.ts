@@ -16,6 +16,8 @@ const MAX_SENTENCE_COUNT = 25;
 const MAX_SENTENCE_LENGTH = 800;
 // Deeper than any heading level.
 const PARAGRAPH_DEPTH = 100;
+// A note between two items does not end their list.
+const NOTE_LABEL = /^(?:note|example):/i;
 const LIST_LEAD_IN = /[^.!?]$|\b(?:following|follows)\b/;
 
 /** Yields the passages in source order. A passage's `children` are complete once the iteration ends. */
@@ -44,7 +46,8 @@ export function getSubjectSentence({ block, sentences }: Passage): string {
 function getDepth(block: SourceBlock): number {
   if (block.kind === 'heading') return block.level;
   if (block.kind === 'listItem') return PARAGRAPH_DEPTH + 1 + block.depth;
-  return block.kind === 'tableRow' ? PARAGRAPH_DEPTH + 1 : PARAGRAPH_DEPTH;
+  if (block.kind === 'tableRow') return PARAGRAPH_DEPTH + 1;
+  return NOTE_LABEL.test(block.text) ? Infinity : PARAGRAPH_DEPTH;
 }
 
 function canHaveChildren(passage: Passage): boolean {

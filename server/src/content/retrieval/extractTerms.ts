@@ -11,6 +11,11 @@ const REQUEST_WORDS = `according call called define describe describes example e
   summarise summarize summary tell term thing things type types`;
 const STOP_WORDS = new Set(`${FUNCTION_WORDS} ${REQUEST_WORDS}`.split(/\s+/));
 
+// Pairs that the stemmer keeps apart.
+const WORD_VARIANTS = new Map(
+  Object.entries({ max: 'maximum', dosage: 'dose', children: 'child', feet: 'foot' }),
+);
+
 const DIACRITICS = /[\u0300-\u036F]/g;
 const THOUSANDS_SEPARATOR = /(?<=\d),(?=\d{3})/g;
 // Chinese and Japanese have no spaces, so each ideograph is a word of its own.
@@ -18,7 +23,7 @@ const IDEOGRAPH = /\p{Script=Han}/gu;
 const WORD = /\d{1,20}(?:\.\d{1,20})?|[\p{L}\p{M}][\p{L}\p{M}\d]{0,40}/gu;
 
 /** Removes letter case and accents. */
-function foldText(text: string): string {
+export function foldText(text: string): string {
   return text.normalize('NFKD').replace(DIACRITICS, '').toLowerCase();
 }
 
@@ -30,5 +35,5 @@ export function splitWords(text: string): string[] {
 export function extractTerms(text: string): string[] {
   return splitWords(text)
     .filter((word) => !STOP_WORDS.has(word))
-    .map(stemmer);
+    .map((word) => stemmer(WORD_VARIANTS.get(word) ?? word));
 }

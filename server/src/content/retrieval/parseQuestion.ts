@@ -34,6 +34,7 @@ const OVERVIEW_WORDS =
   /\b(?:summar(?:y|i[sz]e)|sum (?:\w+ )?up|overview|recap|gist|tl ?dr|about|cover(?:s|ed)?|teach|learn|(?:(?:main|key|most important) )?(?:points?|ideas?|topics?|takeaways?))\b/g;
 const OVERVIEW_FILLER =
   /\b(?:give|provide|write|list|need|want|short|brief|briefly|quick|quickly|everything|talk)\b/g;
+const STAND_FOR = /\bstands? for\b/;
 const FOLLOW_UP = /^(?:and|what about|how about)\b|\b(?:it|its|they|them|their|that)\b/i;
 const MAX_FOLLOW_UP_TERM_COUNT = 2;
 
@@ -42,7 +43,7 @@ export function parseQuestion({
   history,
   lessons,
 }: Pick<AnswerRequest, 'question' | 'history' | 'lessons'>): ParsedQuestion {
-  const text = splitWords(question).join(' ');
+  const text = splitWords(question).join(' ').replace(STAND_FOR, 'mean');
   const lessonNumber = findLessonNumber(text, lessons.length);
   const searchText = text.replace(LESSON_REFERENCE, '').replace(DOCUMENT_REFERENCE, '').trim();
   const subject = searchText.replace(OVERVIEW_WORDS, '');

@@ -1,8 +1,9 @@
-import { sumBy, uniq, windowed } from 'es-toolkit';
+import { sumBy, uniq, windowed, zip } from 'es-toolkit';
 import { isInRange } from '../partition/blockRanges.ts';
 import type { BlockRange } from '../partition/types.ts';
+import { createDefinitionPattern } from './createDefinitionPattern.ts';
 import type { Passage } from './createPassages.ts';
-import { extractTerms, splitWords } from './extractTerms.ts';
+import { extractTerms, foldText, splitWords } from './extractTerms.ts';
 import type { IndexedPassage, PassageIndex } from './PassageIndex.ts';
 
 export interface PassageMatch {
@@ -26,6 +27,7 @@ interface Query {
   termBigrams: Set<string>;
   /** Unstemmed and with stop words, so these reward the question's own phrasing. */
   wordBigrams: Set<string>;
+  definitionPattern: RegExp | null;
 }
 
 interface Candidate {
@@ -33,9 +35,10 @@ interface Candidate {
   score: number;
 }
 
-const CANDIDATE_COUNT = 12;
+const CANDIDATE_COUNT = 20;
 const TERM_BIGRAM_WEIGHT = 1;
 const WORD_BIGRAM_WEIGHT = 0.5;
+const DEFINITION_BONUS = 3;
 
 /** Finds candidates by BM25, then ranks them by adding the score of each one's best sentence. */
 export function searchPassages(
@@ -48,6 +51,7 @@ export function searchPassages(
     terms: uniq(terms).map((term) => ({ term, weight: index.getInverseFrequency(term) })),
     termBigrams: new Set(listBigrams(terms)),
     wordBigrams: new Set(listBigrams(splitWords(queryText))),
+    definitionPattern: createDefinitionPattern(queryText),
   };
   return findCandidates(index, uniq([...terms, ...extractTerms(subjectText)]), range)
     .map((candidate) => rescoreCandidate(candidate, query))
@@ -72,11 +76,12 @@ function findCandidates(index: PassageIndex, terms: string[], range?: BlockRange
 
 function rescoreCandidate({ entry, score }: Candidate, query: Query): PassageMatch {
   const { passage, termsBySentence, contextTerms } = entry;
-  const sentenceScores = termsBySentence.map(
-    (terms, index) =>
+  const sentenceScores = zip(passage.sentences, termsBySentence).map(
+    ([sentence, terms]) =>
       sumMatchedWeights([...terms, ...contextTerms], query) +
       TERM_BIGRAM_WEIGHT * countSharedBigrams(terms, query.termBigrams) +
-      WORD_BIGRAM_WEIGHT * countSharedBigrams(splitWords(passage.sentences[index] ?? ''), query.wordBigrams),
+      WORD_BIGRAM_WEIGHT * countSharedBigrams(splitWords(sentence), query.wordBigrams) +
+      (query.definitionPattern?.test(foldText(sentence)) ? DEFINITION_BONUS : 0),
   );
   const matchedWeight = sumMatchedWeights([...termsBySentence.flat(), ...contextTerms], query);
   const coverage = matchedWeight === 0 ? 0 : matchedWeight / sumBy(query.terms, ({ weight }) => weight);

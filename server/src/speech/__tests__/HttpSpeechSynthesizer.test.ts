@@ -55,9 +55,12 @@ describe('HttpSpeechSynthesizer', () => {
   it('splits a turn of more than 4,096 characters between sentences', async () => {
     const { synthesizeTexts, getInputs } = await createSynthesizer();
 
-    await synthesizeTexts('Check the pulse. '.repeat(241));
+    await synthesizeTexts('Check the pulse. '.repeat(242));
 
-    expect(getInputs()).toEqual(['Check the pulse. '.repeat(240).trim(), 'Check the pulse.']);
+    expect(getInputs()).toEqual([
+      'Check the pulse. '.repeat(240).trim(),
+      'Check the pulse. Check the pulse.',
+    ]);
   });
 
   it('requests ten turns at once', async () => {

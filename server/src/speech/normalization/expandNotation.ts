@@ -1,5 +1,5 @@
 import { expandAbbreviations, expandClinicalShorthand } from './abbreviations.ts';
-import { cleanText } from './cleanText.ts';
+import { cleanText, collapseSpaces } from './cleanText.ts';
 import { expandDates, expandIdentifiers, expandTimesAndRatios } from './identifiers.ts';
 import { addLeadingZeros, expandCurrency, expandFractions, expandRanges, expandSigns } from './numbers.ts';
 import { applySteps } from './replacements.ts';
@@ -15,7 +15,7 @@ const STEPS = [
   expandBlanks,
   breakOverlongTokens,
   unifyTypography,
-  tidySpacing,
+  collapseSpaces,
   unifyUnitSymbols,
   expandAbbreviations,
   expandClinicalShorthand,

@@ -3,7 +3,7 @@ import { escapeRegExp } from 'es-toolkit';
 export type Replacement = readonly [pattern: RegExp, replacement: string];
 
 /** The source of a pattern for an unsigned number: 12, 1,500 or 0.25. */
-export const NUMBER = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
+export const NUMBER = String.raw`\d+(?:,\d{3}){0,6}(?:\.\d+)?`;
 
 export function applyReplacements(text: string, replacements: readonly Replacement[]): string {
   let result = text;

@@ -41,6 +41,6 @@ describe('normalizeForFlite', () => {
       },
     );
 
-    fc.assert(property, { seed: SEED, numRuns: 12, examples: [['1'], ['.'], [' '], ['A']] });
+    fc.assert(property, { seed: SEED, numRuns: 12, examples: [['1'], [',000'], ['.'], [' '], ['A']] });
   });
 });
