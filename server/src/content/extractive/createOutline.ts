@@ -2,6 +2,7 @@ import { round } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
 import { chooseCourseTitle } from '../partition/chooseCourseTitle.ts';
 import { partitionDocument } from '../partition/partitionDocument.ts';
+import { shortenTitle } from '../partition/titleText.ts';
 import type { LessonPartition } from '../partition/types.ts';
 import type { CourseOutline, LessonOutline, OutlineRequest } from '../types.ts';
 import { extractFacts } from './facts/extractFacts.ts';
@@ -22,9 +23,17 @@ export function createOutline({ document, fallbackTitle }: OutlineRequest): Cour
     blockWeights: weighBlocks(document.blocks, facts),
     isViableLesson: (range) => canCreateQuiz(selectLessonFacts(facts, range)),
   });
+  const title = chooseCourseTitle(document, fallbackTitle);
+  // No one heading describes a lesson that is the whole document.
+  const isWholeDocument = lessons.length === 1 && document.title !== null;
+  const namedLessons = isWholeDocument
+    ? lessons.map((lesson) => ({ ...lesson, title: shortenTitle(title) }))
+    : lessons;
   return {
-    title: chooseCourseTitle(document, fallbackTitle),
-    lessons: lessons.map((lesson, index) => outlineLesson(lesson, index, selectLessonFacts(facts, lesson))),
+    title,
+    lessons: namedLessons.map((lesson, index) =>
+      outlineLesson(lesson, index, selectLessonFacts(facts, lesson)),
+    ),
     skippedPages,
   };
 }

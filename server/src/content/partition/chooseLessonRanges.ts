@@ -70,13 +70,19 @@ function findCheapestDivision(
   let cheapest: Division | undefined;
   let weight = 0;
   let wordCount = 0;
+  let innerBoundaryCost = Infinity;
+  const endCost = segments[divisions.length + 1]?.boundaryCost ?? 0;
   for (let index = divisions.length; index >= 0; index--) {
     const segment = segments[index];
     if (!segment || (cheapest && wordCount + segment.wordCount > MAX_LESSON_WORD_COUNT)) break;
     weight += segment.weight;
     wordCount += segment.wordCount;
     const previous = divisions[index - 1];
-    const cost = (previous?.cost ?? 0) + segment.boundaryCost + calculateSizeCost(weight, weightLimit);
+    // A lesson should not cut into one chapter while it runs across the start of another.
+    const straddleCost = Math.max(Math.max(segment.boundaryCost, endCost) - innerBoundaryCost, 0);
+    innerBoundaryCost = Math.min(innerBoundaryCost, segment.boundaryCost);
+    const cost =
+      (previous?.cost ?? 0) + segment.boundaryCost + straddleCost + calculateSizeCost(weight, weightLimit);
     if (!cheapest || cost < cheapest.cost) {
       cheapest = { cost, previous, range: { firstBlockIndex: segment.firstBlockIndex, lastBlockIndex } };
     }

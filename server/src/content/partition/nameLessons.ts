@@ -42,7 +42,7 @@ export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: Bl
   const usedNames = new Set<string>();
   const isUnused = (name: string): boolean => !usedNames.has(stemmer(name));
   const isUsable = (title: string): boolean =>
-    title !== '' && title.length <= MAX_TITLE_LENGTH && isUnused(title);
+    title !== '' && title.length <= MAX_TITLE_LENGTH && !isCutShort(title) && isUnused(title);
 
   return ranges.map((range, index) => {
     const getKeyPhrases = once(() => findKeyPhrases(sliceRange(blocks, range)).filter(isUnused));
@@ -70,7 +70,7 @@ function listHeadingTitles({ range, enclosingSection, ownedSections }: LessonStr
       minShare: DOMINANT_SHARE,
     },
     { sections: largestTwo, minShare: MIN_NAMED_SHARE },
-    { sections: largest, minShare: MIN_NAMED_SHARE / 2 },
+    { sections: largest, minShare: MIN_NAMED_SHARE },
   ];
   return candidates
     .filter(({ sections, minShare }) => sumBy(sections, ({ share }) => share) >= minShare)
@@ -94,9 +94,9 @@ function chooseTopics({ ownedSections, getKeyPhrases }: LessonStructure, title: 
       section.share < MIN_NAMED_SHARE ||
       (section.share < DOMINANT_SHARE && countSubsections(section, ownedSections) < 2),
   );
-  const headings = selectLargestSections(subsections, MAX_HEADING_TOPIC_COUNT).map(
-    (section) => section.title,
-  );
+  const headings = selectLargestSections(subsections, MAX_HEADING_TOPIC_COUNT)
+    .map((section) => shortenTitle(section.title))
+    .filter((heading) => !isCutShort(heading));
   const names =
     headings.length > 1
       ? headings
@@ -104,10 +104,11 @@ function chooseTopics({ ownedSections, getKeyPhrases }: LessonStructure, title: 
           0,
           KEY_PHRASE_TOPIC_COUNT,
         );
-  return uniqBy(
-    names.map((name) => capitalizeSentence(shortenTitle(name))),
-    (topic) => stemmer(topic),
-  );
+  return uniqBy(names.map(capitalizeSentence), (topic) => stemmer(topic));
+}
+
+function isCutShort(title: string): boolean {
+  return title.endsWith('…');
 }
 
 function includesPhrase(text: string, phrase: string): boolean {

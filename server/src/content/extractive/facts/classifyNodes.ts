@@ -1,6 +1,6 @@
-import { hasSentenceEnd } from '../../../extraction/prose/sentences.ts';
+import { hasSentenceEnd, startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import { parseClause } from '../language/parseClause.ts';
-import { isSentence } from '../language/phraseShape.ts';
+import { isPredicate, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { countWords, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
@@ -14,6 +14,8 @@ const MIN_INSTRUCTION_WORD_COUNT = 12;
 const LIST_ANNOUNCEMENT =
   /(?::|…|\.{3})$|\b(?:the following|as follows)\b|\b(?:includes?|including|such as|are|to|by|of|for|with|if|when|that|you|must|should|may)$/i;
 
+const CONDITION_OPENING = /^(?:if|when|to|for) /i;
+
 export function announcesList(sentence: string): boolean {
   return LIST_ANNOUNCEMENT.test(sentence);
 }
@@ -25,7 +27,7 @@ export function isSubheading(text: string): boolean {
     countWords(phrase) <= MAX_SUBHEADING_WORD_COUNT &&
     isSpeakable(phrase) &&
     !announcesList(phrase) &&
-    !/^(?:if|when|to|for) /i.test(phrase) &&
+    !CONDITION_OPENING.test(phrase) &&
     !dependsOnContext(phrase) &&
     !parseClause(phrase)?.predicate
   );
@@ -46,7 +48,8 @@ export function isSelfContained(node: TextNode): boolean {
   if (node.children.length > 0) return true;
   const [sentence = ''] = splitSentences(splitLabel(node.block).body);
   const isLong = countWords(sentence) >= MIN_INSTRUCTION_WORD_COUNT;
-  if (hasSentenceEnd(sentence)) return isSentence(sentence);
+  if (hasSentenceEnd(sentence))
+    return isSentence(sentence) || (isLong && !startsInLowercase(sentence) && !isPredicate(sentence));
   return isSentence(sentence) && (isLong || parseClause(sentence)?.subject !== '');
 }
 
@@ -58,4 +61,16 @@ export function splitIntoRuns(nodes: TextNode[]): TextNode[][] {
     else runs.at(-1)?.push(node);
   }
   return runs.filter((run) => run.length > 0);
+}
+
+/** Separates the sentences that continue a list's lead-in from later ones that stand on their own. */
+export function splitOffRemarks(node: TextNode): { item: TextNode; remark?: TextNode } {
+  const sentences = splitSentences(node.block.text);
+  const start = sentences.findIndex((sentence, index) => index > 0 && !dependsOnContext(sentence));
+  if (start === -1 || node.children.length > 0 || hasLabel(node)) return { item: node };
+  const createNode = (parts: string[]): TextNode => ({
+    ...node,
+    block: { ...node.block, text: parts.join(' ') },
+  });
+  return { item: createNode(sentences.slice(0, start)), remark: createNode(sentences.slice(start)) };
 }

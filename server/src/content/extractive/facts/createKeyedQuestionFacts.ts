@@ -1,5 +1,5 @@
 import type { QuestionBlock } from '../../../extraction/types.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { decapitalizeSentence, tagTokens } from '../language/tagTokens.ts';
 import { formatSentence, trimPunctuation } from '../language/words.ts';
 import { isSpeakable } from './findRejectionReason.ts';
 import type { FactScope, KeyedQuestionFact } from './types.ts';
@@ -11,14 +11,26 @@ const OPTIONS_AS_PRONOUN =
   /\b(w)hich (?:one )?of (?:the following|these)(?=\?| (?:is|are|was|were|can|could|may|might|must|should|would|will|do|does|has|have|best|most|\w+ly|appl(?:y|ies)|(?:describe|meet|result|define|determine|cause|constitute|indicate|provide|require|control|convert|combine|offer|type of)s?)\b)/i;
 const OPTIONS_AS_DETERMINER = /\b(w)hich (?:one )?of (?:the following|these)\b/i;
 
+const PLURAL_BEFORE_SINGULAR_VERB =
+  /(?<=\b[Ww]hich (?:[\w-]+ ){0,3})\w+[^su]s(?= (?:of [\w ]{1,30}? )?(?:is|has|does|(?:best )?(?:describe|use|require|offer|provide|applie|cause)s)\b)/;
+
 /** Leaves out a question that cannot be understood without its options or a figure. */
 export function createKeyedQuestionFacts(block: QuestionBlock, scope: FactScope): KeyedQuestionFact[] {
   const { answer, distractors } = block;
   const needsOptions = NEGATED_PROMPT.test(block.prompt) || OPTION_REFERENCE.test(answer);
   if (needsOptions || !isSpeakable(block.prompt.replaceAll('?', '.')) || !isSpeakable(answer)) return [];
-  const prompt = block.prompt.replace(OPTIONS_AS_PRONOUN, '$1hat').replace(OPTIONS_AS_DETERMINER, '$1hich');
+  const prompt = removeOptionsReference(block.prompt);
   const text = prompt.endsWith('?')
     ? `${prompt} ${formatSentence(answer)}`
     : formatSentence(`${trimPunctuation(prompt)}: ${decapitalizeSentence(answer)}`);
   return [{ ...scope, kind: 'keyedQuestion', text, prompt, answer, distractors }];
+}
+
+/** "Which of the following bands is…" becomes "Which band is…", since the listener hears no options. */
+function removeOptionsReference(prompt: string): string {
+  if (!OPTIONS_AS_DETERMINER.test(prompt)) return prompt;
+  return prompt
+    .replace(OPTIONS_AS_PRONOUN, '$1hat')
+    .replace(OPTIONS_AS_DETERMINER, '$1hich')
+    .replace(PLURAL_BEFORE_SINGULAR_VERB, (noun) => tagTokens(`the ${noun}`)[1]?.lemma ?? noun);
 }

@@ -3,6 +3,7 @@ import { isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { countWords, formatSentence, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
+import { isDependent } from './classifyNodes.ts';
 import { isSpeakable, isTruncated } from './findRejectionReason.ts';
 import { joinListItems, trimConjunction, type ListItem } from './joinListItems.ts';
 import { removeReferences } from './removeReferences.ts';
@@ -10,13 +11,14 @@ import type { FactScope, ListFact } from './types.ts';
 
 const MAX_WHOLE_LIST_WORD_COUNT = 100;
 const MAX_CHUNK_WORD_COUNT = 65;
+const STRONG_SEPARATOR = /[;.] /;
 const CONTINUING_LEAD_IN = /\b(?:includes?|including|such as|are|is|to|by|of|for|with|must|should)$/i;
 
 /** Returns undefined for an item that cannot be spoken, or is too long to be spoken as part of a list. */
 export function readListItem({ block, children }: TextNode): ListItem | undefined {
   const sentences = takeWhile(splitSentences(removeReferences(block.text)), isSpeakable);
   const ownText = trimPunctuation(sentences.join(' '));
-  const subitems = children.flatMap((child) => readListItem(child) ?? []);
+  const subitems = readListItems(children);
   const text = subitems.length > 0 ? `${ownText}: ${joinListItems(ownText, subitems)}` : ownText;
   const lacksSubitems = subitems.length === 0 && block.text.endsWith(':');
   if (ownText === '' || lacksSubitems || isTruncated(text) || countWords(text) > MAX_WHOLE_LIST_WORD_COUNT) {
@@ -35,18 +37,17 @@ export function readListItem({ block, children }: TextNode): ListItem | undefine
  * A fact that lacks some of the items that a sentence introduces says so.
  */
 export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactScope): ListFact[] {
-  const items = nodes.flatMap((node) => readListItem(node) ?? []).filter(({ text }) => text !== leadIn);
+  const items = readListItems(nodes).filter(({ text }) => text !== leadIn);
   return splitIntoChunks(items).map((chunk) => {
     const isWhole = chunk.length === nodes.length;
     const spokenItems = joinListItems(
       leadIn,
       isWhole ? chunk : chunk.map((item) => ({ ...item, isOrdered: false })),
     );
-    const qualifier = isWhole || leadIn === scope.headingPath.at(-1) ? '' : ', among other things';
-    const isOneClause = isWhole && CONTINUING_LEAD_IN.test(leadIn) && !/[;.] /.test(spokenItems);
+    const soundsComplete = !isWhole && leadIn !== scope.headingPath.at(-1);
     return {
       kind: 'list',
-      text: formatSentence(`${leadIn}${qualifier}${isOneClause ? '' : ':'} ${spokenItems}`),
+      text: joinLeadIn(soundsComplete ? `${leadIn}, among other things` : leadIn, spokenItems),
       blockIndexes: uniq([...chunk.flatMap((item) => item.blockIndexes), ...scope.blockIndexes]),
       headingPath: scope.headingPath,
       leadIn,
@@ -55,6 +56,22 @@ export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactSc
       isOrdered: isWhole && chunk.every((item) => item.isOrdered),
     };
   });
+}
+
+/** Also leaves out an item that refers back to one that was left out. */
+function readListItems(nodes: TextNode[]): ListItem[] {
+  const items: (ListItem | undefined)[] = [];
+  for (const node of nodes) {
+    const lacksAntecedent = items.length > 0 && !items.at(-1) && isDependent(node);
+    items.push(lacksAntecedent ? undefined : readListItem(node));
+  }
+  return items.filter((item) => item !== undefined);
+}
+
+function joinLeadIn(leadIn: string, spokenItems: string): string {
+  if (leadIn.endsWith('?')) return `${leadIn} ${formatSentence(spokenItems)}`;
+  const isOneClause = CONTINUING_LEAD_IN.test(leadIn) && !STRONG_SEPARATOR.test(spokenItems);
+  return formatSentence(`${leadIn}${isOneClause ? '' : ':'} ${spokenItems}`);
 }
 
 function splitIntoChunks(items: ListItem[]): ListItem[][] {

@@ -1,4 +1,4 @@
-import { isPredicate, isSentence } from '../language/phraseShape.ts';
+import { isNounPhrase, isPredicate, isSentence } from '../language/phraseShape.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { isPluralNoun } from '../language/vocabulary.ts';
 import { formatSentence, formatSeries, removeParentheticals, trimPunctuation } from '../language/words.ts';
@@ -31,9 +31,12 @@ export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): Tabl
   ];
 }
 
-/** True when the cell can be spoken as "the onset is 15 minutes". */
-export function isAttributeCell({ header, value }: Cell): boolean {
-  return ATTRIBUTE_HEADER.test(header) && !isSentence(value) && !isPredicate(value);
+/** True when the columns are attributes of the row, so that a cell can be spoken as "the onset is 15 minutes". */
+export function areAttributeCells(cells: Cell[]): boolean {
+  return (
+    cells.some(({ header }) => ATTRIBUTE_HEADER.test(header)) &&
+    cells.every(({ header, value }) => isNounPhrase(header) && !isSentence(value) && !isPredicate(value))
+  );
 }
 
 function isSpeakableCell({ header, value }: Cell): boolean {
@@ -41,7 +44,7 @@ function isSpeakableCell({ header, value }: Cell): boolean {
 }
 
 function describeRow(subject: string, cells: Cell[]): string {
-  if (cells.every(isAttributeCell)) {
+  if (areAttributeCells(cells)) {
     return `For ${decapitalizeSentence(subject)}, ${formatSeries(cells.map(describeAttribute))}.`;
   }
   if (cells.length > 1 && cells.every(({ value }) => NUMERIC_VALUE.test(value))) {
@@ -51,7 +54,9 @@ function describeRow(subject: string, cells: Cell[]): string {
   const entries = cells.map(
     ({ header, value }) => `${decapitalizeSentence(header)}: ${decapitalizeSentence(value)}`,
   );
-  return formatSentence(`${subject}, ${entries.join('; ')}`);
+  return isSentence(subject)
+    ? `${formatSentence(subject)} ${formatSentence(entries.join('; '))}`
+    : `For ${decapitalizeSentence(subject)}, ${entries.join('; ')}.`;
 }
 
 function describeAttribute({ header, value }: Cell): string {

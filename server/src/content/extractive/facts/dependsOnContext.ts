@@ -15,7 +15,7 @@ const DEPENDENT_OPENING = new RegExp(
   'i',
 );
 const DEMONSTRATIVE =
-  /\b(?:this|these|such(?! (?:as|that)\b)|(?:in|at|for|of|after|by|from|on) that \w+|the (?:former|latter)|do(?:es|ing)? so)\b/i;
+  /\b(?:this|these|those(?! (?:who|whose|that|which|with|without|in|of|for|at|on|\w+ed|\w+ing)\b| (?:\w+ ){1,2}(?:that|who|which|where|\w+ed)\b)|such(?! (?:as|that)\b)|(?:in|at|for|of|after|by|from|on) that \w+|the (?:former|latter)|do(?:es|ing)? so)\b/i;
 const INNER_CONNECTIVE =
   /\b(?:therefore|however|thus|for (?:example|instance),(?<!include, for example,))|^(?:\S+ ){1,4}(?<!(?:,|and) )then\b/;
 const MAX_CONNECTIVE_OFFSET = 50;

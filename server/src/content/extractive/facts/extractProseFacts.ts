@@ -1,22 +1,20 @@
 import { isAspectTitle, isGenericTitle } from '../../partition/titleText.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
-import { isNounPhrase, isPredicate, isSentence } from '../language/phraseShape.ts';
+import { isNounPhrase, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
-import { isPluralNoun, QUANTITY } from '../language/vocabulary.ts';
+import { QUANTITY } from '../language/vocabulary.ts';
 import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import { createStatementFact } from './createStatementFact.ts';
 import { createTableRowFacts } from './createTableRowFacts.ts';
+import { isMostlyNames } from './findRejectionReason.ts';
 import { groupSentences } from './groupSentences.ts';
+import { joinLabel } from './joinLabel.ts';
 import type { LabeledText } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
 const MIN_STATEMENT_WORD_COUNT = 3;
-/** The tagger misses some verbs, so a sentence of this length is trusted to have one. */
-const MIN_UNPARSED_WORD_COUNT = 8;
-const ARTICLE_OPENING = /^(?:an?|the|any(?:thing|one)?) /i;
-const ACRONYM = /^\p{Lu}{2,8}$/u;
-const INITIAL = /\b\p{Lu}/gu;
+/** The tagger misses some verbs, so running text of this length is trusted to have one. */
+const MIN_UNPARSED_WORD_COUNT = 5;
 const EQUATION = /\S = \S/;
 
 export function extractProseFacts({ label, body }: LabeledText, scope: FactScope): Fact[] {
@@ -65,18 +63,6 @@ function createStatementFacts(statements: string[], scope: FactScope): Fact[] {
 function isCompleteStatement(text: string): boolean {
   const [sentence = text] = splitSentences(text);
   if (countWords(text) < MIN_STATEMENT_WORD_COUNT) return false;
-  if (countWords(sentence) >= MIN_UNPARSED_WORD_COUNT) return true;
+  if (countWords(sentence) >= MIN_UNPARSED_WORD_COUNT && !isMostlyNames(sentence)) return true;
   return EQUATION.test(sentence) || QUANTITY.test(sentence) || isSentence(sentence);
-}
-
-function joinLabel(label: string, phrase: string): string {
-  if (ACRONYM.test(label) && phrase.match(INITIAL)?.join('') === label)
-    return `${label} stands for ${phrase}`;
-  const continuation = decapitalizeSentence(phrase);
-  const isSingularTerm =
-    isNounPhrase(label) && !isAspectTitle(label) && !isPluralNoun(removeParentheticals(label));
-  if (isSingularTerm && isPredicate(phrase)) return `${label} ${continuation}`;
-  if (isSingularTerm && ARTICLE_OPENING.test(phrase) && !isSentence(phrase))
-    return `${label} is ${continuation}`;
-  return `${label}: ${continuation}`;
 }

@@ -9,6 +9,7 @@ import {
   isSelfContained,
   isSubheading,
   splitIntoRuns,
+  splitOffRemarks,
 } from './classifyNodes.ts';
 import { createListFacts, readListItem } from './createListFacts.ts';
 import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
@@ -22,6 +23,7 @@ const DEFAULT_LEAD_IN = 'From the notes';
 /** The items under such a lead-in are true only together with it. */
 const BINDING_LEAD_IN =
   /\b(?:if|when|unless|must|shall|should|may|not|never|avoid|except|requires?|required|to|by|that|myths?|mistakes|errors|unsafe)\b/i;
+const PRONOUN_OPENING = /^(?:it|they)\b/i;
 /** In a lead-in, "these steps" points forward to the list. */
 const FORWARD_REFERENCE = /\b(?:these|this)(?=(?: [\w-]+){1,3}$)/;
 
@@ -40,7 +42,12 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
   }
   const childScope = extendScope(scope, label);
   if (!announcesList(lastSentence)) {
-    return extractSiblingFacts(children, childScope, extractProseFacts({ label, body }, scope));
+    const parentFacts = extractProseFacts({ label, body }, scope);
+    return extractSiblingFacts(
+      parentFacts.length > 0 ? children : children.filter(isSelfContained),
+      childScope,
+      parentFacts,
+    );
   }
   const precedingFacts = extractProseFacts({ label, body: bodyWithoutLeadIn }, scope);
   const leadIn = resolveLeadIn(lastSentence, label, precedingFacts.at(-1));
@@ -66,7 +73,9 @@ export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentF
     if (continued) {
       previousFacts.splice(-1, 1, continued);
     } else {
-      const phrases = index === 0 ? run : run.filter((node) => !isDependent(node));
+      const phrases = run.filter(
+        (node) => !isDependent(node) || (index === 0 && PRONOUN_OPENING.test(node.block.text)),
+      );
       factGroups.push(createListFacts(scope.headingPath.at(-1) ?? DEFAULT_LEAD_IN, phrases, scope));
     }
   }
@@ -81,12 +90,15 @@ function extractIntroducedFacts(leadIn: string, nodes: TextNode[], scope: FactSc
     }));
     return [...createListFacts(leadIn, labelNodes, scope), ...extractEach(nodes, scope)];
   }
-  const listFacts = createListFacts(leadIn, nodes, scope);
+  const splitNodes = nodes.map(splitOffRemarks);
+  const items = splitNodes.map(({ item }) => item);
+  const listFacts = createListFacts(leadIn, items, scope);
   if (listFacts.length > 1 && !BINDING_LEAD_IN.test(leadIn) && nodes.every(isSelfContained)) {
     return extractEach(nodes, scope);
   }
-  const longSublists = nodes.filter((node) => node.children.length > 0 && !readListItem(node));
-  return [...listFacts, ...extractEach(longSublists, scope)];
+  const longSublists = items.filter((node) => node.children.length > 0 && !readListItem(node));
+  const remarks = splitNodes.flatMap(({ remark }) => remark ?? []);
+  return [...listFacts, ...extractEach([...longSublists, ...remarks], scope)];
 }
 
 function extractEach(nodes: TextNode[], scope: FactScope): Fact[] {

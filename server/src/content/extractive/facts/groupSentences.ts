@@ -2,6 +2,8 @@ import { countWords, formatSentence } from '../language/words.ts';
 import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
 import { isMostlyWords, isSpeakable, isTruncated } from './findRejectionReason.ts';
 
+const ENCLOSING_PARENTHESES = /^\(([^()]+\.)\)$/;
+
 export const MAX_STATEMENT_WORD_COUNT = 110;
 
 /**
@@ -11,7 +13,7 @@ export const MAX_STATEMENT_WORD_COUNT = 110;
 export function groupSentences(sentences: string[]): string[] {
   const groups: string[][] = [];
   let openGroup: string[] | undefined;
-  for (const sentence of sentences) {
+  for (const sentence of sentences.map((text) => text.replace(ENCLOSING_PARENTHESES, '$1'))) {
     const bareSentence = removeAdditiveConnective(sentence);
     if (!isSpeakable(sentence) || !isMostlyWords(sentence) || isTruncated(sentence)) {
       openGroup = undefined;

@@ -10,12 +10,13 @@ export interface ListItem {
 }
 
 const MAX_SERIES_ITEM_WORD_COUNT = 8;
-const OWN_SEPARATOR = /^(?:and|or|must|can)\b|\b(?:and|or)$|[:,;] /i;
+const OWN_SEPARATOR = /^(?:and|or|must|can|not)\b|\b(?:and|or)$|[:,;] /i;
 const TRAILING_CONJUNCTION = /[,;]? (and\/or|and|or)$/i;
 // After such a lead-in the items may be alternatives, so an added "and" could change the rule.
 const CONDITIONAL_LEAD_IN =
   /\b(?:if|when|unless|either|any of|one of|one or more|not|never|may be|can be)\b/i;
-const SEQUENCE_LEAD_IN = /\b(?:steps|process|procedure|order|sequence|phases|stages)\b/i;
+const SEQUENCE_LEAD_IN =
+  /^(?:the )?(?:\w+ )?(?:steps|phases|stages)\b|\b(?:steps|process|procedure|order|sequence|phases|stages)$/i;
 
 /** Joins items as numbered steps, sentences, a series with "and", or else with semicolons alone. */
 export function joinListItems(leadIn: string, items: ListItem[]): string {

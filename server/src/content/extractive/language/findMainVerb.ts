@@ -14,6 +14,8 @@ const TAGS_BEFORE_MODIFIER = createWordSet('DET ADP');
 const TAGS_AFTER_NOUN = createWordSet('AUX VERB PUNCT CCONJ PRON');
 const OBJECT_START_TAGS = createWordSet('DET PRON NOUN PROPN ADJ NUM SCONJ');
 const CLAUSE_SUBJECT_WORDS = createWordSet('a an the it you we they');
+const ARTICLES = createWordSet('a an the');
+const UNMARKED_PLURAL = /^(?:[A-Z]{2,}|\w+(?:ia|a|i)|staff|men|both|many|some|most)$/;
 const NON_FINITE_FORM = /^(?:be|been|\w{2,}ing|given|taken|known|shown|written|chosen|driven|done|seen)$/i;
 const YEAR = /^(?:1\d|20)\d\ds?$/;
 const PERSONAL_SUBJECT = /^(?:\p{Lu}\p{Ll}+|we|he|she|they)$/u;
@@ -57,14 +59,24 @@ function opensClause(token: Token, previous: Token | undefined): boolean {
 
 function isFiniteVerb(tokens: Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
-  if (!token || !(isVerbForm(token) || AMBIGUOUS_VERBS.has(token.text))) return false;
+  if (!token || !(isVerbForm(token) || canBeVerb(token, next))) return false;
   const previous = tokens.slice(0, index).findLast(({ pos }) => pos !== 'ADV');
   if (!previous || previous.text === '-' || next?.text === '-') return false;
   if (!isVerbForm(token)) return isMistaggedVerb(previous, token, tokens.slice(index + 1));
   if (TAGS_BEFORE_NON_FINITE_VERB.has(previous.pos)) return false;
   if (token.pos === 'AUX') return true;
   if (index > 1 && (TAGS_BEFORE_MODIFIER.has(previous.pos) || previous.text === 'for')) return false;
+  if (token.text === token.lemma && !tokens.slice(0, index).some(isPluralMarker)) return false;
   return next?.pos !== 'AUX' && !(isPastForm(token) && isParticiple(tokens, index));
+}
+
+/** A noun or adjective never directly precedes an article, so in "the sponsor signs the charter" it is a verb. */
+function canBeVerb({ text, pos }: Token, next: Token | undefined): boolean {
+  return AMBIGUOUS_VERBS.has(text) || ((pos === 'NOUN' || pos === 'ADJ') && ARTICLES.has(next?.text ?? ''));
+}
+
+function isPluralMarker({ text, pos }: Token): boolean {
+  return pos === 'PRON' || pos === 'CCONJ' || isPluralNoun(text) || UNMARKED_PLURAL.test(text);
 }
 
 function isVerbForm({ pos, text }: Token): boolean {

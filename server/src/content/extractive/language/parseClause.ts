@@ -1,6 +1,7 @@
 import { findFiniteVerb, findImperativeVerb } from './findMainVerb.ts';
 import { tagTokens, type Token } from './tagTokens.ts';
 import { createWordSet, SUBORDINATORS } from './vocabulary.ts';
+import { trimPunctuation } from './words.ts';
 
 /** The main clause of a sentence. The token lists leave parentheticals out. */
 export interface Clause {
@@ -18,6 +19,7 @@ export interface Clause {
   predicateTokens: readonly Token[];
 }
 
+const YEAR_WITHOUT_COMMA = /^In \d{4} [A-Za-z]/;
 const OPENER_TAGS = createWordSet('SCONJ ADP ADV PART');
 /** Parsing is quadratic in the token count at worst, and no longer sentence is ever spoken. */
 const MAX_SENTENCE_LENGTH = 900;
@@ -35,7 +37,7 @@ export function parseClause(sentence: string): Clause | undefined {
     if (startIndex > 0 && subjectTokens.some(({ text }) => text === ',')) continue;
     const adverbStart = (leadingTokens[subjectTokens.length] ?? verb).start;
     return {
-      opener: sentence.slice(0, tokens[startIndex - 1]?.start ?? 0),
+      opener: startIndex > 0 ? trimPunctuation(sentence.slice(0, clauseTokens[0]?.start)) : '',
       subject: sentence.slice(subjectTokens[0]?.start ?? adverbStart, adverbStart).trim(),
       subjectTokens,
       verb,
@@ -62,6 +64,15 @@ function findClauseStarts(tokens: Token[]): number[] {
   const [first] = tokens;
   if (!first || findImperativeVerb(tokens) !== undefined) return [0];
   const afterCommas = tokens.flatMap(({ text }, index) => (text === ',' ? [index + 1] : []));
+  if (
+    YEAR_WITHOUT_COMMA.test(
+      tokens
+        .slice(0, 3)
+        .map(({ text }) => text)
+        .join(' '),
+    )
+  )
+    return [2];
   if (SUBORDINATORS.has(first.lemma)) return afterCommas;
   return OPENER_TAGS.has(first.pos) ? [...afterCommas, 0] : [0];
 }

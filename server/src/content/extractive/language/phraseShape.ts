@@ -1,15 +1,16 @@
+import { dropWhile } from 'es-toolkit';
 import { parseClause } from './parseClause.ts';
 import { tagTokens } from './tagTokens.ts';
 import { AMBIGUOUS_VERBS } from './vocabulary.ts';
 
-const PREDICATE_OPENING = /^(?:\w{2,}s|can|cannot|may|must|should|is|are) /i;
+const PREDICATE_OPENING = /^(?:\w+ly )?(?:\w+[^s\W]s|can|cannot|may|must|should|is|are) /i;
 const QUESTION = /^(?:what|why|how|when|where|who|which)\b|\?$/i;
 const PREPOSITION_OPENING = /^(?:prior to|before|after|during|in|on|at|for|as|if) /i;
 
 /** True for a phrase that lacks only its subject, such as "lowers blood pressure". */
 export function isPredicate(phrase: string): boolean {
   if (!PREDICATE_OPENING.test(phrase)) return false;
-  const [first, second] = tagTokens(phrase);
+  const [first, second] = dropWhile([...tagTokens(phrase)], ({ pos }) => pos === 'ADV');
   if (!first || !second) return false;
   if (first.pos === 'AUX') return true;
   const isVerb = first.pos === 'VERB' || AMBIGUOUS_VERBS.has(first.text.toLowerCase());

@@ -16,9 +16,11 @@ export interface Token {
 
 const MAX_CACHED_TOKEN_COUNT = 200_000;
 const CAPITALIZED_FIRST_WORD = /^(?:A(?= )|[A-Z][a-z]+(?![\p{L}\d]))/u;
+const TECHNICAL_WORD =
+  /^(?:non|anti|hyper|hypo|pre|post|after|sub|back)[a-z]{3}|(?:ol|ine|ide|one|ase|ibe|mab|ril|grel|arin|statin|sartan|mycin|cillin|azole|atran|xaban|sis|emia|itis|tics?|tions?|ives?|opes?|isms?)$/;
 // "New Zealand" and "Class B" are names although their first word is a common one.
 const MULTIWORD_NAME =
-  /^(?!(?:A|An|The|All|Any|Each|If|In|On|At|For|To|When|Before|After|Under) )\S+ \p{Lu}(?!\p{Lu})/u;
+  /^(?!(?:A|An|The|All|Any|Each|If|In|On|At|For|To|When|Before|After|Under|Vitamin) )\S+ (?:(?:of|in|and|or) (?=\S+(?: \p{Lu}|[.,;]|$)))?\p{Lu}(?!\p{Lu})/u;
 
 const getPipeline = once(() => winkNLP(model, ['pos']));
 
@@ -44,8 +46,13 @@ export function decapitalizeSentence(text: string): string {
   if (MULTIWORD_NAME.test(text)) return text;
   return text.replace(CAPITALIZED_FIRST_WORD, (word) => {
     const lowerCaseWord = word.toLowerCase();
-    return isCommonWord(lowerCaseWord) ? lowerCaseWord : word;
+    return canBeLowerCase(lowerCaseWord) ? lowerCaseWord : word;
   });
+}
+
+/** False when the lower-case `word` may be a name. */
+export function canBeLowerCase(word: string): boolean {
+  return isCommonWord(word) || (TECHNICAL_WORD.test(word) && getEmptyDocument().isOOV(word));
 }
 
 /** `word` is in lower case. */

@@ -30,7 +30,7 @@ export const MODAL_VERBS = createWordSet('must should shall may can cannot could
 export const IMPERATIVE_VERBS = createWordSet(`
   add adhere adjust administer advise allow apply ask assess assign assume assure avoid be begin calculate call
   change check choose classify clean cleanse compare conduct confirm consider consult contact correct count cover create
-  dedicate define describe determine develop discard discontinue disinfect dispose do document draw educate elevate enable
+  dedicate define describe destroy determine develop discard discontinue disinfect dispose do document draw educate elevate enable
   encourage encrypt ensure establish evaluate expect explain find flush follow give hold identify implement include
   increase inform infuse initiate inject inspect instruct keep know leave limit listen look maintain make measure
   mix monitor note notify observe obtain offer perform place plan post prepare prevent protect provide put read

@@ -5,13 +5,13 @@ import { createWordSet, NOUN_TAGS } from '../language/vocabulary.ts';
 import { chooseDoForm, getBaseForm, getSimpleSubject } from './clauseText.ts';
 
 const CONDITION_OPENER =
-  /^(?:if|when|whenever|once|before|after|during|in case of|in the event)\b(?! (?:possible|necessary|needed|so|not)$)/i;
+  /^(?:if|when|whenever|once|before|after|during|in case of|in the event)\b(?! (?:possible|necessary|needed|available|applicable|so|not)$)/i;
 const GERUND_OPENER = /^\w+ \w+ing\b/;
 const PURPOSE_OPENER = /^(?:in order )?to (?!date|the|an?\b)\w+/i;
 const DATE_OPENER = /^(?:in|on) (?:\d{1,2} )?(?:[A-Z]\w+ )?\d{4}$/i;
 const OBLIGATION_VERBS = createWordSet('must shall should');
 const STATE_OR_NEGATION = /^(?:also )?(?:be|have|not|never|know|understand)\b/;
-const AGENT_NOUNS = createWordSet(`
+export const AGENT_NOUNS = createWordSet(`
   administrator analyst applicant assessor client clinician customer driver employee employer facility licensee
   manufacturer nurse officer official operator organization owner patient person personnel pic pilot prescriber
   provider responder staff student taxpayer team user you

@@ -4,12 +4,14 @@ import { countWords } from '../language/words.ts';
 import { chooseDoForm, getSimpleSubject } from './clauseText.ts';
 
 const ROLE_DESCRIPTION =
-  /^(?:the (?:most|first|only|best|usual|main|primary|preferred|largest|antidote|drug of choice)|an? (?:early|late|common|classic) (?:sign|symptom|cause|side effect))\b[^,;:.]{3,90}(?=[,;:]|\.$)/;
+  /^(?:the (?:most|first|only|best|usual|main|primary|preferred|largest|antidote|drug of choice)|an? (?:early|late|common|classic) (?:sign|symptom|cause|side effect))\b[^,;:.]{3,90}(?=, (?:because|so|and|but)\b|[;:]|\.$)/;
 const DEFINITE_DESCRIPTION = /^the |['’]s /;
 /** "What is the difference?" and "What is the goal?" do not say of what. */
 const MIN_DESCRIPTION_WORD_COUNT = 3;
 const NUMERIC_COMPLEMENT = /^(?:(?:about|approximately|usually|between|less than|more than|at least) )?[\d$]/;
 const IDENTIFYING_COMPLEMENT = /^(?:to|that|the|an?) /;
+const CATEGORY =
+  /^(?:(?:common|typical|early|later?|absolute|risk) |(?:[\w-]+ )?(?:examples|signs|symptoms|effects|causes|types|foods|drugs)\b)/;
 const MEASURED_ATTRIBUTE = /^an? ((?:[\w-]+ ){1,3})of (?:about |approximately )?\d/;
 
 /** "Naloxone is the antidote for opioids." gives "What is the antidote for opioids". */
@@ -25,6 +27,7 @@ export function askAboutComplement(clause: Clause): string | undefined {
   const { verb, predicate, predicateTokens } = clause;
   const subject = getSimpleSubject(clause);
   if (!subject) return undefined;
+  if (verb.text === 'include' && CATEGORY.test(subject)) return `What are some ${subject}`;
   const attribute = verb.lemma === 'have' ? MEASURED_ATTRIBUTE.exec(predicate)?.[1] : undefined;
   if (attribute) return `What ${attribute}${chooseDoForm(verb)} ${subject} have`;
   const isDescription =

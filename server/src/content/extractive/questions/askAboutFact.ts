@@ -1,6 +1,7 @@
-import { isAttributeCell } from '../facts/createTableRowFacts.ts';
+import { areAttributeCells } from '../facts/createTableRowFacts.ts';
 import type { DefinitionFact, Fact, ListFact, TableRowFact } from '../facts/types.ts';
 import { parseClause } from '../language/parseClause.ts';
+import { isNounPhrase, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { isPluralNoun } from '../language/vocabulary.ts';
@@ -9,6 +10,7 @@ import { askAboutClause } from './askAboutClause.ts';
 import { getSimpleSubject, invertClause } from './clauseText.ts';
 import type { HostQuestion } from './types.ts';
 
+const DESCRIPTION = /^(?:an?|the|any\w*|\w{3,}ing|(?:[a-z-]+ ){1,3}(?:that|of)) /i;
 const COUNT = String.raw`(?:two|three|four|five|six|seven|eight|nine|ten|\d+)`;
 const NAMED_ITEMS = new RegExp(
   `^(?:there are |the )?((?:${COUNT}|(?:types|kinds|signs|causes|benefits|advantages|examples|phases|stages) of) [^,:;.]{3,70}?)(?: (?:are|include)(?: as follows)?)?$`,
@@ -36,16 +38,31 @@ export function askAboutFact(fact: Fact): HostQuestion[] {
 }
 
 function askAboutDefinition(fact: DefinitionFact, sentence: string): HostQuestion[] {
+  if (isGlossaryEntry(fact)) {
+    const term = decapitalizeSentence(removeParentheticals(fact.term));
+    return [{ technique: 'definition', term, text: `What does ${term} mean?` }];
+  }
   const clause = parseClause(sentence);
   const term = clause?.subject.toLowerCase().endsWith(fact.term.toLowerCase()) && getSimpleSubject(clause);
   if (!clause || !term) return [];
   const { verb } = clause;
   if (verb.lemma === 'be') return [{ technique: 'definition', term, text: `What ${verb.text} ${term}?` }];
   if (verb.lemma !== 'mean' && verb.lemma !== 'refer') return [];
-  return [{ technique: 'definition', term, text: `What is meant by ${term}?` }];
+  return [{ technique: 'definition', term, text: `What does ${term} mean?` }];
+}
+
+/** "Botnet: a network of…" defines its label, whereas "Calcium: 9 mg/dL" only says something about it. */
+function isGlossaryEntry({ text, term, definition }: DefinitionFact): boolean {
+  return (
+    text.charAt(term.length) === ':' &&
+    isNounPhrase(term) &&
+    DESCRIPTION.test(definition) &&
+    !isSentence(definition)
+  );
 }
 
 function askAboutList({ leadIn, items }: ListFact): string | undefined {
+  if (leadIn.endsWith('?')) return leadIn;
   if (items.length === 1) return undefined;
   const itemsName = NAMED_ITEMS.exec(leadIn)?.[1];
   if (itemsName && !parseClause(itemsName)) return `What are the ${decapitalizeSentence(itemsName)}?`;
@@ -55,11 +72,12 @@ function askAboutList({ leadIn, items }: ListFact): string | undefined {
   const [, stem, noun] = ANNOUNCED_ITEMS.exec(clause.predicate) ?? [];
   const predicate = procedure ?? stem;
   const inverted = predicate === undefined ? undefined : invertClause(clause, predicate);
-  return inverted && `${procedure ? 'How' : `Which ${noun}`} ${inverted}?`;
+  const words = [procedure ? 'How' : `Which ${noun}`, inverted, decapitalizeSentence(clause.opener)];
+  return inverted && `${words.join(' ').trim()}?`;
 }
 
 function askAboutTableRow({ cells: [rowCell, ...valueCells] }: TableRowFact): HostQuestion[] {
-  if (!rowCell || !valueCells.every(isAttributeCell)) return [];
+  if (!rowCell || !areAttributeCells(valueCells)) return [];
   const headers = valueCells.map(({ header }) => decapitalizeSentence(header));
   const verb = headers.length > 1 || headers.some(isPluralNoun) ? 'are' : 'is';
   const subject = decapitalizeSentence(removeParentheticals(rowCell.value));

@@ -31,11 +31,7 @@ export class Interviewer {
   /** Returns an open question about the fact's grammatical subject. */
   askAboutSubject(fact: Fact): string | undefined {
     const subject = findNamedSubject(fact.text);
-    if (!subject) return undefined;
-    return this.fillTemplate(
-      this.claim(subject) ? phrases.TOPIC_QUESTIONS : phrases.FOLLOW_UP_QUESTIONS,
-      subject,
-    );
+    return subject && this.claim(subject) ? this.fillTemplate(phrases.TOPIC_QUESTIONS, subject) : undefined;
   }
 
   askFollowUp(fact: Fact): string | undefined {
@@ -53,7 +49,8 @@ export class Interviewer {
     const parentTransition =
       parent && this.announce(kind === 'first' ? phrases.FIRST_TOPIC : phrases.NEXT_TOPIC, parent);
     const topicQuestion = question ?? this.askAboutTopic(topic);
-    if (topicQuestion && mentionsTopic(topicQuestion, topic))
+
+    if (topicQuestion && (topic.endsWith('?') || mentionsTopic(topicQuestion, topic)))
       return joinSentences(parentTransition, topicQuestion);
     const templates = {
       first: phrases.FIRST_TOPIC,

@@ -1,9 +1,10 @@
 import { minBy } from 'es-toolkit';
-import { isCommonWord } from '../language/tagTokens.ts';
+import { canBeLowerCase } from '../language/tagTokens.ts';
 
 const MAX_USE_COUNT = 2;
 const PLACEHOLDER = '{}';
 const CAPITALIZED_WORD = /(?<![\p{L}\d])(?:\p{Lu}\p{Ll}+|^A)(?![\p{L}\d])/gu;
+const INNER_CAPITAL = / \p{Lu}\p{Ll}/u;
 const MID_SENTENCE_WORD = /(?<=[\p{L}\d,][ -])\p{L}+/gu;
 
 /** Hands out the stock phrases of one lesson, none of them more than twice. */
@@ -33,11 +34,11 @@ export class PhraseBook {
 
   /** Lowers the capitals of a heading or term, except in words that the lesson's text capitalizes too. */
   matchCase(phrase: string): string {
-    if (this.lessonText.includes(`the ${phrase}`)) return phrase;
+    if (INNER_CAPITAL.test(phrase) && this.lessonText.includes(phrase)) return phrase;
     return phrase.replace(CAPITALIZED_WORD, (word) => {
       const lowerCaseWord = word.toLowerCase();
       const balance = (this.wordCounts.get(lowerCaseWord) ?? 0) - (this.wordCounts.get(word) ?? 0);
-      return balance > 0 || (balance === 0 && isCommonWord(lowerCaseWord)) ? lowerCaseWord : word;
+      return balance > 0 || (balance === 0 && canBeLowerCase(lowerCaseWord)) ? lowerCaseWord : word;
     });
   }
 }

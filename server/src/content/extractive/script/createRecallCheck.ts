@@ -22,18 +22,20 @@ type Wording = Omit<RecallCheck, 'fact'>;
 
 const MIN_QUESTION_WORD_COUNT = 5;
 const MAX_QUESTION_WORD_COUNT = 28;
-const WORD_SCORE = -0.04;
+const WORD_SCORE = -0.07;
 const COUNTED_UNIT =
-  /(?<=\b(?:within|least|than|up to|for|every|below|above|under|over|is|are|of|after|about|exceed|lasts?) )\d[\d,.]*(?: to \d[\d,.]*)? ((?:calendar.)?(?:seconds|minutes|hours|days|weeks|months|years)|feet|miles|knots|pounds|percent|watts|volts|(?:beats|breaths|liters) per minute)\b/;
+  /(?<=\b(?:within|least|than|up to|for|every|below|above|under|over|is|are|of|after|about|exceed|lasts?) )\d[\d,.]*(?: to \d[\d,.]*)? ((?:calendar.)?(?:seconds|minutes|hours|days|weeks|months|years)|feet|miles|knots|pounds|watts|volts|(?:beats|breaths|liters) per minute)\b(?! old)/;
+const YEAR = /\b(in) (1\d{3}|20\d\d)(?=[ ,.])/i;
+const LEADING_YEAR_QUESTION = /^In which year,? (.*)/;
 const TRAILING_REASON = /, (?:because|so) .*/;
 const DIGIT = /\d/;
-const DESCRIPTION_OPENING = /^(?:an?|the|any) /i;
 const PAUSE_TAGS = createWordSet('VERB AUX ADP');
 const PAUSE_POSITION = 0.6;
 
 /** Each technique with its score: a short, definite answer suits a three-second pause best. */
 const TECHNIQUES: [(fact: Fact, sentence: string) => Wording | undefined, number][] = [
   [askForNumber, 8],
+  [askForYear, 7],
   [askForTerm, 6],
   [askSpecificQuestion, 6],
   [askOpenQuestion, 2],
@@ -63,12 +65,21 @@ function askForNumber(fact: Fact, sentence: string): Wording | undefined {
   return { question: `${question}?`, answer: `${quantity}. ${sentence}` };
 }
 
+function askForYear(_fact: Fact, sentence: string): Wording | undefined {
+  const year = YEAR.exec(sentence)?.[2];
+  const question = trimPunctuation(sentence.replace(YEAR, '$1 which year'));
+  if (!year || DIGIT.test(question) || !hasQuestionLength(question)) return undefined;
+  return {
+    question: `${capitalizeSentence(question.replace(LEADING_YEAR_QUESTION, '$1, in which year'))}?`,
+    answer: `${year}. ${sentence}`,
+  };
+}
+
 function askForTerm(fact: Fact): Wording | undefined {
   const term = askAboutFact(fact)[0]?.term;
   if (fact.kind !== 'definition' || !term) return undefined;
   const [description = ''] = fact.definition.split('; ');
-  const isFair = DESCRIPTION_OPENING.test(description) && !mentionsTopic(description, fact.term);
-  if (!isFair || !hasQuestionLength(description)) return undefined;
+  if (mentionsTopic(description, fact.term) || !hasQuestionLength(description)) return undefined;
   return {
     question: `What do we call ${decapitalizeSentence(description)}?`,
     answer: `${capitalizeSentence(term)}.`,
@@ -100,7 +111,10 @@ function askForEnding(fact: Fact, sentence: string): Wording | undefined {
     return PAUSE_TAGS.has(pos) ? 1 - distance : -distance;
   });
   if (!lastToken) return undefined;
-  return { question: `"${trimPunctuation(sentence.slice(0, lastToken.end))}…" what?`, answer: fact.text };
+  return {
+    question: `What follows "${trimPunctuation(sentence.slice(0, lastToken.end))}…"?`,
+    answer: fact.text,
+  };
 }
 
 function hasQuestionLength(text: string): boolean {

@@ -5,16 +5,20 @@ import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { isNounPhrase } from '../language/phraseShape.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { countWords, removeParentheticals } from '../language/words.ts';
+import { askAboutFact } from '../questions/askAboutFact.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 
 const MAX_TOPIC_WORD_COUNT = 12;
+const MAX_PARENT_WORD_COUNT = 5;
 const TOPIC_SEPARATOR = /,? and |, | versus /i;
 
 /** Names the innermost heading, with its parent when it is an aspect: "Side effects for digoxin". */
 export function describeTopic(headingPath: string[]): string | undefined {
   const [heading, parent] = headingPath.map(removeParentheticals).filter(isSpeakableHeading).toReversed();
   if (heading === undefined || parent === undefined || !isAspectTitle(heading)) return heading;
-  return isNounPhrase(parent) ? `The ${heading.toLowerCase()} for ${parent}` : heading;
+  return isNounPhrase(parent) && countWords(parent) <= MAX_PARENT_WORD_COUNT
+    ? `The ${heading.toLowerCase()} for ${parent}`
+    : heading;
 }
 
 export function isSpeakableHeading(heading: string): boolean {
@@ -32,14 +36,16 @@ export function getFactName(fact: Fact): string | undefined {
 /** Names the heading of `fact` before `text`, so that a rule heard outside its section does not sound universal. */
 export function addTopic(text: string, fact: Fact, phraseBook: PhraseBook): string {
   const topic = describeTopic(fact.headingPath);
-  if (
-    topic === undefined ||
-    topic.endsWith('?') ||
-    fact.kind === 'definition' ||
-    fact.kind === 'keyedQuestion'
-  )
+  if (topic === undefined || topic.endsWith('?') || isAspectTitle(topic) || isUnconditional(fact))
     return text;
   if ([topic, ...topic.split(TOPIC_SEPARATOR)].some((subject) => mentionsTopic(text, subject))) return text;
   const scope = isNounPhrase(topic) ? `On ${phraseBook.matchCase(topic)}` : `Under "${topic}"`;
   return `${scope}: ${decapitalizeSentence(text)}`;
+}
+
+/** A definition holds under any heading, and an exam question is written to stand alone. */
+function isUnconditional(fact: Fact): boolean {
+  return (
+    fact.kind === 'keyedQuestion' || askAboutFact(fact).some(({ technique }) => technique === 'definition')
+  );
 }

@@ -48,11 +48,10 @@ export const TOPIC_QUESTIONS = [
 
 export const TERM_QUESTIONS = [
   'What about {}?',
-  'How would you explain {}?',
+  'What do I need to know about {}?',
   'And how about {}?',
-  'Can you sum up {}?',
-  'What do we have on {}?',
-  'What should come to mind for {}?',
+  "What's the key point on {}?",
+  'What should we remember about {}?',
   'Can you fill me in on {}?',
 ];
 

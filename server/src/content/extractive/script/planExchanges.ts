@@ -33,14 +33,15 @@ export function planExchanges(facts: Fact[], phraseBook: PhraseBook): Exchange[]
   return exchanges;
 }
 
-/** The answer to a question about `fact`, which for a keyed question does not repeat the prompt. */
+/** The answer to a question about `fact`, without the question that the fact itself may hold. */
 export function wordAnswer(fact: Fact): string {
+  if (fact.kind === 'list' && fact.leadIn.endsWith('?')) return formatSentence(fact.spokenItems);
   return fact.kind === 'keyedQuestion' && fact.prompt.endsWith('?') ? formatSentence(fact.answer) : fact.text;
 }
 
 function wordReply(fact: Fact, previous: Exchange | undefined): string {
   if (fact.kind !== 'list' || !continuesList(fact, previous)) return wordAnswer(fact);
-  return `Also, ${fact.text.slice(fact.text.lastIndexOf(fact.spokenItems))}`;
+  return formatSentence(`Also: ${fact.spokenItems}`);
 }
 
 function choosePrompt(

@@ -19,13 +19,13 @@ const EMPHASIS =
   /\b(?:always|never|only|first|most|main|primary|key|essential|critical|antidote|fatal|known as|called)\b/i;
 const AUTHOR_VOICE = /\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s)\b/;
 const NOTATION = /§|[=±]|\([^()]*\([^()]*\)/;
-const ACRONYM_EXPANSION = /^\S+ stands for [^.,;]+\.$/;
+const ACRONYM_EXPANSION = /^\S+ stands for [^,;]+$/;
 const CUE_SCORES: [RegExp, number][] = [
   [QUANTITY, 1.25],
   [EMPHASIS, 0.5],
   [AUTHOR_VOICE, -0.75],
   [NOTATION, -0.5],
-  [ACRONYM_EXPANSION, -2],
+  [ACRONYM_EXPANSION, -3],
 ];
 
 const MIN_WORD_COUNT = 8;

@@ -13,7 +13,9 @@ const FORM_FIELD_SCORE = -3;
 export function selectFacts(facts: Fact[], requiredFacts: Fact[], maxLength: number): Fact[] {
   const selected = new Set(requiredFacts);
   let length = sumBy([...selected], (fact) => fact.text.length);
-  for (const fact of uniqBy([...requiredFacts, ...rankFacts(facts)], getContentKey)) {
+  const mustCondense = sumBy(facts, (fact) => fact.text.length) > maxLength;
+  const candidates = rankFacts(facts).filter((fact) => !mustCondense || scoreFact(fact) > 0);
+  for (const fact of uniqBy([...requiredFacts, ...candidates], getContentKey)) {
     if (selected.has(fact) || length + fact.text.length > maxLength) continue;
     selected.add(fact);
     length += fact.text.length;

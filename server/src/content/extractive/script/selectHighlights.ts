@@ -1,7 +1,9 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { maxBy, uniqBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
+import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { isSentence } from '../language/phraseShape.ts';
 import { countWords } from '../language/words.ts';
+import { scoreFact } from './scoreFact.ts';
 import { rankFacts } from './selectFacts.ts';
 
 const TAKEAWAY_COUNT = 3;
@@ -9,29 +11,25 @@ const EXAMPLE_COUNT = 2;
 const MIN_TAKEAWAY_WORD_COUNT = 7;
 const MAX_TAKEAWAY_WORD_COUNT = 32;
 const MAX_EXAMPLE_WORD_COUNT = 50;
+const OVERLAP_SCORE = -1;
+const FLAW_SCORE = -2;
+const ON_TOPIC_SCORE = 1;
 const CONTINUATION = /\b(?:also|among other things)\b/;
 const EXAMPLE_CUE = /\b(?:for instance|examples?|such as)\b|\be\.g\./i;
 
-/** Selects the best facts of a convenient length, of different kinds and sections where possible. */
+/** Selects the best facts that are easy to repeat, of different kinds and sections where possible. */
 export function selectTakeaways(facts: Fact[]): Fact[] {
-  const ranked = rankFacts(facts);
-  const concise = ranked.filter(({ text }) => {
-    const wordCount = countWords(text);
-    return wordCount >= MIN_TAKEAWAY_WORD_COUNT && wordCount <= MAX_TAKEAWAY_WORD_COUNT;
-  });
-  const sentences = concise.filter((fact) => isSentence(fact.text) && !CONTINUATION.test(fact.text));
-  const sectionLeaders = uniqBy(sentences, (fact) => fact.headingPath.at(-1));
-  const shortestFirst = sortBy(ranked, [(fact) => fact.text.length]);
-  const takeaways = uniqBy(
-    [
-      ...uniqBy(sectionLeaders, (fact) => fact.kind).slice(0, TAKEAWAY_COUNT - 1),
-      ...sectionLeaders,
-      ...sentences,
-      ...concise,
-      ...shortestFirst,
-    ],
-    (fact) => fact.text,
-  ).slice(0, TAKEAWAY_COUNT);
+  const candidates = uniqBy(facts, (fact) => fact.text).map((fact) => ({ fact, score: scoreTakeaway(fact) }));
+  const takeaways: Fact[] = [];
+  while (takeaways.length < TAKEAWAY_COUNT) {
+    const remaining = candidates.filter(({ fact }) => !takeaways.includes(fact));
+    const best = maxBy(
+      remaining,
+      ({ fact, score }) => score + OVERLAP_SCORE * countOverlaps(fact, takeaways),
+    );
+    if (!best) break;
+    takeaways.push(best.fact);
+  }
   return facts.filter((fact) => takeaways.includes(fact));
 }
 
@@ -40,4 +38,22 @@ export function selectExamples(facts: Fact[]): Fact[] {
   return rankFacts(facts)
     .filter(({ text }) => EXAMPLE_CUE.test(text) && countWords(text) <= MAX_EXAMPLE_WORD_COUNT)
     .slice(0, EXAMPLE_COUNT);
+}
+
+function scoreTakeaway(fact: Fact): number {
+  const wordCount = countWords(fact.text);
+  const flaws = [
+    wordCount < MIN_TAKEAWAY_WORD_COUNT,
+    wordCount > MAX_TAKEAWAY_WORD_COUNT,
+    wordCount > MAX_TAKEAWAY_WORD_COUNT || (fact.kind !== 'definition' && !isSentence(fact.text)),
+    CONTINUATION.test(fact.text),
+  ];
+  const isOnTopic = mentionsTopic(fact.text, fact.headingPath.at(-1) ?? '');
+  return scoreFact(fact) + FLAW_SCORE * flaws.filter(Boolean).length + (isOnTopic ? ON_TOPIC_SCORE : 0);
+}
+
+function countOverlaps(fact: Fact, others: Fact[]): number {
+  const sameKind = others.filter((other) => other.kind === fact.kind);
+  const sameSection = others.filter((other) => other.headingPath.at(-1) === fact.headingPath.at(-1));
+  return sameKind.length + sameSection.length;
 }
