@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { MIMEType } from 'node:util';
 import got, { type Request } from 'got';
+import iconv from 'iconv-lite';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { MaterialError } from '../extraction/MaterialError.ts';
 
@@ -100,5 +101,6 @@ function decodeHtml(body: Buffer, mediaType: MIMEType): string {
   const charset =
     mediaType.params.get('charset') ??
     META_CHARSET.exec(body.toString('latin1', 0, META_CHARSET_SEARCH_BYTES))?.[1];
-  return new TextDecoder(charset).decode(body);
+  // TextDecoder resolves a label as browsers do, but on Node 20 it decodes windows-1252 punctuation as control characters.
+  return iconv.decode(body, new TextDecoder(charset).encoding);
 }

@@ -29,6 +29,8 @@ const CITATION_PATTERNS = [
 ];
 
 const DOCUMENT_KEY = /( ?)\[((?:\d{1,3} )?[A-Z]{2}[\w .,-]{0,30}|[A-Z][a-z]{1,4}\d\d)\]/g;
+// Brackets around a formula mean its concentration.
+const CHEMICAL_FORMULA = /^[CHNOPS]{1,4}\d?$/;
 const KEY_AS_NOUN_CONTEXT =
   /(?:^|[.,;:(]|\b(?:in|of|by|to|and|or|with|from|see|under|per|the|on|as|for|that))$/i;
 
@@ -61,6 +63,7 @@ function isExponent(superscript: string, textBefore: string, isEquation: boolean
 function resolveDocumentKeys(text: string): string {
   return text.replace(DOCUMENT_KEY, (match, space: string, key: string, offset: number) => {
     const before = getTextBefore(text, offset);
+    if (CHEMICAL_FORMULA.test(key)) return match;
     const nextCharacter = text.charAt(offset + match.length);
 
     if (KEY_AS_NOUN_CONTEXT.test(before)) return space + key;

@@ -25,7 +25,7 @@ function hasEntryShape(block: DraftBlock): boolean {
   return countWords(block.text) <= MAX_ENTRY_WORD_COUNT && !block.text.endsWith('.');
 }
 
-/** The entries end at prose, at a heading that one of them names, or at a heading after entries that are not headings. */
+/** The entries end at prose, at a heading, or at a line that repeats one of them. */
 function findTitledEntries(blocks: DraftBlock[], keys: string[]): DraftBlock[] {
   const entries: DraftBlock[] = [];
   let isInContents = false;

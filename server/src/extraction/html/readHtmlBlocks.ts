@@ -5,6 +5,8 @@ import { isElement, isIgnored, isInline, readInlineText } from './readInlineText
 
 const HEADING_TAG = /^h[1-6]$/;
 const EMPHASIS_TAGS = new Set(['strong', 'b', 'em', 'i', 'dfn']);
+/** A longer number would be read as a year and stay in the text. */
+const MAX_MARKER_NUMBER = 999;
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Converts the children of `parent` to blocks. `listDepth` counts the lists around them. */
@@ -63,14 +65,15 @@ function readList(list: Element, depth: number): DraftBlock[] {
     const blocks = readHtmlBlocks(item, depth + 1);
     const [first, ...rest] = blocks;
     if (first?.kind !== 'paragraph') return blocks;
-    const text = isOrdered ? `${getOrdinal(list, index)}. ${first.text}` : first.text;
+    const text = isOrdered ? `${getOrdinal(list, item, index)}. ${first.text}` : first.text;
     return [{ ...first, kind: 'listItem', text, depth, isOrdered }, ...rest];
   });
 }
 
-function getOrdinal(list: Element, index: number): string {
+function getOrdinal(list: Element, item: Element, index: number): string {
   if (list.getAttribute('type')?.toLowerCase() === 'a') return LETTERS.charAt(index % LETTERS.length);
-  return String((Number(list.getAttribute('start')) || 1) + index);
+  const firstNumber = Number(list.getAttribute('start')) || 1;
+  return String(Math.min(Number(item.getAttribute('value')) || firstNumber + index, MAX_MARKER_NUMBER));
 }
 
 function readDefinitionList(list: Element, listDepth: number): DraftBlock[] {

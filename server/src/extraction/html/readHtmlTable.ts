@@ -1,6 +1,9 @@
 import { createDefinition, createTableRow, type DraftBlock } from '../draftBlock.ts';
 import { readInlineText } from './readInlineText.ts';
 
+/** Every row repeats the headers, so a long one would multiply the size of the output. */
+const MAX_HEADER_LENGTH = 120;
+
 /** Returns rows with their headers. Merged cells make the headers uncertain, so rows stop at the first. */
 export function readHtmlTable(table: Element): DraftBlock[] {
   const allRows = Array.from(table.querySelectorAll('tr'), (row) => [...row.children]);
@@ -11,6 +14,7 @@ export function readHtmlTable(table: Element): DraftBlock[] {
 
   if (header.every(isHeaderCell)) {
     const headers = readCells(header);
+    if (headers.some((text) => text.length > MAX_HEADER_LENGTH)) return [];
     return body
       .filter((cells) => cells.length === headers.length)
       .map((cells) => createTableRow(headers, readCells(cells), null));

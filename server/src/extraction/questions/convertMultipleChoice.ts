@@ -5,7 +5,7 @@ import { createQuestion, QUESTION_PREFIX } from './createQuestion.ts';
 import {
   findChoiceGroups,
   getOptionIndex,
-  hasQuestionWording,
+  isMultipleChoice,
   splitInlineOptions,
   type ChoiceGroup,
 } from './findChoiceGroups.ts';
@@ -13,6 +13,8 @@ import {
 /** A question pool's header, such as "G2B07 (C) [97.101]": an id, the key and a reference. */
 const POOL_HEADER = /^([A-Z\d][\w.-]{1,10}\d) \(([A-H])\)(?: ?\[.{0,80}\]?$| ?\[[^\]]{0,80}\] | |$)/;
 const MIN_TEST_QUESTION_COUNT = 3;
+const MIN_TEST_QUESTION_RATIO = 0.3;
+const MIN_UNIFORM_QUESTION_COUNT = 5;
 
 /** Replaces each keyed multiple-choice question with a question block, and removes those that have no key. */
 export function convertMultipleChoice(sourceBlocks: DraftBlock[]): DraftBlock[] {
@@ -20,14 +22,12 @@ export function convertMultipleChoice(sourceBlocks: DraftBlock[]): DraftBlock[] 
   const answerKey = readAnswerKey(allBlocks);
   const blocks = allBlocks.filter((block) => !answerKey.blocks.has(block));
   const groups = findChoiceGroups(blocks);
-  // In a test, a stem can also be an unfinished sentence that the options complete.
-  const isTest =
-    groups.filter(hasQuestionWording).length >= Math.max(MIN_TEST_QUESTION_COUNT, groups.length / 3);
+  const isTest = isTestPaper(groups);
 
   const replacements = blocks.map((block) => [block]);
   for (const group of groups) {
     const { startIndex, endIndex, keyIndexes, poolId } = locateQuestion(group, blocks, answerKey);
-    if (!keyIndexes && !hasQuestionWording(group) && !(isTest && group.isLettered)) continue;
+    if (!keyIndexes && !isMultipleChoice(group) && !(isTest && group.isLettered)) continue;
     replacements.fill([], startIndex, endIndex);
     replacements[startIndex] = buildQuestion(
       group,
@@ -38,6 +38,23 @@ export function convertMultipleChoice(sourceBlocks: DraftBlock[]): DraftBlock[] 
     if (groupHeading) replacements[startIndex - 1] = [groupHeading];
   }
   return replacements.flat();
+}
+
+/** In a test, a stem can be an unfinished sentence. Numbered stems with equally many options each also show a test. */
+function isTestPaper(groups: ChoiceGroup[]): boolean {
+  if (
+    groups.filter(isMultipleChoice).length >=
+    Math.max(MIN_TEST_QUESTION_COUNT, groups.length * MIN_TEST_QUESTION_RATIO)
+  )
+    return true;
+  const optionCounts = groups
+    .filter(({ stem, isLettered }) => isLettered && /^\d/.test(stem))
+    .map(({ options }) => options.length);
+  return (
+    optionCounts.length >= MIN_UNIFORM_QUESTION_COUNT &&
+    new Set(optionCounts).size === 1 &&
+    !optionCounts.includes(2)
+  );
 }
 
 interface QuestionLocation {

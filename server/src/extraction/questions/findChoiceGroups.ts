@@ -1,4 +1,6 @@
+import { takeWhile } from 'es-toolkit';
 import type { DraftBlock } from '../draftBlock.ts';
+import { stripListMarker } from '../prose/markers.ts';
 
 export interface Option {
   text: string;
@@ -21,22 +23,29 @@ const OPTION = /^([*✓✔✅] ?)?(?:\(?([a-h1-8])[.)]|\[([ x])\]) (.+)$/iu;
 const CORRECT_SUFFIX = / ?(?:[*✓✔✅]|[([]correct(?: answer)?[)\]]|(?:<-+|←|[-–]) ?correct)$/iu;
 const INLINE_OPTION_START = / (?=\(?[a-eA-E]\) |[A-E]\. )/;
 const QUESTION_WORDING = /\?|___/;
-const CHOICE_WORDING =
-  /\bwhich (?:one )?of (?:the following|the below|these)\b|\bselect all\b|\b(?:which|what)\b[^.?]{0,150}\b(?:best|most (?:likely|appropriate)|first|priority)\b[^.?]{0,150}\?$/i;
+const OPTION_REFERENCE = /\bwhich (?:one )?of (?:the following|the below|these)\b|\bselect all\b/i;
+const BEST_OPTION_WORDING =
+  /\b(?:which|what)\b[^.?]{0,150}\b(?:best|most (?:likely|appropriate)|first|priority)\b[^.?]{0,150}\?$/i;
 const MIN_OPTION_COUNT = 2;
+const MAX_OPTION_COUNT = 8;
 const MIN_INLINE_OPTION_COUNT = 3;
 
 export function findChoiceGroups(blocks: DraftBlock[]): ChoiceGroup[] {
   const groups: ChoiceGroup[] = [];
   let firstFreeIndex = 0;
   for (const [stemIndex, stem] of blocks.entries()) {
-    const options = stemIndex < firstFreeIndex ? [] : readOptions(blocks, stemIndex + 1);
+    if (stemIndex < firstFreeIndex) continue;
+    const markedOptions = readOptions(blocks, stemIndex + 1);
+    const options =
+      markedOptions.length === 0 && OPTION_REFERENCE.test(stem.text)
+        ? readBulletedOptions(blocks, stemIndex + 1)
+        : markedOptions;
     if (options.length < MIN_OPTION_COUNT) continue;
     const isLettered = /^\W{0,3}a[.)]/i.test(blocks[stemIndex + 1]?.text ?? '');
     // A question can be followed by the start of a sentence that its options complete.
     const question = blocks[stemIndex - 1]?.text ?? '';
     const hasTwoParts =
-      stemIndex > firstFreeIndex && CHOICE_WORDING.test(question) && !/[.?]$/.test(stem.text);
+      stemIndex > firstFreeIndex && OPTION_REFERENCE.test(question) && !/[.?]$/.test(stem.text);
     groups.push({
       stem: hasTwoParts ? `${question} ${stem.text}` : stem.text,
       startIndex: hasTwoParts ? stemIndex - 1 : stemIndex,
@@ -51,9 +60,10 @@ export function findChoiceGroups(blocks: DraftBlock[]): ChoiceGroup[] {
 }
 
 /** A numbered list under a question is usually its answer, so numbered options need an exam's wording. */
-export function hasQuestionWording({ stem, options, isLettered }: ChoiceGroup): boolean {
-  const hasOptionMarkers = isLettered || options.some((option) => option.isMarked);
-  return CHOICE_WORDING.test(stem) || (hasOptionMarkers && QUESTION_WORDING.test(stem));
+export function isMultipleChoice({ stem, options, isLettered }: ChoiceGroup): boolean {
+  if (OPTION_REFERENCE.test(stem) || BEST_OPTION_WORDING.test(stem)) return true;
+  const hasMarkedOption = options.some((option) => option.isMarked);
+  return QUESTION_WORDING.test(stem) ? isLettered || hasMarkedOption : isLettered && hasMarkedOption;
 }
 
 /** Gives each option of "Which…? A) one B) two C) three" a block of its own. */
@@ -88,4 +98,15 @@ function readOptions(blocks: DraftBlock[], startIndex: number): Option[] {
     });
   }
   return options;
+}
+
+function readBulletedOptions(blocks: DraftBlock[], startIndex: number): Option[] {
+  const items = takeWhile(
+    blocks.slice(startIndex, startIndex + MAX_OPTION_COUNT),
+    (block) => block.kind === 'listItem' && !block.isOrdered && !block.text.endsWith('?'),
+  );
+  return readOptions(
+    items.map((item, index) => ({ ...item, text: `${index + 1}. ${stripListMarker(item.text)}` })),
+    0,
+  );
 }

@@ -1,6 +1,7 @@
 import { groupConsecutive, type NonEmptyArray } from '../collections.ts';
 import { NestingStack } from '../NestingStack.ts';
 import { parseListMarker } from '../prose/markers.ts';
+import { countWords, hasSentenceEnd } from '../prose/sentences.ts';
 import { parsePlainHeading } from './parsePlainHeading.ts';
 import type { TextLine } from './readTextLines.ts';
 
@@ -8,6 +9,8 @@ const MARKDOWN_HEADING = /^#{1,6} /;
 const MARKDOWN_LIST_ITEM = /^(?:-|\d{1,3}[.)]) /;
 const YEAR_AS_LIST_MARKER = /^(\d{4,9})([.)])/;
 const DELIMITER_ROW = /^[|: -]+$/;
+const OTHER_BLOCK_SYNTAX = /^#|\||:$/;
+const MAX_FRAGMENT_WORD_COUNT = 8;
 const LIST_INDENT = '    ';
 const MAX_LIST_DEPTH = 8;
 const MAX_HEADING_LEVEL = 6;
@@ -17,7 +20,7 @@ export function convertToMarkdown(lines: TextLine[]): string {
   // A single marked heading is only a title.
   const hasMarkedHeadings = lines.filter((line) => MARKDOWN_HEADING.test(line.text)).length > 1;
   const listStack = new NestingStack(1);
-  const groups = groupConsecutive(markIndentedItems(lines), isSameTable);
+  const groups = groupConsecutive(addMissingBullets(lines), isSameTable);
 
   const parts = groups.map((group, index) => {
     const [line] = group;
@@ -38,19 +41,20 @@ export function convertToMarkdown(lines: TextLine[]): string {
   return parts.join('\n\n');
 }
 
-/** An indented line directly under a list item or a lead-in is an item, even if its bullet is missing. */
-function markIndentedItems(lines: TextLine[]): TextLine[] {
-  const result: TextLine[] = [];
-  for (const line of lines) {
-    const previousText = result.at(-1)?.text ?? '';
-    const isInList =
-      line.indent > 1 &&
-      !line.followsBlankLine &&
-      (MARKDOWN_LIST_ITEM.test(previousText) || previousText.endsWith(':'));
-    const isPlainText = !parseListMarker(line.text) && !/^#|\|/.test(line.text) && line.cells.length === 1;
-    result.push(isInList && isPlainText ? { ...line, text: `- ${line.text}` } : line);
-  }
-  return result;
+/** A short or indented line directly under a lead-in or a list item is an item, even if its bullet is missing. */
+function addMissingBullets(lines: TextLine[]): TextLine[] {
+  let isUnderLeadIn = false;
+  let isUnderItem = false;
+  return lines.map((line) => {
+    const { text, indent, cells, followsBlankLine } = line;
+    const isPlainText =
+      !followsBlankLine && cells.length === 1 && !parseListMarker(text) && !OTHER_BLOCK_SYNTAX.test(text);
+    const isFragment = countWords(text) <= MAX_FRAGMENT_WORD_COUNT && !hasSentenceEnd(text);
+    const isItem = isPlainText && (indent > 1 ? isUnderLeadIn || isUnderItem : isUnderLeadIn && isFragment);
+    isUnderLeadIn = text.endsWith(':') || (isUnderLeadIn && isItem);
+    isUnderItem = isItem || MARKDOWN_LIST_ITEM.test(text);
+    return isItem ? { ...line, text: `- ${text}` } : line;
+  });
 }
 
 function isSameTable(line: TextLine, [first]: NonEmptyArray<TextLine>): boolean {

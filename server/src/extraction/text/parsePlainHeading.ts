@@ -1,11 +1,14 @@
 import { isDivisionTitle, parseListMarker, parseSectionNumber, stripNumbering } from '../prose/markers.ts';
-import { countWords, hasOpenEnding, hasSentenceEnd, isTitleCase, isUppercase } from '../prose/sentences.ts';
+import { countWords, hasOpenEnding, hasSentenceEnd, isUppercase } from '../prose/sentences.ts';
 import type { TextLine } from './readTextLines.ts';
 
 const MAX_MARKED_HEADING_WORD_COUNT = 14;
 const MAX_HEADING_WORD_COUNT = 8;
+const MAX_TOPIC_WORD_COUNT = 3;
 const MIN_PROSE_WORD_COUNT = 12;
-const STATEMENT_SYNTAX = /[=<>→|;]|: | [-–] |\b(?:is|are|was|were|has|have|must|should|can|may)\b/;
+const STATEMENT_PUNCTUATION = /[=<>→|;]|: | [-–] /;
+const STATEMENT_WORD = /\b(?:is|are|was|were|has|have|must|should|can|may|do not|don['’]t|never|always)\b/i;
+const INTERROGATIVE_START = /^(?:what|why|how|when|who|where)\b/i;
 const TRAILING_NOTE = / (?:[-–] )?\[[^[\]]{1,60}\]$/;
 
 /** Recognizes a heading that has no markup, from its wording and the lines around it. */
@@ -33,23 +36,33 @@ function hasHeadingShape(title: string): boolean {
   );
 }
 
+function isStatement(text: string): boolean {
+  return STATEMENT_PUNCTUATION.test(text) || (STATEMENT_WORD.test(text) && !INTERROGATIVE_START.test(text));
+}
+
 function findLevel(title: string, next: TextLine): number | null {
-  const nextMarker = parseListMarker(next.text);
-  const precedesProse =
-    !nextMarker && (hasSentenceEnd(next.text) || countWords(next.text) >= MIN_PROSE_WORD_COUNT);
   if (isDivisionTitle(title)) return 1;
-  if (STATEMENT_SYNTAX.test(title)) return null;
+  if (isStatement(title)) return null;
   const section = parseSectionNumber(title);
   if (section) return section.depth + 1;
-  if (parseListMarker(title) && !precedesProse && !(nextMarker?.ordinal === null && next.indent === 0))
+  // A numbered line is a list item, unless it has prose or an unindented list of its own.
+  if (parseListMarker(title) && !isProse(next) && !(next.text.startsWith('- ') && next.indent === 0))
     return null;
   if (isUppercase(title) && !/\d/.test(stripNumbering(title))) return 1;
   if (title.endsWith(':') || countWords(title) > MAX_HEADING_WORD_COUNT) return null;
-  const precedesContent =
-    precedesProse || nextMarker !== null || next.cells.length > 1 || next.text.endsWith(':');
-  const leadsLines =
-    !next.followsBlankLine &&
-    (STATEMENT_SYNTAX.test(next.text) || !isTitleCase(next.text)) &&
-    !/\d/.test(title);
-  return precedesContent || leadsLines ? 2 : null;
+  return isProse(next) || isStructured(next) || isFullerLine(next, title) ? 2 : null;
+}
+
+function isProse({ text }: TextLine): boolean {
+  return !parseListMarker(text) && (hasSentenceEnd(text) || countWords(text) >= MIN_PROSE_WORD_COUNT);
+}
+
+function isStructured({ text, cells }: TextLine): boolean {
+  return parseListMarker(text) !== null || cells.length > 1 || text.endsWith(':');
+}
+
+/** In notes of one fact a line, a heading differs from the line under it only in saying less. */
+function isFullerLine({ text, followsBlankLine }: TextLine, title: string): boolean {
+  if (followsBlankLine || /\d/.test(title) || countWords(title) > MAX_TOPIC_WORD_COUNT) return false;
+  return isStatement(text) || /\d/.test(text) || countWords(text) > 2 * countWords(title);
 }

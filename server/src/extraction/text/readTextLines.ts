@@ -18,6 +18,7 @@ const CODE_FENCE = /^(?:```+|~~~)[\w+#-]*$/;
 const SEPARATOR = /^[-=~_*#•·][-=~_*#•· ]*$/;
 const UNDERLINE = /^(?:={3,}|-{3,})$/;
 const BLOCK_QUOTE_MARKER = /^ {0,3}(?:>(?! ?[=\d]) ?){1,10}(?:\[![A-Z]+\])?/;
+const SIGNED_NUMBER = /^\+ \d/;
 const TAB_WIDTH = 4;
 /** Word's bullets as they paste, by list level. */
 const WORD_BULLETS = [/^[\uF0B7\uF0D8\uF0FC\uF076]\s/, /^o(?:\t| {2})/, /^(?:\uF0A7\s|§(?:\t| {2}))/];
@@ -62,7 +63,7 @@ function parseLine(rawLine: string, followsBlankLine: boolean): TextLine {
     .replaceAll('\t', ' '.repeat(TAB_WIDTH));
   const wordLevel = WORD_BULLETS.findIndex((bullet) => bullet.test(content));
   const text = normalizeCharacters(wordLevel < 0 ? content : `-${content.slice(1)}`);
-  const marker = parseListMarker(text);
+  const marker = SIGNED_NUMBER.test(text) ? null : parseListMarker(text);
   return {
     text: marker?.ordinal === null ? `- ${marker.content}` : text,
     indent: whitespace.length + Math.max(wordLevel, 0) * TAB_WIDTH,

@@ -7,7 +7,9 @@ import type { TextLine } from './readTextLines.ts';
 
 const MIN_WRAP_WIDTH = 30;
 const MAX_WRAP_WIDTH = 140;
-const MIN_WRAPPED_LINE_RATIO = 0.15;
+const MAX_WRAP_DEVIATION = 12;
+const MIN_EVEN_LINE_RATIO = 0.7;
+const MIN_WRAPPED_LINE_RATIO = 0.05;
 const MIN_FULL_LINE_RATIO = 0.85;
 const HEADING_OR_ROW = /^#{1,6} |^\||\| ?:?-|^<\/?\w+>$| \| /;
 const LABELLED_LINE =
@@ -42,9 +44,14 @@ function measureWrapWidth(lines: TextLine[]): number {
     );
   });
   const width = median(wrappedLines.map((line) => line.text.length));
-  // Notes typed in lowercase look wrapped too, but they have no sentences.
-  const hasSentences = lines.some((line) => hasSentenceEnd(line.text));
-  const isWrapped = hasSentences && wrappedLines.length >= lines.length * MIN_WRAPPED_LINE_RATIO;
+  // Notes typed in lowercase look wrapped too, but their lines vary in length and form no sentences.
+  const evenLines = wrappedLines.filter((line) => Math.abs(line.text.length - width) <= MAX_WRAP_DEVIATION);
+  const hasSentences =
+    lines.some((line) => hasSentenceEnd(line.text)) && lines.some((line) => !startsInLowercase(line.text));
+  const isWrapped =
+    hasSentences &&
+    evenLines.length >=
+      Math.max(lines.length * MIN_WRAPPED_LINE_RATIO, wrappedLines.length * MIN_EVEN_LINE_RATIO);
   return isWrapped && width >= MIN_WRAP_WIDTH && width <= MAX_WRAP_WIDTH ? width : Infinity;
 }
 
