@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import { createMp3Encoder } from 'wasm-media-encoders';
 import { decodeWav } from './decodeWav.ts';
 import { MP3_BITRATE_KBPS, type Mp3SampleRate } from './mp3.ts';

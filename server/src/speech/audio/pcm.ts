@@ -1,4 +1,4 @@
-import { mean, sumBy } from 'es-toolkit';
+import { mean, sumBy } from 'es-toolkit/math';
 
 export interface PcmAudio {
   /** Mono, from -1 to 1. */

@@ -1,23 +1,29 @@
+import { once } from 'es-toolkit/function';
 import { encodeTurn, type TurnRecording } from '../audio/encodeTurn.ts';
 import { normalizeForFlite } from '../normalization/normalizeForFlite.ts';
 import { splitText } from '../splitText.ts';
 import type { SpeechTurn } from '../types.ts';
-import { runFlite } from './runFlite.ts';
+import { FliteEngine } from './FliteEngine.ts';
+import type { FliteProgram } from './fliteProgram.ts';
 import { FLITE_SAMPLE_RATE, FLITE_VOICES } from './voices.ts';
+
+export interface FliteTask {
+  program: FliteProgram;
+  turn: SpeechTurn;
+}
 
 // Flite's memory grows by about 1 MB for each second of one utterance.
 const MAX_UTTERANCE_LENGTH = 400;
 
-export async function recordTurn(turn: SpeechTurn): Promise<TurnRecording> {
-  const wavFiles: Uint8Array[] = [];
-  for (const utterance of splitText(normalizeForFlite(turn.text), MAX_UTTERANCE_LENGTH)) {
-    const { wavFile } = await runFlite(utterance, FLITE_VOICES[turn.speaker]);
-    wavFiles.push(wavFile);
-  }
-  return { wavFiles, pauseAfterSec: turn.pauseAfterSec, outputSampleRate: FLITE_SAMPLE_RATE };
+const getThreadEngine = once((program: FliteProgram) => new FliteEngine(program));
+
+export function recordTurn(engine: FliteEngine, { speaker, text, pauseAfterSec }: SpeechTurn): TurnRecording {
+  const utterances = splitText(normalizeForFlite(text), MAX_UTTERANCE_LENGTH);
+  const wavFiles = utterances.map((utterance) => engine.speakText(utterance, FLITE_VOICES[speaker]).wavFile);
+  return { wavFiles, pauseAfterSec, outputSampleRate: FLITE_SAMPLE_RATE };
 }
 
 /** Runs on a worker thread. */
-export async function synthesizeTurn(turn: SpeechTurn): Promise<Uint8Array> {
-  return encodeTurn(await recordTurn(turn));
+export function synthesizeTurn({ program, turn }: FliteTask): Promise<Uint8Array> {
+  return encodeTurn(recordTurn(getThreadEngine(program), turn));
 }

@@ -1,5 +1,5 @@
 import type { Speaker } from '../types.ts';
-import type { FliteVoice } from './runFlite.ts';
+import type { FliteVoice } from './FliteEngine.ts';
 
 export const FLITE_VOICES: Record<Speaker, FliteVoice> = { hostA: 'slt', hostB: 'rms' };
 
