@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { useAccount } from '@/data/account';
 import { useCourses } from '@/data/courses';
 import type { ReviewCard } from '@/data/types';
 import { calculatePlan, isFinalReviewPeriod, type PlanInput, type StudyPlan } from '@/domain/plan';
@@ -8,21 +7,22 @@ import { selectCardsDueAfter } from '@/domain/reviewCards';
 
 import { useCompletionTimes } from './useLessonProgress';
 import { useNow } from './useNow';
+import { usePlanSettings } from './usePlanSettings';
 import { useReviewCards } from './useReviewCards';
 
 /** Undefined until the account and the course list have loaded. */
 export function usePlanInput(): PlanInput | undefined {
-  const user = useAccount().data?.user;
+  const settings = usePlanSettings();
   const courses = useCourses().data;
   const completionTimes = useCompletionTimes();
 
   return useMemo(() => {
-    if (user === undefined || courses === undefined) {
+    if (settings === undefined || courses === undefined) {
       return undefined;
     }
     const lessons = courses.flatMap((course) => course.lessons);
-    return { examName: user.examName, examDate: user.examDate, lessons, completionTimes };
-  }, [user, courses, completionTimes]);
+    return { examName: settings.examName, examDate: settings.examDate, lessons, completionTimes };
+  }, [settings, courses, completionTimes]);
 }
 
 export function useStudyPlan(): StudyPlan | undefined {

@@ -10,7 +10,9 @@ import type { AppDependencies } from '@/dependencies/AppDependencies';
 
 import { Connectivity } from './connectivity/Connectivity';
 import { PurchaseService } from './purchases/PurchaseService';
+import { ReminderScheduler } from './reminders/ReminderScheduler';
 import { Session } from './session/Session';
+import { PlanSettingsStore } from './study/PlanSettingsStore';
 import { StudyStore } from './study/StudyStore';
 import { StudySync } from './sync/StudySync';
 
@@ -18,8 +20,10 @@ import { StudySync } from './sync/StudySync';
 export interface AppServices {
   api: ApiClient;
   connectivity: Connectivity;
+  planSettings: PlanSettingsStore;
   purchases: PurchaseService;
   queryClient: QueryClient;
+  reminders: ReminderScheduler;
   session: Session;
   study: StudyStore;
   studySync: StudySync;
@@ -42,8 +46,12 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   invalidateCreditsOnJobProgress(queryClient);
 
   const study = new StudyStore();
-  const studySync = new StudySync({ ...dependencies, api, connectivity, queryClient, study });
+  const planSettings = new PlanSettingsStore({ ...dependencies, api, queryClient });
+  const reminders = new ReminderScheduler(dependencies.notifications);
+  const studySync = new StudySync({ ...dependencies, api, connectivity, planSettings, queryClient, study });
   session.addUserService(study);
+  session.addUserService(planSettings);
+  session.addUserService(reminders);
   session.addUserService(studySync);
 
   async function start(): Promise<void> {
@@ -51,5 +59,16 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     await session.restore();
   }
 
-  return { api, connectivity, purchases, queryClient, session, study, studySync, start };
+  return {
+    api,
+    connectivity,
+    planSettings,
+    purchases,
+    queryClient,
+    reminders,
+    session,
+    study,
+    studySync,
+    start,
+  };
 }

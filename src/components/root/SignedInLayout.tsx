@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { Reminders } from '@/components/plan/Reminders';
+
 /** These slide up like modals. They are not native modals, which iOS cannot present while a Sheet is closing. */
 const MODAL_ROUTE_NAMES = new Set(['create', 'credit-pack', 'paywall', 'player', 'session']);
 
@@ -16,8 +18,11 @@ export function SignedInLayout(): ReactElement {
   }
 
   return (
-    <Stack screenOptions={({ route }) => ({ headerShown: false, animation: getAnimation(route.name) })}>
-      <Stack.Screen name="(tabs)" />
-    </Stack>
+    <>
+      <Stack screenOptions={({ route }) => ({ headerShown: false, animation: getAnimation(route.name) })}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+      <Reminders />
+    </>
   );
 }

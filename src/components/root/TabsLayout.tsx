@@ -5,10 +5,12 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useDueCards } from '@/hooks/useReviewCards';
 import { fontFamilies, typography } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
 
 function createTabOptions(title: string, icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
   return {
@@ -22,14 +24,28 @@ function createTabOptions(title: string, icon: IconName, focusedIcon: IconName):
   };
 }
 
+function createReviewTabOptions(dueCount: number): BottomTabNavigationOptions {
+  const options = createTabOptions('Review', 'cards-outline', 'cards');
+  if (dueCount === 0) {
+    return options;
+  }
+  return {
+    ...options,
+    tabBarBadge: dueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : dueCount,
+    tabBarAccessibilityLabel: `Review, ${dueCount} due`,
+  };
+}
+
 export function TabsLayout(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const dueCount = useDueCards().length;
 
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
+        tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.primary, color: colors.onPrimary }],
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
@@ -37,7 +53,7 @@ export function TabsLayout(): ReactElement {
       }}
     >
       <Tabs.Screen name="index" options={createTabOptions('Home', 'home-variant-outline', 'home-variant')} />
-      <Tabs.Screen name="review" options={createTabOptions('Review', 'cards-outline', 'cards')} />
+      <Tabs.Screen name="review" options={createReviewTabOptions(dueCount)} />
       <Tabs.Screen
         name="plan"
         options={createTabOptions('Plan', 'calendar-check-outline', 'calendar-check')}
@@ -51,5 +67,6 @@ export function TabsLayout(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  badge: { fontFamily: fontFamilies.bold, fontSize: 11 },
   label: { ...typography.footnote, fontFamily: fontFamilies.semiBold },
 });

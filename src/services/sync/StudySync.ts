@@ -4,13 +4,15 @@ import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { unwrapResponse, type ApiClient } from '@/data/apiClient';
-import { ApiError, isRequestError } from '@/data/errors';
+import { reportUnexpectedError } from '@/data/reportUnexpectedError';
 import type { StudyWrite } from '@/data/types';
 import type { ErrorReporter } from '@/dependencies/ErrorReporter';
 import type { Connectivity } from '@/services/connectivity/Connectivity';
 import type { UserService } from '@/services/session/UserService';
+import type { PlanSettingsStore } from '@/services/study/PlanSettingsStore';
 import type { StudyStore } from '@/services/study/StudyStore';
 
+import { isRefusal } from './isRefusal';
 import { pruneDeletedCourses } from './pruneDeletedCourses';
 
 const BATCH_SIZE = 100;
@@ -18,31 +20,21 @@ const WRITE_DELAY_MS = 1_000;
 /** A position is saved every 5 s during playback, which would keep the radio on if each one were sent. */
 const POSITION_DELAY_MS = 20_000;
 const RETRY_DELAY_MS = 30_000;
-const RETRYABLE_CLIENT_STATUSES = new Set([401, 408, 429]);
 
 interface StudySyncOptions {
   api: ApiClient;
   connectivity: Connectivity;
   errorReporter: ErrorReporter;
+  planSettings: PlanSettingsStore;
   queryClient: QueryClient;
   study: StudyStore;
 }
 
-export interface SyncState {
+interface SyncState {
   /** False until this device has received the account's records once. */
   hasSynced: boolean;
   /** The cause of the latest sync's failure, or null. */
   error: unknown;
-}
-
-/** True when sending the same request again cannot succeed. */
-function isRefusal(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    error.status >= 400 &&
-    error.status < 500 &&
-    !RETRYABLE_CLIENT_STATUSES.has(error.status)
-  );
 }
 
 /** Sends the study store's outbox to the server and merges the changes of other devices into the store. */
@@ -58,7 +50,7 @@ export class StudySync implements UserService {
   constructor(private readonly options: StudySyncOptions) {}
 
   start(): void {
-    const { connectivity, study } = this.options;
+    const { connectivity, planSettings, study } = this.options;
     this.abortController = new AbortController();
     this.store.setState({ hasSynced: study.getCursor() !== undefined, error: null });
 
@@ -71,6 +63,7 @@ export class StudySync implements UserService {
       study.completionStore.subscribe(() => this.scheduleFlush(WRITE_DELAY_MS)),
       study.reviewCards.store.subscribe(() => this.scheduleFlush(WRITE_DELAY_MS)),
       study.quizAttempts.store.subscribe(() => this.scheduleFlush(WRITE_DELAY_MS)),
+      planSettings.store.subscribe(() => this.scheduleFlush(WRITE_DELAY_MS)),
       pruneDeletedCourses(this.options),
     ];
     void this.syncRecords();
@@ -95,8 +88,13 @@ export class StudySync implements UserService {
     return this.queue.onIdle();
   }
 
+  getUnsentWriteCount(): number {
+    const { planSettings, study } = this.options;
+    return study.getUnsentWrites().length + (planSettings.hasUnsentUpdate() ? 1 : 0);
+  }
+
   private scheduleFlush(delayMs: number): void {
-    if (this.options.study.getUnsentWrites().length > 0) {
+    if (this.getUnsentWriteCount() > 0) {
       this.scheduleSync(delayMs);
     }
   }
@@ -123,10 +121,9 @@ export class StudySync implements UserService {
       do {
         await this.sendBatch(writes.splice(0, BATCH_SIZE), signal);
       } while (writes.length > 0);
+      await this.options.planSettings.sendUpdate(signal);
     } catch (error) {
-      if (!isRequestError(error)) {
-        this.options.errorReporter.captureError(error);
-      }
+      reportUnexpectedError(this.options.errorReporter, error);
       this.store.setState({ error });
       this.scheduleSync(RETRY_DELAY_MS);
     }

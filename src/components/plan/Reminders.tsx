@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useDependencies } from '@/dependencies/DependenciesContext';
+import { createReminders } from '@/domain/reminders';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNow } from '@/hooks/useNow';
+import { usePlanSettings } from '@/hooks/usePlanSettings';
+import { useReviewCards } from '@/hooks/useReviewCards';
+import { usePlanInput } from '@/hooks/useStudyPlan';
+import { useServices } from '@/services/ServicesContext';
+
+/**
+ * Reschedules the reminders when the plan changes, and opens the route of a tapped one. It is a component rather
+ * than a hook so that its subscriptions do not re-render the navigator.
+ */
+export function Reminders(): null {
+  const { errorReporter, notifications } = useDependencies();
+  const { reminders } = useServices();
+  const { permission } = useNotificationPermission();
+  const notifyTime = usePlanSettings()?.notifyTime;
+  const planInput = usePlanInput();
+  const cards = useReviewCards();
+  const now = useNow();
+
+  useEffect(() => {
+    if (permission === 'granted' && planInput && notifyTime) {
+      // `now` only triggers the effect: it can be a minute old, and the system refuses a date in the past.
+      const upcomingReminders = createReminders({ ...planInput, notifyTime, cards }, new Date());
+      reminders.replaceReminders(upcomingReminders).catch(errorReporter.captureError);
+    }
+  }, [permission, planInput, notifyTime, cards, now, reminders, errorReporter]);
+
+  useEffect(() => notifications.addTapListener((route) => router.navigate(route)), [notifications]);
+
+  return null;
+}

@@ -1,0 +1,13 @@
+import { ApiError } from '@/data/errors';
+
+const RETRYABLE_CLIENT_STATUSES = new Set([401, 408, 429]);
+
+/** True when sending the same request again cannot succeed. */
+export function isRefusal(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.status >= 400 &&
+    error.status < 500 &&
+    !RETRYABLE_CLIENT_STATUSES.has(error.status)
+  );
+}
