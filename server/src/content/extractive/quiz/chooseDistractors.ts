@@ -19,6 +19,7 @@ const SUBSTITUTING_TECHNIQUES: Technique[] = [
   'series',
   'designation',
   'category',
+  'opposedTerm',
   'siblingTerm',
   'subject',
   'keyTerm',

@@ -1,11 +1,12 @@
-import { memoize } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import type { SourceBlock } from '../../../extraction/types.ts';
 import type { Fact } from '../facts/types.ts';
 import { WORD_BLANK_FACT_COUNT } from './canCreateQuiz.ts';
 import { chooseDistractors } from './chooseDistractors.ts';
 import { composeQuestion } from './composeQuestion.ts';
+import { isGrounded } from './guards/grounding.ts';
 import { isFair } from './guards/questionGuards.ts';
-import { indexDocument } from './indexDocument.ts';
+import { indexDocument, type DocumentIndex } from './indexDocument.ts';
 import { listQuizSentences, proposeQuestions } from './proposeQuestions.ts';
 import { rankBy } from './rankBy.ts';
 import { scoreOptions } from './scoreOptions.ts';
@@ -26,46 +27,55 @@ interface QuizRequest {
 }
 
 /** Enough for four questions that go together; guarding more would only take time. */
-const MAX_CANDIDATE_COUNT = 30;
+const MAX_CANDIDATE_COUNT = 40;
 const UNGUARDED_SCORE = -200;
 
 /** Returns four questions with distinct concept names if canCreateQuiz(lessonFacts), and otherwise maybe fewer. */
-export function createQuiz(request: QuizRequest): FactQuestion[] {
-  const candidatesByConcept = new Map<string, Candidate>();
-  for (const candidate of generateCandidates(request)) {
-    const conceptKey = createPhraseKey(candidate.question.conceptName);
-    if (!candidatesByConcept.has(conceptKey)) candidatesByConcept.set(conceptKey, candidate);
-    if (candidatesByConcept.size === MAX_CANDIDATE_COUNT) break;
-  }
-  return selectQuestions([...candidatesByConcept.values()], request.lessonFacts);
-}
-
-/** Yields the best candidates first, and works out the later ones only when they are asked for. */
-function* generateCandidates({ lessonFacts, documentFacts, blocks }: QuizRequest): Generator<Candidate> {
+export function createQuiz({ lessonFacts, documentFacts, blocks }: QuizRequest): FactQuestion[] {
   const document = indexDocument(documentFacts);
-  const getTopics = memoize((fact: Fact) => listTopics(fact, blocks));
-
-  function* generateFairCandidates(proposals: Proposal[]): Generator<Candidate> {
-    for (const proposal of rankBy(proposals, scoreProposal)) {
-      const distractors = chooseDistractors(proposal, document);
-      if (!isFair({ ...proposal, distractors })) continue;
-      const question = composeQuestion(proposal, distractors, getTopics(proposal.fact));
-      yield { question, score: scoreProposal(proposal) + scoreOptions(question, document) };
-    }
+  const candidates = listFairCandidates(proposeQuestions(lessonFacts, document), document, blocks);
+  if (candidates.length < MAX_CANDIDATE_COUNT) {
+    const firstFacts = lessonFacts.slice(0, WORD_BLANK_FACT_COUNT);
+    candidates.push(
+      ...listFairCandidates(proposeWordBlanks(listQuizSentences(firstFacts)), document, blocks),
+      ...listUnguardedCandidates(firstFacts),
+    );
   }
-
-  const firstFacts = lessonFacts.slice(0, WORD_BLANK_FACT_COUNT);
-  yield* generateFairCandidates(proposeQuestions(lessonFacts, document));
-  yield* generateFairCandidates(proposeWordBlanks(listQuizSentences(firstFacts)));
-  yield* proposeWordBlanks(firstFacts.flatMap(listSentences)).map(createUnguardedCandidate);
+  const rankedCandidates = rankBy(candidates, ({ score }) => score);
+  return selectQuestions(
+    uniqBy(rankedCandidates, ({ question }) => createPhraseKey(question.conceptName)),
+    lessonFacts,
+  );
 }
 
-function createUnguardedCandidate(proposal: Proposal): Candidate {
-  const answerKey = createPhraseKey(proposal.correctOption);
-  const distractors = proposal
-    .listAlternatives()
-    .slice(0, DISTRACTOR_COUNT + 1)
-    .filter((alternative) => createPhraseKey(alternative) !== answerKey)
-    .slice(0, DISTRACTOR_COUNT);
-  return { question: composeQuestion(proposal, distractors, []), score: UNGUARDED_SCORE + proposal.bonus };
+function listFairCandidates(
+  proposals: Proposal[],
+  document: DocumentIndex,
+  blocks: SourceBlock[],
+): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const proposal of rankBy(proposals, scoreProposal)) {
+    const distractors = chooseDistractors(proposal, document);
+    if (!isFair({ ...proposal, distractors })) continue;
+    const question = composeQuestion(proposal, distractors, listTopics(proposal.fact, blocks));
+    if (!isGrounded(question, blocks)) continue;
+    candidates.push({ question, score: scoreProposal(proposal) + scoreOptions(question, document) });
+    if (candidates.length === MAX_CANDIDATE_COUNT) break;
+  }
+  return candidates;
+}
+
+/** No guard can reject these, which is what makes the promise of canCreateQuiz hold. */
+function listUnguardedCandidates(facts: Fact[]): Candidate[] {
+  const proposals = uniqBy(proposeWordBlanks(facts.flatMap(listSentences)), ({ correctOption }) =>
+    createPhraseKey(correctOption),
+  );
+  return proposals.slice(0, MAX_CANDIDATE_COUNT).map((proposal) => {
+    const [, ...otherWords] = uniqBy(
+      [proposal.correctOption, ...proposal.listAlternatives()],
+      createPhraseKey,
+    );
+    const question = composeQuestion(proposal, otherWords.slice(0, DISTRACTOR_COUNT), []);
+    return { question, score: UNGUARDED_SCORE + proposal.bonus };
+  });
 }

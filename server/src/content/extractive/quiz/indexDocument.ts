@@ -1,10 +1,11 @@
 import { countBy, uniq } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
-import { listTermFamilies } from './blanks/termFamilies.ts';
+import { isEverydayWord } from './lexicon/nounKinds.ts';
 import { listGlossaryEntries, type GlossaryEntry } from './text/glossary.ts';
 import { listSentences, type Sentence } from './text/sentences.ts';
 import { createPhraseKey } from './text/stems.ts';
 import { findNamedSubject, type Subject } from './text/subjects.ts';
+import { listTermFamilies } from './text/termFamilies.ts';
 import { indexTerms, isVagueTerm, scoreProminence, type Term } from './text/terms.ts';
 
 export interface DocumentSubject extends Subject {
@@ -25,6 +26,8 @@ export interface DocumentIndex {
   distractorSubjects: DocumentSubject[];
   distractorTerms: Term[];
   termsByFamily: Map<string, Term[]>;
+  /** All terms of several words, by their last noun. */
+  termsByHead: Map<string, Term[]>;
 }
 
 /** A document with fewer established terms than this needs all its phrases as distractors. */
@@ -53,13 +56,18 @@ export function indexDocument(facts: Fact[]): DocumentIndex {
       ({ prominence }) => isShort || prominence >= 0,
     ),
     distractorTerms,
-    termsByFamily: groupByFamily(distractorTerms),
+    termsByFamily: groupTerms(distractorTerms, listTermFamilies),
+    termsByHead: groupTerms(terms, ({ text, headLemma }) => (text.includes(' ') ? [headLemma] : [])),
   };
 }
 
 /** A phrase that occurs once, such as "brief report", is more often a description than a term. */
 function isEstablishedTerm(term: Term): boolean {
-  return scoreProminence(term) >= 0 || term.letterCase !== 'lowerCase';
+  return (
+    scoreProminence(term) >= 0 ||
+    term.letterCase !== 'lowerCase' ||
+    !(term.text.includes(' ') || isEverydayWord(term.text))
+  );
 }
 
 function findCommonStems(sentences: Sentence[]): Set<string> {
@@ -81,12 +89,10 @@ function listSubjects(sentences: Sentence[], termsByKey: Map<string, Term>): Doc
   });
 }
 
-function groupByFamily(terms: Term[]): Map<string, Term[]> {
-  const termsByFamily = new Map<string, Term[]>();
+function groupTerms(terms: Term[], listKeys: (term: Term) => string[]): Map<string, Term[]> {
+  const groups = new Map<string, Term[]>();
   for (const term of terms) {
-    for (const family of listTermFamilies(term)) {
-      termsByFamily.set(family, [...(termsByFamily.get(family) ?? []), term]);
-    }
+    for (const key of listKeys(term)) groups.set(key, [...(groups.get(key) ?? []), term]);
   }
-  return termsByFamily;
+  return groups;
 }

@@ -4,9 +4,9 @@ import { scoreNameSimilarity } from './text/similarity.ts';
 import { createPhraseKey, listStems, removeArticle } from './text/stems.ts';
 import { TERM_TECHNIQUES, type FactQuestion } from './types.ts';
 
-const MIN_DOMINANT_MENTION_COUNT = 6;
-const DOMINANCE_RATIO = 3;
-const DOMINANT_ANSWER_BONUS = -22;
+const MIN_FAMILIAR_MENTION_COUNT = 4;
+const DOUBLED_MENTIONS_BONUS = -12;
+const OPENING_ANSWER_BONUS = -22;
 /** The similarity of two single words of the same kind. */
 const TYPICAL_SIMILARITY = 5;
 const SIMILARITY_WEIGHT = 5;
@@ -17,22 +17,20 @@ const MISSING_STEM_BONUS = -5;
 export function scoreOptions(question: FactQuestion, document: DocumentIndex): number {
   const isTermQuestion = TERM_TECHNIQUES.includes(question.technique);
   if (!isTermQuestion && !['category', 'designation'].includes(question.technique)) return 0;
-  const dominanceBonus = hasDominantAnswer(question, document) ? DOMINANT_ANSWER_BONUS : 0;
+  const dominanceBonus = scoreDominance(question, document);
   return (
     dominanceBonus + (isTermQuestion ? scoreLikeness(question) + scoreDistinctiveness(question, document) : 0)
   );
 }
 
 /** A listener who knows nothing picks the option that the document opens with or keeps repeating. */
-function hasDominantAnswer(
-  { correctOption, distractors }: FactQuestion,
-  { sentences }: DocumentIndex,
-): boolean {
-  if (sentences[0]?.phraseKey.startsWith(createPhraseKey(correctOption))) return true;
+function scoreDominance({ correctOption, distractors }: FactQuestion, { sentences }: DocumentIndex): number {
+  if (sentences[0]?.phraseKey.startsWith(createPhraseKey(correctOption))) return OPENING_ANSWER_BONUS;
   const [answerCount = 0, ...distractorCounts] = [correctOption, ...distractors]
     .map(createPhraseKey)
     .map((key) => sentences.filter(({ phraseKey }) => phraseKey.includes(key)).length);
-  return answerCount >= Math.max(MIN_DOMINANT_MENTION_COUNT, DOMINANCE_RATIO * Math.max(...distractorCounts));
+  const ratio = answerCount / Math.max(MIN_FAMILIAR_MENTION_COUNT, ...distractorCounts);
+  return DOUBLED_MENTIONS_BONUS * Math.max(0, Math.log2(ratio));
 }
 
 function scoreLikeness({ correctOption, distractors }: FactQuestion): number {

@@ -14,8 +14,10 @@ const TECHNIQUE_SCORES: Record<Technique, number> = {
   category: 78,
   minimalPair: 80,
   tableCell: 72,
+  opposedTerm: 76,
   siblingTerm: 60,
   subject: 64,
+  timing: 60,
   designation: 60,
   keyTerm: 46,
   word: -10,
@@ -26,7 +28,6 @@ const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
   definition: 4,
   cause: 2,
   contrast: 2,
-  example: -25,
 };
 
 /** Wording which shows that a statement is not what an exam would ask. */
@@ -42,6 +43,8 @@ const WORDING_BONUSES: [pattern: RegExp, bonus: number][] = [
   [/\b(?:an?|the|and|or|to|of|that|with)["”]?[.?]$|\b\p{Lu}{5,} \p{Lu}{3,}/u, -40],
   // The letters of an abbreviation show what it stands for.
   [/\bstands for\b/, -100],
+  // A step of a worked example.
+  [/[=±]/, -20],
   // A run of figures.
   [/(?:\b\d[\d.,]*\b\D+){4}/, -12],
   [/\b(?:may|might|could)\b(?! not)/, -5],

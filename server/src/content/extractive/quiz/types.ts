@@ -11,18 +11,27 @@ export type Technique =
   | 'quantity'
   | 'series'
   | 'designation'
+  | 'timing'
   | 'definition'
   | 'stepOrder'
   | 'tableCell'
   | 'category'
   | 'minimalPair'
+  | 'opposedTerm'
   | 'siblingTerm'
   | 'subject'
   | 'keyTerm'
   | 'word';
 
 /** The answer to these is a term of the document. */
-export const TERM_TECHNIQUES: Technique[] = ['definition', 'siblingTerm', 'subject', 'keyTerm', 'word'];
+export const TERM_TECHNIQUES: Technique[] = [
+  'definition',
+  'opposedTerm',
+  'siblingTerm',
+  'subject',
+  'keyTerm',
+  'word',
+];
 
 /** What a technique proposes. The guards then choose its distractors, or reject it. */
 export interface Proposal {

@@ -14,14 +14,15 @@ const LABEL_BEFORE = new RegExp(
 );
 const DATE_OR_ORDINAL_AFTER = new RegExp(String.raw`^ (?:${MONTH})\b|^(?:st|nd|rd|th|'?s)\b`);
 const NAME_AFTER = /^[\p{L}-]|^ (?:CFR|U\.?S\.?C)\b/u;
-const FORMULA = /[=×*+√∑]/;
+const OPERATOR_BEFORE = /[=×*+√∑±].{0,12}$/;
+const OPERATOR_AFTER = /^.{0,12}[=×*+√∑±]/;
 const CALENDAR_YEAR = /^(?:1\d|20)\d\d(?:\D+\d{4})?$/;
 const YEAR_CUE = new RegExp(String.raw`\b(?:in|since|until|by|from|around|${MONTH}) $`, 'i');
 const CURRENCY = /^[$€£]/;
 const FIRST_WORD =
   /^[ -]?(?:(?:calendar|business|working|statute|nautical|consecutive|square)[ -])?(°?\p{L}+\d?\p{L}?|°)/u;
 const UNIT_WORD =
-  /^(?:day|time|dose|bit|byte|dollar|beat|breath|inch|character|million|billion|metre|kilometre|litre)(?:e?s)?$/i;
+  /^(?:day|time|dose|bit|byte|dollar|beat|breath|inch|character|[mb]illion|trillion|metre|kilometre|litre)(?:e?s)?$/i;
 const NAME_OR_ARTICLE_BEFORE = /(?:\p{Lu}\S*|\bthe) $/u;
 const COUNTED_NOUN = /^ (?!(?:of|or|and|to|in|is|are) )(?:[a-z-]+ ){0,2}(?!is|was|has|as)[a-z]+s\b/;
 const ENUMERATION_AFTER = /[:;(—–]|,.* (?:and|or) /;
@@ -47,7 +48,8 @@ export function findUnit(context: AmountContext): string | undefined {
   const measureUnit = findMeasureUnit(context);
   if (measureUnit !== undefined) return measureUnit;
   if (CALENDAR_YEAR.test(amount)) return YEAR_CUE.test(before) ? 'calendarYear' : undefined;
-  if (LABEL_BEFORE.test(before) || NAME_AFTER.test(after) || FORMULA.test(before + after)) return undefined;
+  if (LABEL_BEFORE.test(before) || NAME_AFTER.test(after)) return undefined;
+  if (OPERATOR_BEFORE.test(before) || OPERATOR_AFTER.test(after)) return undefined;
   return isCount(context) || (THRESHOLD_BEFORE.test(before) && DIGIT.test(amount)) ? 'none' : undefined;
 }
 

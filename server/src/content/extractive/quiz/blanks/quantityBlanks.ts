@@ -1,5 +1,4 @@
 import { NUMBER } from '../../../../speech/normalization/replacements.ts';
-import { isNamedIn } from '../guards/distractorGuards.ts';
 import { isInParentheses } from '../text/positions.ts';
 import { findUnit, isThreshold, type AmountContext } from './amountUnits.ts';
 import type { Blank } from './types.ts';
@@ -26,11 +25,10 @@ const OBVIOUS_AMOUNT = /^(?:0%?|1|100%)$/;
 /** A figure this precise is a measurement, which nobody is expected to memorize. */
 const STATISTIC =
   /^(?!99)\d+(?:\.\d+|[1-46-9])%$|^\D?[1-9](?:[.,]?\d){2,}(?<!\.)[1-9]0*$|^[1-9]\.\d[1-46-9]$/;
-const UNIT_TEXT = /^ ?\p{L}+/u;
 const PAST_TENSE = /\b(?:was|were|had)\b/;
 /** These units go into the options: "1 week" and "2 weeks" differ in number, and "____°F" cannot be spoken. */
 const OPTION_UNIT =
-  /^(?: (?:(?:calendar|business|statute|nautical)[ -])?(?:seconds|minutes|hours|days|weeks|months|years|miles|pounds|inches)\b|°[CF])/;
+  /^(?: (?:(?:calendar|business|statute|nautical)[ -])?(?:seconds|minutes|hours|days|weeks|months|years|miles|pounds|inches|[mb]illion|trillion)\b|°[CF])/;
 
 const THRESHOLD_BONUS = 10;
 const NO_UNIT_BONUS = -12;
@@ -57,11 +55,7 @@ export function findQuantityBlanks(sentence: string): Blank[] {
 }
 
 function isGuessable({ amount, before, after }: AmountContext): boolean {
-  const [unitText = ''] = UNIT_TEXT.exec(after) ?? [];
-  const isRepeated = isNamedIn(`${before} ${after}`, amount + unitText);
-  return (
-    isRepeated || OBVIOUS_AMOUNT.test(amount) || REVEALING_BEFORE.test(before) || REVEALING_AFTER.test(after)
-  );
+  return OBVIOUS_AMOUNT.test(amount) || REVEALING_BEFORE.test(before) || REVEALING_AFTER.test(after);
 }
 
 function scoreAmount(context: AmountContext, unit: string): number {

@@ -1,4 +1,4 @@
-import { isInEnumeration } from '../text/positions.ts';
+import { isInEnumeration, isInParentheses } from '../text/positions.ts';
 import { DISTRACTOR_COUNT } from '../types.ts';
 import { pickNeighbors } from './pickNeighbors.ts';
 import type { Blank } from './types.ts';
@@ -28,7 +28,7 @@ export function findSeriesBlanks(sentence: string): Blank[] {
     const [member, name = '', label = ''] = match;
     const span = { start: match.index, end: match.index + member.length };
     const scale = LABEL_SCALES.find((labels) => labels.includes(label));
-    if (!scale || isInEnumeration(sentence, span)) return [];
+    if (!scale || isInParentheses(sentence, span) || isInEnumeration(sentence, span)) return [];
     const index = scale.indexOf(label);
     const seriesLength = Math.max(
       index + 1,

@@ -41,6 +41,15 @@ const HEALTH = String.raw`
   once daily, twice daily, three times daily, four times daily
   rapid-acting, short-acting, intermediate-acting, long-acting @ # insulin|is #
   ototoxicity, hepatotoxicity, cardiotoxicity, phototoxicity
+  gloves, gowns, masks, goggles
+  gown, facemask, respirator, face shield
+  alcohol, bleach, saline, hydrogen peroxide @ (cleans?e?|wipe|disinfect|flush|irrigate)\w* .*with #
+  innate, adaptive, passive, artificial @ # immun
+  systolic, diastolic, pulse, venous @ # (blood )?pressure
+  sympathetic, parasympathetic, somatic, enteric @ # nervous
+  isotonic, hypotonic, hypertonic, colloid @ # (solution|fluid)|(is|are) #
+  in the morning, at bedtime, at noon, in the afternoon @ take|give|dose|weigh
+  with meals, on an empty stomach, at bedtime, between meals @ take|give|dose
   P wave(s), T wave(s), U wave(s), Q wave(s)
 `;
 
@@ -74,6 +83,8 @@ const SCIENCE = String.raw`
   median, mean, mode, range @ (?=.*(average|middle|outlier|skew|frequent)).*\bthe #
   standard deviation, standard error, interquartile range, sample size
   normal, binomial, uniform, exponential, Poisson @ # distribution
+  null, alternative, composite, conditional @ # hypothes
+  nominal, ordinal, interval, ratio @ # (scale|data|variable)
   normally, uniformly, exponentially, binomially @ # distributed
   real, imaginary, rational, integers @ (?=.*(complex|value|root|number)).*\b(are|always|be) #[.,;]
 `;
@@ -88,6 +99,11 @@ const COMPUTING = String.raw`
   OSPF, BGP, RIP, EIGRP
   AES, RSA, SHA-256, MD5, Diffie-Hellman
   WEP, WPA, WPA2, WPA3
+  Infrastructure as a Service, Platform as a Service, Software as a Service, Function as a Service
+  symmetric, asymmetric, homomorphic, quantum @ # (encryption|cryptograph|cipher|algorithm)
+  public, private, session, master @ # key(?! infra| crypto)
+  synchronous, asynchronous, manual, transactional @ (is|are) #|# (replication|cop)
+  region, account, zone, instance, subnet @ at the # level
   IaaS, PaaS, SaaS, FaaS
   router(s), hub(s), repeater(s), firewall(s), modem(s) @ ^(an? |the )?# .*(network|traffic|packet)
   phishing, vishing, smishing, tailgating, spoofing
@@ -127,6 +143,7 @@ const GENERAL = String.raw`
   rises, falls, stays the same, drops to zero @ \b(as|when|if)\b.* #[.;]
   goes up, goes down, stays flat, drops to zero @ \b(as|when|if)\b.* #[.;]
   higher, lower, unchanged, zero @ \b(as|when|if)\b.*\b(is|are|be) #[.,;]
+  optional, mandatory, prohibited, temporary @ \b(is|are) #[.,;]
   not required, always required, never allowed, usually required @ \b(is|are) #
   northeast, northwest, southeast, southwest
   Africa, Asia, Europe, South America, North America

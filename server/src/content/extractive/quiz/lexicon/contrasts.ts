@@ -75,7 +75,7 @@ export const CONTRASTS = String.raw`
   qualitative, quantitative
   discrete, continuous @ variable|data|distribution
   dependent, independent
-  null, alternative @ hypothes
+  null, alternative @ # hypothes
   sample, population @ # (mean|proportion|variance|parameter|statistic)
   one-sided, two-sided
   row(s), column(s)

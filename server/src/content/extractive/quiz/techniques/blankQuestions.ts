@@ -1,9 +1,11 @@
+import { escapeRegExp } from 'es-toolkit';
 import { capitalizeSentence } from '../../language/words.ts';
 import { findDesignationBlanks } from '../blanks/designationBlanks.ts';
 import { findCategoryBlanks } from '../blanks/lexiconBlanks.ts';
 import { findQuantityBlanks } from '../blanks/quantityBlanks.ts';
 import { findSeriesBlanks } from '../blanks/seriesBlanks.ts';
 import { findTermBlanks } from '../blanks/termBlanks.ts';
+import { findTimingBlanks } from '../blanks/timingBlanks.ts';
 import type { Blank } from '../blanks/types.ts';
 import { findWordBlanks, listKeyWords } from '../blanks/wordBlanks.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
@@ -14,12 +16,14 @@ import { BLANK, TERM_TECHNIQUES, type Proposal } from '../types.ts';
 
 /** An abbreviation or a converted value right after a blank would give the answer away. */
 const RESTATEMENT = /^((?: ?[^\s(),.;]+){0,2}?) \([^()]*\)/;
+const ATTACHED_UNIT = /^\p{L}/u;
 
 export function proposeSingleBlanks(sentence: Sentence, document: DocumentIndex): Proposal[] {
   const blanks = [
     ...findQuantityBlanks(sentence.text),
     ...findSeriesBlanks(sentence.text),
     ...findDesignationBlanks(sentence.text, document.sentences),
+    ...findTimingBlanks(sentence.text, document.sentences),
     ...findCategoryBlanks(sentence.text),
     ...findTermBlanks(sentence.text, document),
   ];
@@ -36,12 +40,13 @@ export function proposeWordBlanks(sentences: Sentence[]): Proposal[] {
 export function proposeBlank(sentence: Sentence, blank: Blank): Proposal {
   const { technique, listAlternatives, bonus } = blank;
   const correctOption = sentence.text.slice(blank.start, blank.end);
+  const prompt = addPrecedingText(sentence, hideSpan(sentence.text, blank));
 
   return {
     technique,
     fact: sentence.fact,
     conceptName: nameConcept(sentence.text, blank),
-    prompt: addPrecedingText(sentence, hideSpan(sentence.text, blank)),
+    prompt: technique === 'quantity' ? hideRepeats(prompt, correctOption) : prompt,
     correctOption,
     listAlternatives,
     explanation: addPrecedingText(sentence, sentence.text),
@@ -59,7 +64,13 @@ function nameConcept(text: string, blank: Blank): string {
 }
 
 export function hideSpan(text: string, { start, end }: Span): string {
-  return text.slice(0, start) + BLANK + text.slice(end).replace(RESTATEMENT, '$1');
+  return (
+    text.slice(0, start) + BLANK + text.slice(end).replace(RESTATEMENT, '$1').replace(ATTACHED_UNIT, ' $&')
+  );
+}
+
+function hideRepeats(prompt: string, amount: string): string {
+  return prompt.replace(new RegExp(String.raw`(?<=\s)${escapeRegExp(amount)}(?=\s|[.,;](?!\d))`, 'g'), BLANK);
 }
 
 function addPrecedingText({ precedingText }: Sentence, text: string): string {

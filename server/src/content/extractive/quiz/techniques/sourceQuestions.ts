@@ -2,7 +2,7 @@ import { meanBy } from 'es-toolkit';
 import type { Fact, KeyedQuestionFact } from '../../facts/types.ts';
 import { tagTokens } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
-import { countWords } from '../../language/words.ts';
+import { capitalizeSentence, countWords } from '../../language/words.ts';
 import { varyValue } from '../blanks/varyValue.ts';
 import { rankBy } from '../rankBy.ts';
 import { nameLongestPhrase } from '../text/conceptName.ts';
@@ -14,6 +14,7 @@ const NEEDS_OPTIONS =
   /\bthe following\b|\bof these\b|\bstatements?\b|\bis true\b|\bNOT\b|\bEXCEPT\b|\b[Ff]igure\b/;
 const REFERS_TO_OPTIONS =
   /\b(?:[Aa]ll|[Nn]one|[Bb]oth|[Aa]ny|[Ee]ither)(?: of)? (?:these|the above)\b|\b[A-D] and [A-D]\b/;
+const MAX_TERM_WORD_COUNT = 3;
 const FUNCTION_WORD_TAGS = createWordSet('ADP SCONJ PART PRON ADV');
 /** Two prompts that share this much may have interchangeable answers. */
 const SAME_QUESTION_COVERAGE = 0.85;
@@ -30,7 +31,7 @@ export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fa
   if (NEEDS_OPTIONS.test(prompt) || answer.includes('; ')) return [];
   const question = {
     fact,
-    conceptName: nameLongestPhrase(prompt),
+    conceptName: nameQuestion(fact),
     prompt,
     correctOption: answer,
     explanation: fact.text,
@@ -51,6 +52,13 @@ export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fa
   const bonus =
     BORROWED_ANSWERS_BONUS + RELATEDNESS_WEIGHT * relatedness + ANSWER_WORD_BONUS * countWords(answer);
   return [{ ...question, technique: 'answeredQuestion', listAlternatives, bonus }];
+}
+
+function nameQuestion({ prompt, answer }: KeyedQuestionFact): string {
+  const isTermAnswer =
+    countWords(answer) <= MAX_TERM_WORD_COUNT &&
+    ['nounPhrase', 'gerund'].includes(classifyAnswerForm(answer));
+  return isTermAnswer ? capitalizeSentence(removeArticle(answer)) : nameLongestPhrase(prompt);
 }
 
 /** Returns the answers of the same grammatical form to other questions, the most closely related first. */

@@ -46,7 +46,7 @@ export function proposeSubjectQuestion(sentence: Sentence, document: DocumentInd
 function wordSubjectQuestion({ name, clause }: Subject): string | undefined {
   const { opener, adverbs, predicate } = clause;
   const verb = findSingularVerb(clause);
-  if (!verb || SECOND_CLAUSE.test(predicate)) return undefined;
+  if (!verb || opener.includes(',') || SECOND_CLAUSE.test(predicate)) return undefined;
   const words = [
     opener && `${opener},`,
     isPerson(name) ? 'who' : 'what',

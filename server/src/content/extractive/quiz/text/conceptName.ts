@@ -12,7 +12,7 @@ const PREPOSITION_LINK = /^ (?:of|for|in|on|to) (?:an? |the )?$/;
 const SUBJECT_OR_COMPLEMENT_BEFORE = /(?:^|\b(?:of|for|after|in|on) )(?:an? |the )?$/i;
 /** The words between a measure and its value: "pulse is below 60", "dose of 5". */
 const MEASURE_LINK =
-  /^(?:[ :,<>≤≥~]|\([^)]*\)|\b(?:is|are|was|be|must|should|of|at|least|about|below|above|under|between|less|more|greater|than|falls|exceeds?|up|to|not|no)\b)*$/;
+  /^(?! at )(?:[ :,<>≤≥~]|\([^)]*\)|\b(?:is|are|was|be|must|should|of|at|least|about|below|above|under|between|less|more|greater|than|falls|exceeds?|up|to|not|no)\b)*$/;
 
 /** Names `text` by its longest noun phrase: "Starting dose of heparin". */
 export function nameLongestPhrase(text: string): string {
@@ -25,7 +25,8 @@ export function nameAspect(sentence: string, aspect: string): string {
   const subject = formatName(names.find((name) => !isEverydayWord(name)) ?? names[0] ?? sentence);
   if (calculateCoverage(listStems(aspect), listStems(subject)) === 1) return subject;
   const name = `${subject}: ${aspect}`;
-  return countWords(name) <= MAX_NAME_WORD_COUNT ? name : capitalizeSentence(aspect);
+  const addsToAspect = calculateCoverage(listStems(subject), listStems(aspect)) < 1;
+  return addsToAspect && countWords(name) <= MAX_NAME_WORD_COUNT ? name : capitalizeSentence(aspect);
 }
 
 /** Returns the noun phrase that the amount at `span` is the value of, or else the amount with its unit. */

@@ -36,7 +36,7 @@ const DESCRIPTIVE_WORDS = createWordSet(`
 /** Nouns so general that two phrases ending in one need not be the same kind of thing. */
 const VAGUE_NOUNS = createWordSet(`
   ability activity amount approach area aspect basis case change concept condition consideration detail effect effort
-  element example fact factor form idea information issue item kind level lot manner matter need number one option part
+  element example fact factor form idea information issue kind level lot manner matter need number one option part
   people period place point problem purpose range reason result role set situation term thing time type use value
   variety way work year facility individual organization person
 `);
@@ -76,8 +76,8 @@ export function isDescriptiveWord(word: string): boolean {
 }
 
 function createNounPhrase(run: Token[], sentence: string): NounPhrase | undefined {
-  const [first, head] = [run[0], run.findLast(isNoun)];
-  if (!first || !head || head.text.length === 1) return undefined;
+  const [first, head] = [run.find(({ text }) => text !== 'term'), run.findLast(isNoun)];
+  if (!first || !head || head.text.length === 1 || head.start < first.start) return undefined;
   const isPartOfLongerName =
     ATTACHED_TEXT.test(sentence.slice(head.end)) || ATTACHED_PREFIX.test(sentence.slice(0, first.start));
   if (isPartOfLongerName) return undefined;
@@ -85,7 +85,7 @@ function createNounPhrase(run: Token[], sentence: string): NounPhrase | undefine
 }
 
 function isNounOrModifier(token: Token): boolean {
-  if (!PHRASE_WORD.test(token.text) || token.text === 'term') return false;
+  if (!PHRASE_WORD.test(token.text)) return false;
   return isNoun(token) || (token.pos === 'ADJ' && !isDescriptiveWord(token.text));
 }
 

@@ -1,4 +1,6 @@
+import { dependsOnContext } from '../../facts/dependsOnContext.ts';
 import type { Fact } from '../../facts/types.ts';
+import { isSentence } from '../../language/phraseShape.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
 import { formatSentence } from '../../language/words.ts';
 import { createPhraseKey, listStems } from './stems.ts';
@@ -15,7 +17,13 @@ export interface Sentence {
 export function listSentences(fact: Fact): Sentence[] {
   // The items of a list that only a heading introduces are separate points about that heading.
   if (fact.kind === 'list' && fact.leadIn === fact.headingPath.at(-1)) {
-    return fact.items.map((item) => createSentence(fact, formatSentence(`${fact.leadIn}: ${item}`), ''));
+    return fact.items.map((item) =>
+      createSentence(
+        fact,
+        formatSentence(isSentence(item) && !dependsOnContext(item) ? item : `${fact.leadIn}: ${item}`),
+        '',
+      ),
+    );
   }
   return splitSentences(fact.text).map((text, index, texts) =>
     createSentence(fact, text, texts.slice(0, index).join(' ')),

@@ -2,6 +2,8 @@ import { stemmer } from 'stemmer';
 import { extractTerms, splitWords } from '../../../retrieval/extractTerms.ts';
 import { cacheByText } from './cacheByText.ts';
 
+/** "Semi-critical" is one word, and does not mention "critical". */
+const PREFIX_HYPHEN = /(?<=\b(?:non|semi|multi|anti|pre|post))-/gi;
 const LEADING_ARTICLE = /^(?:an?|the) /i;
 
 /**
@@ -9,7 +11,7 @@ const LEADING_ARTICLE = /^(?:an?|the) /i;
  * other's, whatever their letter case, punctuation and inflection.
  */
 export const createPhraseKey = cacheByText(
-  (text) => ` ${splitWords(removeArticle(text)).map(stemmer).join(' ')} `,
+  (text) => ` ${splitWords(removeArticle(text).replace(PREFIX_HYPHEN, '')).map(stemmer).join(' ')} `,
 );
 
 /** Returns the stems of the content words and numbers. */

@@ -31,7 +31,8 @@ interface Mention {
 
 const KEY_TERM_SCORE = 6;
 const PASSING_MENTION_SCORE = -10;
-const EVERYDAY_WORD_SCORE = -22;
+const EVERYDAY_WORD_SCORE = -18;
+const VAGUE_TERM_SCORE = -30;
 const INITIAL_CAPITAL = /^\p{Lu}/u;
 const SENTENCE_CASE = /^\p{Lu}\p{Ll}[\p{Ll}-]*(?: \P{Lu}.*| \p{Lu}(?!\p{Ll}).* \p{Ll}+)?$/u;
 const ARTICLE_BEFORE = /\b(?:an?|the) $/i;
@@ -42,14 +43,15 @@ export function followsArticle(sentence: string, start: number): boolean {
 
 /** Positive for a term that the document teaches, and negative for a phrase that it only uses. */
 export function scoreProminence(term: Term | undefined): number {
-  if (!term) return EVERYDAY_WORD_SCORE;
+  if (!term || isVagueTerm(term)) return VAGUE_TERM_SCORE;
   if (term.isKeyTerm || findKindBySuffix(term.text)) return KEY_TERM_SCORE;
-  if (isVagueTerm(term) || (isEverydayWord(term.text) && !isPerson(term.text))) return EVERYDAY_WORD_SCORE;
+  if (isEverydayWord(term.text) && !isPerson(term.text)) return EVERYDAY_WORD_SCORE;
   return term.mentionCount === 1 ? PASSING_MENTION_SCORE : 0;
 }
 
 export function isVagueTerm(term: Term): boolean {
-  return !isTerm(term.text) || (isVagueNoun(term.headLemma) && !term.isKeyTerm);
+  const isSetPhrase = term.text.includes(' ') && (term.isKeyTerm || term.mentionCount > 1);
+  return !isTerm(term.text) || (isVagueNoun(term.headLemma) && !isSetPhrase);
 }
 
 /** Returns the noun phrases of `sentences` by key. */

@@ -1,23 +1,21 @@
 import type { SourceBlock } from '../../../../extraction/types.ts';
 import { isAspectTitle, isGenericTitle } from '../../../partition/titleText.ts';
-import { findQuantities } from '../../../validation/findQuantities.ts';
-import { findQuantityProblems } from '../../../validation/findQuantityProblems.ts';
 import type { Fact } from '../../facts/types.ts';
 import { mentionsTopic } from '../../language/mentionsTopic.ts';
 import { capitalizeSentence, countWords, removeParentheticals } from '../../language/words.ts';
-import { cacheByText } from './cacheByText.ts';
+import { hasSupportedQuantities } from '../guards/grounding.ts';
 
 const MAX_TOPIC_WORD_COUNT = 9;
 const NON_TOPIC_HEADING = /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|notes)$|[?=]/i;
-
-const hasQuantity = cacheByText((text) => findQuantities(text).length > 0);
 
 /** Returns the headings that could give `fact` its scope, innermost first. */
 export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
   if (fact.kind === 'keyedQuestion') return [];
   const headings = fact.headingPath
     .map(removeParentheticals)
-    .filter((heading) => isTopicHeading(heading) && hasSupportedQuantities(heading, fact, blocks));
+    .filter(
+      (heading) => isTopicHeading(heading) && hasSupportedQuantities(heading, fact.blockIndexes, blocks),
+    );
   const topics = headings.flatMap((heading, index) => {
     const parent = headings[index - 1];
     if (!isAspectTitle(heading)) return heading;
@@ -39,9 +37,4 @@ function isTopicHeading(heading: string): boolean {
     !isGenericTitle(heading) &&
     !NON_TOPIC_HEADING.test(heading)
   );
-}
-
-function hasSupportedQuantities(text: string, { blockIndexes }: Fact, blocks: SourceBlock[]): boolean {
-  if (!hasQuantity(text)) return true;
-  return findQuantityProblems({ path: 'topic', text, blockIndexes }, blocks).length === 0;
 }

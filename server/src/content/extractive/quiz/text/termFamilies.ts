@@ -1,18 +1,19 @@
 import { createWordSet } from '../../language/vocabulary.ts';
-import { findKindBySuffix, isPerson } from '../lexicon/nounKinds.ts';
-import type { Term } from '../text/terms.ts';
+import { findKindBySuffix, isEverydayWord, isPerson, listKinds } from '../lexicon/nounKinds.ts';
+import type { Term } from './terms.ts';
 
 const ORGANIZATION_NOUNS = createWordSet(`
   administration agency association authority board bureau commission committee council court department institute
   office organization union
 `);
+const CONCRETE_KINDS = createWordSet('bodyPart condition organism substance');
 const DOCUMENT_NOUNS = createWordSet('plan report statement agreement package');
 
 /** Two terms of one family, such as "loop diuretic" and "thiazide diuretic", can stand in the same sentences. */
 export function listTermFamilies(term: Term): string[] {
   const families = term.text.includes(' ')
     ? [`${term.letterCase} ending in ${term.headLemma}`, findKindFamily(term), findBrandFamily(term)]
-    : [findKindBySuffix(term.text)];
+    : [findKindBySuffix(term.text) ?? findConcreteKind(term.text)];
   return families.filter((family) => family !== undefined);
 }
 
@@ -24,4 +25,9 @@ function findKindFamily({ text, headLemma, letterCase }: Term): string | undefin
 
 function findBrandFamily({ text, letterCase }: Term): string | undefined {
   return letterCase === 'name' ? `name starting with ${text.split(' ')[0]}` : undefined;
+}
+
+function findConcreteKind(word: string): string | undefined {
+  const [kind = '', otherKind] = listKinds(word);
+  return CONCRETE_KINDS.has(kind) && !otherKind && !isEverydayWord(word) ? kind : undefined;
 }
