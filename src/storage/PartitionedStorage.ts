@@ -7,7 +7,7 @@ import { getStorageKey } from './storageKeys';
 
 interface StoredEntries<Value> {
   entries: Map<string, Value>;
-  /** False when a partition failed validation and its entries were left out. */
+  /** False when a partition failed validation and was removed. */
   isComplete: boolean;
 }
 
@@ -19,20 +19,27 @@ interface StoredEntries<Value> {
  */
 export class PartitionedStorage<Value> {
   private readonly keyPrefix: string;
-  private readonly partitionSchema: ZodType<[string, Value][]>;
+  private readonly partitionSchema: ZodType<Record<string, Value>>;
 
   constructor(name: string, valueSchema: ZodType<Value>) {
     this.keyPrefix = getStorageKey(`${name}.`);
-    this.partitionSchema = z.record(z.string(), valueSchema).transform((values) => Object.entries(values));
+    this.partitionSchema = z.record(z.string(), valueSchema);
   }
 
   async read(): Promise<StoredEntries<Value>> {
     const storedValues = await AsyncStorage.multiGet(await this.listPartitionKeys());
-    const partitions = storedValues.map(([, json]) => parseJson(json ?? '', this.partitionSchema));
-    return {
-      entries: new Map(partitions.flatMap((partition) => partition ?? [])),
-      isComplete: !partitions.includes(undefined),
-    };
+    const entries: [string, Value][] = [];
+    let isComplete = true;
+    for (const [partitionKey, json] of storedValues) {
+      const partition = parseJson(json ?? '', this.partitionSchema);
+      if (partition) {
+        entries.push(...Object.entries(partition));
+      } else {
+        isComplete = false;
+        await AsyncStorage.removeItem(partitionKey);
+      }
+    }
+    return { entries: new Map(entries), isComplete };
   }
 
   /** Writes only the partitions that hold `changedKeys`. */

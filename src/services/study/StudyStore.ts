@@ -139,4 +139,12 @@ export class StudyStore implements UserService {
     this.cursor = changes.cursor;
     await this.storedCursor.write(changes.cursor);
   }
+
+  private updatePlaybackState(lessonId: string, update: Partial<PlaybackState>): Promise<void> {
+    const previousState = this.playbackStates.getRecord(lessonId);
+    const updatedAt = getNextUpdatedAt(previousState, new Date());
+    return this.playbackStates.saveRecords([
+      { lessonId, ...INITIAL_PLAYBACK_STATE, ...previousState, ...update, updatedAt },
+    ]);
+  }
 }
