@@ -24,4 +24,5 @@ export function registerApp(dependencies: AppDependencies): void {
   preventAutoHideAsync().catch(captureError);
   services.start().catch(captureError);
   registerRootComponent(App);
+  dependencies.audioPlayer.registerBackgroundService();
 }

@@ -1,7 +1,9 @@
+import { NativeAudioPlayer } from '@/adapters/NativeAudioPlayer';
 import { createAppServices } from '@/services/createAppServices';
 
 import { buildAccount } from './builders';
 import { createTestDependencies } from './createTestDependencies';
+import { resetTrackPlayerModule } from './doubles/FakeTrackPlayerModule';
 import { buildStudyChanges } from './studyBuilders';
 
 export type TestApp = ReturnType<typeof createTestApp>;
@@ -32,7 +34,8 @@ export function createTestApp({ isSignedIn = true, isOnboarded = true } = {}) {
   async function restart() {
     jest.clearAllTimers();
     app.networkMonitor.removeAllListeners();
-    app.services = createAppServices(dependencies);
+    resetTrackPlayerModule();
+    app.services = createAppServices({ ...dependencies, audioPlayer: new NativeAudioPlayer() });
     await app.services.start();
   }
 

@@ -1,3 +1,4 @@
+import { NativeAudioPlayer } from '@/adapters/NativeAudioPlayer';
 import type { AppDependencies } from '@/dependencies/AppDependencies';
 
 import { FakeBilling } from '../dev/FakeBilling';
@@ -8,6 +9,7 @@ import { FakeNetworkMonitor } from './doubles/FakeNetworkMonitor';
 import { FakeNotifications } from './doubles/FakeNotifications';
 import { FakePdfViewer } from './doubles/FakePdfViewer';
 import { InMemoryFakeStore } from './doubles/InMemoryFakeStore';
+import { InMemoryFileStore } from './doubles/InMemoryFileStore';
 import { InMemoryTokenStore } from './doubles/InMemoryTokenStore';
 import { StubApi } from './doubles/StubApi';
 import { StubPdfPicker } from './doubles/StubPdfPicker';
@@ -20,10 +22,12 @@ export function createTestDependencies() {
   const dependencies = {
     apiUrl: 'https://api.test',
     sendRequest: api.sendRequest,
+    audioPlayer: new NativeAudioPlayer(),
     billing: new FakeBilling(fakeStore),
     DateTimePicker: FakeDateTimePicker,
     dialogs: new FakeDialogs(),
     errorReporter: { captureError: jest.fn() },
+    fileStore: new InMemoryFileStore(),
     fileUploader: new FakeFileUploader(),
     networkMonitor,
     notifications: new FakeNotifications(),

@@ -1,6 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NativeModules } from 'react-native';
+
+import { resetTrackPlayerModule, trackPlayerModule } from './doubles/FakeTrackPlayerModule';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -18,4 +21,7 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
+NativeModules.TrackPlayer = trackPlayerModule;
+
 beforeEach(() => AsyncStorage.clear());
+beforeEach(resetTrackPlayerModule);

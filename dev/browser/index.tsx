@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { ExpoPdfPicker } from '@/adapters/ExpoPdfPicker';
+import { NativeAudioPlayer } from '@/adapters/NativeAudioPlayer';
 import { registerApp } from '@/registerApp';
 
 import { consoleErrorReporter } from '../consoleErrorReporter';
@@ -9,6 +10,7 @@ import { API_PORT } from '../ports';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserDialogs } from './BrowserDialogs';
 import { BrowserFakeStore } from './BrowserFakeStore';
+import { BrowserFileStore } from './BrowserFileStore';
 import { BrowserFileUploader } from './BrowserFileUploader';
 import { BrowserNetworkMonitor } from './BrowserNetworkMonitor';
 import { BrowserNotifications } from './BrowserNotifications';
@@ -21,10 +23,12 @@ const apiPort = process.env.EXPO_PUBLIC_PREVIEW_API_PORT ?? API_PORT;
 registerApp({
   apiUrl: `http://${window.location.hostname}:${apiPort}`,
   sendRequest: (request, options) => fetch(request, options),
+  audioPlayer: new NativeAudioPlayer(),
   billing: new FakeBilling(new BrowserFakeStore()),
   DateTimePicker: BrowserDateTimePicker,
   dialogs: new BrowserDialogs(),
   errorReporter: consoleErrorReporter,
+  fileStore: new BrowserFileStore(),
   fileUploader: new BrowserFileUploader(),
   networkMonitor: new BrowserNetworkMonitor(),
   notifications: new BrowserNotifications(),

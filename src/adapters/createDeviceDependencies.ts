@@ -1,10 +1,12 @@
 import type { AppDependencies } from '@/dependencies/AppDependencies';
 
 import { AlertDialogs } from './AlertDialogs';
+import { ExpoFileStore } from './ExpoFileStore';
 import { ExpoFileUploader } from './ExpoFileUploader';
 import { ExpoNetworkMonitor } from './ExpoNetworkMonitor';
 import { ExpoNotifications } from './ExpoNotifications';
 import { ExpoPdfPicker } from './ExpoPdfPicker';
+import { NativeAudioPlayer } from './NativeAudioPlayer';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePdfViewer } from './NativePdfViewer';
 import { SecureTokenStore } from './SecureTokenStore';
@@ -16,10 +18,12 @@ export function createDeviceDependencies({ apiUrl, errorReporter }: DeviceOption
   return {
     apiUrl,
     sendRequest: (request, options) => fetch(request, options),
+    audioPlayer: new NativeAudioPlayer(),
     billing: new UnavailableBilling(),
     DateTimePicker: NativeDateTimePicker,
     dialogs: new AlertDialogs(),
     errorReporter,
+    fileStore: new ExpoFileStore(),
     fileUploader: new ExpoFileUploader(),
     networkMonitor: new ExpoNetworkMonitor(),
     notifications: new ExpoNotifications(),

@@ -9,6 +9,7 @@ import { QueryPersistence } from '@/data/QueryPersistence';
 import type { AppDependencies } from '@/dependencies/AppDependencies';
 
 import { Connectivity } from './connectivity/Connectivity';
+import { createListeningServices, type ListeningServices } from './createListeningServices';
 import { PurchaseService } from './purchases/PurchaseService';
 import { ReminderScheduler } from './reminders/ReminderScheduler';
 import { Session } from './session/Session';
@@ -17,7 +18,7 @@ import { StudyStore } from './study/StudyStore';
 import { StudySync } from './sync/StudySync';
 
 /** The objects that outlive every screen. Components reach them with `useServices`. */
-export interface AppServices {
+export interface AppServices extends ListeningServices {
   api: ApiClient;
   connectivity: Connectivity;
   planSettings: PlanSettingsStore;
@@ -54,12 +55,23 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   session.addUserService(reminders);
   session.addUserService(studySync);
 
+  const listeningServices = createListeningServices({
+    ...dependencies,
+    api,
+    connectivity,
+    queryClient,
+    session,
+    study,
+    studySync,
+  });
+
   async function start(): Promise<void> {
     await connectivity.start().catch(dependencies.errorReporter.captureError);
     await session.restore();
   }
 
   return {
+    ...listeningServices,
     api,
     connectivity,
     planSettings,

@@ -1,11 +1,17 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useDueCards } from '@/hooks/useReviewCards';
+import { spacing } from '@/theme/tokens';
 import { fontFamilies, typography } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
@@ -36,6 +42,15 @@ function createReviewTabOptions(dueCount: number): BottomTabNavigationOptions {
   };
 }
 
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      <MiniPlayer style={styles.miniPlayer} />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
 export function TabsLayout(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -43,6 +58,7 @@ export function TabsLayout(): ReactElement {
 
   return (
     <Tabs
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.primary, color: colors.onPrimary }],
@@ -67,6 +83,7 @@ export function TabsLayout(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  miniPlayer: { marginHorizontal: spacing.sm, marginVertical: 6 },
   badge: { fontFamily: fontFamilies.bold, fontSize: 11 },
   label: { ...typography.footnote, fontFamily: fontFamilies.semiBold },
 });

@@ -1,0 +1,103 @@
+import { useIsFocused } from '@react-navigation/native';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { CourseArtwork } from '@/components/ui/CourseArtwork';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { PLAYBACK_FAILURE_MESSAGES } from '@/data/listeningMessages';
+import {
+  getCurrentItem,
+  getItemTitle,
+  isQueueActive,
+  type QueueItem,
+  type QueueState,
+} from '@/domain/playbackQueue';
+import { usePosition, useQueue } from '@/hooks/usePlayback';
+import { useServices } from '@/services/ServicesContext';
+import { ThemeScope } from '@/theme/ThemeScope';
+import { radius, spacing } from '@/theme/tokens';
+import { toPercent } from '@/utils/toPercent';
+
+import { PlayPauseButton } from './PlayPauseButton';
+import { SkipButton } from './SkipButton';
+
+function getSubtitle({ mode, failure }: QueueState, item: QueueItem): string {
+  if (failure) {
+    return PLAYBACK_FAILURE_MESSAGES[failure].title;
+  }
+  return mode === 'session' ? 'Study session' : item.course.title;
+}
+
+export function MiniPlayer({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+  const { playback, studySession } = useServices();
+  const queue = useQueue((state) => state);
+  const item = getCurrentItem(queue);
+
+  if (item === undefined || queue.status === 'ended') {
+    return null;
+  }
+
+  const isSession = queue.mode === 'session';
+  const title = getItemTitle(item);
+  const subtitle = getSubtitle(queue, item);
+
+  return (
+    <ThemeScope filled paletteIndex={item.course.paletteIndex}>
+      <Card color="background" style={[styles.card, style]}>
+        <View style={styles.row}>
+          <Touchable
+            aria-label={`Open player: ${title}, ${subtitle}`}
+            onPress={() => router.navigate(isSession ? '/session' : '/player')}
+            style={[styles.row, styles.link]}
+          >
+            <CourseArtwork courseId={item.course.id} width={44} color="text" />
+            <View style={styles.titles}>
+              <Text variant="label" numberOfLines={1}>
+                {title}
+              </Text>
+              <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            </View>
+          </Touchable>
+          {isQueueActive(queue) ? (
+            <SkipButton direction="backward" iconSize={26} />
+          ) : (
+            <IconButton
+              icon="close"
+              label="Close player"
+              onPress={() => (isSession ? studySession.endSession() : playback.stop())}
+            />
+          )}
+          <PlayPauseButton iconSize={34} />
+        </View>
+        <MiniProgressBar durationSec={item.durationSec} />
+      </Card>
+    </ThemeScope>
+  );
+}
+
+/** A screen stays mounted under the Player, where its mini player need not follow the position. */
+function MiniProgressBar({ durationSec }: { durationSec: number }): ReactElement {
+  const isFocused = useIsFocused();
+  const percent = usePosition((positionSec) => (isFocused ? toPercent(positionSec / durationSec) : 0));
+
+  return (
+    <View aria-hidden style={styles.progress}>
+      <ProgressBar label="Position" progress={percent / 100} height={3} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, paddingRight: spacing.xs, borderRadius: radius.button },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  link: { flex: 1, gap: spacing.md, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  titles: { flex: 1 },
+  progress: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { Divider } from '@/components/ui/Divider';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import type { LessonSummary } from '@/data/types';
+import { useCompletionTimes } from '@/hooks/useLessonProgress';
+import { useServices } from '@/services/ServicesContext';
+
+export function PlayerMenu({ lesson }: { lesson: LessonSummary }): ReactElement {
+  const { player, settings } = useServices().playback;
+  const { isAutoplayEnabled } = useStore(settings.store);
+  const isCompleted = useCompletionTimes().has(lesson.id);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function closeSheet(): void {
+    setIsSheetVisible(false);
+  }
+
+  function finishLesson(): void {
+    closeSheet();
+    player.finishCurrentItem();
+  }
+
+  function openQuiz(): void {
+    closeSheet();
+    player.pause();
+    router.dismissTo(`/lessons/${lesson.id}/quiz`);
+  }
+
+  function openCourse(): void {
+    closeSheet();
+    router.dismissTo(`/courses/${lesson.courseId}`);
+  }
+
+  return (
+    <>
+      <IconButton icon="dots-horizontal" label="Lesson options" onPress={() => setIsSheetVisible(true)} />
+      <Sheet visible={isSheetVisible} title={lesson.title} onClose={closeSheet}>
+        <View>
+          {!isCompleted && (
+            <ListRow icon="check-circle-outline" title="Mark as done" onPress={finishLesson} />
+          )}
+          <ListRow icon="help-circle-outline" title="Take the quiz" onPress={openQuiz} />
+          <ListRow icon="format-list-numbered" title="Go to course" onPress={openCourse} />
+        </View>
+        <Divider />
+        <CheckboxRow
+          label="Play the next lesson when my phone is locked"
+          checked={isAutoplayEnabled}
+          onChange={(checked) => settings.update({ isAutoplayEnabled: checked })}
+        />
+      </Sheet>
+    </>
+  );
+}

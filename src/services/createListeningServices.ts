@@ -1,0 +1,52 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/data/apiClient';
+import type { AppDependencies } from '@/dependencies/AppDependencies';
+
+import type { Connectivity } from './connectivity/Connectivity';
+import { AudioLibrary } from './downloads/AudioLibrary';
+import { DownloadService } from './downloads/DownloadService';
+import { CourseCatalog } from './lessons/CourseCatalog';
+import { LessonContentStore } from './lessons/LessonContentStore';
+import { PlaybackService } from './playback/PlaybackService';
+import { StudySessionService } from './playback/StudySessionService';
+import type { Session } from './session/Session';
+import type { StudyStore } from './study/StudyStore';
+import type { StudySync } from './sync/StudySync';
+
+export interface ListeningServices {
+  audioLibrary: AudioLibrary;
+  catalog: CourseCatalog;
+  downloads: DownloadService;
+  lessonContent: LessonContentStore;
+  playback: PlaybackService;
+  studySession: StudySessionService;
+}
+
+interface ListeningServicesOptions extends Pick<
+  AppDependencies,
+  'audioPlayer' | 'errorReporter' | 'fileStore'
+> {
+  api: ApiClient;
+  connectivity: Connectivity;
+  queryClient: QueryClient;
+  session: Session;
+  study: StudyStore;
+  studySync: StudySync;
+}
+
+/** Call this after the study store is added to `session`, so that playback stops and saves before the store clears. */
+export function createListeningServices(options: ListeningServicesOptions): ListeningServices {
+  const catalog = new CourseCatalog(options);
+  const audioLibrary = new AudioLibrary(options);
+  const lessonContent = new LessonContentStore({ ...options, catalog });
+  const sources = { audioLibrary, catalog, lessonContent };
+  const downloads = new DownloadService({ ...options, ...sources });
+  const playback = new PlaybackService({ ...options, ...sources });
+  const studySession = new StudySessionService({ ...options, ...sources, playback });
+
+  for (const service of [lessonContent, downloads, playback, studySession]) {
+    options.session.addUserService(service);
+  }
+  return { ...sources, downloads, playback, studySession };
+}

@@ -1,0 +1,103 @@
+import { createStore } from 'zustand/vanilla';
+
+import { reportUnexpectedError } from '@/data/reportUnexpectedError';
+import type { QuizQuestion } from '@/data/types';
+import type { ErrorReporter } from '@/dependencies/ErrorReporter';
+import { getClipKey, type QueueItem } from '@/domain/playbackQueue';
+import { buildStudySession, selectSessionLessonIds, type SessionSource } from '@/domain/studySession';
+
+import type { AudioLibrary } from '../downloads/AudioLibrary';
+import type { CourseCatalog } from '../lessons/CourseCatalog';
+import type { LessonContentStore } from '../lessons/LessonContentStore';
+import type { UserService } from '../session/UserService';
+import type { StudyStore } from '../study/StudyStore';
+import type { PlaybackService } from './PlaybackService';
+
+interface StudySessionServiceOptions {
+  audioLibrary: AudioLibrary;
+  catalog: CourseCatalog;
+  errorReporter: ErrorReporter;
+  lessonContent: LessonContentStore;
+  playback: PlaybackService;
+  study: StudyStore;
+}
+
+/** Starts and ends hands-free study sessions, which play as one queue of the playback service. */
+export class StudySessionService implements UserService {
+  /** What the last session played to the end. Empty once its summary is dismissed. */
+  readonly store = createStore<{ summaryItems: QueueItem[] }>(() => ({ summaryItems: [] }));
+
+  constructor(private readonly options: StudySessionServiceOptions) {
+    options.playback.player.store.subscribe(({ mode, status }) => {
+      if (mode === 'session' && status === 'ended') {
+        this.endSession();
+      }
+    });
+  }
+
+  start(): void {}
+
+  stop(): void {}
+
+  clear(): void {
+    this.dismissSummary();
+  }
+
+  /** Resolves to false when there is nothing to play. */
+  async startSession(lengthMinutes: number): Promise<boolean> {
+    const { audioLibrary, playback } = this.options;
+    const lessonIds = selectSessionLessonIds(this.getSource());
+    const questions = (await Promise.all(lessonIds.map((lessonId) => this.loadQuestions(lessonId)))).flat();
+    const items = buildStudySession({
+      // Read again, because a request that timed out has taken the app offline.
+      ...this.getSource(),
+      questions: questions.filter(
+        (question) => question.clipDurationSec !== null && audioLibrary.isPlayable(getClipKey(question)),
+      ),
+      lengthMinutes,
+      speed: playback.settings.getSpeed(),
+    });
+    if (items.length === 0) {
+      return false;
+    }
+    playback.sleepTimer.setSetting('off');
+    playback.player.setQueue('session', items);
+    playback.player.play();
+    this.dismissSummary();
+    return true;
+  }
+
+  endSession(): void {
+    const { playback } = this.options;
+    const { items, finishedItemIds } = playback.player.store.getState();
+    this.store.setState({ summaryItems: items.filter(({ id }) => finishedItemIds.includes(id)) });
+    playback.stop();
+  }
+
+  dismissSummary(): void {
+    this.store.setState({ summaryItems: [] });
+  }
+
+  private getSource(): SessionSource {
+    const { audioLibrary, catalog, study } = this.options;
+    return {
+      lessons: catalog
+        .getReadyLessons()
+        .filter(({ lesson }) => audioLibrary.isPlayable({ lessonId: lesson.id })),
+      playbackStates: study.playbackStates.getRecords(),
+      reviewCards: study.reviewCards.getRecords(),
+      quizAttempts: study.quizAttempts.getRecords(),
+      now: new Date(),
+    };
+  }
+
+  /** A lesson whose questions cannot be loaded plays without them. */
+  private async loadQuestions(lessonId: string): Promise<QuizQuestion[]> {
+    try {
+      return (await this.options.lessonContent.getLessonWithClips(lessonId)).questions;
+    } catch (error) {
+      reportUnexpectedError(this.options.errorReporter, error);
+      return [];
+    }
+  }
+}
