@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round, uniq } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
 import { chooseCourseTitle } from '../partition/chooseCourseTitle.ts';
 import { partitionDocument } from '../partition/partitionDocument.ts';
@@ -12,6 +12,9 @@ import { countWords } from './language/words.ts';
 import { canCreateQuiz } from './quiz/canCreateQuiz.ts';
 import { writeScript } from './script/writeScript.ts';
 
+const MIN_DURATION_SEC = 4 * 60;
+/** This many words of facts always last MIN_DURATION_SEC, so their script need not be timed. */
+const SUFFICIENT_WORD_COUNT = 650;
 /** The average length of the question that precedes a fact. */
 const QUESTION_WORD_COUNT = 7;
 
@@ -21,7 +24,7 @@ export function createOutline({ document, fallbackTitle }: OutlineRequest): Cour
   if (!canCreateQuiz(facts)) return null;
   const { lessons, skippedPages } = partitionDocument(document, {
     blockWeights: weighBlocks(document.blocks, facts),
-    isViableLesson: (range) => canCreateQuiz(selectLessonFacts(facts, range)),
+    isViableLesson: (range) => canFillLesson(selectLessonFacts(facts, range)),
   });
   const title = chooseCourseTitle(document, fallbackTitle);
   // No one heading describes a lesson that is the whole document.
@@ -36,6 +39,12 @@ export function createOutline({ document, fallbackTitle }: OutlineRequest): Cour
     ),
     skippedPages,
   };
+}
+
+function canFillLesson(facts: Fact[]): boolean {
+  if (!canCreateQuiz(facts)) return false;
+  if (countWords(uniq(facts.map(({ text }) => text)).join(' ')) >= SUFFICIENT_WORD_COUNT) return true;
+  return writeScript({ title: '', topics: [], lessonIndex: 0 }, facts, []).durationSec >= MIN_DURATION_SEC;
 }
 
 function weighBlocks(blocks: SourceBlock[], facts: Fact[]): number[] {

@@ -1,4 +1,4 @@
-import { orderBy, sortBy, sum } from 'es-toolkit';
+import { orderBy, sortBy, sum, sumBy } from 'es-toolkit';
 import { intersectRanges, sliceRange } from './blockRanges.ts';
 import type { BlockRange, Section } from './types.ts';
 
@@ -45,7 +45,10 @@ export function selectLargestSections(sections: LessonSection[], count: number):
   return sortBy(orderBy(outermost, ['share'], ['desc']).slice(0, count), ['firstBlockIndex']);
 }
 
-export function countSubsections(parent: Section, sections: Section[]): number {
-  return sections.filter(({ ancestors }) => ancestors.at(-1)?.firstBlockIndex === parent.firstBlockIndex)
-    .length;
+/** True when two or more subsections hold most of `parent`. */
+export function isSubdivided(parent: LessonSection, sections: LessonSection[]): boolean {
+  const children = sections.filter(
+    ({ ancestors }) => ancestors.at(-1)?.firstBlockIndex === parent.firstBlockIndex,
+  );
+  return children.length > 1 && sumBy(children, ({ share }) => share) > parent.share / 2;
 }

@@ -5,7 +5,7 @@ import { capitalizeSentence } from '../extractive/language/words.ts';
 import { isInRange, sliceRange } from './blockRanges.ts';
 import { findKeyPhrases } from './findKeyPhrases.ts';
 import {
-  countSubsections,
+  isSubdivided,
   DOMINANT_SHARE,
   findLessonSections,
   selectLargestSections,
@@ -18,7 +18,8 @@ import type { BlockRange, Section } from './types.ts';
 const MAX_HEADING_TOPIC_COUNT = 6;
 const KEY_PHRASE_TOPIC_COUNT = 4;
 /** Headings that cover less of a lesson than this do not describe it. */
-const MIN_NAMED_SHARE = 0.3;
+const MIN_NAMED_SHARE = 0.2;
+const LARGE_SHARE = 0.4;
 /** A section that holds more of the document than this is the document's own title. */
 const MAX_SECTION_SHARE = 0.9;
 
@@ -37,12 +38,14 @@ interface LessonStructure extends LessonSections {
 export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: BlockRange[]): NamedLesson[] {
   const maxSectionWeight = ranges.length > 1 ? MAX_SECTION_SHARE * sum(weights) : Infinity;
   const canNameLesson = (section: Section): boolean =>
-    !isAspectTitle(section.title) && sum(sliceRange(weights, section)) <= maxSectionWeight;
+    !isAspectTitle(section.title) &&
+    !shortenTitle(section.title).endsWith('…') &&
+    sum(sliceRange(weights, section)) <= maxSectionWeight;
   const sections = findSections(blocks).filter(canNameLesson);
   const usedNames = new Set<string>();
   const isUnused = (name: string): boolean => !usedNames.has(stemmer(name));
   const isUsable = (title: string): boolean =>
-    title !== '' && title.length <= MAX_TITLE_LENGTH && !isCutShort(title) && isUnused(title);
+    title !== '' && title.length <= MAX_TITLE_LENGTH && isUnused(title);
 
   return ranges.map((range, index) => {
     const getKeyPhrases = once(() => findKeyPhrases(sliceRange(blocks, range)).filter(isUnused));
@@ -90,25 +93,18 @@ function listKeyPhraseTitles({ enclosingSection, getKeyPhrases }: LessonStructur
 function chooseTopics({ ownedSections, getKeyPhrases }: LessonStructure, title: string): string[] {
   // A large section is described better by its subsections.
   const subsections = ownedSections.filter(
-    (section) =>
-      section.share < MIN_NAMED_SHARE ||
-      (section.share < DOMINANT_SHARE && countSubsections(section, ownedSections) < 2),
+    (section) => section.share < LARGE_SHARE || !isSubdivided(section, ownedSections),
   );
-  const headings = selectLargestSections(subsections, MAX_HEADING_TOPIC_COUNT)
-    .map((section) => shortenTitle(section.title))
-    .filter((heading) => !isCutShort(heading));
+  const headings = selectLargestSections(subsections, MAX_HEADING_TOPIC_COUNT).map((section) =>
+    shortenTitle(section.title),
+  );
   const names =
     headings.length > 1
       ? headings
-      : [...headings, ...getKeyPhrases().filter((phrase) => stemmer(phrase) !== stemmer(title))].slice(
-          0,
-          KEY_PHRASE_TOPIC_COUNT,
-        );
+      : [...headings, ...getKeyPhrases()]
+          .filter((name) => stemmer(name) !== stemmer(title))
+          .slice(0, KEY_PHRASE_TOPIC_COUNT);
   return uniqBy(names.map(capitalizeSentence), (topic) => stemmer(topic));
-}
-
-function isCutShort(title: string): boolean {
-  return title.endsWith('…');
 }
 
 function includesPhrase(text: string, phrase: string): boolean {
