@@ -5,6 +5,7 @@ import { SourcePassageButton } from '@/components/source/SourcePassageButton';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import type { Citation, LessonSummary } from '@/data/types';
+import { usePlayLesson } from '@/hooks/usePlayLesson';
 
 import { mergeCitationsByPage } from './mergeCitationsByPage';
 
@@ -16,8 +17,19 @@ interface CitationListProps {
 
 /** Plays a ready lesson. One that has no audio yet opens in the outline. */
 function LessonChip({ lesson }: { lesson: LessonSummary }): ReactElement {
+  const playLesson = usePlayLesson();
   const label = `Lesson ${lesson.index + 1}`;
 
+  if (lesson.state === 'ready') {
+    return (
+      <Chip
+        icon="headphones"
+        label={label}
+        aria-label={`Play ${label}`}
+        onPress={() => playLesson(lesson.id)}
+      />
+    );
+  }
   return (
     <Chip
       icon="format-list-numbered"

@@ -18,7 +18,7 @@ interface CourseGridProps {
   courses: CourseSummary[];
   emptyState: ReactElement;
   /** The cards above the grid, which scroll with it. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function CourseGrid({ courses, emptyState, children }: CourseGridProps): ReactElement {

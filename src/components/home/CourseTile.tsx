@@ -7,6 +7,7 @@ import { CourseArtwork } from '@/components/ui/CourseArtwork';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { CourseSummary, DocumentKind } from '@/data/types';
+import { useCompletedLessonCount } from '@/hooks/useLessonProgress';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { spacing } from '@/theme/tokens';
 
@@ -20,7 +21,7 @@ interface CourseTileProps {
 }
 
 export function CourseTile({ course, width }: CourseTileProps): ReactElement {
-  const completedCount = 0;
+  const completedCount = useCompletedLessonCount(course.lessons);
   const progressText = describeCourseProgress(course, completedCount);
 
   function openCourse(): void {

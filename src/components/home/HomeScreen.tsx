@@ -1,7 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { PlanCard } from '@/components/plan/PlanCard';
+import { ContinueListeningCard } from '@/components/player/ContinueListeningCard';
 import { QueryErrorState } from '@/components/query/QueryErrorState';
+import { WaitingQuizCard } from '@/components/quiz/WaitingQuizCard';
+import { StudySessionCard } from '@/components/session/StudySessionCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -47,7 +51,12 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen scrollable={false} header={<TabHeader title="Today" trailing={newCourseButton} />}>
-      <CourseGrid courses={courses} emptyState={emptyState} />
+      <CourseGrid courses={courses} emptyState={emptyState}>
+        <PlanCard />
+        <ContinueListeningCard />
+        <WaitingQuizCard />
+        <StudySessionCard />
+      </CourseGrid>
     </Screen>
   );
 }

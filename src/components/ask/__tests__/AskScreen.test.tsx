@@ -168,6 +168,16 @@ describe('citations', () => {
     expect(screen.getByText('Taper the dose. Allow two weeks.')).toBeOnTheScreen();
   });
 
+  it('plays a cited lesson that is ready', async () => {
+    const app = createAskApp({ messages: [ANSWER] });
+    app.api.setResponse('GET /courses', { courses: [buildCourse({ lessons: [buildLesson({ index: 2 })] })] });
+    const { getPathname } = await renderAskScreen(app);
+
+    await pressButton('Play Lesson 3');
+
+    expect(getPathname()).toBe('/player');
+  });
+
   it('opens the outline for a lesson that has no audio', async () => {
     const app = createAskApp({ messages: [ANSWER] });
     app.api.setResponse('GET /courses', {

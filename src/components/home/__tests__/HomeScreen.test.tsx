@@ -72,6 +72,16 @@ it.each([
   expect(getPathname()).toBe(expectedPathname);
 });
 
+it('counts the finished lessons of a course', async () => {
+  const app = createAppWithCourse({ lessons: [buildLesson({ index: 0 }), buildLesson({ index: 1 })] });
+  await app.start();
+  await app.services.study.setLessonCompleted('lesson-0');
+
+  await renderScreen(<HomeScreen />, app);
+
+  expect(screen.getByRole('button', { name: 'Cardiac Pharmacology, 1 of 2 finished' })).toBeVisible();
+});
+
 it('refetches the courses on pull to refresh', async () => {
   const app = createTestApp();
   await renderScreen(<HomeScreen />, app);
