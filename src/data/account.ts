@@ -26,25 +26,13 @@ export function useAccount(): UseQueryResult<Account> {
   return useQuery(getAccountQueryOptions(useServices().api));
 }
 
-export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpdate> {
-  const { api, queryClient } = useServices();
-
-  return useMutation({
-    mutationFn: (body) => unwrapResponse(api.PATCH('/account', { body })),
-    onSuccess: async (account) => {
-      await queryClient.cancelQueries({ queryKey: accountQueryKey });
-      queryClient.setQueryData(accountQueryKey, account);
-    },
-  });
-}
-
 export function useCompleteOnboarding(): UseMutationResult<void, Error, AccountUpdate> {
-  const { session } = useServices();
-  const updateAccount = useUpdateAccount();
+  const { api, queryClient, session } = useServices();
 
   return useMutation({
     mutationFn: async (update) => {
-      await updateAccount.mutateAsync({ ...update, isOnboarded: true });
+      const account = await unwrapResponse(api.PATCH('/account', { body: { ...update, isOnboarded: true } }));
+      queryClient.setQueryData(accountQueryKey, account);
       await session.completeOnboarding();
     },
   });

@@ -1,10 +1,10 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { BillingError } from '@/dependencies/Billing';
 import type { ErrorReporter } from '@/dependencies/ErrorReporter';
 import type { Connectivity } from '@/services/connectivity/Connectivity';
 
-import { ApiError, isRequestError } from './errors';
+import { ApiError } from './errors';
+import { reportUnexpectedError } from './reportUnexpectedError';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
@@ -21,15 +21,10 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 }
 
 export function createQueryClient({ connectivity, errorReporter }: QueryClientOptions): QueryClient {
-  function reportUnexpectedError(error: Error): void {
-    if (!isRequestError(error) && !(error instanceof BillingError)) {
-      errorReporter.captureError(error);
-    }
-  }
-
+  const onError = (error: Error): void => reportUnexpectedError(errorReporter, error);
   const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: reportUnexpectedError }),
-    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     // With networkMode 'always', an offline request fails instead of pausing, and a query keeps its cached data.
     defaultOptions: {
       queries: {

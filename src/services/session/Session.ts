@@ -87,7 +87,7 @@ export class Session {
 
   private async activate(token: string, user: SessionUser): Promise<void> {
     this.token = token;
-    this.serviceStartup = this.runEach(this.userServices, (service) => service.start(user.userId));
+    this.serviceStartup = this.runEach(this.userServices, (service) => service.start?.(user.userId));
     await this.serviceStartup;
     this.setState({ status: 'signedIn', ...user });
   }
@@ -96,7 +96,7 @@ export class Session {
     this.token = null;
     // One service's first request can receive a 401 before the next service has started.
     await this.serviceStartup;
-    await this.runEach([...this.userServices].reverse(), (service) => service.stop());
+    await this.runEach([...this.userServices].reverse(), (service) => service.stop?.());
     this.setState({ status });
     await this.dependencies.tokenStore.deleteToken();
   }
