@@ -71,3 +71,10 @@ export function useWaitingQuizzes(): CourseLesson[] {
     [completionTimes, attempts, lessonsById],
   );
 }
+
+/** The lessons that a practice test draws from: the completed ones. */
+export function usePracticeLessonIds(): string[] {
+  const lessonsById = useLessonsById();
+
+  return [...useCompletionTimes().keys()].filter((id) => lessonsById.get(id)?.lesson.state === 'ready');
+}

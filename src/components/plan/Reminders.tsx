@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/dependencies/DependenciesContext';
 import { createReminders } from '@/domain/reminders';
@@ -22,6 +22,7 @@ export function Reminders(): null {
   const planInput = usePlanInput();
   const cards = useReviewCards();
   const now = useNow();
+  const [latestTap, setLatestTap] = useState<{ route: string }>();
 
   useEffect(() => {
     if (permission === 'granted' && planInput && notifyTime) {
@@ -31,7 +32,13 @@ export function Reminders(): null {
     }
   }, [permission, planInput, notifyTime, cards, now, reminders, errorReporter]);
 
-  useEffect(() => notifications.addTapListener((route) => router.navigate(route)), [notifications]);
+  // The tap that launched the app is reported before the router is ready, so navigation waits for the next render.
+  useEffect(() => notifications.addTapListener((route) => setLatestTap({ route })), [notifications]);
+  useEffect(() => {
+    if (latestTap) {
+      router.navigate(latestTap.route);
+    }
+  }, [latestTap]);
 
   return null;
 }

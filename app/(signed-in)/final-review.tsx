@@ -1,0 +1,1 @@
+export { FinalReviewScreen as default } from '@/components/review/FinalReviewScreen';
