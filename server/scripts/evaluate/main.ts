@@ -11,6 +11,7 @@ import { measureDurationFigures } from './durationFigures.ts';
 import { formatCourse } from './formatCourse.ts';
 import { formatQuestionSample, formatTurnSample } from './formatSamples.ts';
 import { generateCourse, SOURCE_EXTENSIONS } from './generateCourse.ts';
+import { measureQuizFigures } from './quizFigures.ts';
 import { measureScriptFigures } from './scriptFigures.ts';
 import type { EvaluatedCourse } from './types.ts';
 
@@ -28,6 +29,7 @@ async function evaluateDirectory(directory: string, seed: string, synthesisCount
   console.log(`\nWrote each course and the samples for seed ${seed} to ${OUTPUT_DIRECTORY}`);
 
   printFigures('Outlines and scripts', measureScriptFigures(courses));
+  printFigures('Quizzes', measureQuizFigures(lessons.flatMap((lesson) => lesson.content.questions)));
   printFigures('Duration', await measureDurationFigures(drawSample(lessons, synthesisCount, seed)));
   const questionDirectory = join(directory, 'qa');
   if (existsSync(questionDirectory)) printFigures('Ask AI', await measureAnswerFigures(questionDirectory));

@@ -1,5 +1,4 @@
-import { round, uniq } from 'es-toolkit';
-import type { SourceBlock } from '../../extraction/types.ts';
+import { round } from 'es-toolkit';
 import { chooseCourseTitle } from '../partition/chooseCourseTitle.ts';
 import { partitionDocument } from '../partition/partitionDocument.ts';
 import { shortenTitle } from '../partition/titleText.ts';
@@ -8,15 +7,15 @@ import type { CourseOutline, LessonOutline, OutlineRequest } from '../types.ts';
 import { extractFacts } from './facts/extractFacts.ts';
 import { selectLessonFacts } from './facts/selectLessonFacts.ts';
 import type { Fact } from './facts/types.ts';
-import { countWords } from './language/words.ts';
 import { canCreateQuiz } from './quiz/canCreateQuiz.ts';
-import { writeScript } from './script/writeScript.ts';
+import { addTopic } from './script/describeTopic.ts';
+import { PhraseBook } from './script/PhraseBook.ts';
+import { selectHighlights } from './script/selectHighlights.ts';
+import { predictDurationSec } from './script/writeScript.ts';
+import { weighBlocks } from './weighBlocks.ts';
 
 const MIN_DURATION_SEC = 4 * 60;
-/** This many words of facts always last MIN_DURATION_SEC, so their script need not be timed. */
-const SUFFICIENT_WORD_COUNT = 650;
-/** The average length of the question that precedes a fact. */
-const QUESTION_WORD_COUNT = 7;
+const UNNAMED_LESSON = { title: '', topics: [], lessonIndex: 0 };
 
 /** Returns null when the document has too few facts for one quiz. */
 export function createOutline({ document, fallbackTitle }: OutlineRequest): CourseOutline | null {
@@ -26,46 +25,36 @@ export function createOutline({ document, fallbackTitle }: OutlineRequest): Cour
     blockWeights: weighBlocks(document.blocks, facts),
     isViableLesson: (range) => canFillLesson(selectLessonFacts(facts, range)),
   });
-  const title = chooseCourseTitle(document, fallbackTitle);
-  // No one heading describes a lesson that is the whole document.
-  const isWholeDocument = lessons.length === 1 && document.title !== null;
-  const namedLessons = isWholeDocument
-    ? lessons.map((lesson) => ({ ...lesson, title: shortenTitle(title) }))
-    : lessons;
+  const courseTitle = chooseCourseTitle(document, fallbackTitle);
+  // No heading describes a lesson that is the whole document as well as the document's own title does.
+  const sharedTitle = lessons.length === 1 && document.title !== null ? shortenTitle(courseTitle) : undefined;
   return {
-    title,
-    lessons: namedLessons.map((lesson, index) =>
-      outlineLesson(lesson, index, selectLessonFacts(facts, lesson)),
+    title: courseTitle,
+    lessons: lessons.map((lesson, index) =>
+      outlineLesson(
+        { ...lesson, title: sharedTitle ?? lesson.title },
+        index,
+        selectLessonFacts(facts, lesson),
+      ),
     ),
     skippedPages,
   };
 }
 
 function canFillLesson(facts: Fact[]): boolean {
-  if (!canCreateQuiz(facts)) return false;
-  if (countWords(uniq(facts.map(({ text }) => text)).join(' ')) >= SUFFICIENT_WORD_COUNT) return true;
-  return writeScript({ title: '', topics: [], lessonIndex: 0 }, facts, []).durationSec >= MIN_DURATION_SEC;
+  return canCreateQuiz(facts) && predictDurationSec(UNNAMED_LESSON, facts) >= MIN_DURATION_SEC;
 }
 
-function weighBlocks(blocks: SourceBlock[], facts: Fact[]): number[] {
-  const weights = blocks.map(() => 0);
-  for (const { text, blockIndexes } of facts) {
-    const share = (countWords(text) + QUESTION_WORD_COUNT) / blockIndexes.length;
-    for (const index of blockIndexes) weights[index] = (weights[index] ?? 0) + share;
-  }
-  return weights;
-}
-
-/** Writes the script to time it. The quiz later swaps a few of its facts for others within the same limit. */
 function outlineLesson(lesson: LessonPartition, lessonIndex: number, facts: Fact[]): LessonOutline {
   const { title, topics, firstBlockIndex, lastBlockIndex, firstPageNumber, lastPageNumber } = lesson;
-  const { turns, durationSec, examples } = writeScript({ title, topics, lessonIndex }, facts, []);
+  const { takeaways, examples } = selectHighlights(facts);
+  const phraseBook = new PhraseBook(lessonIndex, facts);
   return {
     title,
     topics,
-    examples: examples.map((fact) => fact.text),
-    takeaways: turns.filter(({ role }) => role === 'recap').map(({ text }) => text),
-    estMinutes: round(durationSec / 60, 1),
+    examples: examples.map((fact) => addTopic(fact.text, fact, phraseBook)),
+    takeaways: takeaways.map((fact) => addTopic(fact.text, fact, phraseBook)),
+    estMinutes: round(predictDurationSec({ title, topics, lessonIndex }, facts) / 60, 1),
     firstBlockIndex,
     lastBlockIndex,
     firstPageNumber,

@@ -1,6 +1,6 @@
 import { hasSentenceEnd, startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import { parseClause } from '../language/parseClause.ts';
-import { isPredicate, isSentence } from '../language/phraseShape.ts';
+import { isFragment, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { countWords, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
@@ -49,7 +49,7 @@ export function isSelfContained(node: TextNode): boolean {
   const [sentence = ''] = splitSentences(splitLabel(node.block).body);
   const isLong = countWords(sentence) >= MIN_INSTRUCTION_WORD_COUNT;
   if (hasSentenceEnd(sentence))
-    return isSentence(sentence) || (isLong && !startsInLowercase(sentence) && !isPredicate(sentence));
+    return isSentence(sentence) || (isLong && !startsInLowercase(sentence) && !isFragment(sentence));
   return isSentence(sentence) && (isLong || parseClause(sentence)?.subject !== '');
 }
 

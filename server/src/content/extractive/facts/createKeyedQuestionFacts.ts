@@ -11,6 +11,7 @@ const OPTIONS_AS_PRONOUN =
   /\b(w)hich (?:one )?of (?:the following|these)(?=\?| (?:is|are|was|were|can|could|may|might|must|should|would|will|do|does|has|have|best|most|\w+ly|appl(?:y|ies)|(?:describe|meet|result|define|determine|cause|constitute|indicate|provide|require|control|convert|combine|offer|type of)s?)\b)/i;
 const OPTIONS_AS_DETERMINER = /\b(w)hich (?:one )?of (?:the following|these)\b/i;
 
+const BARE_WHICH = /^Which(?= (?:is|are) (?!.* or ))/;
 const PLURAL_BEFORE_SINGULAR_VERB =
   /(?<=\b[Ww]hich (?:[\w-]+ ){0,3})\w+[^su]s(?= (?:of [\w ]{1,30}? )?(?:is|has|does|(?:best )?(?:describe|use|require|offer|provide|applie|cause)s)\b)/;
 
@@ -21,14 +22,19 @@ export function createKeyedQuestionFacts(block: QuestionBlock, scope: FactScope)
   if (needsOptions || !isSpeakable(block.prompt.replaceAll('?', '.')) || !isSpeakable(answer)) return [];
   const prompt = removeOptionsReference(block.prompt);
   const text = prompt.endsWith('?')
-    ? `${prompt} ${formatSentence(answer)}`
+    ? `${prompt} ${formatAnswer(answer)}`
     : formatSentence(`${trimPunctuation(prompt)}: ${decapitalizeSentence(answer)}`);
   return [{ ...scope, kind: 'keyedQuestion', text, prompt, answer, distractors }];
 }
 
+/** An answer may join several right options with semicolons, each with a capital of its own. */
+export function formatAnswer(answer: string): string {
+  return formatSentence(answer.split('; ').map(decapitalizeSentence).join('; '));
+}
+
 /** "Which of the following bands is…" becomes "Which band is…", since the listener hears no options. */
 function removeOptionsReference(prompt: string): string {
-  if (!OPTIONS_AS_DETERMINER.test(prompt)) return prompt;
+  if (!OPTIONS_AS_DETERMINER.test(prompt)) return prompt.replace(BARE_WHICH, 'What');
   return prompt
     .replace(OPTIONS_AS_PRONOUN, '$1hat')
     .replace(OPTIONS_AS_DETERMINER, '$1hich')

@@ -3,7 +3,7 @@ import { createWordSet } from '../language/vocabulary.ts';
 import { capitalizeSentence } from '../language/words.ts';
 
 const ADDITIVE_CONNECTIVE =
-  /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly|in fact|indeed|of course|in short|in summary|notably|importantly),\s+/i;
+  /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly|in fact|indeed|of course|in short|in summary|notably|ultimately|importantly),\s+/i;
 const DEPENDENT_OPENING = new RegExp(
   `^(?:${[
     'that|those|both(?! \\S+(?: \\S+){0,4} and )|neither is|another|others|here|there, |the (?:former|latter|same|others?|rest|result is|reason is|difference is|second|third|last|two)',
@@ -17,11 +17,12 @@ const DEPENDENT_OPENING = new RegExp(
 const DEMONSTRATIVE =
   /\b(?:this|these|those(?! (?:who|whose|that|which|with|without|in|of|for|at|on|\w+ed|\w+ing)\b| (?:\w+ ){1,2}(?:that|who|which|where|\w+ed)\b)|such(?! (?:as|that)\b)|(?:in|at|for|of|after|by|from|on) that \w+|the (?:former|latter)|do(?:es|ing)? so)\b/i;
 const INNER_CONNECTIVE =
-  /\b(?:therefore|however|thus|for (?:example|instance),(?<!include, for example,))|^(?:\S+ ){1,4}(?<!(?:,|and) )then\b/;
+  /\b(?:therefore|however|thus|for (?:example|instance),(?<!include, for example,))|^(?:\S+ ){1,6}(?<!(?:,|and) )then\b/;
 const MAX_CONNECTIVE_OFFSET = 50;
 const EXPLETIVE_IT =
   /\bit(?:['’]s| (?:is|was|(?:may|can|would|will|should) be|becomes))(?: \w+){0,2} (?:important|necessary|possible|impossible|essential|critical|crucial|vital|recommended|best|better|useful|helpful|easy|easier|difficult|hard|common|likely|unlikely|illegal|safe|unsafe|noted|estimated|responsibility)\b/gi;
 const PRONOUNS = createWordSet('it its they their them');
+const BARE_VARIABLE_OPENING = /^(?:(?:If|When|Since) )?[B-HJ-Z](?: (?:is|has)\b|\()/;
 const PERSONAL_PRONOUN_OPENING = /^(?:[^,]{1,60}, )?(?:he|she|his|her)\b/i;
 /** A demonstrative this far into a sentence usually points to the sentence's own first clause. */
 const INNER_CLAUSE_START = /; |, (?:and|but|so|as|since|because|although) /;
@@ -38,6 +39,7 @@ export function dependsOnContext(sentence: string): boolean {
     DEPENDENT_OPENING.test(sentence) ||
     DEMONSTRATIVE.test(firstClause) ||
     INNER_CONNECTIVE.test(firstClause.slice(0, MAX_CONNECTIVE_OFFSET)) ||
+    BARE_VARIABLE_OPENING.test(sentence) ||
     PERSONAL_PRONOUN_OPENING.test(sentence) ||
     hasPronounWithoutAntecedent(sentence)
   );

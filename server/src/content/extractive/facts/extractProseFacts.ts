@@ -1,20 +1,19 @@
 import { isAspectTitle, isGenericTitle } from '../../partition/titleText.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
-import { isNounPhrase, isSentence } from '../language/phraseShape.ts';
+import { parseClause } from '../language/parseClause.ts';
+import { isFragment, isNounPhrase, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import { createStatementFact } from './createStatementFact.ts';
 import { createTableRowFacts } from './createTableRowFacts.ts';
-import { isMostlyNames } from './findRejectionReason.ts';
 import { groupSentences } from './groupSentences.ts';
 import { joinLabel } from './joinLabel.ts';
 import type { LabeledText } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
 const MIN_STATEMENT_WORD_COUNT = 3;
-/** The tagger misses some verbs, so running text of this length is trusted to have one. */
-const MIN_UNPARSED_WORD_COUNT = 5;
+const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
 const EQUATION = /\S = \S/;
 
 export function extractProseFacts({ label, body }: LabeledText, scope: FactScope): Fact[] {
@@ -51,9 +50,9 @@ export function extendScope(scope: FactScope, heading: string): FactScope {
 /** A run-in heading only names the subject of whole sentences, which make sense without it. */
 function isRunInHeading(label: string, [firstSentence, ...laterSentences]: string[]): boolean {
   if (firstSentence === undefined || isGenericTitle(label)) return true;
-  if (/^(?:it|this|they|these) /i.test(firstSentence)) return false;
-  const isFullSentence = isSentence(firstSentence) && firstSentence.endsWith('.');
-  return isFullSentence && (laterSentences.length > 0 || mentionsTopic(firstSentence, label));
+  if (PRONOUN_OPENING.test(firstSentence) || !isSentence(firstSentence)) return false;
+  if (mentionsTopic(parseClause(firstSentence)?.subject ?? '', label)) return true;
+  return firstSentence.endsWith('.') && (laterSentences.length > 0 || mentionsTopic(firstSentence, label));
 }
 
 function createStatementFacts(statements: string[], scope: FactScope): Fact[] {
@@ -63,6 +62,5 @@ function createStatementFacts(statements: string[], scope: FactScope): Fact[] {
 function isCompleteStatement(text: string): boolean {
   const [sentence = text] = splitSentences(text);
   if (countWords(text) < MIN_STATEMENT_WORD_COUNT) return false;
-  if (countWords(sentence) >= MIN_UNPARSED_WORD_COUNT && !isMostlyNames(sentence)) return true;
-  return EQUATION.test(sentence) || QUANTITY.test(sentence) || isSentence(sentence);
+  return EQUATION.test(sentence) || QUANTITY.test(sentence) || !isFragment(sentence);
 }

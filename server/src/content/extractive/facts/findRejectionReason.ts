@@ -1,10 +1,10 @@
-import { countWords, removeParentheticals } from '../language/words.ts';
+import { countWords } from '../language/words.ts';
 
 const MAX_SENTENCE_WORD_COUNT = 70;
 const MIN_LETTER_SHARE = 0.4;
-const MIN_LOWER_CASE_SHARE = 0.4;
 
-const ADDRESS = /:\/\/|\bwww\.|\w@\w|\w\.(?:com|org|gov|edu|net|html?|pdf)\b|\b\d{3}-\w{3}-\d{4}\b/i;
+const ADDRESS =
+  /:\/\/|\bwww\b|\w@\w|\w\.(?:com|org|gov|edu|net|html?|pdf)\b|\b\d{3}-\w{3}-\d{4}\b|\b\d{4,}-\d{3,}-\d/i;
 const CROSS_REFERENCE = new RegExp(
   [
     String.raw`(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit)\b|\bskip to\b`,
@@ -15,7 +15,7 @@ const CROSS_REFERENCE = new RegExp(
     String.raw`\bappendi(?:x|ces) [a-z\d]\b`,
     String.raw`\b(?:shown|listed|described|discussed|mentioned|noted|outlined|defined|given|provided|presented|stated) (?:above|below|earlier|previously|later|here)\b`,
     String.raw`\bthe (?:above|below|(?:following|next|previous|preceding) (?:table|figure|section|chapter|diagram|graph|slide|page|paragraph|example)s?)\b`,
-    String.raw`\b(?:table|figure|diagram|graph|list|example|section)s? (?:above|below)\b`,
+    String.raw`\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula|chart|image)s? (?:above|below)\b`,
   ].join('|'),
   'i',
 );
@@ -25,7 +25,6 @@ const MARKUP = /[{}\\|`*_#\uFFFD\p{Co}]|<\/?[a-z]+>|\[|\]|\S{45}/u;
 const QUESTION_END = /\?["”)]?$/;
 const TRUNCATED_ENDING =
   /(?:\b(?:a|an|the|than|including|following|follows)\.?|\b(?:of|by|that|is|are|should|must)|[=,(] ?\.)$/;
-const LOWER_CASE_WORD = /(?:^| )\p{Ll}/gu;
 const LETTER = /\p{L}/gu;
 
 const REJECTION_TESTS: Record<string, (sentence: string) => boolean> = {
@@ -50,12 +49,6 @@ export function isSpeakable(sentence: string): boolean {
 /** True for text that stops where no sentence can. */
 export function isTruncated(text: string): boolean {
   return TRUNCATED_ENDING.test(text);
-}
-
-/** True for a title, address or citation, in which few words are in lower case. */
-export function isMostlyNames(text: string): boolean {
-  const bareText = removeParentheticals(text);
-  return (bareText.match(LOWER_CASE_WORD)?.length ?? 0) < MIN_LOWER_CASE_SHARE * countWords(bareText);
 }
 
 /** False for a row of figures or a formula. */

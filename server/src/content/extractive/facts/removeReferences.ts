@@ -1,7 +1,7 @@
 const POINTER_PARENTHETICAL =
-  / ?[([](?:also |please |for more [^()[\]]{0,60})?(?:see|refer to|available at|cf\.|as (?:shown|described|discussed)) (?:[^()[\]]|\([^()]{0,40}\)){1,200}[)\]]/gi;
+  / ?[([](?:also |please |for more [^()[\]]{0,60})?(?:see|refer to|available at|coming up|more on this|cf\.|as (?:shown|described|discussed)) (?:[^()[\]]|\([^()]{0,40}\)){1,200}[)\]]/gi;
 const LOCATION_PARENTHETICAL =
-  / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|above|below|§{1,2} ?[\d.]+(?:\(\w+\))*)\)/gi;
+  / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|above|below|(?:part \d+, )?§{1,2} ?[\d.]+(?:\(\w+\))*)\)/gi;
 const TRAILING_POINTER = /(?:[;,]| [–—-]{1,2}) (?:see|refer to) [^;]{1,80}$/i;
 const NOTE_PREFIX = /^(?:note|nb|tip|hint|important|reminder)\s?[:–—-]\s*|^(?:please )?note that\s+/i;
 const LEADING_ENUMERATOR =

@@ -1,3 +1,4 @@
+import { isTitleCase } from '../../../extraction/prose/sentences.ts';
 import { parseClause } from '../language/parseClause.ts';
 import { countWords, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
@@ -13,6 +14,7 @@ export interface LabeledText {
 
 const MAX_UNMARKED_LABEL_WORD_COUNT = 6;
 const SEPARATOR = /^(?: \([^()]{1,60}\))?\s?(?:[:.](?=\s|$)|[–—=]|-{1,2}(?=\s))\s*/;
+const DASH = /[–—-]/;
 const UNMARKED_LABEL = /^(?:[^:;,.()–—=]|\([^()]{1,30}\)){2,70}?(?=: | [–—=-] )/;
 const UNFINISHED_PHRASE =
   /\b(?:such as|including|includes?|like|if|when|to|by|of|for|with|are|is)$|^(?:if|when)\b/i;
@@ -25,6 +27,8 @@ export function splitLabel(block: TextNode['block']): LabeledText {
   if (label === '' || separator === undefined) return { label: '', body: text };
   const body = text.slice(label.length + separator.length);
   if (body === '') return { label: '', body: text.replace(/\.$/, '') };
+  // In "Business Plan - Annual Billing" the dash is part of one name.
+  if (DASH.test(separator) && label.includes(' ') && isTitleCase(text)) return { label: '', body: text };
   const fullLabel = label + separator.slice(0, separator.lastIndexOf(')') + 1);
   return isSpeakable(fullLabel) ? { label: fullLabel, body } : { label: '', body: text };
 }

@@ -1,6 +1,6 @@
 import type { ParagraphBlock } from '../../../extraction/types.ts';
 import { isAspectTitle } from '../../partition/titleText.ts';
-import { isNounPhrase, isSentence } from '../language/phraseShape.ts';
+import { isFragment, isNounPhrase, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
 
@@ -17,7 +17,8 @@ export function supplyHeadingAsSubject(block: ParagraphBlock, heading: string): 
   if (OPENING_PRONOUN.test(sentence) && dependsOnContext(sentence)) {
     return { ...block, text: heading + block.text.replace(OPENING_PRONOUN, '') };
   }
-  if (OPENING_ARTICLE.test(sentence) && sentence.endsWith('.') && !isSentence(sentence)) {
+  const isPhrase = OPENING_ARTICLE.test(sentence) ? !isSentence(sentence) : isFragment(sentence);
+  if (isPhrase && sentence.endsWith('.')) {
     return { ...block, label: heading, text: `${heading}: ${block.text}` };
   }
   return block;

@@ -12,6 +12,7 @@ const NON_SUBJECT_TAGS = createWordSet('SCONJ ADP PART CCONJ AUX');
 const TAGS_BEFORE_NON_FINITE_VERB = createWordSet('AUX PART CCONJ');
 const TAGS_BEFORE_MODIFIER = createWordSet('DET ADP');
 const TAGS_AFTER_NOUN = createWordSet('AUX VERB PUNCT CCONJ PRON');
+const WORDS_AFTER_NOUN = createWordSet('of - ; case cases');
 const OBJECT_START_TAGS = createWordSet('DET PRON NOUN PROPN ADJ NUM SCONJ');
 const CLAUSE_SUBJECT_WORDS = createWordSet('a an the it you we they');
 const ARTICLES = createWordSet('a an the');
@@ -24,7 +25,7 @@ export function findImperativeVerb(tokens: Token[]): number | undefined {
   const index = tokens[0]?.pos === 'ADV' && !SUBORDINATORS.has(tokens[0].lemma) ? 1 : 0;
   const [verb, next] = [tokens[index], tokens[index + 1]];
   if (!verb || !next || !IMPERATIVE_VERBS.has(verb.text.toLowerCase())) return undefined;
-  if (next.lemma === 'of' || next.text === '-' || next.text === ';') return undefined;
+  if (WORDS_AFTER_NOUN.has(next.text.toLowerCase())) return undefined;
   // In "Test results are confidential" and "Use cases: backups" the first word is part of a noun phrase.
   const afterNouns = tokens.slice(index + 1).find(({ pos }) => !NOUN_TAGS.has(pos));
   const isNounPhrase =
@@ -44,6 +45,18 @@ export function findFiniteVerb(tokens: Token[]): number | undefined {
     openClauseCount--;
   }
   return undefined;
+}
+
+/** A weaker test than findFiniteVerb: false only when no token can be a finite verb at all. */
+export function mayHaveVerb(tokens: readonly Token[]): boolean {
+  return tokens.some((token, index) => {
+    const previous = tokens[index - 1];
+    const isNominal = token.pos === 'NOUN' || token.pos === 'ADJ';
+    return (
+      isVerbForm(token) ||
+      (isNominal && previous && isMistaggedVerb(previous, token, tokens.slice(index + 1)))
+    );
+  });
 }
 
 export function isPastForm({ pos, text, lemma }: Token): boolean {

@@ -76,5 +76,3 @@ function findClauseStarts(tokens: Token[]): number[] {
   if (SUBORDINATORS.has(first.lemma)) return afterCommas;
   return OPENER_TAGS.has(first.pos) ? [...afterCommas, 0] : [0];
 }
-
-export { isPluralNoun } from './vocabulary.ts';

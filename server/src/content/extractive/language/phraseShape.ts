@@ -1,9 +1,13 @@
 import { dropWhile } from 'es-toolkit';
+import { mayHaveVerb } from './findMainVerb.ts';
 import { parseClause } from './parseClause.ts';
 import { tagTokens } from './tagTokens.ts';
 import { AMBIGUOUS_VERBS } from './vocabulary.ts';
+import { countWords, removeParentheticals } from './words.ts';
 
 const PREDICATE_OPENING = /^(?:\w+ly )?(?:\w+[^s\W]s|can|cannot|may|must|should|is|are) /i;
+const LOWER_CASE_WORD = /(?:^| )\p{Ll}/gu;
+const MIN_LOWER_CASE_SHARE = 0.4;
 const QUESTION = /^(?:what|why|how|when|where|who|which)\b|\?$/i;
 const PREPOSITION_OPENING = /^(?:prior to|before|after|during|in|on|at|for|as|if) /i;
 
@@ -21,7 +25,22 @@ export function isSentence(text: string): boolean {
   return !isPredicate(text) && parseClause(text) !== undefined;
 }
 
+/** The parser misses some sentences, so text counts as a fragment only on positive evidence. */
+export function isFragment(text: string): boolean {
+  if (isSentence(text)) return false;
+  const tokens = tagTokens(text);
+  const isBarePrepositionalPhrase =
+    tokens[0]?.pos === 'ADP' && !tokens.some(({ text, pos }) => text === ',' || pos === 'AUX');
+  return isBarePrepositionalPhrase || isMostlyNames(text) || isPredicate(text) || !mayHaveVerb(tokens);
+}
+
 /** True for a heading that fits after "What should we know about…". */
 export function isNounPhrase(heading: string): boolean {
   return !QUESTION.test(heading) && !PREPOSITION_OPENING.test(heading) && !parseClause(heading)?.predicate;
+}
+
+/** True for a title, address or citation, in which few words are in lower case. */
+function isMostlyNames(text: string): boolean {
+  const bareText = removeParentheticals(text);
+  return (bareText.match(LOWER_CASE_WORD)?.length ?? 0) < MIN_LOWER_CASE_SHARE * countWords(bareText);
 }

@@ -63,7 +63,7 @@ export function isCommonWord(word: string): boolean {
 function runTagger(source: string): Token[] {
   const pipeline = getPipeline();
   // The model tags most capitalized words as proper nouns, even at the start of a sentence.
-  const input = decapitalizeSentence(source);
+  const input = decapitalizeSentence(source).replaceAll('’', "'");
   const tokens = pipeline.readDoc(input).tokens();
   const tags = tokens.out(pipeline.its.pos);
   // @ts-expect-error wink-nlp's declaration of its.lemma does not match its own ItsFunction type.

@@ -41,6 +41,8 @@ const UNFINISHED_TAGS = createWordSet('AUX ADP DET CCONJ PART SCONJ');
 const UNFINISHED_WORDS = createWordSet(
   'intended designed needed required necessary determine check see know ask verify decide hold give take use include',
 );
+/** "When does the rule not impose a limit?" misleads, although "When must you not fly?" does not. */
+const NEGATED_STATEMENT = /^(?:do|does|did|has|have) .*\bnot\b/;
 const CONSEQUENCE_SEPARATOR = /, so (?!that )/;
 
 /** "Hold the dose if the pulse is slow." gives "When should you hold the dose". */
@@ -49,7 +51,8 @@ export function askAboutAdjunct(clause: Clause): string | undefined {
   for (const { questionWord, pattern } of ADJUNCT_PATTERNS) {
     const stem = predicate.slice(0, pattern.exec(predicate)?.index);
     const inverted = stem !== predicate && isCompleteStem(clause, stem) && invertClause(clause, stem);
-    if (inverted) return `${questionWord} ${inverted}`;
+    if (inverted && (questionWord === 'Why' || !NEGATED_STATEMENT.test(inverted)))
+      return `${questionWord} ${inverted}`;
   }
   return undefined;
 }

@@ -1,3 +1,4 @@
+import { isPastForm } from '../language/findMainVerb.ts';
 import { parseClause, type Clause } from '../language/parseClause.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { capitalizeSentence, countWords, removeParentheticals } from '../language/words.ts';
@@ -22,7 +23,7 @@ const TECHNIQUES: [HostQuestion['technique'], (clause: Clause) => string | undef
 /** Lists the questions that `sentence` answers, the most specific first. */
 export function askAboutClause(sentence: string): HostQuestion[] {
   const clause = parseClause(sentence);
-  if (!clause) return [];
+  if (!clause || !isReliableParse(clause)) return [];
   return TECHNIQUES.flatMap(([technique, ask]) => {
     const question = ask(clause);
     if (question === undefined) return [];
@@ -35,4 +36,11 @@ export function askAboutClause(sentence: string): HostQuestion[] {
       ? [{ technique, text: `${capitalizeSentence(text)}?` }]
       : [];
   });
+}
+
+/** A note such as "Scale based on measured usage" can be misread as a clause. These are the usual signs. */
+function isReliableParse({ subjectTokens, verb, predicateTokens }: Clause): boolean {
+  const lastSubjectTag = subjectTokens.at(-1)?.pos;
+  const hasRivalVerb = isPastForm(verb) && subjectTokens.some(({ pos }) => pos === 'VERB');
+  return lastSubjectTag !== 'ADJ' && !hasRivalVerb && predicateTokens.some(({ pos }) => pos !== 'PUNCT');
 }

@@ -7,12 +7,15 @@ import { removeParentheticals } from '../language/words.ts';
 import { AGENT_NOUNS } from './askAboutAction.ts';
 
 const MAX_NAME_TOKEN_COUNT = 6;
+const SERIES_COMMA = /^[^,]*, (?!such as|including|which|also)/;
 const JOINING_WORDS = createWordSet('- and');
 
 /** Returns the subject of `text` when it names a topic of its own, as "hand hygiene" does and "the nurse" does not. */
 export function findNamedSubject(text: string): string | undefined {
   const [sentence = text] = splitSentences(text);
-  const tokens = takeWhile(parseClause(sentence)?.subjectTokens ?? [], (token) => token.text !== ',');
+  const clause = parseClause(sentence);
+  if (!clause || SERIES_COMMA.test(clause.subject)) return undefined;
+  const tokens = takeWhile(clause.subjectTokens, (token) => token.text !== ',');
   const [first, last] = [tokens[0], tokens.at(-1)];
   if (!first || !last || tokens.length > MAX_NAME_TOKEN_COUNT || !NOUN_TAGS.has(last.pos)) return undefined;
   const isEverydayPlural =

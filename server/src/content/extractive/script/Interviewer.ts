@@ -1,13 +1,15 @@
 import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { isNounPhrase } from '../language/phraseShape.ts';
-import { formatSentence, removeParentheticals } from '../language/words.ts';
+import { countWords, formatSentence, removeParentheticals } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
 import { findNamedSubject } from '../questions/findNamedSubject.ts';
 import { describeTopic, getFactName } from './describeTopic.ts';
 import type { TopicChange } from './findTopicChange.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 import * as phrases from './phrases.ts';
+
+const MAX_REPEATED_TOPIC_WORD_COUNT = 5;
 
 /** Words the asking host's turns for one lesson, and never repeats a question. */
 export class Interviewer {
@@ -36,7 +38,9 @@ export class Interviewer {
 
   askFollowUp(fact: Fact): string | undefined {
     const topic = describeTopic(fact.headingPath);
-    const question = topic && isNounPhrase(topic) && this.fillTemplate(phrases.FOLLOW_UP_QUESTIONS, topic);
+    const isRepeatable = topic !== undefined && countWords(topic) <= MAX_REPEATED_TOPIC_WORD_COUNT;
+    const question =
+      isRepeatable && isNounPhrase(topic) && this.fillTemplate(phrases.FOLLOW_UP_QUESTIONS, topic);
     return question || this.phraseBook.takePhrase(phrases.CONTINUATION_QUESTIONS);
   }
 

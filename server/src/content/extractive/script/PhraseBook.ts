@@ -1,4 +1,5 @@
 import { minBy } from 'es-toolkit';
+import type { Fact } from '../facts/types.ts';
 import { canBeLowerCase } from '../language/tagTokens.ts';
 
 const MAX_USE_COUNT = 2;
@@ -10,14 +11,16 @@ const MID_SENTENCE_WORD = /(?<=[\p{L}\d,][ -])\p{L}+/gu;
 /** Hands out the stock phrases of one lesson, none of them more than twice. */
 export class PhraseBook {
   private readonly useCounts = new Map<string, number>();
+  private readonly lessonText: string;
   private readonly wordCounts = new Map<string, number>();
 
   /** `offset` rotates each list of templates, so that consecutive lessons do not sound alike. */
   constructor(
     private readonly offset: number,
-    private readonly lessonText: string,
+    facts: Fact[],
   ) {
-    for (const [word] of lessonText.matchAll(MID_SENTENCE_WORD)) increment(this.wordCounts, word);
+    this.lessonText = facts.map((fact) => fact.text).join('\n');
+    for (const [word] of this.lessonText.matchAll(MID_SENTENCE_WORD)) increment(this.wordCounts, word);
   }
 
   /** Fills the least used of `templates` with `value`. Returns undefined when all are used up. */

@@ -7,6 +7,7 @@ import { decapitalizeSentence, tagTokens } from '../language/tagTokens.ts';
 import { createWordSet } from '../language/vocabulary.ts';
 import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
+import type { HostQuestion } from '../questions/types.ts';
 import { getFactName } from './describeTopic.ts';
 import { wordAnswer } from './planExchanges.ts';
 import { scoreFact } from './scoreFact.ts';
@@ -16,6 +17,13 @@ interface RecallCheck {
   fact: Fact;
   question: string;
   answer: string;
+}
+
+interface RecallSubject {
+  fact: Fact;
+  /** The first sentence of the fact. */
+  sentence: string;
+  hostQuestions: HostQuestion[];
 }
 
 type Wording = Omit<RecallCheck, 'fact'>;
@@ -30,10 +38,10 @@ const LEADING_YEAR_QUESTION = /^In which year,? (.*)/;
 const TRAILING_REASON = /, (?:because|so) .*/;
 const DIGIT = /\d/;
 const PAUSE_TAGS = createWordSet('VERB AUX ADP');
-const PAUSE_POSITION = 0.6;
+const PAUSE_POSITION = 0.75;
 
 /** Each technique with its score: a short, definite answer suits a three-second pause best. */
-const TECHNIQUES: [(fact: Fact, sentence: string) => Wording | undefined, number][] = [
+const TECHNIQUES: [(subject: RecallSubject) => Wording | undefined, number][] = [
   [askForNumber, 8],
   [askForYear, 7],
   [askForTerm, 6],
@@ -42,21 +50,30 @@ const TECHNIQUES: [(fact: Fact, sentence: string) => Wording | undefined, number
   [askForEnding, 0],
 ];
 
-/** Words a question about the most suitable of `facts`. */
-export function createRecallCheck(facts: Fact[]): RecallCheck | undefined {
+/** Words a question about the most suitable of `facts`. `scoreTiming` rates how apt this moment is for a fact. */
+export function createRecallCheck(
+  facts: Fact[],
+  scoreTiming: (fact: Fact) => number,
+): RecallCheck | undefined {
   const candidates = facts.flatMap((fact) => {
     const [sentence = fact.text] = splitSentences(fact.text);
+    const subject = { fact, sentence, hostQuestions: askAboutFact(fact) };
     return TECHNIQUES.flatMap(([ask, techniqueScore]) => {
-      const wording = ask(fact, sentence);
+      const wording = ask(subject);
       if (!wording) return [];
       const lengthScore = WORD_SCORE * countWords(`${wording.question} ${wording.answer}`);
-      return [{ check: { ...wording, fact }, score: techniqueScore + scoreFact(fact) + lengthScore }];
+      return [
+        {
+          check: { ...wording, fact },
+          score: techniqueScore + scoreFact(fact) + scoreTiming(fact) + lengthScore,
+        },
+      ];
     });
   });
   return maxBy(candidates, ({ score }) => score)?.check;
 }
 
-function askForNumber(fact: Fact, sentence: string): Wording | undefined {
+function askForNumber({ fact, sentence }: RecallSubject): Wording | undefined {
   const statement = trimPunctuation(removeParentheticals(sentence).replace(TRAILING_REASON, ''));
   const quantity = COUNTED_UNIT.exec(statement)?.[0];
   const question = statement.replace(COUNTED_UNIT, 'how many $1');
@@ -65,7 +82,7 @@ function askForNumber(fact: Fact, sentence: string): Wording | undefined {
   return { question: `${question}?`, answer: `${quantity}. ${sentence}` };
 }
 
-function askForYear(_fact: Fact, sentence: string): Wording | undefined {
+function askForYear({ sentence }: RecallSubject): Wording | undefined {
   const year = YEAR.exec(sentence)?.[2];
   const question = trimPunctuation(sentence.replace(YEAR, '$1 which year'));
   if (!year || DIGIT.test(question) || !hasQuestionLength(question)) return undefined;
@@ -75,8 +92,8 @@ function askForYear(_fact: Fact, sentence: string): Wording | undefined {
   };
 }
 
-function askForTerm(fact: Fact): Wording | undefined {
-  const term = askAboutFact(fact)[0]?.term;
+function askForTerm({ fact, hostQuestions }: RecallSubject): Wording | undefined {
+  const term = hostQuestions[0]?.term;
   if (fact.kind !== 'definition' || !term) return undefined;
   const [description = ''] = fact.definition.split('; ');
   if (mentionsTopic(description, fact.term) || !hasQuestionLength(description)) return undefined;
@@ -86,14 +103,14 @@ function askForTerm(fact: Fact): Wording | undefined {
   };
 }
 
-function askSpecificQuestion(fact: Fact): Wording | undefined {
-  const question = askAboutFact(fact).find(
+function askSpecificQuestion({ fact, hostQuestions }: RecallSubject): Wording | undefined {
+  const question = hostQuestions.find(
     ({ technique, text }) => technique === 'keyed' || (technique !== 'action' && hasQuestionLength(text)),
   );
   return question && { question: question.text, answer: wordAnswer(fact) };
 }
 
-function askOpenQuestion(fact: Fact): Wording | undefined {
+function askOpenQuestion({ fact }: RecallSubject): Wording | undefined {
   const name = fact.kind === 'list' ? fact.leadIn : getFactName(fact);
   if (!name || !isNounPhrase(name) || (fact.kind === 'list' && name !== fact.headingPath.at(-1)))
     return undefined;
@@ -103,8 +120,8 @@ function askOpenQuestion(fact: Fact): Wording | undefined {
   };
 }
 
-/** The last resort stops the sentence after a verb or preposition a little past its middle. */
-function askForEnding(fact: Fact, sentence: string): Wording | undefined {
+/** The last resort stops the sentence after a verb or preposition near its end. */
+function askForEnding({ fact, sentence }: RecallSubject): Wording | undefined {
   const tokens = tagTokens(sentence).filter(({ end }) => sentence.charAt(end) === ' ');
   const lastToken = maxBy(tokens, ({ pos, end }) => {
     const distance = Math.abs(end / sentence.length - PAUSE_POSITION);
@@ -112,7 +129,7 @@ function askForEnding(fact: Fact, sentence: string): Wording | undefined {
   });
   if (!lastToken) return undefined;
   return {
-    question: `What follows "${trimPunctuation(sentence.slice(0, lastToken.end))}…"?`,
+    question: `How does this end: "${trimPunctuation(sentence.slice(0, lastToken.end))}…"?`,
     answer: fact.text,
   };
 }

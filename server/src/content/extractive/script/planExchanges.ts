@@ -1,3 +1,4 @@
+import { formatAnswer } from '../facts/createKeyedQuestionFacts.ts';
 import type { Fact, ListFact } from '../facts/types.ts';
 import { countWords, formatSentence } from '../language/words.ts';
 import { findTopicChange } from './findTopicChange.ts';
@@ -36,7 +37,7 @@ export function planExchanges(facts: Fact[], phraseBook: PhraseBook): Exchange[]
 /** The answer to a question about `fact`, without the question that the fact itself may hold. */
 export function wordAnswer(fact: Fact): string {
   if (fact.kind === 'list' && fact.leadIn.endsWith('?')) return formatSentence(fact.spokenItems);
-  return fact.kind === 'keyedQuestion' && fact.prompt.endsWith('?') ? formatSentence(fact.answer) : fact.text;
+  return fact.kind === 'keyedQuestion' && fact.prompt.endsWith('?') ? formatAnswer(fact.answer) : fact.text;
 }
 
 function wordReply(fact: Fact, previous: Exchange | undefined): string {

@@ -18,18 +18,21 @@ const KIND_SCORES: Record<Fact['kind'], number> = {
 const EMPHASIS =
   /\b(?:always|never|only|first|most|main|primary|key|essential|critical|antidote|fatal|known as|called)\b/i;
 const AUTHOR_VOICE = /\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s)\b/;
-const NOTATION = /§|[=±]|\([^()]*\([^()]*\)/;
+const NOTATION = /§|[=±<>]|: .*: |\([^()]*\([^()]*\)/;
 const ACRONYM_EXPANSION = /^\S+ stands for [^,;]+$/;
+// Text in capitals is usually the label of a figure.
+const ALL_CAPITALS = /^\P{Ll}+$/u;
 const CUE_SCORES: [RegExp, number][] = [
   [QUANTITY, 1.25],
   [EMPHASIS, 0.5],
   [AUTHOR_VOICE, -0.75],
   [NOTATION, -0.5],
+  [ALL_CAPITALS, -4],
   [ACRONYM_EXPANSION, -3],
 ];
 
 const MIN_WORD_COUNT = 8;
-const MISSING_WORD_SCORE = -0.5;
+const MISSING_WORD_SCORE = -0.2;
 const COMFORTABLE_WORD_COUNT = 40;
 const EXCESS_WORD_SCORE = -0.02;
 
@@ -41,4 +44,9 @@ export function scoreFact({ kind, text }: Fact): number {
   return (
     KIND_SCORES[kind] + cueScore + missingWordCount * MISSING_WORD_SCORE + excessWordCount * EXCESS_WORD_SCORE
   );
+}
+
+/** A minor fact, such as an entry of an acronym list, is taught only when there is time for everything. */
+export function isMinorFact(fact: Fact): boolean {
+  return scoreFact(fact) <= 0;
 }

@@ -1,6 +1,6 @@
 import { groupBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
-import { scoreFact } from './scoreFact.ts';
+import { isMinorFact, scoreFact } from './scoreFact.ts';
 
 const SECTION_OPENING_SCORE = 1;
 const SECTION_RANK_SCORE = -0.1;
@@ -12,15 +12,20 @@ const FORM_FIELD_SCORE = -3;
  */
 export function selectFacts(facts: Fact[], requiredFacts: Fact[], maxLength: number): Fact[] {
   const selected = new Set(requiredFacts);
-  let length = sumBy([...selected], (fact) => fact.text.length);
-  const mustCondense = sumBy(facts, (fact) => fact.text.length) > maxLength;
-  const candidates = rankFacts(facts).filter((fact) => !mustCondense || scoreFact(fact) > 0);
+  let length = sumLengths([...selected]);
+  const majorFacts = facts.filter((fact) => !isMinorFact(fact));
+  const canOmitMinorFacts = sumLengths(facts) > maxLength && sumLengths(majorFacts) > maxLength / 2;
+  const candidates = rankFacts(canOmitMinorFacts ? majorFacts : facts);
   for (const fact of uniqBy([...requiredFacts, ...candidates], getContentKey)) {
     if (selected.has(fact) || length + fact.text.length > maxLength) continue;
     selected.add(fact);
     length += fact.text.length;
   }
   return facts.filter((fact) => selected.has(fact));
+}
+
+export function sumLengths(facts: Fact[]): number {
+  return sumBy(facts, (fact) => fact.text.length);
 }
 
 /** Orders `facts` best first. A section's later picks rank lower, so that every section is heard. */

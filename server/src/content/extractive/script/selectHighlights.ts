@@ -1,4 +1,4 @@
-import { maxBy, uniqBy } from 'es-toolkit';
+import { difference, maxBy, uniqBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { isSentence } from '../language/phraseShape.ts';
@@ -15,10 +15,16 @@ const OVERLAP_SCORE = -1;
 const FLAW_SCORE = -2;
 const ON_TOPIC_SCORE = 1;
 const CONTINUATION = /\b(?:also|among other things)\b/;
-const EXAMPLE_CUE = /\b(?:for instance|examples?|such as)\b|\be\.g\./i;
+/** A worked example is preferred to a passing "such as". */
+const EXAMPLE_CUES = [/\b(?:for instance|examples?)\b/i, /\bsuch as\b|\be\.g\./];
+
+export function selectHighlights(facts: Fact[]): { takeaways: Fact[]; examples: Fact[] } {
+  const takeaways = selectTakeaways(facts);
+  return { takeaways, examples: selectExamples(difference(facts, takeaways)) };
+}
 
 /** Selects the best facts that are easy to repeat, of different kinds and sections where possible. */
-export function selectTakeaways(facts: Fact[]): Fact[] {
+function selectTakeaways(facts: Fact[]): Fact[] {
   const candidates = uniqBy(facts, (fact) => fact.text).map((fact) => ({ fact, score: scoreTakeaway(fact) }));
   const takeaways: Fact[] = [];
   while (takeaways.length < TAKEAWAY_COUNT) {
@@ -34,10 +40,10 @@ export function selectTakeaways(facts: Fact[]): Fact[] {
 }
 
 /** Selects facts in which the source itself gives an example. Many lessons have none. */
-export function selectExamples(facts: Fact[]): Fact[] {
-  return rankFacts(facts)
-    .filter(({ text }) => EXAMPLE_CUE.test(text) && countWords(text) <= MAX_EXAMPLE_WORD_COUNT)
-    .slice(0, EXAMPLE_COUNT);
+function selectExamples(facts: Fact[]): Fact[] {
+  const concise = facts.filter(({ text }) => countWords(text) <= MAX_EXAMPLE_WORD_COUNT);
+  const ranked = EXAMPLE_CUES.flatMap((cue) => rankFacts(concise.filter(({ text }) => cue.test(text))));
+  return uniqBy(ranked, ({ text }) => text).slice(0, EXAMPLE_COUNT);
 }
 
 function scoreTakeaway(fact: Fact): number {

@@ -16,6 +16,7 @@ export interface LessonHeader {
 }
 
 const RECALL_PAUSE_SEC = 3;
+const TIMING_SCORE = 2;
 const MIN_PART_COUNT = 2;
 const MAX_PART_COUNT = 4;
 const EXCHANGES_PER_PART = 8;
@@ -37,7 +38,11 @@ export function writeDialogue(
         partIndex > 0 && index === 0 ? swapRoles(dialogue, exchange, phraseBook) : exchange,
       );
     }
-    const check = createRecallCheck(listRecallCandidates(dialogue, part, checkedFacts, takeaways));
+    const taughtFacts = [...dialogue.turnIndexByFact.keys()];
+    const uncheckedFacts = difference(taughtFacts, checkedFacts);
+    const check = createRecallCheck(uncheckedFacts.length > 0 ? uncheckedFacts : taughtFacts, (fact) =>
+      scoreTiming(fact, part, takeaways),
+    );
     if (!check) continue;
     const question = `${phraseBook.takePhrase(LISTENER_PROMPTS)} ${addTopic(check.question, check.fact, phraseBook)}`;
     dialogue.addTurn('question', question, [], RECALL_PAUSE_SEC);
@@ -88,16 +93,9 @@ function addExchange(dialogue: Dialogue, { prompt, reply, facts }: Exchange): vo
 }
 
 /** Prefers facts of this part that were not heard a moment ago and will not be heard again as takeaways. */
-function listRecallCandidates(
-  dialogue: Dialogue,
-  part: Exchange[],
-  checkedFacts: Fact[],
-  takeaways: Fact[],
-): Fact[] {
-  const taughtFacts = [...dialogue.turnIndexByFact.keys()];
-  const earlierFacts = part.slice(0, -1).flatMap((exchange) => exchange.facts);
-  const pools = [difference(earlierFacts, takeaways), difference(taughtFacts, checkedFacts)];
-  return pools.find((pool) => pool.length > 0) ?? taughtFacts;
+function scoreTiming(fact: Fact, part: Exchange[], takeaways: Fact[]): number {
+  const isEarlierInPart = part.slice(0, -1).some((exchange) => exchange.facts.includes(fact));
+  return TIMING_SCORE * [isEarlierInPart, !takeaways.includes(fact)].filter(Boolean).length;
 }
 
 function addClosing(dialogue: Dialogue, takeaways: Fact[], phraseBook: PhraseBook): void {
