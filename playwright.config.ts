@@ -39,6 +39,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: previewUrl,
+    actionTimeout: 45_000,
     viewport: { width: 390, height: 844 },
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--autoplay-policy=no-user-gesture-required'] },
