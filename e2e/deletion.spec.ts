@@ -21,6 +21,18 @@ test('removes a deleted course from Home', async ({ page, learner }) => {
   await expect(page.getByRole('button', { name: 'Create your first course' })).toBeVisible();
 });
 
+test('frees the downloads of a deleted course', async ({ page, learner }) => {
+  const course = await learner.createReadyCourse({ lessons: [{ title: 'Beta blockers' }] });
+  await page.goto(`/courses/${course.id}`);
+  await page.getByRole('button', { name: 'Download all' }).click();
+  await page.getByText('1 of 1 downloaded').waitFor();
+
+  await deleteOpenCourse(page);
+  await page.getByRole('tab', { name: 'Account' }).click();
+
+  await expect(page.getByRole('button', { name: 'Downloads, None' })).toBeVisible();
+});
+
 test('deletes the account and returns to sign-in', async ({ page, learner }) => {
   await page.goto('/account');
 

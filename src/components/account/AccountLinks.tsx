@@ -6,16 +6,24 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Entitlement } from '@/data/types';
 import { getActivePlan, PLAN_LABELS } from '@/domain/products';
+import { useDownloadedByteCount } from '@/hooks/useDownloads';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { formatBytes } from '@/utils/format';
 
 export function AccountLinks({ entitlement }: { entitlement: Entitlement | undefined }): ReactElement {
   const { restorePurchases, isRestoring } = useRestorePurchases();
   const isOffline = useIsOffline();
+  const downloadedByteCount = useDownloadedByteCount();
   const activePlan = entitlement && getActivePlan(entitlement);
 
   return (
     <Card list>
-      <ListRow icon="tray-arrow-down" title="Downloads" onPress={() => router.push('/downloads')} />
+      <ListRow
+        icon="tray-arrow-down"
+        title="Downloads"
+        value={downloadedByteCount === 0 ? 'None' : formatBytes(downloadedByteCount)}
+        onPress={() => router.push('/downloads')}
+      />
       {activePlan && (
         <ListRow
           icon="swap-horizontal"

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
@@ -7,18 +8,23 @@ import { getErrorMessage } from '@/data/errorMessages';
 import type { Account } from '@/data/types';
 import { useDependencies } from '@/dependencies/DependenciesContext';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useServices } from '@/services/ServicesContext';
 
 import { createDeletionConfirmation, createSignOutConfirmation } from './confirmations';
 
 export function SessionActions({ account }: { account: Account | undefined }): ReactElement {
   const { dialogs } = useDependencies();
+  const { studySync } = useServices();
+  const syncRecords = useMutation({ mutationFn: () => studySync.syncRecords() });
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
   const isOffline = useIsOffline();
-  const unsentWriteCount = 0;
 
   async function confirmSignOut(): Promise<void> {
-    if (await dialogs.confirm(createSignOutConfirmation(unsentWriteCount))) {
+    if (!isOffline && studySync.getUnsentWriteCount() > 0) {
+      await syncRecords.mutateAsync();
+    }
+    if (await dialogs.confirm(createSignOutConfirmation(studySync.getUnsentWriteCount()))) {
       signOut.mutate();
     }
   }
@@ -38,7 +44,7 @@ export function SessionActions({ account }: { account: Account | undefined }): R
         icon="logout"
         title="Sign out"
         subtitle={account?.user.email}
-        loading={signOut.isPending}
+        loading={syncRecords.isPending || signOut.isPending}
         onPress={confirmSignOut}
       />
       <ListRow

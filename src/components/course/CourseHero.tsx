@@ -9,9 +9,12 @@ import { Text } from '@/components/ui/Text';
 import type { Course } from '@/data/types';
 import { sumLessonMinutes } from '@/domain/generation';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useResumeLesson } from '@/hooks/useLessonProgress';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { formatCount, formatMinutes, joinDetails } from '@/utils/format';
+
+import { ResumeButton } from './ResumeButton';
 
 const ARTWORK_WIDTH_RATIO = 0.27;
 /** With larger text the title needs the whole width. */
@@ -21,6 +24,7 @@ export function CourseHero({ course }: { course: Course }): ReactElement {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const isOffline = useIsOffline();
+  const resumeLesson = useResumeLesson(course.lessons);
 
   return (
     <View style={[styles.hero, { backgroundColor: colors.primaryContainer }]}>
@@ -41,6 +45,7 @@ export function CourseHero({ course }: { course: Course }): ReactElement {
         )}
       </Row>
       <Row wrap>
+        {resumeLesson && <ResumeButton lessonId={resumeLesson.id} />}
         <Button
           pill
           variant="surface"

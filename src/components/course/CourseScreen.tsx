@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
+import { DownloadAllBar } from '@/components/downloads/DownloadAllBar';
 import { EstimateSheet } from '@/components/generation/EstimateSheet';
 import { useGeneration } from '@/components/generation/useGeneration';
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { Divider } from '@/components/ui/Divider';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { Course } from '@/data/types';
 import { getOutlinedLessons } from '@/domain/generation';
+import { spacing } from '@/theme/tokens';
 
 import { CourseHero } from './CourseHero';
 import { CourseLoader } from './CourseLoader';
@@ -29,6 +32,7 @@ export function CourseScreen({ courseId }: { courseId: string }): ReactElement {
 function CourseContent({ course }: { course: Course }): ReactElement {
   const generation = useGeneration(course);
   const [firstOutlinedLesson] = getOutlinedLessons(course);
+  const hasReadyLesson = course.lessons.some(({ state }) => state === 'ready');
 
   return (
     <Screen
@@ -36,6 +40,7 @@ function CourseContent({ course }: { course: Course }): ReactElement {
       backgroundColor="surface"
       headerColor="primaryContainer"
       header={<ScreenHeader trailing={<CourseMenu course={course} />} />}
+      footer={hasReadyLesson && <DownloadAllBar course={course} />}
     >
       <FlatList
         data={course.lessons}
@@ -54,7 +59,13 @@ function CourseContent({ course }: { course: Course }): ReactElement {
           </>
         )}
       />
+      <MiniPlayer style={styles.miniPlayer} />
+      {hasReadyLesson && <Divider />}
       {generation.estimateSheetProps && <EstimateSheet {...generation.estimateSheetProps} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  miniPlayer: { margin: spacing.sm },
+});

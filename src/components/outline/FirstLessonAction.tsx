@@ -9,7 +9,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Lesson } from '@/data/types';
-import { router } from 'expo-router';
+import { usePlayLesson } from '@/hooks/usePlayLesson';
 import { radius, spacing } from '@/theme/tokens';
 import { formatCount } from '@/utils/format';
 
@@ -19,6 +19,7 @@ interface FirstLessonActionProps {
 }
 
 export function FirstLessonAction({ lesson, generation }: FirstLessonActionProps): ReactElement {
+  const playLesson = usePlayLesson();
   const requestState = { disabled: generation.isDisabled, loading: generation.isSubmitting };
   useAnnouncement(lesson.state === 'ready' ? 'Your first lesson is ready' : undefined);
 
@@ -39,7 +40,7 @@ export function FirstLessonAction({ lesson, generation }: FirstLessonActionProps
         </>
       );
     case 'ready':
-      return <Button icon="play" label="Play lesson" onPress={() => router.push('/player')} />;
+      return <Button icon="play" label="Play lesson" onPress={() => playLesson(lesson.id)} />;
   }
 }
 

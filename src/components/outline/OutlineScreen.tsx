@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { CourseLoader } from '@/components/course/CourseLoader';
 import { EstimateSheet } from '@/components/generation/EstimateSheet';
 import { useGeneration } from '@/components/generation/useGeneration';
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, screenContentStyle } from '@/components/ui/Screen';
@@ -40,15 +41,20 @@ function OutlineContent({ course }: { course: Course }): ReactElement {
       trailing={<IconButton icon="playlist-play" label="Open course" onPress={openCourse} />}
     />
   );
-  const footer = hasLaterOutlinedLessons(course) ? (
-    <Button
-      variant="outlined"
-      label="Generate rest of course"
-      disabled={generation.isDisabled}
-      onPress={generation.generateRemainingLessons}
-    />
-  ) : (
-    <Button variant="outlined" label="Go to course" onPress={openCourse} />
+  const footer = (
+    <>
+      <MiniPlayer />
+      {hasLaterOutlinedLessons(course) ? (
+        <Button
+          variant="outlined"
+          label="Generate rest of course"
+          disabled={generation.isDisabled}
+          onPress={generation.generateRemainingLessons}
+        />
+      ) : (
+        <Button variant="outlined" label="Go to course" onPress={openCourse} />
+      )}
+    </>
   );
 
   return (

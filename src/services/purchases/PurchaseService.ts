@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 import { accountQueryKey, getAccountQueryOptions } from '@/data/account';
 import { unwrapResponse, type ApiClient } from '@/data/apiClient';
-import { hasErrorCode, isRequestError } from '@/data/errors';
+import { hasErrorCode } from '@/data/errors';
 import { ledgerQueryKey } from '@/data/ledger';
+import { reportUnexpectedError } from '@/data/reportUnexpectedError';
 import type { Account } from '@/data/types';
 import type { AppDependencies } from '@/dependencies/AppDependencies';
 import type { ProductId } from '@/domain/products';
@@ -84,10 +85,10 @@ export class PurchaseService implements UserService {
   private async syncPurchases(): Promise<void> {
     for (const { userId, storeTransactionId } of this.pendingPurchases) {
       if (userId === this.userId) {
-        await this.sendPurchase(storeTransactionId).catch(this.reportUnexpectedError);
+        await this.sendPurchase(storeTransactionId).catch(this.handleError);
       }
     }
-    await this.sendCurrentEntitlement().catch(this.reportUnexpectedError);
+    await this.sendCurrentEntitlement().catch(this.handleError);
   }
 
   /** Reactivates Pro when the store renewed it after the server had ended it. */
@@ -106,7 +107,7 @@ export class PurchaseService implements UserService {
         await this.removePendingPurchase(storeTransactionId);
         throw error;
       }
-      this.reportUnexpectedError(error);
+      this.handleError(error);
       return 'pending';
     }
     await this.removePendingPurchase(storeTransactionId);
@@ -142,9 +143,7 @@ export class PurchaseService implements UserService {
     await this.storedPurchases.write(purchases).catch(this.options.errorReporter.captureError);
   }
 
-  private readonly reportUnexpectedError = (error: unknown): void => {
-    if (!isRequestError(error)) {
-      this.options.errorReporter.captureError(error);
-    }
+  private readonly handleError = (error: unknown): void => {
+    reportUnexpectedError(this.options.errorReporter, error);
   };
 }

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildLedgerPage } from '@/components/credit-history/__tests__/buildLedgerPage';
-import { buildAccount, buildProAccount } from '@test/builders';
+import { buildAccount, buildCourse, buildProAccount } from '@test/builders';
 import { createTestApp } from '@test/createTestApp';
 import { advanceTime, pressButton, renderScreen } from '@test/renderScreen';
 
@@ -80,7 +80,29 @@ it('omits settlements from the recent entries', async () => {
   expect(screen.getByText(/Anatomy/)).toHaveTextContent('Reserved for Anatomy');
 });
 
+it('shows the size of the downloads', async () => {
+  const app = createTestApp();
+  app.api.setResponse('GET /courses', { courses: [buildCourse()] });
+  await app.start();
+  app.fileStore.files.set('audio/lesson-0.mp3', { text: '', byteCount: 2_200_000 });
+  await app.restart();
+
+  await renderScreen(<AccountScreen />, app);
+
+  expect(screen.getByRole('button', { name: 'Downloads, 2.2 MB' })).toBeOnTheScreen();
+});
+
 describe('sign-out', () => {
+  it('warns about unsent writes', async () => {
+    const { app } = await renderAccount();
+    act(() => app.networkMonitor.setConnected(false));
+    await act(() => app.services.study.setLessonCompleted('lesson-0'));
+
+    await pressButton(/^Sign out/);
+
+    expect(app.dialogs.confirmations[0]?.message).toContain('You’ll lose 1 change');
+  });
+
   it('ends the session after confirmation', async () => {
     const { app } = await renderAccount();
 
