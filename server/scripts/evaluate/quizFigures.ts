@@ -6,11 +6,15 @@ import { OPTION_COUNT } from '../../src/content/validation/validateLessonContent
 /** Only the built-in generator's questions have a technique. */
 type EvaluatedQuestion = DraftQuestion & { technique?: string };
 
+/** With one shuffle a question, chance would dominate the figure for a short document. */
+const SHUFFLE_COUNT = 100;
 const FIRST_NUMBER = /^[$€£]?(\d[\d,.]*)/;
 
 /** Returns one line for each figure: what a learner who knows nothing scores by a fixed strategy, and the techniques. */
 export function measureQuizFigures(questions: EvaluatedQuestion[]): string[] {
-  const correctIndexes = questions.map((question) => shuffleOptions(question).correctIndex);
+  const correctIndexes = questions.flatMap((question) =>
+    range(SHUFFLE_COUNT).map(() => shuffleOptions(question).correctIndex),
+  );
   const indexScores = range(OPTION_COUNT).map((index) =>
     formatMean(correctIndexes, (correctIndex) => Number(correctIndex === index)),
   );

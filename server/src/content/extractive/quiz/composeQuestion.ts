@@ -1,5 +1,5 @@
 import { capitalizeSentence, trimPunctuation } from '../language/words.ts';
-import { revealsAnswer, type Wording } from './guards/questionGuards.ts';
+import { narrowsOptions, type Wording } from './guards/questionGuards.ts';
 import { chooseIndefiniteArticle } from './text/articles.ts';
 import { listStems } from './text/stems.ts';
 import { addTopic } from './text/topic.ts';
@@ -15,7 +15,7 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
   const { technique, fact, conceptName, prompt, correctOption, explanation } = proposal;
   const wording = moveArticleIntoOptions({ prompt: prompt.replace(ASIDE, ''), correctOption, distractors });
   const promptTopic = listNeededTopics(proposal, topics).find(
-    (topic) => !revealsAnswer({ ...wording, prompt: topic }),
+    (topic) => !narrowsOptions({ ...wording, prompt: topic }),
   );
   return {
     technique,
@@ -24,7 +24,7 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
     prompt: addTopic(wording.prompt, promptTopic),
     correctOption: formatOption(wording.correctOption),
     distractors: wording.distractors.map(formatOption),
-    explanation: addTopic(explanation, topics[0]),
+    explanation: technique === 'definition' ? explanation : addTopic(explanation, topics[0]),
     blockIndexes: fact.blockIndexes,
   };
 }

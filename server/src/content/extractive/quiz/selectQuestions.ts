@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy, sortBy, sumBy } from 'es-toolkit';
 import { QUIZ_QUESTION_COUNT } from '../../types.ts';
 import type { Fact } from '../facts/types.ts';
 import { isNamedIn, overlapsOption } from './guards/distractorGuards.ts';
@@ -11,14 +11,14 @@ const SAME_STATEMENT_COVERAGE = 0.7;
 const RELATED_STATEMENT_COVERAGE = 0.35;
 const MAX_PROXIMITY_PENALTY = 8;
 
-/** Penalties rather than exclusions, so that the shortest notes still give a whole quiz. */
+/** Penalties rather than exclusions, so that the shortest notes still give a whole quiz. Each applies in both directions. */
 const PAIR_PENALTIES: [test: PairTest, penalty: number][] = [
-  [givesAwayAnswer, 80],
-  [repeatsStatement, 25],
-  [(question, other) => overlapsOption(question.correctOption, other.correctOption), 80],
-  [(question, other) => question.distractors.includes(other.correctOption), 10],
-  [(question, other) => question.fact === other.fact, 15],
-  [(question, other) => question.technique === other.technique, 6],
+  [givesAwayAnswer, 55],
+  [(question, other) => overlapsOption(question.correctOption, other.correctOption), 40],
+  [repeatsStatement, 15],
+  [(question, other) => question.distractors.includes(other.correctOption), 8],
+  [(question, other) => question.fact === other.fact, 7],
+  [(question, other) => question.technique === other.technique, 3],
 ];
 
 /** Picks the best four candidates that go together, and returns them in the order that the lesson teaches them. */
@@ -36,15 +36,17 @@ export function selectQuestions(candidates: Candidate[], lessonFacts: Fact[]): F
         score: score - calculatePenalty(question, best.question, lessonFacts),
       }));
   }
-  return selected.toSorted((left, right) => lessonFacts.indexOf(left.fact) - lessonFacts.indexOf(right.fact));
+  // Of two questions on one fact, the one that shows less of it comes first.
+  return sortBy(selected, [({ fact }) => lessonFacts.indexOf(fact), ({ explanation }) => explanation.length]);
 }
 
 function calculatePenalty(question: FactQuestion, other: FactQuestion, lessonFacts: Fact[]): number {
   const distance = Math.abs(lessonFacts.indexOf(question.fact) - lessonFacts.indexOf(other.fact));
   const evenDistance = lessonFacts.length / QUIZ_QUESTION_COUNT;
   const proximityPenalty = MAX_PROXIMITY_PENALTY * Math.max(0, 1 - distance / evenDistance);
-  const pairPenalty = sumBy(PAIR_PENALTIES, ([test, penalty]) =>
-    test(question, other) || test(other, question) ? penalty : 0,
+  const pairPenalty = sumBy(
+    PAIR_PENALTIES,
+    ([test, penalty]) => penalty * (Number(test(question, other)) + Number(test(other, question))),
   );
   return proximityPenalty + pairPenalty;
 }
@@ -57,6 +59,7 @@ function givesAwayAnswer(question: FactQuestion, other: FactQuestion): boolean {
 }
 
 function repeatsStatement(question: FactQuestion, other: FactQuestion): boolean {
+  if (question.fact === other.fact) return false;
   return (
     calculateCoverage(listStems(question.fact.text), listStems(other.fact.text)) >= SAME_STATEMENT_COVERAGE
   );

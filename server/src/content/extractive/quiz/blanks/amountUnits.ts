@@ -47,7 +47,9 @@ export function findUnit(context: AmountContext): string | undefined {
   if (DATE_OR_ORDINAL_AFTER.test(after)) return undefined;
   const measureUnit = findMeasureUnit(context);
   if (measureUnit !== undefined) return measureUnit;
-  if (CALENDAR_YEAR.test(amount)) return YEAR_CUE.test(before) ? 'calendarYear' : undefined;
+  const standsAlone = before === '' && after === '';
+  if (CALENDAR_YEAR.test(amount)) return standsAlone || YEAR_CUE.test(before) ? 'calendarYear' : undefined;
+  if (standsAlone) return 'none';
   if (LABEL_BEFORE.test(before) || NAME_AFTER.test(after)) return undefined;
   if (OPERATOR_BEFORE.test(before) || OPERATOR_AFTER.test(after)) return undefined;
   return isCount(context) || (THRESHOLD_BEFORE.test(before) && DIGIT.test(amount)) ? 'none' : undefined;

@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit';
 import { tagTokens } from '../../language/tagTokens.ts';
-import { createWordSet } from '../../language/vocabulary.ts';
+import { createWordSet, isPluralNoun } from '../../language/vocabulary.ts';
 import { CATEGORIES } from '../lexicon/categories.ts';
 import { CONTRASTS } from '../lexicon/contrasts.ts';
 import { createPhraseMatcher, type PhraseMatch } from '../lexicon/createPhraseMatcher.ts';
@@ -51,7 +51,9 @@ function isStandalone(sentence: string, match: PhraseMatch): boolean {
 function isInCompound(sentence: string, { start, end }: PhraseMatch): boolean {
   const isModifier = findNounPhrases(sentence).some((phrase) => phrase.start <= start && phrase.end > end);
   const nextToken = tagTokens(sentence).find((token) => token.start >= end);
-  return isModifier && !NEUTRAL_HEAD_NOUNS.has(nextToken?.lemma ?? '');
+  return (
+    isModifier && !isPluralNoun(sentence.slice(start, end)) && !NEUTRAL_HEAD_NOUNS.has(nextToken?.lemma ?? '')
+  );
 }
 
 function createBlank(technique: Technique, { start, end, siblings }: PhraseMatch, bonus: number): Blank {

@@ -8,6 +8,7 @@ import { scoreNameSimilarity } from '../text/similarity.ts';
 import { listTermFamilies } from '../text/termFamilies.ts';
 import type { Term } from '../text/terms.ts';
 
+const KEY_TERM_WEIGHT = 2;
 const LAST_WORD = /\p{L}+$/u;
 
 export function listSiblingTerms(term: Term, document: DocumentIndex): Term[] {
@@ -46,7 +47,7 @@ function rankAlternatives(term: Term, others: Term[]): Term[] {
   return rankBy(others, (other) =>
     sum([
       scoreNameSimilarity(term.text, other.text),
-      Number(other.isKeyTerm),
+      KEY_TERM_WEIGHT * Number(other.isKeyTerm),
       -Math.abs(Math.log(other.mentionCount / term.mentionCount)),
     ]),
   );

@@ -51,11 +51,13 @@ function createAmountScale(amount: string, unit: string): string[] {
   });
 }
 
-/** A narrow range moves by its own width, so that no wrong range overlaps it. */
+/** A narrow range keeps its width and moves by about that much; other values move along their own scales. */
 function shiftValues(values: number[], unit: string, stepCount: number): number[] {
   const [low = 0, high = 0] = values;
   if (high > low && high <= low * MAX_NARROW_RANGE_RATIO) {
-    return values.map((value) => removeRoundingError(value + stepCount * (high - low)));
+    const width = removeRoundingError(high - low);
+    const step = width > 1 ? Math.floor(width) : width;
+    return values.map((value) => removeRoundingError(value + stepCount * step));
   }
   return values.flatMap((value) => {
     const scale = createNumberScale(value, unit);

@@ -1,5 +1,6 @@
 import { countWords } from '../../language/words.ts';
 import { chooseIndefiniteArticle } from '../text/articles.ts';
+import { isCoordinated } from '../text/positions.ts';
 import { findCategoryBlanks } from './lexiconBlanks.ts';
 import { findQuantityBlanks } from './quantityBlanks.ts';
 import { findSeriesBlanks } from './seriesBlanks.ts';
@@ -16,6 +17,8 @@ export function varyValue(value: string): string[] {
     ...findCategoryBlanks(value),
   ];
   if (!blank || otherBlank) return [];
+  // "IV or oral" must not become "IV or intravenous".
+  if (blank.technique === 'category' && isCoordinated(value, blank)) return [];
   const [before, after] = [value.slice(0, blank.start), value.slice(blank.end)];
   return blank
     .listAlternatives()

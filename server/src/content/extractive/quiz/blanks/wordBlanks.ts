@@ -2,8 +2,9 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { Token } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
 import { isEverydayWord } from '../lexicon/nounKinds.ts';
-import { isDescriptiveWord, isNoun, tagCorrectedTokens } from '../text/nounPhrases.ts';
+import { isCompoundPart, isDescriptiveWord, isNoun } from '../text/nounPhrases.ts';
 import { createPhraseKey } from '../text/stems.ts';
+import { tagCorrectedTokens } from '../text/tagCorrectedTokens.ts';
 import type { Blank } from './types.ts';
 
 const CONTENT_TAGS = createWordSet('NOUN PROPN ADJ VERB');
@@ -15,7 +16,7 @@ const RARE_WORD_BONUS = 8;
 /** Returns the content words of `sentences`, one for each stem. */
 export function listKeyWords(sentences: string[]): Token[] {
   const words = sentences
-    .flatMap(tagCorrectedTokens)
+    .flatMap((sentence) => tagCorrectedTokens(sentence).filter((token) => !isCompoundPart(token, sentence)))
     .filter(({ text, pos }) => CONTENT_TAGS.has(pos) && KEY_WORD.test(text) && !isDescriptiveWord(text));
   return uniqBy(words, ({ text }) => createPhraseKey(text));
 }

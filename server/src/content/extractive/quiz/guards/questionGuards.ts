@@ -21,19 +21,29 @@ export function isFair(wording: Wording): boolean {
   );
 }
 
-export function lacksOptions({ correctOption, distractors }: Wording): boolean {
+function lacksOptions({ correctOption, distractors }: Wording): boolean {
   const options = [correctOption, ...distractors].map((option) =>
     trimPunctuation(option).trim().toLowerCase(),
   );
   return options.includes('') || new Set(options).size <= DISTRACTOR_COUNT;
 }
 
-export function revealsAnswer(wording: Wording): boolean {
-  return namesAnswer(wording) || echoesAnswer(wording) || abbreviatesAnswer(wording);
+/** True when the prompt points to the correct option or rules out a distractor. */
+export function narrowsOptions(wording: Wording): boolean {
+  return (
+    revealsAnswer(wording) ||
+    wording.distractors.some((distractor) => namesOption(wording.prompt, distractor))
+  );
 }
 
-function namesAnswer({ prompt, correctOption }: Wording): boolean {
-  return LETTER.test(correctOption) && isNamedIn(prompt, correctOption);
+function revealsAnswer(wording: Wording): boolean {
+  return (
+    namesOption(wording.prompt, wording.correctOption) || echoesAnswer(wording) || abbreviatesAnswer(wording)
+  );
+}
+
+function namesOption(prompt: string, option: string): boolean {
+  return LETTER.test(option) && isNamedIn(prompt, option);
 }
 
 /** True when the prompt repeats more words of the correct option than of most distractors. */
@@ -51,7 +61,7 @@ function abbreviatesAnswer({ prompt, correctOption }: Wording): boolean {
   return isSpelledOutInPrompt || (prompt.match(ACRONYM)?.includes(createAcronym(correctOption)) ?? false);
 }
 
-export function hasStandoutAnswer({ correctOption, distractors }: Wording): boolean {
+function hasStandoutAnswer({ correctOption, distractors }: Wording): boolean {
   const longestLength = Math.max(...distractors.map(({ length }) => length));
   return (
     correctOption.length >
@@ -59,7 +69,7 @@ export function hasStandoutAnswer({ correctOption, distractors }: Wording): bool
   );
 }
 
-export function lacksContext({ prompt }: Wording): boolean {
+function lacksContext({ prompt }: Wording): boolean {
   return listStems(prompt).length < MIN_PROMPT_STEM_COUNT;
 }
 

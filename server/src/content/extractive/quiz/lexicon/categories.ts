@@ -55,6 +55,8 @@ const HEALTH = String.raw`
 
 const SCIENCE = String.raw`
   mitochondria, ribosomes, lysosomes, chloroplasts, vacuoles
+  mitochondrion, ribosome, lysosome, chloroplast, vacuole
+  DNA, RNA, ATP, NADH @ ^#$|(of|into|as|produces?|makes?) #[.,;]
   nucleus, cytoplasm, Golgi apparatus, endoplasmic reticulum, cell membrane @ cell|DNA|RNA|gene|glycolysis|protein
   prophase, metaphase, anaphase, telophase, interphase
   mitosis, meiosis, apoptosis, glycolysis, osmosis, photosynthesis
@@ -65,7 +67,8 @@ const SCIENCE = String.raw`
   oxygen, nitrogen, hydrogen, carbon dioxide, helium, methane
   proton(s), neutron(s), electron(s), photon(s), neutrino(s)
   covalent, ionic, metallic, hydrogen @ # bond
-  conduction, convection, radiation, evaporation, condensation, sublimation @ heat|water|vapor
+  evaporation, condensation, precipitation, transpiration, sublimation @ water|vapor|liquid
+  conduction, convection, radiation, insulation @ heat
   reflection, refraction, diffraction, polarization @ light|wave
   velocity, acceleration, momentum, displacement @ mass (times|and|multiplied)|proportional|rate of change
   gravitational, electromagnetic, frictional, nuclear @ # force

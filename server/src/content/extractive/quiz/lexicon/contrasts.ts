@@ -7,7 +7,7 @@ export const CONTRASTS = String.raw`
   reduce(s), increase(s)
   reduced, increased
   raises, lowers
-  rise(s), fall(s) @ #( and|[.,;])
+  rise(s), fall(s) @ (?<! of | the )#( and|[.,;])
   widen(s), narrow(s) @ # the
   slows, speeds up
   strengthen(s), weaken(s)

@@ -61,7 +61,9 @@ export const listKinds = cacheByText((phrase): string[] => {
   const kinds = senses.map(getKind);
   if (kinds.length > 0 && kinds.every((kind) => kind === 'person')) return ['person'];
   const usualKinds = kinds.filter((kind) => kind !== 'person').slice(0, USUAL_SENSE_COUNT);
-  return uniq(head.endsWith('ing') ? ['activity', ...usualKinds] : usualKinds);
+  const isActionNoun =
+    head.endsWith('ing') || (head.endsWith('ation') && kinds.includes('activity') && !isEverydayWord(head));
+  return uniq(isActionNoun ? ['activity', ...usualKinds] : usualKinds);
 });
 
 export function findKindBySuffix(word: string): string | undefined {

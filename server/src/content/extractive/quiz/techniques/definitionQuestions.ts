@@ -12,7 +12,7 @@ import type { Proposal } from '../types.ts';
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any) /i;
 /** Tinnitus is an early sign of toxicity, but it is not the term for one. */
 const RELATIONAL_DESCRIPTION =
-  /^(?:an? (?:\S+ ){0,2}(?:sign|symptom|cause|effect|example|part|member|component)|the (?:\w+est|most|capital|antidote)) /;
+  /^(?:an? (?:\S+ ){0,2}(?:sign|symptom|cause|effect|example|part|member|component)|the (?:\w+est|most|capital|antidote)) (?!amount|number|level|time)/;
 /** Two terms whose definitions share this much may be synonyms. */
 const SYNONYM_COVERAGE = 0.75;
 const SIBLING_BONUS = 3;

@@ -19,6 +19,7 @@ const FUNCTION_WORD_TAGS = createWordSet('ADP SCONJ PART PRON ADV');
 /** Two prompts that share this much may have interchangeable answers. */
 const SAME_QUESTION_COVERAGE = 0.85;
 const PROMPT_COVERAGE_WEIGHT = 10;
+const OTHER_FORM_SIMILARITY = -8;
 const BORROWED_ANSWERS_BONUS = -45;
 const RELATEDNESS_WEIGHT = 4;
 /** The longer an answer to another question, the easier it is to see that it is off the subject. */
@@ -61,17 +62,20 @@ function nameQuestion({ prompt, answer }: KeyedQuestionFact): string {
   return isTermAnswer ? capitalizeSentence(removeArticle(answer)) : nameLongestPhrase(prompt);
 }
 
-/** Returns the answers of the same grammatical form to other questions, the most closely related first. */
+/** Returns the answers to other questions, first those of the same grammatical form on a related subject. */
 function listRelatedAnswers(
   fact: KeyedQuestionFact,
   documentFacts: Fact[],
 ): { answer: string; relatedness: number }[] {
   const form = classifyAnswerForm(fact.answer);
   const related = documentFacts.flatMap((other) => {
-    if (other.kind !== 'keyedQuestion' || classifyAnswerForm(other.answer) !== form) return [];
+    if (other.kind !== 'keyedQuestion') return [];
     const coverage = calculateCoverage(listStems(fact.prompt), listStems(other.prompt));
     if (coverage >= SAME_QUESTION_COVERAGE) return [];
-    const similarity = scoreNameSimilarity(removeArticle(fact.answer), removeArticle(other.answer));
+    const similarity =
+      classifyAnswerForm(other.answer) === form
+        ? scoreNameSimilarity(removeArticle(fact.answer), removeArticle(other.answer))
+        : OTHER_FORM_SIMILARITY;
     return { answer: other.answer, relatedness: PROMPT_COVERAGE_WEIGHT * coverage + similarity };
   });
   return rankBy(related, ({ relatedness }) => relatedness);

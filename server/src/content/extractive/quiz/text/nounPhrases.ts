@@ -1,7 +1,7 @@
-import { parseClause } from '../../language/parseClause.ts';
-import { tagTokens, type Token } from '../../language/tagTokens.ts';
+import type { Token } from '../../language/tagTokens.ts';
 import { createWordSet, NOUN_TAGS } from '../../language/vocabulary.ts';
 import { cacheByText } from './cacheByText.ts';
+import { tagCorrectedTokens } from './tagCorrectedTokens.ts';
 
 export interface Span {
   start: number;
@@ -15,8 +15,6 @@ export interface NounPhrase extends Span {
   head: Token;
 }
 
-/** Matches three words whose middle one is a verb. */
-const VERB_CONTEXT = /^(?:may|can|must|should|will) |^(?:that|which|who) \w+s | (?:an?|the|its|their|how)$/;
 const PHRASE_WORD = /^\p{L}[\p{L}\d-]*$/u;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 const PARTICIPLE = /(?:ing|ed)$/;
@@ -53,16 +51,6 @@ export const findNounPhrases = cacheByText((sentence): NounPhrase[] => {
   return runs.flatMap((run) => createNounPhrase(run, sentence) ?? []);
 });
 
-/** The tagger reads "signs" in "the sponsor signs the charter" as a noun. */
-export function tagCorrectedTokens(sentence: string): Token[] {
-  const mainVerb = parseClause(sentence)?.verb;
-  return tagTokens(sentence).map((token, index, tokens) => {
-    const context = [tokens[index - 1]?.text, token.text, tokens[index + 1]?.text].join(' ');
-    const isVerb = token.start === mainVerb?.start || VERB_CONTEXT.test(context);
-    return isVerb && isNounOrModifier(token) ? { ...token, pos: 'VERB' } : token;
-  });
-}
-
 export function isNoun({ pos }: Token): boolean {
   return NOUN_TAGS.has(pos);
 }
@@ -90,7 +78,7 @@ function isNounOrModifier(token: Token): boolean {
 }
 
 /** True for each of the three tokens of "long-acting". */
-function isCompoundPart({ text, start, end }: Token, sentence: string): boolean {
+export function isCompoundPart({ text, start, end }: Token, sentence: string): boolean {
   const neighbors = [sentence.charAt(start - 1), sentence.charAt(end)];
   if (text === '-') return neighbors.every((neighbor) => WORD_CHARACTER.test(neighbor));
   return PHRASE_WORD.test(text) && neighbors.includes('-');

@@ -6,7 +6,9 @@ import { capitalizeSentence, countWords, removeParentheticals } from '../../lang
 import { hasSupportedQuantities } from '../guards/grounding.ts';
 
 const MAX_TOPIC_WORD_COUNT = 9;
-const NON_TOPIC_HEADING = /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|notes)$|[?=]/i;
+const NON_TOPIC_HEADING =
+  /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|notes)$|^other |[?=]/i;
+const TOPIC_SEPARATOR = /,? and |, (?=\p{Lu})/u;
 
 /** Returns the headings that could give `fact` its scope, innermost first. */
 export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
@@ -26,7 +28,8 @@ export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
 
 /** Puts `topic` before `text`, unless `text` names it already. */
 export function addTopic(text: string, topic: string | undefined): string {
-  if (!topic || mentionsTopic(text, topic)) return text;
+  if (!topic || [topic, ...topic.split(TOPIC_SEPARATOR)].some((part) => mentionsTopic(text, part)))
+    return text;
   const separator = `${topic} ${text}`.includes(': ') ? '.' : ':';
   return `${capitalizeSentence(topic)}${separator} ${text}`;
 }

@@ -1,0 +1,31 @@
+import { describe, expect, it } from 'vitest';
+import { composeQuestion } from '../composeQuestion.ts';
+import { createProposal } from './fixtures.ts';
+
+describe('composeQuestion', () => {
+  it('moves an article that fits only some options into them', () => {
+    const proposal = createProposal({ prompt: 'An ____ grants a right of way.', correctOption: 'easement' });
+
+    expect(composeQuestion(proposal, ['lien', 'deed', 'option'], [])).toMatchObject({
+      prompt: '____ grants a right of way.',
+      correctOption: 'An easement',
+      distractors: ['A lien', 'A deed', 'An option'],
+    });
+  });
+
+  it('names the next topic out when the innermost one is the answer', () => {
+    const question = composeQuestion(
+      createProposal(),
+      ['Naloxone', 'Atropine', 'Glucagon'],
+      ['Protamine', 'Antidotes'],
+    );
+
+    expect(question.prompt).toBe('Antidotes: What reverses heparin?');
+  });
+
+  it('gives the explanation its scope', () => {
+    const question = composeQuestion(createProposal(), ['Naloxone', 'Atropine', 'Glucagon'], ['Surgery']);
+
+    expect(question.explanation).toBe('Surgery: Protamine reverses heparin.');
+  });
+});

@@ -1,0 +1,14 @@
+import { describe, expect, it } from 'vitest';
+import { scoreProposal } from '../scoreProposal.ts';
+import { createProposal } from './fixtures.ts';
+
+describe('scoreProposal', () => {
+  it.each([
+    ['a plain statement', 'A loan lasts ____.', 80],
+    ['a hypothetical case', 'Suppose a loan lasts ____.', 55],
+    ['a detail of a study', 'The survey ran for ____.', 60],
+    ['a sentence that is cut off', 'A loan lasts ____ and.', 40],
+  ])('scores %s', (_, prompt, expected) => {
+    expect(scoreProposal(createProposal({ technique: 'quantity', prompt }))).toBe(expected);
+  });
+});

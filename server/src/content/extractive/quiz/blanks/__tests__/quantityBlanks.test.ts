@@ -1,0 +1,48 @@
+import { describe, expect, it } from 'vitest';
+import { listHiddenTexts } from '../../__tests__/fixtures.ts';
+import { findQuantityBlanks } from '../quantityBlanks.ts';
+
+describe('findQuantityBlanks', () => {
+  it.each([
+    ['Give 0.25 mg with food.', '0.25'],
+    ['File the claim within 30 days.', '30 days'],
+    ['The fee is $1,200.', '$1,200'],
+    ['The fund holds $4.5 billion.', '$4.5 billion'],
+    ['Keep the tank 80% full.', '80%'],
+    ['The normal range is 3.5 to 5.0 mEq/L.', '3.5 to 5.0'],
+    ['Treat a pressure above 180/120 mm Hg.', '180/120'],
+    ['Store the vial at 36°F to 46°F.', '36°F to 46°F'],
+    ['Telnet listens on port 23.', '23'],
+    ['The canal opened in 1914.', '1914'],
+    ['A cow has four stomachs.', 'four'],
+  ])('hides the amount in "%s"', (sentence, expected) => {
+    expect(listHiddenTexts(sentence, findQuantityBlanks(sentence))).toEqual([expected]);
+  });
+
+  it.each([
+    ['a section number', 'The duty is stated in section 12 of the act.'],
+    ['a part of a name', 'Highway 66 crosses the desert.'],
+    ['a day of the month', 'The return is due on 15 April.'],
+    ['an ordinal', 'The lobby is on the 3rd floor.'],
+    ['an operand', 'The area is 4 × width.'],
+    ['a member of a series', 'The usual levels are 90%, 95%, and 99%.'],
+    ['a count of things that the sentence lists', 'Matter has three states: solid, liquid and gas.'],
+    ['an amount that its singular unit reveals', 'Wait 1 hour.'],
+  ])('ignores %s', (_, sentence) => {
+    expect(findQuantityBlanks(sentence)).toEqual([]);
+  });
+
+  it('ignores a conversion in parentheses', () => {
+    const sentence = 'The limit is 50 knots (58 mph).';
+
+    expect(listHiddenTexts(sentence, findQuantityBlanks(sentence))).toEqual(['50']);
+  });
+
+  it.each([
+    ['a threshold', 'Stay below 400 feet.', 10],
+    ['a plain measure', 'The tower stands 400 feet tall.', 0],
+    ['a statistic', 'Oil makes up 31.7% of exports.', -14],
+  ])('scores %s', (_, sentence, expected) => {
+    expect(findQuantityBlanks(sentence)[0]?.bonus).toBe(expected);
+  });
+});

@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+import type { TableRowFact } from '../../../facts/types.ts';
+import { SCOPE } from '../../__tests__/fixtures.ts';
+import { proposeTableCells } from '../tableQuestions.ts';
+
+function createRow(name: string, value: string): TableRowFact {
+  return {
+    ...SCOPE,
+    kind: 'tableRow',
+    text: '',
+    cells: [
+      { header: 'Wood', value: name },
+      { header: 'Use', value },
+    ],
+  };
+}
+
+describe('proposeTableCells', () => {
+  it.each([
+    ['barrels', 'Use for Oak: ____.', 'barrels'],
+    ['barrels that hold wine for many years', 'Use for ____: barrels that hold wine for many years.', 'Oak'],
+  ])('asks about the cell "%s"', (value, prompt, correctOption) => {
+    expect(proposeTableCells(createRow('Oak', value), [])).toMatchObject([{ prompt, correctOption }]);
+  });
+
+  it('offers the different values of the same column', () => {
+    const row = createRow('Oak', 'barrels');
+
+    const [proposal] = proposeTableCells(row, [
+      row,
+      createRow('Chestnut', 'small barrels'),
+      createRow('Ash', 'handles'),
+    ]);
+
+    expect(proposal?.listAlternatives()).toEqual(['handles']);
+  });
+
+  it.each([
+    ['a row named by a number', createRow('12', 'barrels')],
+    ['a cell that is a list', createRow('Oak', 'barrels; floors')],
+  ])('skips %s', (_, row) => {
+    expect(proposeTableCells(row, [])).toEqual([]);
+  });
+});

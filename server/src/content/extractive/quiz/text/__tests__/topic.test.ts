@@ -1,0 +1,24 @@
+import { describe, expect, it } from 'vitest';
+import { createStatement } from '../../__tests__/fixtures.ts';
+import { addTopic, listTopics } from '../topic.ts';
+
+describe('listTopics', () => {
+  it.each([
+    ['the innermost heading first', ['Opioids', 'Morphine'], ['Morphine', 'Opioids']],
+    ['an aspect with its parent', ['Morphine', 'Side effects'], ['Morphine, side effects', 'Morphine']],
+    ['no generic heading', ['Morphine', 'Overview'], ['Morphine']],
+    ['no quantity that the cited blocks lack', ['Morphine', 'After 3 days'], ['Morphine']],
+  ])('lists %s', (_, headingPath, expected) => {
+    expect(listTopics(createStatement('Check breathing.', headingPath), [])).toEqual(expected);
+  });
+});
+
+describe('addTopic', () => {
+  it.each([
+    ['Check breathing.', 'Morphine', 'Morphine: Check breathing.'],
+    ['Antidote: naloxone.', 'Morphine', 'Morphine. Antidote: naloxone.'],
+    ['Morphine slows breathing.', 'Morphine and Codeine', 'Morphine slows breathing.'],
+  ])('scopes "%s" by "%s"', (text, topic, expected) => {
+    expect(addTopic(text, topic)).toBe(expected);
+  });
+});
