@@ -2,8 +2,13 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { ExtractiveAnswerer } from '../../src/content/extractive/answers/ExtractiveAnswerer.ts';
+import { splitWords } from '../../src/content/retrieval/extractTerms.ts';
 import type { Answer } from '../../src/content/types.ts';
+import { extractDocument } from '../../src/extraction/extractDocument.ts';
 import type { SourceBlock } from '../../src/extraction/types.ts';
+import { formatRate } from './formatRate.ts';
+
+const OPENING_WORD_COUNT = 6;
 
 const articleSchema = z.object({
   title: z.string(),
@@ -24,15 +29,17 @@ export async function measureAnswerFigures(directory: string): Promise<string[]>
   const refusalResults: boolean[] = [];
 
   for (const article of articles) {
+    const { blocks } = await extractDocument({ kind: 'text', text: article.paragraphs.join('\n\n') });
     for (const { question, paragraphIndex, answers } of article.questions) {
-      const { text, citations } = await askQuestion(answerer, article, question);
-      citationResults.push(citations[0]?.blockIndex === paragraphIndex);
+      const { text, citations } = await askQuestion(answerer, article.title, blocks, question);
+      const [citedBlock] = citations.map(({ blockIndex }) => blocks[blockIndex]);
+      citationResults.push(isBlockFromParagraph(citedBlock, article.paragraphs[paragraphIndex]));
       goldAnswerResults.push(citations.length > 0 && answers.some((goldAnswer) => text.includes(goldAnswer)));
     }
     for (const { question } of articles
       .filter((other) => other !== article)
       .flatMap((other) => other.questions)) {
-      const { citations } = await askQuestion(answerer, article, question);
+      const { citations } = await askQuestion(answerer, article.title, blocks, question);
       refusalResults.push(citations.length === 0);
     }
   }
@@ -50,11 +57,15 @@ async function readArticles(directory: string): Promise<Article[]> {
   return files.map((file) => articleSchema.parse(JSON.parse(file)));
 }
 
-function askQuestion(answerer: ExtractiveAnswerer, article: Article, question: string): Promise<Answer> {
-  const loadBlocks = async (): Promise<SourceBlock[]> =>
-    article.paragraphs.map((text, index) => ({ kind: 'paragraph', index, pageNumber: null, text }));
+function askQuestion(
+  answerer: ExtractiveAnswerer,
+  documentId: string,
+  blocks: SourceBlock[],
+  question: string,
+): Promise<Answer> {
+  const loadBlocks = (): Promise<SourceBlock[]> => Promise.resolve(blocks);
   return answerer.answerQuestion({
-    documentId: article.title,
+    documentId,
     loadBlocks,
     lessons: [],
     history: [],
@@ -63,8 +74,9 @@ function askQuestion(answerer: ExtractiveAnswerer, article: Article, question: s
   });
 }
 
-function formatRate(label: string, results: boolean[]): string {
-  const passCount = results.filter(Boolean).length;
-  const percentage = results.length === 0 ? 0 : (100 * passCount) / results.length;
-  return `${label}: ${percentage.toFixed(1)}% (${passCount} of ${results.length})`;
+/** Extraction removes citation markers and the like, so a block is matched to a paragraph by its opening words. */
+function isBlockFromParagraph(block: SourceBlock | undefined, paragraph = ''): boolean {
+  if (!block) return false;
+  const openingWords = splitWords(block.text).slice(0, OPENING_WORD_COUNT);
+  return splitWords(paragraph).join(' ').includes(openingWords.join(' '));
 }

@@ -8,7 +8,7 @@ import { FLITE_SAMPLE_RATE } from './flite/voices.ts';
 import { TurnScheduler } from './TurnScheduler.ts';
 import type { SpeechSynthesizer, SpeechTurn, SynthesisOptions, SynthesizedAudio } from './types.ts';
 
-// A busy thread holds about 70 MB, and the whole process must stay under 1 GB.
+// A busy thread holds about 80 MB, and the whole process must stay under 1 GB.
 const MAX_THREAD_COUNT = 4;
 // A small young generation is collected often, which frees each turn's sample buffers promptly.
 const YOUNG_GENERATION_SIZE_MB = 2;

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { retry } from 'es-toolkit';
 import type { SpeechCreateParams } from 'openai/resources/audio/speech';
 import { isEnglish } from '../extraction/prose/isEnglish.ts';
@@ -18,8 +19,8 @@ export interface HttpSpeechOptions extends EndpointOptions {
 }
 
 const MAX_INPUT_LENGTH = 4096;
-const MAX_CONCURRENT_TURN_COUNT = 10;
-const ENCODER_THREAD_COUNT = 2;
+const MAX_CONCURRENT_TURN_COUNT = 16;
+const MAX_ENCODER_THREAD_COUNT = 4;
 const INVALID_AUDIO_RETRY_COUNT = 2;
 const DEFAULT_TIMEOUT_MS = 60_000;
 const OUTPUT_SAMPLE_RATE = 24_000;
@@ -30,7 +31,7 @@ export class HttpSpeechSynthesizer implements SpeechSynthesizer {
   private readonly scheduler = new TurnScheduler(MAX_CONCURRENT_TURN_COUNT);
   private readonly encoderPool = createThreadPool<TurnRecording, Uint8Array>(
     new URL('./audio/encodeTurn', import.meta.url),
-    { name: 'encodeTurn', maxThreads: ENCODER_THREAD_COUNT },
+    { name: 'encodeTurn', maxThreads: Math.min(availableParallelism(), MAX_ENCODER_THREAD_COUNT) },
   );
 
   constructor(private readonly options: HttpSpeechOptions) {

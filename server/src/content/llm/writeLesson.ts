@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { estimateDurationSec } from '../../speech/estimateDuration.ts';
+import { removeInvisibleCharacters } from '../../speech/normalization/cleanText.ts';
 import { SPEAKERS } from '../../speech/types.ts';
 import { sliceRange } from '../partition/blockRanges.ts';
 import { QUIZ_QUESTION_COUNT, type LessonContent, type LessonRequest, type ScriptTurn } from '../types.ts';
@@ -21,6 +22,9 @@ const REVISION_DURATION_TOLERANCE = 0.5;
 
 const blockIndexesSchema = z.array(z.int().nonnegative()).max(30);
 
+// An option keeps its markup, which can be the answer itself, as in a question about HTML.
+const optionSchema = z.string().overwrite(removeInvisibleCharacters).trim().min(1).max(300);
+
 const turnSchema = z.object({
   speaker: z.enum(SPEAKERS),
   role: z.enum(['framing', 'question', 'fact', 'answer', 'recap']),
@@ -32,8 +36,8 @@ const turnSchema = z.object({
 const questionSchema = z.object({
   conceptName: createTextSchema(120),
   prompt: createTextSchema(500),
-  correctOption: createTextSchema(300),
-  distractors: z.array(createTextSchema(300)).length(OPTION_COUNT - 1),
+  correctOption: optionSchema,
+  distractors: z.array(optionSchema).length(OPTION_COUNT - 1),
   explanation: createTextSchema(800),
   blockIndexes: blockIndexesSchema,
   turnIndex: z.int().nonnegative(),

@@ -28,7 +28,6 @@ const UNITS_WITHOUT_SYMBOL = [
   'byte',
   'amp',
   'dollar',
-  'cent',
   'euro',
 ];
 

@@ -63,18 +63,18 @@ describe('HttpSpeechSynthesizer', () => {
     ]);
   });
 
-  it('requests ten turns at once', async () => {
+  it('requests 16 turns at once', async () => {
     const events = new EventEmitter();
-    const tenthRequest = once(events, 'request 9');
+    const lastRequest = once(events, 'request 15');
     const { synthesizeTexts } = await createSynthesizer(async (_body, requestIndex) => {
       events.emit(`request ${requestIndex}`);
-      await tenthRequest;
+      await lastRequest;
       return replyWithWav();
     });
 
-    const { turnStartSecs } = await synthesizeTexts(...Array(10).fill('Hello.'));
+    const { turnStartSecs } = await synthesizeTexts(...Array(16).fill('Hello.'));
 
-    expect(turnStartSecs).toHaveLength(10);
+    expect(turnStartSecs).toHaveLength(16);
   });
 
   it.each([

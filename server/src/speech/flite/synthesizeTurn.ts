@@ -13,7 +13,7 @@ export interface FliteTask {
 }
 
 // Flite's memory grows by about 1 MB for each second of one utterance.
-const MAX_UTTERANCE_LENGTH = 400;
+const MAX_UTTERANCE_LENGTH = 300;
 
 const getThreadEngine = once((program: FliteProgram) => new FliteEngine(program));
 

@@ -3,7 +3,7 @@ import { applyReplacements, createAlternation, type Replacement } from './replac
 const GENERAL_ABBREVIATIONS: Replacement[] = [
   [/\be\. ?g\b\.?/gi, 'for example'],
   [/\bi\. ?e\b\.?/gi, 'that is'],
-  [/\betc\b(?:\.(?! [A-Z]|$))?/g, 'et cetera'],
+  [/(?<!\/)\betc\b(?:\.(?! [A-Z]|$))?/g, 'et cetera'],
   [/\bet al\b\.?/g, 'and others'],
   [/\b(?:[Vv]s\b\.?|v\.(?= [A-Z]))/g, 'versus'],
   [/\bapprox\b\.?/gi, 'approximately'],
@@ -63,6 +63,10 @@ const DOSE_SHORTHAND: Replacement[] = [
   [new RegExp(String.raw`${AFTER_DOSE}bid\b`, 'g'), 'twice a day'],
   [/\bq ?(\d{1,2}(?:[-–]\d{1,2})?) ?(?:h|hrs?|hours)\b/gi, 'every $1 h'],
   [/\bq ?(\d{1,2}(?:[-–]\d{1,2})?) ?(?:mins?|minutes)\b/gi, 'every $1 min'],
+  [/(?<=\d) ?[x×]\/(?=day|week)/g, ' times a '],
+  [/(?<=g|mL|mEq)\/d\b/g, '/day'],
+  [/\bHgb\b/g, 'hemoglobin'],
+  [/\bHct\b/g, 'hematocrit'],
   [/(?<=[A-Za-z] )[x×] ?(?=\d{1,3} (?:days|weeks|months|doses)\b)/g, 'for '],
 ];
 

@@ -33,7 +33,11 @@ export function collapseSpaces(text: string): string {
   return text.replace(/ {2,}/g, ' ').trim();
 }
 
+export function removeInvisibleCharacters(text: string): string {
+  return applyReplacements(text, INVISIBLE_CHARACTERS);
+}
+
 /** Removes what no voice should read, in any language: invisible characters, markup and speaker labels. */
 export function cleanText(text: string): string {
-  return collapseSpaces(applyReplacements(text, [...INVISIBLE_CHARACTERS, ...MARKUP]));
+  return collapseSpaces(applyReplacements(removeInvisibleCharacters(text), MARKUP));
 }

@@ -1,6 +1,7 @@
 import { applyReplacements, type Replacement } from './replacements.ts';
 
 const DOTTED_NUMBER = /(?<![\d.])\d{1,4}(?:\.\d{1,4}){2,9}(?:\/\d{1,2}\b)?/g;
+const IPV6_ADDRESS = /\b(?:[\da-f]{1,4}:){1,7}:(?:[\da-f]{1,4}\b:?){0,6}(?:\/\d{1,3})?/gi;
 const PHONE_NUMBER = /(?<![\d-])(?:1-)?(?:\d{3}-|\(\d{3}\) )\d{3}-\d{4}\b/g;
 const ISO_DATE = /\b([12]\d{3})-(0[1-9]|1[0-2])-([0-3]\d)\b/g;
 export const MONTH_NAMES =
@@ -12,6 +13,7 @@ const REFERENCES: Replacement[] = [
   [/(?:\b[Ss]ection )?§ ?/g, ' section '],
   [/¶ ?/g, ' paragraph '],
   [/#(?=\d)/g, ' number '],
+  [/\b(ports? \d{1,5})\/(?=\d)/gi, '$1 and '],
 ];
 // These suffixes get an underscore, which expandSymbols removes, so that the "m" of 162(m) and the "g" of
 // 802.11g are not taken for units.
@@ -21,6 +23,7 @@ const WIFI_AMENDMENT = /(?<=\b802\.11)[a-z]{1,2}\b/g;
 const TIMES_AND_RATIOS: Replacement[] = [
   [/(?<=\d) ?(?:a\.m\b(?:\.(?! [A-Z]|$))?|am\b)/g, ' AM'],
   [/(?<=\d) ?(?:p\.m\b(?:\.(?! [A-Z]|$))?|pm\b)/g, ' PM'],
+  [/(?<=\d:\d\d) ?[-–] ?(?=\d{1,2}:\d\d)/g, ' to '],
   [/\b(\d{1,2}):00(?= [AP]M\b)/g, '$1'],
   [/\b(\d{1,2}):00\b/g, "$1 o'clock"],
   [/\b(\d{1,2}):0(\d)\b/g, '$1 oh $2'],
@@ -35,6 +38,9 @@ export function expandIdentifiers(text: string): string {
     .replace(SUBSECTION, (_match, label: string) => `_${label.toUpperCase()}`)
     .replace(WIFI_AMENDMENT, (letters) => `_${letters.toUpperCase()}`)
     .replace(DOTTED_NUMBER, (number) => number.replaceAll('.', ' dot ').replace('/', ' slash '))
+    .replace(IPV6_ADDRESS, (address) =>
+      address.toUpperCase().replaceAll(':', ' colon ').replace('/', ' slash '),
+    )
     .replace(PHONE_NUMBER, (number) =>
       (number.match(/\d+/g) ?? []).map((group) => [...group].join(' ')).join(', '),
     );

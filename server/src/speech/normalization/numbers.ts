@@ -11,9 +11,11 @@ const DOLLARS_WITH_CENTS = /(?<![\d,])([\d,]+)\.(\d\d) dollars\b/g;
 
 // A chain such as 70-7460-1 is a code, not a range.
 const RANGE = new RegExp(
-  String.raw`(?<![\w.,]|\w-)(${NUMBER})( ?${UNIT_SYMBOL}| [AP]M)?( ?– ?|-| - )(?=[$€£]?(${NUMBER})(?!\d|-\d))`,
+  String.raw`(?<![\w.,]|\w-)(${NUMBER})( ?${UNIT_SYMBOL}| [AP]M)?( ?– ?|[-—−]| - )(?=[$€£]?(${NUMBER})(?!\d|-\d))`,
   'g',
 );
+// As in 1/4-1/2 and L4–L5.
+const OTHER_RANGE_DASH = /(?<=\d\/\d)[-–](?=\d\/\d)|(?<=\b[A-Z]\d{1,2})–(?=[A-Z]\d)/g;
 const CODE_LABEL = /\b(?:Law|Form|Table|Figure|Order|Circular|Notice|SP|AC|FIPS|ISO) $/i;
 const MAX_CODE_LABEL_LENGTH = 10;
 const YEAR_SPAN = /^(?:19|20)\d\d-\d\d$/;
@@ -46,17 +48,19 @@ export function addLeadingZeros(text: string): string {
   return text.replace(MISSING_LEADING_ZERO, '0.');
 }
 
-/** An en dash between numbers is always a range. A hyphen is one when the numbers rise and name no document. */
+/** An en dash between numbers is always a range. Another dash is one when the numbers rise and name no document. */
 export function expandRanges(text: string): string {
-  return text.replace(
-    RANGE,
-    (match, low: string, unit: string | undefined, dash: string, high: string, offset: number) => {
-      const isCode = CODE_LABEL.test(text.slice(Math.max(0, offset - MAX_CODE_LABEL_LENGTH), offset));
-      const isRange =
-        dash.includes('–') || parseDigits(low) < parseDigits(high) || YEAR_SPAN.test(match + high);
-      return isRange && !isCode ? `${low}${unit ?? ''} to ` : match;
-    },
-  );
+  return text
+    .replace(OTHER_RANGE_DASH, ' to ')
+    .replace(
+      RANGE,
+      (match, low: string, unit: string | undefined, dash: string, high: string, offset: number) => {
+        const isCode = CODE_LABEL.test(text.slice(Math.max(0, offset - MAX_CODE_LABEL_LENGTH), offset));
+        const isRange =
+          dash.includes('–') || parseDigits(low) < parseDigits(high) || YEAR_SPAN.test(match + high);
+        return isRange && !isCode ? `${low}${unit ?? ''} to ` : match;
+      },
+    );
 }
 
 export function expandSigns(text: string): string {

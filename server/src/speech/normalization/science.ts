@@ -8,9 +8,12 @@ const ION_NAMES: Record<string, string> = {
   Cl: 'chloride',
   HCO3: 'bicarbonate',
 };
-// Each of these ions has one charge, so the name says it all. "K-12" and "Ca-rich" have a hyphen, not a charge.
+// Each of these ions has one charge, so the name is enough. "K-12" has a hyphen, not a charge.
+const CHARGE = String.raw`(?:[2²]?[+⁺]{1,2}|[⁻−]|-(?!\w))`;
+// Without a charge, K is too ambiguous, and Mg after a number is a miswritten unit.
+const UNCHARGED_SYMBOL_END = String.raw`(?<!K|\d Mg)(?= |[,;:]|$)`;
 const ION = new RegExp(
-  String.raw`\b(${createAlternation(Object.keys(ION_NAMES))})(?:[2²]?[+⁺]{1,2}|[⁻−]|-(?!\w))`,
+  String.raw`\b(${createAlternation(Object.keys(ION_NAMES))})(?:${CHARGE}|${UNCHARGED_SYMBOL_END})`,
   'g',
 );
 const OTHER_CHARGES: Replacement[] = [
@@ -33,7 +36,7 @@ const POWERS: Replacement[] = [
 
 export function expandIons(text: string): string {
   return applyReplacements(
-    text.replace(ION, (_match, symbol: string) => `${ION_NAMES[symbol]} `),
+    text.replace(ION, (_match, symbol: string) => ION_NAMES[symbol] ?? symbol),
     OTHER_CHARGES,
   );
 }

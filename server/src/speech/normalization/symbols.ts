@@ -15,9 +15,11 @@ const NEGATIVE_BLOOD_TYPE = /\b(A|B|AB|O|Rh)[-−](?=[ .,;)]|$)/g;
 const POSITIVE_STATUS = /\b(AB|O|Rh|HIV)\+/g;
 const MINUS_BETWEEN_OPERANDS = /(\d|\b[a-z](?<!'s)) - (?=\d|[b-z]\b)/g;
 const MINUS_IN_EQUATION = /(=(?: \w{1,20}){1,3}) [-–] /g;
-const SLASH_IN_EQUATION = /(= ?[\w(][\w ()+−]{0,12})\/(?= ?[\w(])/g;
+const SLASH_IN_EQUATION = /(= ?[\w(][\w ()+−]{0,12}|[α-ω])\/(?= ?[\w(])/g;
 const HYPHEN_IN_CODE = /(?<=\d)-(?=\d)/g;
 const SLASH_BEFORE_NUMBER = /(?<=^|[\d ])\/(?=\d)/g;
+const BARRED_VARIABLE = /\b([xX])\u0304/g;
+const HATTED_VARIABLE = /\b([pP])\u0302/g;
 const DOT_IN_NAME = /\.(?=(?:com|org|gov|edu|net|io|js)\b)/g;
 
 const CONTEXTUAL_READINGS: Replacement[] = [
@@ -30,6 +32,8 @@ const CONTEXTUAL_READINGS: Replacement[] = [
   [SLASH_IN_EQUATION, '$1 over '],
   [HYPHEN_IN_CODE, ' dash '],
   [SLASH_BEFORE_NUMBER, ' slash '],
+  [BARRED_VARIABLE, '$1 bar'],
+  [HATTED_VARIABLE, '$1 hat'],
   [DOT_IN_NAME, ' dot '],
 ];
 
@@ -51,6 +55,8 @@ const SYMBOL_NAMES: Record<string, string> = {
   '÷': 'divided by',
   '√': 'the square root of',
   '∑': 'the sum of',
+  '∈': 'is in',
+  '¥': 'yen',
   '∞': 'infinity',
   '∝': 'is proportional to',
   '∴': 'therefore',

@@ -9,7 +9,7 @@ type UnitRow = readonly [symbols: string, singular: string, plural?: string];
 const UNIT_ROWS: UnitRow[] = [
   ['kg Kg kgs', 'kilogram'],
   ['g gm', 'gram'],
-  ['mg MG', 'milligram'],
+  ['mg Mg MG', 'milligram'],
   ['µg mcg ug', 'microgram'],
   ['ng', 'nanogram'],
   ['pg', 'picogram'],
@@ -36,6 +36,7 @@ const UNIT_ROWS: UnitRow[] = [
   ['U', 'unit'],
   ['mU', 'milliunit'],
   ['ppm', 'part per million', 'parts per million'],
+  ['¢', 'cent'],
   ['%', 'percent', 'percent'],
 
   ['km', 'kilometer'],

@@ -10,6 +10,7 @@ const SYMBOL_VARIANTS: Replacement[] = [
   [/℃/g, '°C'],
   [/℉/g, '°F'],
   [/[º˚]/g, '°'],
+  [/\b(\d)['′] ?(\d{1,2})["″]/g, '$1 ft $2 inches'],
   [/(?:° |\bdeg(?:rees?)? )([CF])\b/g, '°$1'],
   [/\b(mm|cm) (Hg|H2O)\b/g, '$1$2'],
   [/(?<=[\d /])([kcm]?m|ft)\^?2\b/g, '$1²'],

@@ -16,6 +16,7 @@ describe('expandNotation', () => {
     ['150,000/mm3', '150,000 per cubic millimeter'],
     ['9.8 m/s²', '9.8 meters per second squared'],
     ['98.6°F', '98.6 degrees Fahrenheit'],
+    ['5′10″', '5 feet 10 inches'],
     ['0.9%', '0.9 percent'],
     ['Glucose (mg/dL)', 'Glucose (milligrams per deciliter)'],
   ])('expands a dose or unit: %j', (text, expected) => {
@@ -26,6 +27,9 @@ describe('expandNotation', () => {
     ['5 mg PO q4-6h PRN', '5 milligrams by mouth every 4 to 6 hours as needed'],
     ['1 g b.i.d. with food', '1 gram twice a day with food'],
     ['TID x 7 days', 'three times a day for 7 days'],
+    ['Na 140, Hgb 12', 'sodium 140, hemoglobin 12'],
+    ['2-3x/day', '2 to 3 times a day'],
+    ['5 mg/d', '5 milligrams per day'],
     ['Keep NPO.', 'Keep nothing by mouth.'],
     ['K+ and Ca²⁺', 'potassium and calcium'],
     ['↑ HR → ↓ BP', 'increased HR, then decreased BP'],
@@ -39,6 +43,8 @@ describe('expandNotation', () => {
     ['3.5-5.0 mEq/L', '3.5 to 5.0 milliequivalents per liter'],
     ['10%-20%', '10 percent to 20 percent'],
     ['$5–$10', '5 dollars to 10 dollars'],
+    ['1/4-1/2 inch', 'one quarter to one half inch'],
+    ['L4–L5', 'L4 to L5'],
     ['1990-95', '1990 to 95'],
     ['SP 800-53', 'SP 800 dash 53'],
     ['Table 3-5', 'Table 3 dash 5'],
@@ -54,6 +60,8 @@ describe('expandNotation', () => {
     ['5 − 3 = 2', '5 minus 3 equals 2'],
     ['I = E/R', 'I equals E over R'],
     ['~7 ± 2', 'approximately 7 plus or minus 2'],
+    ['x̄ and p̂', 'x bar and p hat'],
+    ['λ/2', 'lambda over 2'],
     ['β-blocker', 'beta-blocker'],
   ])('expands a comparison or sign: %j', (text, expected) => {
     expect(expandNotation(text)).toBe(expected);
@@ -99,6 +107,8 @@ describe('expandNotation', () => {
     ['10.0.0.0/16', '10 dot 0 dot 0 dot 0 slash 16'],
     ['a /24 subnet', 'a slash 24 subnet'],
     ['§ 61.23(a)(2)', 'section 61.23 A 2'],
+    ['fe80::/10', 'FE80 colon colon slash 10'],
+    ['ports 20/21', 'ports 20 and 21'],
     ['802.11g', '802.11 G'],
     ['800-555-0142', '8 0 0, 5 5 5, 0 1 4 2'],
   ])('expands an identifier: %j', (text, expected) => {
