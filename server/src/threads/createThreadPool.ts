@@ -12,10 +12,15 @@ export function createThreadPool<Input, Output>(
   moduleUrl: URL,
   options: PiscinaOptions = {},
 ): Piscina<Input, Output> {
-  return new Piscina<Input, Output>({
+  const pool = new Piscina<Input, Output>({
     filename: moduleUrl.href + MODULE_EXTENSION,
     minThreads: 0,
     idleTimeout: IDLE_TIMEOUT_MS,
     ...options,
   });
+  // A thread that fails between tasks is replaced on demand. Without a listener, its error would end the process.
+  pool.on('error', (error: Error) =>
+    process.emitWarning(`A thread of ${moduleUrl.href} ended with ${error.name}`),
+  );
+  return pool;
 }
