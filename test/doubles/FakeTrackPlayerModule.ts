@@ -20,7 +20,6 @@ export class FakeTrackPlayerModule {
   rate = 1;
   playWhenReady = false;
   state: `${State}` = 'none';
-  isWakeLockHeld = false;
   progressTimer: ReturnType<typeof setInterval> | undefined = undefined;
   /** What a URL does when it is loaded or played. */
   getUrlOutcome: (url: string) => 'plays' | 'fails' | 'stalls' = () => 'plays';
@@ -128,14 +127,6 @@ export class FakeTrackPlayerModule {
   async setRate(rate: number) {
     this.requireSetup();
     this.rate = rate;
-  }
-
-  async acquireWakeLock() {
-    this.isWakeLockHeld = true;
-  }
-
-  async abandonWakeLock() {
-    this.isWakeLockHeld = false;
   }
 
   private requireSetup() {

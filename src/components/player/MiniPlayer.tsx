@@ -34,7 +34,7 @@ function getSubtitle({ mode, failure }: QueueState, item: QueueItem): string {
 }
 
 export function MiniPlayer({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
-  const { playback, studySession } = useServices();
+  const { playback } = useServices();
   const queue = useQueue((state) => state);
   const item = getCurrentItem(queue);
 
@@ -42,7 +42,6 @@ export function MiniPlayer({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
     return null;
   }
 
-  const isSession = queue.mode === 'session';
   const title = getItemTitle(item);
   const subtitle = getSubtitle(queue, item);
 
@@ -52,7 +51,7 @@ export function MiniPlayer({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
         <View style={styles.row}>
           <Touchable
             aria-label={`Open player: ${title}, ${subtitle}`}
-            onPress={() => router.navigate(isSession ? '/session' : '/player')}
+            onPress={() => router.navigate(queue.mode === 'session' ? '/session' : '/player')}
             style={[styles.row, styles.link]}
           >
             <CourseArtwork courseId={item.course.id} width={44} color="text" />
@@ -68,11 +67,7 @@ export function MiniPlayer({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
           {isQueueActive(queue) ? (
             <SkipButton direction="backward" iconSize={26} />
           ) : (
-            <IconButton
-              icon="close"
-              label="Close player"
-              onPress={() => (isSession ? studySession.endSession() : playback.stop())}
-            />
+            <IconButton icon="close" label="Close player" onPress={() => playback.stop()} />
           )}
           <PlayPauseButton iconSize={34} />
         </View>

@@ -14,12 +14,11 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { getItemTitle, getUpcomingItems, type QueueItem } from '@/domain/playbackQueue';
+import { getUpcomingItems, type QueueItem } from '@/domain/playbackQueue';
 import { useQueue } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { spacing } from '@/theme/tokens';
-import { navigateBack } from '@/utils/navigation';
 
 import { SessionProgress } from './SessionProgress';
 
@@ -73,26 +72,18 @@ function SessionTransport({ nextItem }: { nextItem: QueueItem | undefined }): Re
 
 function SessionToolbar({ nextItem }: { nextItem: QueueItem | undefined }): ReactElement {
   const { studySession } = useServices();
-  const hasSummary = useQueue(({ finishedItemIds }) => finishedItemIds.length > 0);
-
-  function endSession(): void {
-    if (!hasSummary) {
-      navigateBack();
-    }
-    studySession.endSession();
-  }
 
   return (
     <Row gap="md" style={styles.toolbar}>
       <SpeedButton />
       <Text variant="caption" color="textSecondary" centered numberOfLines={2} style={styles.nextTitle}>
-        {nextItem && `Next: ${nextItem.question ? 'a question' : getItemTitle(nextItem)}`}
+        {nextItem && `Next: ${nextItem.question ? 'a question' : nextItem.lesson.title}`}
       </Text>
       <CaptionButton
         icon={<Icon name="stop-circle-outline" />}
         caption="End"
         aria-label="End session"
-        onPress={endSession}
+        onPress={() => studySession.endSession()}
       />
     </Row>
   );

@@ -19,7 +19,7 @@ export function SessionScreen(): ReactElement {
   if (item) {
     return <SessionPlayer item={item} />;
   }
-  if (summaryItems.length > 0) {
+  if (summaryItems) {
     return <SessionSummary items={summaryItems} />;
   }
   return (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -24,6 +24,9 @@ import { navigateBack } from '@/utils/navigation';
 const MAX_QUIZ_ROW_COUNT = 10;
 
 function describeItems(items: QueueItem[]): string {
+  if (items.length === 0) {
+    return 'You ended it early. Your place is saved.';
+  }
   const questionCount = items.filter(({ question }) => question).length;
   const lessonCount = items.length - questionCount;
   const counts = [
@@ -36,15 +39,12 @@ function describeItems(items: QueueItem[]): string {
 export function SessionSummary({ items }: { items: QueueItem[] }): ReactElement {
   const { studySession } = useServices();
 
-  function closeSummary(): void {
-    navigateBack();
-    studySession.dismissSummary();
-  }
+  useEffect(() => () => studySession.dismissSummary(), [studySession]);
 
   return (
     <Screen
-      header={<ScreenHeader leading="close" title="Study session" onLeadingPress={closeSummary} />}
-      footer={<Button label="Done" onPress={closeSummary} />}
+      header={<ScreenHeader leading="close" title="Study session" />}
+      footer={<Button label="Done" onPress={navigateBack} />}
     >
       <ThemeScope paletteIndex={GREEN_PALETTE_INDEX}>
         <Card color="primaryContainer" style={styles.hero}>

@@ -21,10 +21,7 @@ import { useStartSession } from './useStartSession';
 export function StudySessionCard(): ReactElement | null {
   const { data: courses = [] } = useCourses();
   const isInSession = useQueue(({ mode }) => mode === 'session');
-  const hasSummary = useStore(
-    useServices().studySession.store,
-    ({ summaryItems }) => summaryItems.length > 0,
-  );
+  const hasSummary = useStore(useServices().studySession.store, ({ summaryItems }) => summaryItems !== null);
 
   if (listReadyLessons(courses).length === 0) {
     return null;

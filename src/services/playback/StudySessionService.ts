@@ -24,8 +24,8 @@ interface StudySessionServiceOptions {
 
 /** Starts and ends hands-free study sessions, which play as one queue of the playback service. */
 export class StudySessionService implements UserService {
-  /** What the last session played to the end. Empty once its summary is dismissed. */
-  readonly store = createStore<{ summaryItems: QueueItem[] }>(() => ({ summaryItems: [] }));
+  /** What the last session played to the end. Null once its summary is dismissed. */
+  readonly store = createStore<{ summaryItems: QueueItem[] | null }>(() => ({ summaryItems: null }));
 
   constructor(private readonly options: StudySessionServiceOptions) {
     options.playback.player.store.subscribe(({ mode, status }) => {
@@ -34,10 +34,6 @@ export class StudySessionService implements UserService {
       }
     });
   }
-
-  start(): void {}
-
-  stop(): void {}
 
   clear(): void {
     this.dismissSummary();
@@ -75,7 +71,7 @@ export class StudySessionService implements UserService {
   }
 
   dismissSummary(): void {
-    this.store.setState({ summaryItems: [] });
+    this.store.setState({ summaryItems: null });
   }
 
   private getSource(): SessionSource {
