@@ -12,7 +12,7 @@ import { splitText } from './splitText.ts';
 import { TurnScheduler } from './TurnScheduler.ts';
 import type { SpeechSynthesizer, SpeechTurn, SynthesisOptions, SynthesizedAudio } from './types.ts';
 
-export interface HttpSpeechOptions extends EndpointOptions {
+interface HttpSpeechOptions extends EndpointOptions {
   model: string;
   voiceA: string;
   voiceB: string;

@@ -3,7 +3,7 @@ import type { SourceBlock } from '../../extraction/types.ts';
 import { splitText } from '../../speech/splitText.ts';
 import { sampleEvenly } from '../retrieval/sampleEvenly.ts';
 
-export interface PromptBlock {
+interface PromptBlock {
   index: number;
   /** Includes the level of a heading and the depth of a list item, such as "heading 2". */
   kind: string;

@@ -3,7 +3,7 @@ import type { Answer, LessonOutline } from '../types.ts';
 import type { PassageIndex } from './PassageIndex.ts';
 import { searchPassages } from './searchPassages.ts';
 
-export type Citation = Answer['citations'][number];
+type Citation = Answer['citations'][number];
 
 export function createCitation(block: SourceBlock, quote: string): Citation {
   return { blockIndex: block.index, pageNumber: block.pageNumber, quote };

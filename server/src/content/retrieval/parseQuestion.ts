@@ -2,7 +2,7 @@ import type { AnswerRequest, LessonOutline } from '../types.ts';
 import { NUMBER_IN_WORDS, parseNumber } from '../validation/parseNumber.ts';
 import { extractTerms, splitWords } from './extractTerms.ts';
 
-export interface ParsedQuestion {
+interface ParsedQuestion {
   /** True for "summarize this" and "what is lesson 2 about", which name nothing to search for. */
   isOverview: boolean;
   /** The 1-based lesson that the question is limited to. It can exceed the number of lessons. */

@@ -9,7 +9,7 @@ export interface Quantity {
   unit: string | null;
 }
 
-export interface QuantityMention extends Quantity {
+interface QuantityMention extends Quantity {
   /** "five", as opposed to "5". */
   isSpelledOut: boolean;
   /** True for the 3 of "3 to 5 days", whose unit comes with a later number. */

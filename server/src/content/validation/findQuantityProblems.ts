@@ -1,7 +1,7 @@
 import type { HeadingBlock, SourceBlock } from '../../extraction/types.ts';
 import { findUnsupportedQuantityIndex, listSupportedQuantities } from './quantitySupport.ts';
 
-export interface Statement {
+interface Statement {
   /** Names the statement in a problem, such as "turns[3]". */
   path: string;
   text: string;

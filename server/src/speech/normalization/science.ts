@@ -10,8 +10,8 @@ const ION_NAMES: Record<string, string> = {
 };
 // Each of these ions has one charge, so the name is enough. "K-12" has a hyphen, not a charge.
 const CHARGE = String.raw`(?:[2²]?[+⁺]{1,2}|[⁻−]|-(?!\w))`;
-// Without a charge, K is too ambiguous, and Mg after a number is a miswritten unit.
-const UNCHARGED_SYMBOL_END = String.raw`(?<!K|\d Mg)(?= |[,;:]|$)`;
+// Without a charge, K is too ambiguous, and the Mg of "5 Mg daily" is a miswritten unit.
+const UNCHARGED_SYMBOL_END = String.raw`(?<!K|\d Mg(?! \d))(?= |[,;:]|$)`;
 const ION = new RegExp(
   String.raw`\b(${createAlternation(Object.keys(ION_NAMES))})(?:${CHARGE}|${UNCHARGED_SYMBOL_END})`,
   'g',

@@ -27,7 +27,7 @@ describe('expandNotation', () => {
     ['5 mg PO q4-6h PRN', '5 milligrams by mouth every 4 to 6 hours as needed'],
     ['1 g b.i.d. with food', '1 gram twice a day with food'],
     ['TID x 7 days', 'three times a day for 7 days'],
-    ['Na 140, Hgb 12', 'sodium 140, hemoglobin 12'],
+    ['Na 140 Mg 2 Hgb 12', 'sodium 140 magnesium 2 hemoglobin 12'],
     ['2-3x/day', '2 to 3 times a day'],
     ['5 mg/d', '5 milligrams per day'],
     ['Keep NPO.', 'Keep nothing by mouth.'],
