@@ -55,5 +55,8 @@ function isWrong(
 ): boolean {
   if (TERM_TECHNIQUES.includes(technique) && mayBeVariant(alternative, correctOption, document.labelKeys))
     return false;
-  return !SUBSTITUTING_TECHNIQUES.includes(technique) || !mayBeTrue(alternative, prompt, document.sentences);
+  return (
+    !SUBSTITUTING_TECHNIQUES.includes(technique) ||
+    !mayBeTrue(alternative, prompt, document.findMentions(alternative))
+  );
 }

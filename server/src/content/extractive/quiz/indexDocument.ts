@@ -1,4 +1,4 @@
-import { countBy, uniq } from 'es-toolkit';
+import { countBy, memoize, uniq } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { isEverydayWord } from './lexicon/nounKinds.ts';
 import { listGlossaryEntries, type GlossaryEntry } from './text/glossary.ts';
@@ -8,7 +8,7 @@ import { findNamedSubject, type Subject } from './text/subjects.ts';
 import { listTermFamilies } from './text/termFamilies.ts';
 import { indexTerms, isVagueTerm, scoreProminence, type Term } from './text/terms.ts';
 
-export interface DocumentSubject extends Subject {
+interface DocumentSubject extends Subject {
   fact: Fact;
   prominence: number;
 }
@@ -17,6 +17,8 @@ export interface DocumentSubject extends Subject {
 export interface DocumentIndex {
   facts: Fact[];
   sentences: Sentence[];
+  /** Returns the sentences that mention a phrase. */
+  findMentions(phrase: string): Sentence[];
   glossary: GlossaryEntry[];
   /** The phrase keys of the headings and the defined terms. */
   labelKeys: Set<string>;
@@ -48,6 +50,7 @@ export function indexDocument(facts: Fact[]): DocumentIndex {
   return {
     facts,
     sentences,
+    findMentions: createMentionFinder(sentences),
     glossary,
     labelKeys,
     commonStems: findCommonStems(sentences),
@@ -59,6 +62,11 @@ export function indexDocument(facts: Fact[]): DocumentIndex {
     termsByFamily: groupTerms(distractorTerms, listTermFamilies),
     termsByHead: groupTerms(terms, ({ text, headLemma }) => (text.includes(' ') ? [headLemma] : [])),
   };
+}
+
+function createMentionFinder(sentences: Sentence[]): DocumentIndex['findMentions'] {
+  const findByKey = memoize((key: string) => sentences.filter(({ phraseKey }) => phraseKey.includes(key)));
+  return (phrase) => findByKey(createPhraseKey(phrase));
 }
 
 /** A phrase that occurs once, such as "brief report", is more often a description than a term. */

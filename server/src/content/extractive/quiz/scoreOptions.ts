@@ -24,11 +24,14 @@ export function scoreOptions(question: FactQuestion, document: DocumentIndex): n
 }
 
 /** A listener who knows nothing picks the option that the document opens with or keeps repeating. */
-function scoreDominance({ correctOption, distractors }: FactQuestion, { sentences }: DocumentIndex): number {
+function scoreDominance(
+  { correctOption, distractors }: FactQuestion,
+  { sentences, findMentions }: DocumentIndex,
+): number {
   if (sentences[0]?.phraseKey.startsWith(createPhraseKey(correctOption))) return OPENING_ANSWER_BONUS;
-  const [answerCount = 0, ...distractorCounts] = [correctOption, ...distractors]
-    .map(createPhraseKey)
-    .map((key) => sentences.filter(({ phraseKey }) => phraseKey.includes(key)).length);
+  const [answerCount = 0, ...distractorCounts] = [correctOption, ...distractors].map(
+    (option) => findMentions(option).length,
+  );
   const ratio = answerCount / Math.max(MIN_FAMILIAR_MENTION_COUNT, ...distractorCounts);
   return DOUBLED_MENTIONS_BONUS * Math.max(0, Math.log2(ratio));
 }

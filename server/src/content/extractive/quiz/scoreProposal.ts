@@ -8,15 +8,15 @@ const TECHNIQUE_SCORES: Record<Technique, number> = {
   keyedQuestion: 100,
   answeredQuestion: 90,
   definition: 90,
+  stepOrder: 88,
   quantity: 80,
   series: 80,
-  stepOrder: 88,
-  category: 78,
   minimalPair: 80,
-  tableCell: 72,
+  category: 78,
   opposedTerm: 76,
-  siblingTerm: 60,
+  tableCell: 72,
   subject: 64,
+  siblingTerm: 60,
   timing: 60,
   designation: 60,
   keyTerm: 46,
@@ -30,24 +30,29 @@ const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
   contrast: 2,
 };
 
+const HYPOTHETICAL_CASE =
+  /\b(?:for (?:example|instance)|suppose|imagine|example:|if you (?:have|had|run|store)|you might|such as ["“])/i;
+const STUDY_DETAIL = /\b(?:study|studies|trials?|survey|poll|respondents|rats|mice)\b/i;
+const CALCULATION = /[=±]/;
+const RUN_OF_FIGURES = /(?:\b\d[\d.,]*\b\D+){4}/;
+const AUTHOR_VOICE = /\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/;
+const HEDGE = /\b(?:may|might|could)\b(?! not)/;
+const CROSS_REFERENCE = /\b(?:following|preceding|here|earlier|can be found)\b(?!.*:)|§/;
+/** A sentence that is cut off, or that has run into a heading. */
+const BROKEN_SENTENCE = /\b(?:an?|the|and|or|to|of|that|with)["”]?[.?]$|\b\p{Lu}{5,} \p{Lu}{3,}/u;
+const SPELLED_OUT_ABBREVIATION = /\bstands for\b/;
+
 /** Wording which shows that a statement is not what an exam would ask. */
 const WORDING_BONUSES: [pattern: RegExp, bonus: number][] = [
-  [
-    /\b(?:for (?:example|instance)|suppose|imagine|example:|if you (?:have|had|run|store)|you might|such as ["“])/i,
-    -25,
-  ],
-  [/\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/, -10],
-  [/\b(?:study|studies|trials?|survey|poll|respondents|rats|mice)\b/i, -20],
-  [/\b(?:following|preceding|here|earlier|can be found)\b(?!.*:)|§/, -15],
-  // A sentence that extraction cut off, or that it joined to a heading.
-  [/\b(?:an?|the|and|or|to|of|that|with)["”]?[.?]$|\b\p{Lu}{5,} \p{Lu}{3,}/u, -40],
-  // The letters of an abbreviation show what it stands for.
-  [/\bstands for\b/, -100],
-  // A step of a worked example.
-  [/[=±]/, -20],
-  // A run of figures.
-  [/(?:\b\d[\d.,]*\b\D+){4}/, -12],
-  [/\b(?:may|might|could)\b(?! not)/, -5],
+  [SPELLED_OUT_ABBREVIATION, -100],
+  [BROKEN_SENTENCE, -40],
+  [HYPOTHETICAL_CASE, -25],
+  [STUDY_DETAIL, -20],
+  [CALCULATION, -20],
+  [CROSS_REFERENCE, -15],
+  [RUN_OF_FIGURES, -12],
+  [AUTHOR_VOICE, -10],
+  [HEDGE, -5],
 ];
 
 const ILLUSTRATIVE_HEADING = /\b(?:studies|example|practice|scenario|animal data)\b/i;

@@ -54,16 +54,14 @@ export function hasSimilarLength(distractor: string, correctOption: string): boo
   );
 }
 
-/** True when one of `sentences` says of `distractor` what the prompt says of the answer. */
-export function mayBeTrue(distractor: string, prompt: string, sentences: Sentence[]): boolean {
-  const distractorKey = createPhraseKey(distractor);
+/** True when one of the `mentions` of `distractor` says of it what the prompt says of the answer. */
+export function mayBeTrue(distractor: string, prompt: string, mentions: Sentence[]): boolean {
   const promptStems = listStems(prompt);
   const filledPhraseKeys = listFilledPhrases(distractor, prompt).map(createPhraseKey);
-  return sentences.some(
+  return mentions.some(
     ({ phraseKey, stems }) =>
-      phraseKey.includes(distractorKey) &&
-      (calculateCoverage(promptStems, stems) >= RESTATEMENT_COVERAGE ||
-        filledPhraseKeys.some((key) => phraseKey.includes(key))),
+      calculateCoverage(promptStems, stems) >= RESTATEMENT_COVERAGE ||
+      filledPhraseKeys.some((key) => phraseKey.includes(key)),
   );
 }
 

@@ -54,23 +54,21 @@ export function proposeBlank(sentence: Sentence, blank: Blank): Proposal {
   };
 }
 
-function nameConcept(text: string, blank: Blank): string {
-  if (TERM_TECHNIQUES.includes(blank.technique))
-    return capitalizeSentence(text.slice(blank.start, blank.end));
-  return nameAspect(
-    text,
-    blank.technique === 'quantity' ? findMeasure(text, blank) : findEnclosingPhrase(text, blank),
-  );
+export function hideSpan(text: string, { start, end }: Span): string {
+  const after = text.slice(end).replace(RESTATEMENT, '$1').replace(ATTACHED_UNIT, ' $&');
+  return text.slice(0, start) + BLANK + after;
 }
 
-export function hideSpan(text: string, { start, end }: Span): string {
-  return (
-    text.slice(0, start) + BLANK + text.slice(end).replace(RESTATEMENT, '$1').replace(ATTACHED_UNIT, ' $&')
-  );
+function nameConcept(text: string, blank: Blank): string {
+  const { technique, start, end } = blank;
+  if (TERM_TECHNIQUES.includes(technique)) return capitalizeSentence(text.slice(start, end));
+  const aspect = technique === 'quantity' ? findMeasure(text, blank) : findEnclosingPhrase(text, blank);
+  return nameAspect(text, aspect);
 }
 
 function hideRepeats(prompt: string, amount: string): string {
-  return prompt.replace(new RegExp(String.raw`(?<=\s)${escapeRegExp(amount)}(?=\s|[.,;](?!\d))`, 'g'), BLANK);
+  const wholeAmount = new RegExp(String.raw`(?<=\s)${escapeRegExp(amount)}(?=\s|[.,;](?!\d))`, 'g');
+  return prompt.replace(wholeAmount, BLANK);
 }
 
 function addPrecedingText({ precedingText }: Sentence, text: string): string {

@@ -11,7 +11,7 @@ import { calculateCoverage, listStems, removeArticle } from '../text/stems.ts';
 import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
 
 const NEEDS_OPTIONS =
-  /\bthe following\b|\bof these\b|\bstatements?\b|\bis true\b|\bNOT\b|\bEXCEPT\b|\b[Ff]igure\b/;
+  /\bthe following\b|\bof these\b|\b[Ww]h(?:ich|at) statements?\b|\bis true\b|\bNOT\b|\bEXCEPT\b|\b[Ff]igure\b/;
 const REFERS_TO_OPTIONS =
   /\b(?:[Aa]ll|[Nn]one|[Bb]oth|[Aa]ny|[Ee]ither)(?: of)? (?:these|the above)\b|\b[A-D] and [A-D]\b/;
 const MAX_TERM_WORD_COUNT = 3;
@@ -20,7 +20,7 @@ const FUNCTION_WORD_TAGS = createWordSet('ADP SCONJ PART PRON ADV');
 const SAME_QUESTION_COVERAGE = 0.85;
 const PROMPT_COVERAGE_WEIGHT = 10;
 const OTHER_FORM_SIMILARITY = -8;
-const BORROWED_ANSWERS_BONUS = -45;
+const BORROWED_ANSWERS_BONUS = -50;
 const RELATEDNESS_WEIGHT = 4;
 /** The longer an answer to another question, the easier it is to see that it is off the subject. */
 const ANSWER_WORD_BONUS = -3;

@@ -12,7 +12,7 @@ const PREPOSITION_LINK = /^ (?:of|for|in|on|to) (?:an? |the )?$/;
 const SUBJECT_OR_COMPLEMENT_BEFORE = /(?:^|\b(?:of|for|after|in|on) )(?:an? |the )?$/i;
 /** The words between a measure and its value: "pulse is below 60", "dose of 5". */
 const MEASURE_LINK =
-  /^(?! at )(?:[ :,<>≤≥~]|\([^)]*\)|\b(?:is|are|was|be|must|should|of|at|least|about|below|above|under|between|less|more|greater|than|falls|exceeds?|up|to|not|no)\b)*$/;
+  /^(?! at | up )(?:[ :,<>≤≥~]|\([^)]*\)|\b(?:is|are|was|be|must|should|of|at|least|about|below|above|under|between|less|more|greater|than|falls|exceeds?|up|to|not|no)\b)*$/;
 
 /** Names `text` by its longest noun phrase: "Starting dose of heparin". */
 export function nameLongestPhrase(text: string): string {

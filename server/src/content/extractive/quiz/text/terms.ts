@@ -6,12 +6,10 @@ import { isIntroducedByName } from './positions.ts';
 import type { Sentence } from './sentences.ts';
 import { createPhraseKey } from './stems.ts';
 
-export type LetterCase = 'acronym' | 'name' | 'lowerCase';
+type LetterCase = 'acronym' | 'name' | 'lowerCase';
 
 /** A noun phrase, with what the whole document shows of it. */
 export interface Term {
-  /** The same for "T cell" and "T cells". */
-  key: string;
   /** As written in the middle of a sentence. */
   text: string;
   headLemma: string;
@@ -54,7 +52,7 @@ export function isVagueTerm(term: Term): boolean {
   return !isTerm(term.text) || (isVagueNoun(term.headLemma) && !isSetPhrase);
 }
 
-/** Returns the noun phrases of `sentences` by key. */
+/** Returns the noun phrases of `sentences` by phrase key, so that "T cell" and "T cells" are one term. */
 export function indexTerms(sentences: Sentence[], labelKeys: Set<string>): Map<string, Term> {
   const mentionsByKey = new Map<string, [Mention, ...Mention[]]>();
   for (const { text: sentence } of sentences) {
@@ -72,15 +70,11 @@ function createTerm(key: string, mentions: [Mention, ...Mention[]], labelKeys: S
     innerMentions.find((mention) => !INITIAL_CAPITAL.test(mention.phrase.text)) ??
     innerMentions[0] ??
     mentions[0];
-  const hasPositionalCapital = phrase.start === 0 && SENTENCE_CASE.test(phrase.text);
-  const text = hasPositionalCapital
-    ? phrase.text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase())
-    : phrase.text;
+  const text = removePositionalCapital(phrase);
   const articleCount = mentions.filter((mention) =>
     followsArticle(mention.sentence, mention.phrase.start),
   ).length;
   return {
-    key,
     text,
     headLemma: phrase.head.lemma.toLowerCase(),
     letterCase: classifyLetterCase(text),
@@ -90,6 +84,11 @@ function createTerm(key: string, mentions: [Mention, ...Mention[]], labelKeys: S
       labelKeys.has(key) || mentions.some((mention) => isIntroducedByName(mention.sentence, mention.phrase)),
     mentionCount: mentions.length,
   };
+}
+
+function removePositionalCapital({ text, start }: NounPhrase): string {
+  if (start > 0 || !SENTENCE_CASE.test(text)) return text;
+  return text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase());
 }
 
 export function classifyLetterCase(text: string): LetterCase {
