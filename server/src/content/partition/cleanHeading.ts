@@ -1,5 +1,6 @@
 import { stripNumbering } from '../../extraction/prose/markers.ts';
 import { isUppercase } from '../../extraction/prose/sentences.ts';
+import { removeParentheticals } from '../extractive/language/words.ts';
 
 const LETTERED_NUMERAL = /^[IVX]{1,4}\.[a-z]\. /;
 const TRAILING_REFERENCE =
@@ -16,7 +17,7 @@ export function cleanHeading(text: string, isAcronym: (word: string) => boolean)
   const title = stripNumbering(text.trim().replace(LETTERED_NUMERAL, ''))
     .replace(TRAILING_REFERENCE, '')
     .replace(EDGE_DECORATION, '');
-  if (!isUppercase(title)) return lowerCapitals(title, () => true);
+  if (!isUppercase(removeParentheticals(title))) return lowerCapitals(title, () => true);
   return lowerCapitals(
     title.replace(MINOR_WORD, (word) => word.toLowerCase()),
     isAcronym,

@@ -1,4 +1,4 @@
-import { groupBy, orderBy, sumBy } from 'es-toolkit';
+import { groupBy, orderBy, sumBy, uniq } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
 import { splitSentences } from '../extractive/language/splitSentences.ts';
 import {
@@ -7,10 +7,11 @@ import {
   tagTokens,
   type Token,
 } from '../extractive/language/tagTokens.ts';
-import { NOUN_TAGS, VAGUE_WORDS } from '../extractive/language/vocabulary.ts';
-import { countWords } from '../extractive/language/words.ts';
+import { isPluralNoun, NOUN_TAGS, VAGUE_WORDS } from '../extractive/language/vocabulary.ts';
+import { countWords, removeParentheticals } from '../extractive/language/words.ts';
 
 const MAX_PHRASE_COUNT = 12;
+const GLOSSARY_LABEL_SHARE = 0.5;
 const MAX_PHRASE_WORD_COUNT = 4;
 const MIN_PHRASE_LENGTH = 3;
 const MAX_SENTENCE_LENGTH = 900;
@@ -26,8 +27,11 @@ interface NounPhrase {
   isSentenceStart: boolean;
 }
 
-/** Returns the noun phrases that `blocks` repeat most, best first. No two of them share a word. */
+/** Returns the first terms of a glossary, or else the most repeated noun phrases, no two with a word in common. */
 export function findKeyPhrases(blocks: SourceBlock[]): string[] {
+  const labels = uniq(blocks.flatMap((block) => ('label' in block && block.label ? [block.label] : [])));
+  if (labels.length > blocks.length * GLOSSARY_LABEL_SHARE)
+    return labels.slice(0, MAX_PHRASE_COUNT).map(removeParentheticals);
   const occurrences = blocks
     .flatMap((block) => splitSentences(block.text))
     .filter((sentence) => sentence.length <= MAX_SENTENCE_LENGTH)
@@ -51,8 +55,10 @@ function scoreOccurrence({ text }: NounPhrase): number {
 function findNounPhrases(sentence: string): NounPhrase[] {
   const runs: Token[][] = [[]];
   for (const token of tagTokens(sentence)) {
-    if (isPhraseToken(token, sentence)) runs.at(-1)?.push(token);
-    else runs.push([]);
+    const isInPhrase = isPhraseToken(token, sentence);
+    if (isInPhrase) runs.at(-1)?.push(token);
+    // Only the last word of a noun phrase is plural. What follows one is often a mistagged verb.
+    if (!isInPhrase || isPluralNoun(token.text)) runs.push([]);
   }
   return runs.flatMap((run) => {
     const [first, last] = [run[0], run.at(-1)];

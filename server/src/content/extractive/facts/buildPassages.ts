@@ -8,7 +8,7 @@ import type {
 import { findSections } from '../../partition/findSections.ts';
 import type { BlockRange, Section } from '../../partition/types.ts';
 
-/** A paragraph or list item with the list items that it introduces. */
+/** A paragraph or list item with the list items or short lines that depend on it. */
 export interface TextNode {
   block: ParagraphBlock | ListItemBlock;
   children: TextNode[];
@@ -23,6 +23,9 @@ type PassageContent =
 /** The smallest run of blocks whose facts can be extracted without reading its neighbors. */
 export type Passage = PassageContent & BlockRange & { headingPath: string[]; opensSection: boolean };
 
+const DEPENDENT_OPENING = /^(?:It|Its|They|Their|This|These|He|She|However|But|For example)\b/;
+/** Notes often have one sentence to a line. In longer paragraphs a pronoun's antecedent is too uncertain. */
+const MAX_LINE_LENGTH = 250;
 const LIST_INTRODUCTION = /(?:[^.!?"”)]|\.{3})$|\b(?:the following|as follows)\b[^.]{0,120}\.$/i;
 
 export function buildPassages(blocks: SourceBlock[]): Passage[] {
@@ -35,8 +38,8 @@ export function buildPassages(blocks: SourceBlock[]): Passage[] {
       const section = sectionByHeading.get(block.index);
       openSections = openSections.filter(({ lastBlockIndex }) => lastBlockIndex >= block.index);
       if (section) openSections.push(section);
-    } else if (block.kind === 'listItem' && previous && acceptsListItem(previous, block)) {
-      appendListItem(previous.children, block);
+    } else if (isTextBlock(block) && previous && continuesPassage(previous, block)) {
+      appendNode(previous.children, block);
       previous.lastBlockIndex = block.index;
     } else {
       const headingPath = openSections.map(({ title }) => title);
@@ -56,17 +59,29 @@ function createContent(
   return block.kind === 'tableRow' ? { kind: 'tableRow', block } : { kind: 'question', block };
 }
 
-function acceptsListItem(
-  passage: Passage,
-  item: ListItemBlock,
-): passage is Passage & { children: TextNode[] } {
-  if (passage.lastBlockIndex !== item.index - 1) return false;
-  if (passage.kind !== 'paragraph') return passage.kind === 'list';
-  return passage.children.length > 0 || LIST_INTRODUCTION.test(passage.block.text);
+function isTextBlock(block: SourceBlock): block is TextNode['block'] {
+  return block.kind === 'paragraph' || block.kind === 'listItem';
 }
 
-function appendListItem(siblings: TextNode[], item: ListItemBlock): void {
+function continuesPassage(
+  passage: Passage,
+  block: TextNode['block'],
+): passage is Passage & { children: TextNode[] } {
+  if (passage.lastBlockIndex !== block.index - 1) return false;
+  if (passage.kind !== 'paragraph') return passage.kind === 'list' && block.kind === 'listItem';
+  const lastBlock = passage.children.at(-1)?.block ?? passage.block;
+  if (block.kind === 'listItem')
+    return lastBlock.kind === 'listItem' || LIST_INTRODUCTION.test(lastBlock.text);
+  const areShortLines = [passage.block, block].every(({ text }) => text.length <= MAX_LINE_LENGTH);
+  return lastBlock.kind === 'paragraph' && areShortLines && DEPENDENT_OPENING.test(block.text);
+}
+
+function appendNode(siblings: TextNode[], block: TextNode['block']): void {
   const last = siblings.at(-1);
-  if (last?.block.kind === 'listItem' && last.block.depth < item.depth) appendListItem(last.children, item);
-  else siblings.push({ block: item, children: [] });
+  if (last && isParent(last.block, block)) appendNode(last.children, block);
+  else siblings.push({ block, children: [] });
+}
+
+function isParent(candidate: TextNode['block'], block: TextNode['block']): boolean {
+  return block.kind === 'listItem' && (candidate.kind === 'paragraph' || candidate.depth < block.depth);
 }

@@ -1,8 +1,8 @@
 import { hasSentenceEnd, startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import { parseClause } from '../language/parseClause.ts';
-import { isFragment, isSentence } from '../language/phraseShape.ts';
+import { isFragment, isPredicate, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
-import { countWords, trimPunctuation } from '../language/words.ts';
+import { countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
 import { isSpeakable } from './findRejectionReason.ts';
@@ -24,7 +24,7 @@ export function announcesList(sentence: string): boolean {
 export function isSubheading(text: string): boolean {
   const phrase = trimPunctuation(text);
   return (
-    countWords(phrase) <= MAX_SUBHEADING_WORD_COUNT &&
+    countWords(removeParentheticals(phrase)) <= MAX_SUBHEADING_WORD_COUNT &&
     isSpeakable(phrase) &&
     !announcesList(phrase) &&
     !CONDITION_OPENING.test(phrase) &&
@@ -44,9 +44,11 @@ export function isDependent({ block }: TextNode): boolean {
 /** True for a list item that needs neither its heading nor the item before it. */
 export function isSelfContained(node: TextNode): boolean {
   if (hasLabel(node)) return true;
-  if (isDependent(node)) return false;
-  if (node.children.length > 0) return true;
-  const [sentence = ''] = splitSentences(splitLabel(node.block).body);
+  const { body } = splitLabel(node.block);
+  const [sentence = ''] = splitSentences(body);
+  if (node.children.length > 1 && node.children.every(hasLabel)) return true;
+  if (isDependent(node) || isPredicate(sentence)) return false;
+  if (node.children.length > 0) return isSubheading(body) || announcesList(body) || !isFragment(sentence);
   const isLong = countWords(sentence) >= MIN_INSTRUCTION_WORD_COUNT;
   if (hasSentenceEnd(sentence))
     return isSentence(sentence) || (isLong && !startsInLowercase(sentence) && !isFragment(sentence));

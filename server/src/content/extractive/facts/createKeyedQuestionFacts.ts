@@ -15,12 +15,14 @@ const BARE_WHICH = /^Which(?= (?:is|are) (?!.* or ))/;
 const PLURAL_BEFORE_SINGULAR_VERB =
   /(?<=\b[Ww]hich (?:[\w-]+ ){0,3})\w+[^su]s(?= (?:of [\w ]{1,30}? )?(?:is|has|does|(?:best )?(?:describe|use|require|offer|provide|applie|cause)s)\b)/;
 
+type KeyedQuestion = Pick<QuestionBlock, 'prompt' | 'answer' | 'distractors'>;
+
 /** Leaves out a question that cannot be understood without its options or a figure. */
-export function createKeyedQuestionFacts(block: QuestionBlock, scope: FactScope): KeyedQuestionFact[] {
-  const { answer, distractors } = block;
-  const needsOptions = NEGATED_PROMPT.test(block.prompt) || OPTION_REFERENCE.test(answer);
-  if (needsOptions || !isSpeakable(block.prompt.replaceAll('?', '.')) || !isSpeakable(answer)) return [];
-  const prompt = removeOptionsReference(block.prompt);
+export function createKeyedQuestionFacts(question: KeyedQuestion, scope: FactScope): KeyedQuestionFact[] {
+  const { answer, distractors } = question;
+  const needsOptions = NEGATED_PROMPT.test(question.prompt) || OPTION_REFERENCE.test(answer);
+  if (needsOptions || !isSpeakable(question.prompt.replaceAll('?', '.')) || !isSpeakable(answer)) return [];
+  const prompt = removeOptionsReference(question.prompt);
   const text = prompt.endsWith('?')
     ? `${prompt} ${formatAnswer(answer)}`
     : formatSentence(`${trimPunctuation(prompt)}: ${decapitalizeSentence(answer)}`);

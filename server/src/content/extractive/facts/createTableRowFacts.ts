@@ -10,6 +10,8 @@ type Cell = TableRowFact['cells'][number];
 
 const ATTRIBUTE_HEADER =
   /\b(?:onset|peak|duration|dose|dosage|range|level|antidote|agent|route|rate|size|limit|value|cost|price|capacity|frequency|speed|unit|symbol|suffix|class|type|example|sign|symptom|effect|port|time|test|target|availability|durability|fee|population|definition|meaning|use|case|indication|contraindication|input|output|role|feature|advantage|disadvantage|benefit|cause|treatment)s?$/i;
+/** Such a first column names attributes, and the other columns name the things compared. */
+const COMPARISON_HEADER = /^(?:features?|characteristics?|attributes?|criteri(?:a|on)|aspects?)?$/i;
 const CONTENT = /[\p{L}\p{N}]/u;
 const NUMERIC_VALUE = /^[<>≤≥~$−+-]?\s?\d/;
 
@@ -27,7 +29,12 @@ export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): Tabl
     ? `${rowCell.header} ${rowCell.value}`.trim()
     : rowCell.value;
   return [
-    { ...scope, kind: 'tableRow', text: describeRow(subject, valueCells), cells: [rowCell, ...valueCells] },
+    {
+      ...scope,
+      kind: 'tableRow',
+      text: describeRow(subject, valueCells, COMPARISON_HEADER.test(rowCell.header)),
+      cells: [rowCell, ...valueCells],
+    },
   ];
 }
 
@@ -43,7 +50,7 @@ function isSpeakableCell({ header, value }: Cell): boolean {
   return CONTENT.test(value) && isSpeakable(header) && isSpeakable(value);
 }
 
-function describeRow(subject: string, cells: Cell[]): string {
+function describeRow(subject: string, cells: Cell[], isComparison: boolean): string {
   if (areAttributeCells(cells)) {
     return `For ${decapitalizeSentence(subject)}, ${formatSeries(cells.map(describeAttribute))}.`;
   }
@@ -51,12 +58,17 @@ function describeRow(subject: string, cells: Cell[]): string {
     const values = cells.map(({ header, value }) => `${value} for ${header}`);
     return formatSentence(`${subject}: ${formatSeries(values)}`);
   }
+  if (cells.length > 1 && isComparison) {
+    const values = cells.map(
+      ({ header, value }) => `for ${decapitalizeSentence(header)}, ${decapitalizeSentence(value)}`,
+    );
+    return formatSentence(`${subject}: ${values.join('; ')}`);
+  }
   const entries = cells.map(
     ({ header, value }) => `${decapitalizeSentence(header)}: ${decapitalizeSentence(value)}`,
   );
-  return isSentence(subject)
-    ? `${formatSentence(subject)} ${formatSentence(entries.join('; '))}`
-    : `For ${decapitalizeSentence(subject)}, ${entries.join('; ')}.`;
+  if (isSentence(subject)) return [subject, ...entries].map(formatSentence).join(' ');
+  return `For ${decapitalizeSentence(subject)}, ${entries.join('; ')}.`;
 }
 
 function describeAttribute({ header, value }: Cell): string {

@@ -1,13 +1,16 @@
-import type { SourceBlock } from '../../../extraction/types.ts';
+import type { SourceBlock, TableRowBlock } from '../../../extraction/types.ts';
 import type { BlockRange } from '../../partition/types.ts';
 import { buildPassages, type Passage } from './buildPassages.ts';
 import { createKeyedQuestionFacts } from './createKeyedQuestionFacts.ts';
 import { createTableRowFacts } from './createTableRowFacts.ts';
+import { extractProseFacts } from './extractProseFacts.ts';
 import { extractNodeFacts, extractSiblingFacts } from './extractTreeFacts.ts';
+import { removeReferences } from './removeReferences.ts';
 import { supplyHeadingAsSubject } from './supplyHeadingAsSubject.ts';
-import type { Fact } from './types.ts';
+import type { Fact, FactScope } from './types.ts';
 
 const WHOLE_DOCUMENT: BlockRange = { firstBlockIndex: 0, lastBlockIndex: Infinity };
+const DEFINITION_HEADER = /^(?:definition|meaning|description)$/i;
 
 /** Returns the facts of every passage that overlaps `range`, in document order. `blocks` is the whole document. */
 export function extractFacts(blocks: SourceBlock[], range: BlockRange = WHOLE_DOCUMENT): Fact[] {
@@ -29,8 +32,16 @@ function extractPassageFacts(passage: Passage): Fact[] {
     case 'list':
       return extractSiblingFacts(passage.children, scope);
     case 'tableRow':
-      return createTableRowFacts(passage.block.cells, blockScope);
+      return extractTableRowFacts(passage.block, blockScope);
     case 'question':
       return createKeyedQuestionFacts(passage.block, blockScope);
   }
+}
+
+function extractTableRowFacts({ cells }: TableRowBlock, scope: FactScope): Fact[] {
+  const [termCell, definitionCell] = cells;
+  if (cells.length !== 2 || !termCell || !definitionCell || !DEFINITION_HEADER.test(definitionCell.header)) {
+    return createTableRowFacts(cells, scope);
+  }
+  return extractProseFacts({ label: termCell.value, body: removeReferences(definitionCell.value) }, scope);
 }

@@ -1,3 +1,5 @@
+import { takeWhile } from 'es-toolkit';
+import { startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import { isAspectTitle, isGenericTitle } from '../../partition/titleText.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { parseClause } from '../language/parseClause.ts';
@@ -5,41 +7,33 @@ import { isFragment, isNounPhrase, isSentence } from '../language/phraseShape.ts
 import { splitSentences } from '../language/splitSentences.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
+import { createKeyedQuestionFacts } from './createKeyedQuestionFacts.ts';
 import { createStatementFact } from './createStatementFact.ts';
 import { createTableRowFacts } from './createTableRowFacts.ts';
+import { dependsOnContext } from './dependsOnContext.ts';
 import { groupSentences } from './groupSentences.ts';
 import { joinLabel } from './joinLabel.ts';
 import type { LabeledText } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
 const MIN_STATEMENT_WORD_COUNT = 3;
+const FALSEHOOD_LABEL = /^(?:myth|misconception|false|wrong|incorrect)(?: #?\d+)?$/i;
+const OPEN_QUESTION = /^(?:what|why|how|when|where|who) (?:\S+ )+\S+\?$/i;
 const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
 const EQUATION = /\S = \S/;
 
 export function extractProseFacts({ label, body }: LabeledText, scope: FactScope): Fact[] {
   const sentences = splitSentences(body);
-  const [firstSentence = '', ...laterSentences] = sentences;
-  if (label === '' || isRunInHeading(label, sentences)) {
-    return createStatementFacts(groupSentences(sentences), extendScope(scope, label));
-  }
+  if (FALSEHOOD_LABEL.test(label)) return [];
+  if (label === '') return extractAnsweredQuestion(sentences, scope) ?? extractStatements(sentences, scope);
+  if (isRunInHeading(label, sentences)) return extractStatements(sentences, extendScope(scope, label));
   const heading = scope.headingPath.at(-1);
-  if (isAspectTitle(label) && heading && isNounPhrase(heading) && laterSentences.length === 0) {
+  if (isAspectTitle(label) && heading && isNounPhrase(heading) && sentences.length === 1) {
     // "Antidote: naloxone" under "Morphine" is a table row in all but layout.
-    const cells = [
-      { header: '', value: removeParentheticals(heading) },
-      { header: label, value: body },
-    ];
-    return createTableRowFacts(cells, scope);
+    const rowCell = { header: '', value: removeParentheticals(heading) };
+    return createTableRowFacts([rowCell, { header: label, value: body }], scope);
   }
-  return groupSentences([joinLabel(label, firstSentence), ...laterSentences]).flatMap(
-    (text, index): Fact[] => {
-      const isDefinition = index === 0 && text.startsWith(capitalizeSentence(label)) && !isAspectTitle(label);
-      if (!isDefinition) return createStatementFacts([text], extendScope(scope, label));
-      return [
-        { ...scope, kind: 'definition', text, term: label, definition: trimPunctuation(firstSentence) },
-      ];
-    },
-  );
+  return extractLabeledFacts(label, sentences, scope);
 }
 
 export function extendScope(scope: FactScope, heading: string): FactScope {
@@ -47,16 +41,46 @@ export function extendScope(scope: FactScope, heading: string): FactScope {
   return { ...scope, headingPath: [...scope.headingPath, heading] };
 }
 
-/** A run-in heading only names the subject of whole sentences, which make sense without it. */
-function isRunInHeading(label: string, [firstSentence, ...laterSentences]: string[]): boolean {
-  if (firstSentence === undefined || isGenericTitle(label)) return true;
-  if (PRONOUN_OPENING.test(firstSentence) || !isSentence(firstSentence)) return false;
-  if (mentionsTopic(parseClause(firstSentence)?.subject ?? '', label)) return true;
-  return firstSentence.endsWith('.') && (laterSentences.length > 0 || mentionsTopic(firstSentence, label));
+/** Reads a paragraph such as "What is escrow? Money that a third party holds." */
+function extractAnsweredQuestion(
+  [prompt = '', reply, ...rest]: string[],
+  scope: FactScope,
+): Fact[] | undefined {
+  if (!reply || reply.endsWith('?') || !OPEN_QUESTION.test(prompt) || dependsOnContext(prompt))
+    return undefined;
+  const details = takeWhile(rest, dependsOnContext);
+  const answer = [reply, ...details].join(' ');
+  return [
+    ...createKeyedQuestionFacts({ prompt, answer, distractors: [] }, scope),
+    ...extractStatements(rest.slice(details.length), scope),
+  ];
 }
 
-function createStatementFacts(statements: string[], scope: FactScope): Fact[] {
-  return statements.filter(isCompleteStatement).map((text) => createStatementFact(text, scope));
+function extractLabeledFacts(label: string, [phrase = '', ...rest]: string[], scope: FactScope): Fact[] {
+  return groupSentences([joinLabel(label, phrase), ...rest]).flatMap((text, index): Fact[] => {
+    const hasLabel = index === 0 && text.startsWith(capitalizeSentence(label));
+    if (hasLabel && !isAspectTitle(label)) {
+      return [{ ...scope, kind: 'definition', text, term: label, definition: trimPunctuation(phrase) }];
+    }
+    return hasLabel || isCompleteStatement(text)
+      ? [createStatementFact(text, extendScope(scope, label))]
+      : [];
+  });
+}
+
+function extractStatements(sentences: string[], scope: FactScope): Fact[] {
+  return groupSentences(sentences)
+    .filter(isCompleteStatement)
+    .map((text) => createStatementFact(text, scope));
+}
+
+/** A run-in heading only names the subject of whole sentences, which make sense without it. */
+function isRunInHeading(label: string, [sentence, ...rest]: string[]): boolean {
+  if (sentence === undefined || isGenericTitle(label)) return true;
+  if (PRONOUN_OPENING.test(sentence) || !isSentence(sentence)) return false;
+  if (mentionsTopic(parseClause(sentence)?.subject ?? '', label)) return true;
+  const isPunctuated = sentence.endsWith('.') && !startsInLowercase(sentence);
+  return isPunctuated && (rest.length > 0 || mentionsTopic(sentence, label));
 }
 
 function isCompleteStatement(text: string): boolean {

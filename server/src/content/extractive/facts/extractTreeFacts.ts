@@ -22,7 +22,10 @@ import type { Fact, FactScope } from './types.ts';
 const DEFAULT_LEAD_IN = 'From the notes';
 /** The items under such a lead-in are true only together with it. */
 const BINDING_LEAD_IN =
-  /\b(?:if|when|unless|must|shall|should|may|not|never|avoid|except|requires?|required|to|by|that|myths?|mistakes|errors|unsafe)\b/i;
+  /\b(?:if|when|unless|must|shall|should|may|not|except|requires?|required|to|by|that|errors|unsafe)\b/i;
+/** Without such a heading, its items would be heard as true statements or as advice. */
+const NEGATING_HEADING =
+  /\b(?:myths?|misconceptions?|mistakes|pitfalls|don['’]ts|do not|not to|never|avoid|prohibited)\b/i;
 const PRONOUN_OPENING = /^(?:it|they)\b/i;
 /** In a lead-in, "these steps" points forward to the list. */
 const FORWARD_REFERENCE = /\b(?:these|this)(?=(?: [\w-]+){1,3}$)/;
@@ -61,6 +64,8 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
  * the parent item's fact, or else take the nearest heading as their subject.
  */
 export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentFacts: Fact[] = []): Fact[] {
+  const heading = scope.headingPath.at(-1) ?? DEFAULT_LEAD_IN;
+  if (NEGATING_HEADING.test(heading)) return [...parentFacts, ...createListFacts(heading, nodes, scope)];
   const factGroups = [parentFacts];
   for (const [index, run] of splitIntoRuns(nodes).entries()) {
     const previousFacts = factGroups.at(-1) ?? [];
@@ -76,7 +81,7 @@ export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentF
       const phrases = run.filter(
         (node) => !isDependent(node) || (index === 0 && PRONOUN_OPENING.test(node.block.text)),
       );
-      factGroups.push(createListFacts(scope.headingPath.at(-1) ?? DEFAULT_LEAD_IN, phrases, scope));
+      factGroups.push(createListFacts(heading, phrases, scope));
     }
   }
   return factGroups.flat();
@@ -93,7 +98,8 @@ function extractIntroducedFacts(leadIn: string, nodes: TextNode[], scope: FactSc
   const splitNodes = nodes.map(splitOffRemarks);
   const items = splitNodes.map(({ item }) => item);
   const listFacts = createListFacts(leadIn, items, scope);
-  if (listFacts.length > 1 && !BINDING_LEAD_IN.test(leadIn) && nodes.every(isSelfContained)) {
+  const isBinding = BINDING_LEAD_IN.test(leadIn) || NEGATING_HEADING.test(leadIn);
+  if (listFacts.length > 1 && !isBinding && nodes.every(isSelfContained)) {
     return extractEach(nodes, scope);
   }
   const longSublists = items.filter((node) => node.children.length > 0 && !readListItem(node));

@@ -1,8 +1,12 @@
+import { isTitleCase } from '../../../extraction/prose/sentences.ts';
+import { isFragment } from '../language/phraseShape.ts';
 import { countWords, formatSentence } from '../language/words.ts';
 import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
 import { isMostlyWords, isSpeakable, isTruncated } from './findRejectionReason.ts';
 
 const ENCLOSING_PARENTHESES = /^\(([^()]+\.)\)$/;
+
+const MAX_AFTERTHOUGHT_WORD_COUNT = 8;
 
 export const MAX_STATEMENT_WORD_COUNT = 110;
 
@@ -15,16 +19,23 @@ export function groupSentences(sentences: string[]): string[] {
   let openGroup: string[] | undefined;
   for (const sentence of sentences.map((text) => text.replace(ENCLOSING_PARENTHESES, '$1'))) {
     const bareSentence = removeAdditiveConnective(sentence);
-    if (!isSpeakable(sentence) || !isMostlyWords(sentence) || isTruncated(sentence)) {
+    if (!isSpeakable(bareSentence) || !isMostlyWords(sentence) || isTruncated(sentence)) {
       openGroup = undefined;
-    } else if (!dependsOnContext(bareSentence)) {
+    } else if (!dependsOnContext(bareSentence) && !(openGroup && isAfterthought(bareSentence))) {
       openGroup = [bareSentence];
       groups.push(openGroup);
     } else if (openGroup && countWords([...openGroup, sentence].join(' ')) <= MAX_STATEMENT_WORD_COUNT) {
-      openGroup.push(sentence);
+      openGroup.push(bareSentence);
     } else {
       openGroup = undefined;
     }
   }
   return groups.map((group) => group.map(formatSentence).join(' '));
+}
+
+/** Notes follow a sentence with phrases that share its subject: "Requires consent." "Illegal in some states." */
+function isAfterthought(sentence: string): boolean {
+  return (
+    countWords(sentence) <= MAX_AFTERTHOUGHT_WORD_COUNT && !isTitleCase(sentence) && isFragment(sentence)
+  );
 }

@@ -3,7 +3,7 @@ const POINTER_PARENTHETICAL =
 const LOCATION_PARENTHETICAL =
   / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|above|below|(?:part \d+, )?§{1,2} ?[\d.]+(?:\(\w+\))*)\)/gi;
 const TRAILING_POINTER = /(?:[;,]| [–—-]{1,2}) (?:see|refer to) [^;]{1,80}$/i;
-const NOTE_PREFIX = /^(?:note|nb|tip|hint|important|reminder)\s?[:–—-]\s*|^(?:please )?note that\s+/i;
+const NOTE_PREFIX = /^(?:note|nb|tip|hint|important|reminder)\s?[:–—-]\s*/i;
 const LEADING_ENUMERATOR =
   /^(?:(?:(?:\d{1,2}|[A-Z])(?:\.\d{1,2})+\.?|[A-Z]{4,} [A-Z]-\d{1,2})(?= \p{Lu})|\(?(?:\d{1,2}|[a-z])[.)])\s+/u;
 

@@ -14,6 +14,7 @@ export interface LabeledText {
 
 const MAX_UNMARKED_LABEL_WORD_COUNT = 6;
 const SEPARATOR = /^(?: \([^()]{1,60}\))?\s?(?:[:.](?=\s|$)|[–—=]|-{1,2}(?=\s))\s*/;
+const ARITHMETIC = /^[\d$]| [x×*/÷+−-] /;
 const DASH = /[–—-]/;
 const UNMARKED_LABEL = /^(?:[^:;,.()–—=]|\([^()]{1,30}\)){2,70}?(?=: | [–—=-] )/;
 const UNFINISHED_PHRASE =
@@ -29,6 +30,7 @@ export function splitLabel(block: TextNode['block']): LabeledText {
   if (body === '') return { label: '', body: text.replace(/\.$/, '') };
   // In "Business Plan - Annual Billing" the dash is part of one name.
   if (DASH.test(separator) && label.includes(' ') && isTitleCase(text)) return { label: '', body: text };
+  if (separator.includes('=') && ARITHMETIC.test(body)) return { label: '', body: text };
   const fullLabel = label + separator.slice(0, separator.lastIndexOf(')') + 1);
   return isSpeakable(fullLabel) ? { label: fullLabel, body } : { label: '', body: text };
 }

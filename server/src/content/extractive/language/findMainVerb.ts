@@ -80,7 +80,14 @@ function isFiniteVerb(tokens: Token[], index: number): boolean {
   if (token.pos === 'AUX') return true;
   if (index > 1 && (TAGS_BEFORE_MODIFIER.has(previous.pos) || previous.text === 'for')) return false;
   if (token.text === token.lemma && !tokens.slice(0, index).some(isPluralMarker)) return false;
-  return next?.pos !== 'AUX' && !(isPastForm(token) && isParticiple(tokens, index));
+  // In "training needs vary…" the first of two verb forms is a noun.
+  const isFollowedByVerb =
+    next?.pos === 'AUX' ||
+    (next?.pos === 'VERB' &&
+      next.text === next.lemma &&
+      AMBIGUOUS_VERBS.has(token.text) &&
+      token.lemma !== 'help');
+  return !isFollowedByVerb && !(isPastForm(token) && isParticiple(tokens, index));
 }
 
 /** A noun or adjective never directly precedes an article, so in "the sponsor signs the charter" it is a verb. */

@@ -18,7 +18,12 @@ export function isPredicate(phrase: string): boolean {
   if (!first || !second) return false;
   if (first.pos === 'AUX') return true;
   const isVerb = first.pos === 'VERB' || AMBIGUOUS_VERBS.has(first.text.toLowerCase());
-  return isVerb && !['of', 'that', 'include'].includes(second.lemma) && second.pos !== 'AUX';
+  return (
+    isVerb &&
+    !['of', 'that', 'include'].includes(second.lemma) &&
+    second.pos !== 'AUX' &&
+    !(second.pos === 'VERB' && second.text === second.lemma)
+  );
 }
 
 export function isSentence(text: string): boolean {
@@ -31,7 +36,11 @@ export function isFragment(text: string): boolean {
   const tokens = tagTokens(text);
   const isBarePrepositionalPhrase =
     tokens[0]?.pos === 'ADP' && !tokens.some(({ text, pos }) => text === ',' || pos === 'AUX');
-  return isBarePrepositionalPhrase || isMostlyNames(text) || isPredicate(text) || !mayHaveVerb(tokens);
+  return (
+    isBarePrepositionalPhrase ||
+    isMostlyNames(text) ||
+    !mayHaveVerb(isPredicate(text) ? tokens.slice(1) : tokens)
+  );
 }
 
 /** True for a heading that fits after "What should we know about…". */

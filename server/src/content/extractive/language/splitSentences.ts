@@ -1,26 +1,32 @@
-import { splitSentences as splitAtSentenceEnds } from '../../../extraction/prose/sentences.ts';
-
+const POSSIBLE_BOUNDARY = /(?<=[.!?]["”’)\]]{0,2})\s+/;
 const FINAL_ABBREVIATION =
-  /(?:\b(?:Prof|Mt|Jr|Sr|Nos|Figs|Sec|Ch|Vol|Rev|Pub|Inc|Corp|Dept|approx|v|cf|pp?|ca?)|\b\p{L}\.\p{L})\.$/u;
+  /(?:\b(?:Dr|Mrs?|Ms|Prof|St|Mt|Jr|Sr|Nos?|Figs?|Sec|Ch|Vol|Rev|Pub|Inc|Corp|Dept|approx|vs?|cf|al|pp?|ca?)|\b\p{L}\.\p{L})\.$/u;
 // "John F. Kennedy" continues after the initial; "Give vitamin K." and "Avoid Class B." end there.
 const FINAL_INITIAL =
   /(?:^| (?<!\b(?:Vitamin|Class|Type|Part|Group|Hepatitis|Appendix|Schedule|Category) )(?<=\b\p{Lu}\p{L}{0,20}\.? ))\p{Lu}\.$/u;
 const BARE_ENUMERATOR = /^\d{1,3}(?:\.\d{1,3})*\.$/;
 const UNCLOSED_PARENTHESIS = /\([^()]*$/;
 const FALSE_ENDINGS = [FINAL_ABBREVIATION, FINAL_INITIAL, BARE_ENUMERATOR, UNCLOSED_PARENTHESIS];
+
+const CAPITALIZED_START = /^["“‘([]?\p{Lu}/u;
+const FINAL_WHOLE_WORD =
+  /(?:\b(?!(?:etc|min|max|incl|esp|avg|hrs|lbs|yrs|pts|tsp|tbsp|config|govt|spp|sec|ref|vol|temp)\.)\p{L}{3,}|\d%?)\.$/u;
 const TAIL_LENGTH = 120;
 
 /** Splits at sentence ends, but not after an abbreviation or initial, nor inside parentheses. */
 export function splitSentences(text: string): string[] {
-  const sentences: string[] = [];
-  let pendingPieces: string[] = [];
-  for (const piece of splitAtSentenceEnds(text.trim())) {
-    pendingPieces.push(piece);
-    const tail = piece.slice(-TAIL_LENGTH);
-    if (!FALSE_ENDINGS.some((pattern) => pattern.test(tail))) {
-      sentences.push(pendingPieces.join(' '));
-      pendingPieces = [];
-    }
+  const sentences: string[][] = [];
+  for (const piece of text.trim().split(POSSIBLE_BOUNDARY)) {
+    const pieces = sentences.at(-1);
+    if (pieces && !isBoundary(pieces.at(-1) ?? '', piece)) pieces.push(piece);
+    else if (piece !== '') sentences.push([piece]);
   }
-  return [...sentences, pendingPieces.join(' ')].filter((sentence) => sentence !== '');
+  return sentences.map((pieces) => pieces.join(' '));
+}
+
+/** Notes are often typed without capitals, so a period after a whole word ends a sentence whatever follows. */
+function isBoundary(before: string, after: string): boolean {
+  const tail = before.slice(-TAIL_LENGTH);
+  if (FALSE_ENDINGS.some((pattern) => pattern.test(tail))) return false;
+  return CAPITALIZED_START.test(after) || FINAL_WHOLE_WORD.test(tail);
 }

@@ -20,7 +20,7 @@ const TECHNICAL_WORD =
   /^(?:non|anti|hyper|hypo|pre|post|after|sub|back)[a-z]{3}|(?:ol|ine|ide|one|ase|ibe|mab|ril|grel|arin|statin|sartan|mycin|cillin|azole|atran|xaban|sis|emia|itis|tics?|tions?|ives?|opes?|isms?)$/;
 // "New Zealand" and "Class B" are names although their first word is a common one.
 const MULTIWORD_NAME =
-  /^(?!(?:A|An|The|All|Any|Each|If|In|On|At|For|To|When|Before|After|Under|Vitamin) )\S+ (?:(?:of|in|and|or) (?=\S+(?: \p{Lu}|[.,;]|$)))?\p{Lu}(?!\p{Lu})/u;
+  /^(?!(?:A|An|The|All|Any|Both|Each|Many|Most|Some|Other|Common|If|In|On|At|For|To|When|Before|After|Under|Vitamin) )\p{L}+[ -](?:(?:of|in|and|or) (?=\S+(?: (?:and )?\p{Lu}|[.,;]|$)))?\p{Lu}(?!\p{Lu})/u;
 
 const getPipeline = once(() => winkNLP(model, ['pos']));
 

@@ -25,7 +25,7 @@ const STATE_VERBS = createWordSet('have need want know see get');
 export function askAboutOpener(clause: Clause): string | undefined {
   const { verb } = clause;
   const opener = decapitalizeSentence(clause.opener);
-  if (DATE_OPENER.test(opener)) return verb.lemma === 'be' ? undefined : `What happened ${opener}`;
+  if (DATE_OPENER.test(opener)) return isEvent(clause) ? `What happened ${opener}` : undefined;
   if (!CONDITION_OPENER.test(opener) && !PURPOSE_OPENER.test(opener)) return undefined;
   const actionQuestion =
     clause.subject === '' ? 'What should you do' : (askAboutDuty(clause) ?? askAboutHabit(clause));
@@ -42,6 +42,10 @@ export function askAboutAction(clause: Clause): string | undefined {
   const isEffect = EFFECT_VERBS.has(getBaseForm(clause.verb)) && clause.predicateTokens[0]?.pos !== 'ADP';
   if (!subject || !isEffect || isPastForm(clause.verb)) return askAboutDuty(clause);
   return `What ${chooseDoForm(clause.verb)} ${subject} do`;
+}
+
+function isEvent({ verb, predicateTokens }: Clause): boolean {
+  return verb.lemma !== 'be' || predicateTokens[0]?.pos === 'VERB';
 }
 
 function askAboutDuty(clause: Clause): string | undefined {

@@ -39,7 +39,7 @@ const SECOND_CLAUSE =
 const COPULA_COMPLEMENT = /^(?:\w+ly |always |not )?(?:an?|the|to|\w+ing)\b/;
 const UNFINISHED_TAGS = createWordSet('AUX ADP DET CCONJ PART SCONJ');
 const UNFINISHED_WORDS = createWordSet(
-  'intended designed needed required necessary determine check see know ask verify decide hold give take use include',
+  'intended designed needed required necessary determine check see know ask verify decide hold give take use include simply just',
 );
 /** "When does the rule not impose a limit?" misleads, although "When must you not fly?" does not. */
 const NEGATED_STATEMENT = /^(?:do|does|did|has|have) .*\bnot\b/;

@@ -11,7 +11,8 @@ import { getSimpleSubject, invertClause } from './clauseText.ts';
 import type { HostQuestion } from './types.ts';
 
 const DESCRIPTION = /^(?:an?|the|any\w*|\w{3,}ing|(?:[a-z-]+ ){1,3}(?:that|of)) /i;
-const COUNT = String.raw`(?:two|three|four|five|six|seven|eight|nine|ten|\d+)`;
+const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
+const COUNT = String.raw`(?:${COUNT_WORDS.join('|')}|\d+)`;
 const NAMED_ITEMS = new RegExp(
   `^(?:there are |the )?((?:${COUNT}|(?:types|kinds|signs|causes|benefits|advantages|examples|phases|stages) of) [^,:;.]{3,70}?)(?: (?:are|include)(?: as follows)?)?$`,
   'i',
@@ -40,7 +41,7 @@ export function askAboutFact(fact: Fact): HostQuestion[] {
 function askAboutDefinition(fact: DefinitionFact, sentence: string): HostQuestion[] {
   if (isGlossaryEntry(fact)) {
     const term = decapitalizeSentence(removeParentheticals(fact.term));
-    return [{ technique: 'definition', term, text: `What does ${term} mean?` }];
+    return [{ technique: 'definition', term, text: askForMeaning(term) }];
   }
   const clause = parseClause(sentence);
   const term = clause?.subject.toLowerCase().endsWith(fact.term.toLowerCase()) && getSimpleSubject(clause);
@@ -48,7 +49,11 @@ function askAboutDefinition(fact: DefinitionFact, sentence: string): HostQuestio
   const { verb } = clause;
   if (verb.lemma === 'be') return [{ technique: 'definition', term, text: `What ${verb.text} ${term}?` }];
   if (verb.lemma !== 'mean' && verb.lemma !== 'refer') return [];
-  return [{ technique: 'definition', term, text: `What does ${term} mean?` }];
+  return [{ technique: 'definition', term, text: askForMeaning(term) }];
+}
+
+function askForMeaning(term: string): string {
+  return isPluralNoun(term) ? `What are ${term}?` : `What does ${term} mean?`;
 }
 
 /** "Botnet: a network of…" defines its label, whereas "Calcium: 9 mg/dL" only says something about it. */
@@ -65,7 +70,9 @@ function askAboutList({ leadIn, items }: ListFact): string | undefined {
   if (leadIn.endsWith('?')) return leadIn;
   if (items.length === 1) return undefined;
   const itemsName = NAMED_ITEMS.exec(leadIn)?.[1];
-  if (itemsName && !parseClause(itemsName)) return `What are the ${decapitalizeSentence(itemsName)}?`;
+  const statedCount = COUNT_WORDS.findIndex((word) => itemsName?.toLowerCase().startsWith(`${word} `)) + 1;
+  if (itemsName && !parseClause(itemsName) && statedCount <= items.length)
+    return `What are the ${decapitalizeSentence(itemsName)}?`;
   const clause = parseClause(leadIn);
   if (!clause) return undefined;
   const [, procedure] = STEP_COUNT.exec(clause.predicate) ?? [];

@@ -20,12 +20,15 @@ const PASSIVE_OF_PURPOSE = /^(?:be )?(?:also |\w+ly )?(?:used|designed|intended|
 /** "What should you use?" says nothing, so an instruction is asked about only with one of these verbs. */
 const INSTRUCTION_VERBS = createWordSet('monitor avoid report watch');
 const NEGATION = /\b(?:not|never|no|rarely|seldom|only)\b/;
+const SHORT_OBJECT_TAGS = /^(?:DET )?(?:(?:ADJ|NOUN|PROPN) ){0,2}(?:NOUN|PROPN) PUNCT$/;
+const VAGUE_VERBS = createWordSet('have do take get become remain seem');
 const NON_OBJECT_TAGS = createWordSet('CCONJ ADP PART ADV');
 
 /** "Loop diuretics can cause hypokalemia." gives "What can loop diuretics cause". */
 export function askAboutObject(clause: Clause): string | undefined {
   if (clause.subject === '' && !INSTRUCTION_VERBS.has(clause.verb.lemma)) return undefined;
-  const stem = findPassiveStem(clause) ?? findActiveStem(clause);
+  const stem =
+    findPassiveStem(clause) ?? findActiveStem(clause) ?? (hasOnlyShortObject(clause) ? '' : undefined);
   const inverted = stem !== undefined && !NEGATION.test(clause.adverbs) && invertClause(clause, stem);
   return inverted ? `What ${inverted}` : undefined;
 }
@@ -42,4 +45,10 @@ function findActiveStem({ verb, predicate, predicateTokens }: Clause): string | 
   const stem = ACTIVE_VERB.exec(prefix + predicate)?.[0].slice(prefix.length);
   if (stem === undefined) return undefined;
   return NON_OBJECT_TAGS.has(predicateTokens[countWords(stem)]?.pos ?? '') ? undefined : stem;
+}
+
+/** A sentence as plain as "Ribosomes make proteins." can be inverted whatever its verb. */
+function hasOnlyShortObject({ verb, predicateTokens }: Clause): boolean {
+  const tags = predicateTokens.map(({ pos }) => pos).join(' ');
+  return verb.pos === 'VERB' && !VAGUE_VERBS.has(verb.lemma) && SHORT_OBJECT_TAGS.test(tags);
 }

@@ -46,6 +46,7 @@ const TECHNIQUES: [(subject: RecallSubject) => Wording | undefined, number][] = 
   [askForYear, 7],
   [askForTerm, 6],
   [askSpecificQuestion, 6],
+  [askForLabel, 3],
   [askOpenQuestion, 2],
   [askForEnding, 0],
 ];
@@ -108,6 +109,15 @@ function askSpecificQuestion({ fact, hostQuestions }: RecallSubject): Wording | 
     ({ technique, text }) => technique === 'keyed' || (technique !== 'action' && hasQuestionLength(text)),
   );
   return question && { question: question.text, answer: wordAnswer(fact) };
+}
+
+function askForLabel({ fact }: RecallSubject): Wording | undefined {
+  if (fact.kind !== 'definition' || DIGIT.test(fact.text) || mentionsTopic(fact.definition, fact.term))
+    return undefined;
+  const question = `Which term goes with "${decapitalizeSentence(fact.definition)}"?`;
+  return fact.definition.includes(' ') && hasQuestionLength(question)
+    ? { question, answer: `${capitalizeSentence(fact.term)}.` }
+    : undefined;
 }
 
 function askOpenQuestion({ fact }: RecallSubject): Wording | undefined {
