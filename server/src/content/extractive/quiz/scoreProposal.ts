@@ -31,7 +31,7 @@ const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
 };
 
 const HYPOTHETICAL_CASE =
-  /\b(?:for (?:example|instance)|suppose|imagine|example:|if you (?:have|had|run|store)|you might|such as ["“])/i;
+  /\b(?:for (?:example|instance)|suppose|imagine|example:|if you (?:have|had|run|store)|you might|such as ["“])|^["“]/i;
 const STUDY_DETAIL = /\b(?:study|studies|trials?|survey|poll|respondents|rats|mice)\b/i;
 const CALCULATION = /[=±]/;
 const RUN_OF_FIGURES = /(?:\b\d[\d.,]*\b\D+){4}/;

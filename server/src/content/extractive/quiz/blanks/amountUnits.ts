@@ -28,7 +28,7 @@ const COUNTED_NOUN = /^ (?!(?:of|or|and|to|in|is|are) )(?:[a-z-]+ ){0,2}(?!is|wa
 const ENUMERATION_AFTER = /[:;(—–]|,.* (?:and|or) /;
 const DIGIT = /\d/;
 const THRESHOLD_BEFORE =
-  /(?:\b(?:at least|at most|within|up to|than|exceeds?|exceeding|below|above|under|over|max(?:imum)?|min(?:imum)?|every|limit(?:ed)?|between|after|is|are)(?: of| to)?|[<>≤≥:]) ?$/i;
+  /(?:\b(?:at least|at most|within|up to|(?<!different |other )than|exceeds?|exceeding|below|above|under|over|max(?:imum)?|min(?:imum)?|every|limit(?:ed)?|between|after|is|are)(?: of| to)?|[<>≤≥:]) ?$/i;
 const THRESHOLD_AFTER =
   /^\S*(?: \S+){0,3} (?:or (?:more|less|greater|higher|lower|older|fewer)|before|after)\b/;
 /** In these patterns "#" is the amount. */

@@ -13,6 +13,7 @@ const CONVENTIONAL_SCALES: [unit: RegExp, values: number[]][] = [
   [/^(?:bit|\w*byte)/, [4, 8, 16, 32, 64, 128, 256, 512, 1024, 2048, 4096]],
   [/^percent/, [99.5, 99.9, 99.95, 99.99, 99.999, 99.9999, 99.99999, 99.9999999, 99.999999999]],
   [/^percent/, [1, 2, 5, 10, 15, 20, 25, 30, 40, 50, 60, 70, 75, 80, 85, 90, 95, 98, 99]],
+  [/^none/, [0.001, 0.005, 0.01, 0.05, 0.1, 0.25, 0.5]],
   [/^port/, [20, 21, 22, 23, 25, 53, 69, 80, 110, 123, 143, 161, 389, 443, 445, 636, 993, 1433, 3306, 3389]],
 ];
 const ROUND_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 7.5];
@@ -27,6 +28,11 @@ const RELATIVE_STEP_BY_UNIT = new Map([
   ['degree Fahrenheit', 0.01],
   ['pH', 0.015],
   ['age', 0.08],
+]);
+const MAX_PRECISION_BY_UNIT = new Map([
+  ['calendarYear', 10],
+  ['age', 5],
+  ['degree Fahrenheit', 5],
 ]);
 /** The closer a year is to this one, the closer its alternatives are to it. */
 const RECENT_YEAR = 2030;
@@ -69,7 +75,7 @@ function createEvenScale(value: number, unit: string): number[] {
 
 /** Returns the largest of ..., 10, 5, 1, 0.5, 0.1, ... that divides `value` into several steps: 50 for 850. */
 function findPrecision(value: number, unit: string): number {
-  const maxPrecision = unit === 'calendarYear' ? 10 : value / (DISTRACTOR_COUNT + 1);
+  const maxPrecision = Math.min(value / (DISTRACTOR_COUNT + 1), MAX_PRECISION_BY_UNIT.get(unit) ?? Infinity);
   const divisors = ROUND_EXPONENTS.flatMap((exponent) => [Number(`1e${exponent}`), Number(`5e${exponent}`)]);
   const isDivisor = (divisor: number): boolean => Number.isInteger(removeRoundingError(value / divisor));
   return divisors.findLast((divisor) => divisor <= maxPrecision && isDivisor(divisor)) ?? value;

@@ -28,7 +28,7 @@ const STATISTIC =
 const PAST_TENSE = /\b(?:was|were|had)\b/;
 /** These units go into the options: "1 week" and "2 weeks" differ in number, and "____°F" cannot be spoken. */
 const OPTION_UNIT =
-  /^(?: (?:(?:calendar|business|statute|nautical)[ -])?(?:seconds|minutes|hours|days|weeks|months|years|miles|pounds|inches|[mb]illion|trillion)\b|°[CF])/;
+  /^(?: (?:(?:calendar|business|statute|nautical)[ -])?(?:seconds|minutes|hours|days|weeks|months|years|miles|pounds|inches|[mb]illion|trillion)\b(?! old| of age)|°[CF])/;
 
 const THRESHOLD_BONUS = 10;
 const NO_UNIT_BONUS = -12;

@@ -25,7 +25,7 @@ const LEXICOGRAPHER_FILES_BY_KIND = {
 const KINDS_BY_SUFFIX: [kind: string, suffix: RegExp][] = [
   [
     'drug',
-    /\w(?:[oa]lol|pril|itril|sartan|statin|dipine|semide|thiazide|parin|farin|goxin|formin|cillin|m[yi]cin|cycline|floxacin|azole|azepam|oxetine|lactone|odarone|isone|[tu]erol(?<!sterol)|phine|profen|spirin|glycerin|ytoin|ithium|azosin|onidine|[lz]azine|apamil|iazem|grel|xaban|gatran|teplase|utamine|tolamine|rinone|tropine|oxone|caine|ophen|mab)$/,
+    /\w(?:[oa]lol|pril|itril|sartan|statin|dipine|semide|thiazide|parin|farin|goxin|formin|cillin|m[yi]cin|cycline|floxacin|azole|azepam|oxetine|lactone|odarone|isone|[tu]erol(?<!sterol)|phine|profen|spirin|glycerin|ytoin|ithium|azosin|onidine|[lz]azine|apamil|iazem|grel|xaban|gatran|teplase|utamine|tolamine|rinone|tropine|oxone|caine|ophen|prusside|styramine|mab)$/,
   ],
   ['condition', /\w{3}(?:itis|emia|pathy|penia|uria|cardia|pnea|plegia|edema|toxicity)$/],
   ['enzyme', /\w{2}(?:[lnpt]ase|erase|idase)s?$/],

@@ -1,4 +1,5 @@
 import type { DefinitionFact } from '../../facts/types.ts';
+import { parseClause } from '../../language/parseClause.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
 import { capitalizeSentence } from '../../language/words.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
@@ -20,6 +21,7 @@ const UNDEFINED_TERM_BONUS = -2;
 const MIN_DISTINCTIVE_STEM_COUNT = 4;
 const MISSING_STEM_BONUS = -22;
 const EVERYDAY_WORD_BONUS = -12;
+const INSTRUCTION_BONUS = -40;
 
 /** Asks for the term by its definition, with the document's other defined terms as the alternatives. */
 export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex): Proposal[] {
@@ -39,8 +41,9 @@ export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex)
   ];
 }
 
-/** A brief description fits several terms, and everyone knows what an everyday word means. */
-function scoreEntry({ term, descriptionStems }: GlossaryEntry): number {
+/** An instruction or a brief description fits several terms, and everyone knows what an everyday word means. */
+function scoreEntry({ term, description, descriptionStems }: GlossaryEntry): number {
+  if (parseClause(description)?.subject === '') return INSTRUCTION_BONUS;
   const missingStemCount = Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - descriptionStems.length);
   return MISSING_STEM_BONUS * missingStemCount + (isEverydayWord(term) ? EVERYDAY_WORD_BONUS : 0);
 }

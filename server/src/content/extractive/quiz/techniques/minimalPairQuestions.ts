@@ -11,7 +11,8 @@ const INDEFINITE_ARTICLE_BEFORE = /\ban? $/i;
 const INDEPENDENT_LINK = /\w,? (?:and|but) (?:(?:is|are|an?) )?$|, (?:while|and) |\b(?:whereas|but) /;
 /** In "as price rises, demand falls" both opposites together are true too. */
 const DEPENDENCE = /\b(?:if|when|as|because|since|so|thus|thereby|therefore)\b/i;
-const SAME_PAIR_BONUS = -25;
+/** With "maximum" and "minimum" in one sentence, the two options that repeat a word are absurd. */
+const SAME_PAIR_BONUS = -45;
 
 /** Two blanks with two values each give four options of equal length, and need no other text. */
 export function proposeMinimalPair(sentence: Sentence): Proposal[] {

@@ -8,6 +8,7 @@ import { calculateCoverage, listStems } from './stems.ts';
 import { findNamedSubject } from './subjects.ts';
 
 const MAX_NAME_WORD_COUNT = 7;
+const AMOUNT_START = /^\W?\d/;
 const PREPOSITION_LINK = /^ (?:of|for|in|on|to) (?:an? |the )?$/;
 const SUBJECT_OR_COMPLEMENT_BEFORE = /(?:^|\b(?:of|for|after|in|on) )(?:an? |the )?$/i;
 /** The words between a measure and its value: "pulse is below 60", "dose of 5". */
@@ -24,9 +25,10 @@ export function nameAspect(sentence: string, aspect: string): string {
   const names = [findNamedSubject(sentence)?.name ?? [], ...listPhraseNames(sentence)].flat();
   const subject = formatName(names.find((name) => !isEverydayWord(name)) ?? names[0] ?? sentence);
   if (calculateCoverage(listStems(aspect), listStems(subject)) === 1) return subject;
+  if (calculateCoverage(listStems(subject), listStems(aspect)) === 1) return capitalizeSentence(aspect);
   const name = `${subject}: ${aspect}`;
-  const addsToAspect = calculateCoverage(listStems(subject), listStems(aspect)) < 1;
-  return addsToAspect && countWords(name) <= MAX_NAME_WORD_COUNT ? name : capitalizeSentence(aspect);
+  if (countWords(name) <= MAX_NAME_WORD_COUNT) return name;
+  return AMOUNT_START.test(aspect) ? subject : capitalizeSentence(aspect);
 }
 
 /** Returns the noun phrase that the amount at `span` is the value of, or else the amount with its unit. */

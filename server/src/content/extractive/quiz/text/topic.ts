@@ -4,13 +4,17 @@ import type { Fact } from '../../facts/types.ts';
 import { mentionsTopic } from '../../language/mentionsTopic.ts';
 import { capitalizeSentence, countWords, removeParentheticals } from '../../language/words.ts';
 import { hasSupportedQuantities } from '../guards/grounding.ts';
+import { rankBy } from '../rankBy.ts';
 
 const MAX_TOPIC_WORD_COUNT = 9;
 const NON_TOPIC_HEADING =
   /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|notes)$|^other |[?=]/i;
+/** Without such a heading, a dose for children would read as the dose for everyone. */
+const LIMITING_HEADING =
+  /\b(?:pa?ediatric|children|infants?|adults?|geriatric|elderly|pregnan\w+|(?:category|class|type) [\dA-GIV]+)\b/i;
 const TOPIC_SEPARATOR = /,? and |, (?=\p{Lu})/u;
 
-/** Returns the headings that could give `fact` its scope, innermost first. */
+/** Returns the headings that could give `fact` its scope: one that limits it first, then from the innermost out. */
 export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
   if (fact.kind === 'keyedQuestion') return [];
   const headings = fact.headingPath
@@ -23,7 +27,7 @@ export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
     if (!isAspectTitle(heading)) return heading;
     return parent ? `${parent}, ${heading.toLowerCase()}` : [];
   });
-  return topics.reverse();
+  return rankBy(topics.reverse(), (topic) => Number(LIMITING_HEADING.test(topic)));
 }
 
 /** Puts `topic` before `text`, unless `text` names it already. */

@@ -6,6 +6,7 @@ describe('listTopics', () => {
   it.each([
     ['the innermost heading first', ['Opioids', 'Morphine'], ['Morphine', 'Opioids']],
     ['an aspect with its parent', ['Morphine', 'Side effects'], ['Morphine, side effects', 'Morphine']],
+    ['a limiting heading first', ['Pediatric use', 'Morphine'], ['Pediatric use', 'Morphine']],
     ['no generic heading', ['Morphine', 'Overview'], ['Morphine']],
     ['no quantity that the cited blocks lack', ['Morphine', 'After 3 days'], ['Morphine']],
   ])('lists %s', (_, headingPath, expected) => {
