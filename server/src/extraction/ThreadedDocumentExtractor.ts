@@ -51,9 +51,9 @@ export class ThreadedDocumentExtractor implements DocumentExtractor {
     const controller = new AbortController();
     const { signal } = controller;
     const timeout = setTimeout(() => controller.abort(createLimitError('timeoutMs', timeoutMs)), timeoutMs);
-    const memoryCheck = this.startMemoryCheck(controller);
+
     try {
-      const content = source.kind === 'pdf' ? await this.readPdfInParts(source.data, signal) : source;
+      const content = source.kind === 'pdf' ? await this.readPdfInParts(source.data, controller) : source;
       return unwrapResult(await this.buildPool.run(content, { signal }));
     } catch (error) {
       // This also stops the other parts of a PDF. An earlier abort keeps its own reason.
@@ -61,19 +61,30 @@ export class ThreadedDocumentExtractor implements DocumentExtractor {
       throw signal.reason;
     } finally {
       clearTimeout(timeout);
-      clearInterval(memoryCheck);
     }
   }
 
-  private async readPdfInParts(data: Uint8Array, signal: AbortSignal): Promise<PdfContent> {
+  private async readPdfInParts(data: Uint8Array, controller: AbortController): Promise<PdfContent> {
+    const { signal } = controller;
     const partCount = Math.min(
       Math.floor(data.length / MIN_PDF_PART_BYTES) + 1,
       MAX_PDF_PART_COUNT,
       availableParallelism(),
     );
-    const parts = await Promise.all(
-      range(partCount).map((partIndex) => this.readPool.run({ data, partIndex, partCount }, { signal })),
-    );
+    const readParts = (bytes: Uint8Array): Promise<ThreadResult<PdfContent>[]> =>
+      Promise.all(
+        range(partCount).map((partIndex) =>
+          this.readPool.run({ data: bytes, partIndex, partCount }, { signal }),
+        ),
+      );
+
+    // Empty tasks start all threads at once, and before the memory check, which must not count their modules.
+    await Promise.all([
+      readParts(new Uint8Array()),
+      this.buildPool.run({ kind: 'text', text: '' }, { signal }),
+    ]);
+    const memoryCheck = this.startMemoryCheck(controller);
+    const parts = await readParts(data).finally(() => clearInterval(memoryCheck));
     const contents = parts.map(unwrapResult);
     return {
       kind: 'pdf',

@@ -73,11 +73,11 @@ describe('ThreadedDocumentExtractor', () => {
       pdf.getPage(0).node.set(PDFName.of('Contents'), pdf.context.obj(streams));
     });
 
-    const extraction = createExtractor({ maxMemoryGrowthMb: 400 }).extractDocument(source);
+    const extraction = createExtractor({ maxMemoryGrowthMb: 100 }).extractDocument(source);
 
     await expect(extraction).rejects.toMatchObject({
       code: 'tooComplex',
-      message: 'extraction exceeded maxMemoryGrowthMb 400',
+      message: 'extraction exceeded maxMemoryGrowthMb 100',
     });
   });
 });

@@ -46,6 +46,7 @@ function attachMarkers(row: Segment[]): Segment[] {
 
 function mergeSegments(segments: NonEmptyArray<Segment>): Segment {
   const [first] = segments;
+  if (segments.length === 1) return first;
   return {
     ...maxBy(segments, (segment) => segment.text.length),
     text: segments.map((segment) => segment.text).join(' '),

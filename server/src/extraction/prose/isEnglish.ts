@@ -10,6 +10,7 @@ const FOREIGN_FUNCTION_WORDS = new Set(
   ),
 );
 const ACCENTED_LETTER = /[ß-ɏḀ-ỿ]/;
+const SAMPLE_LENGTH = 30_000;
 const MIN_ENGLISH_WORD_RATIO = 0.03;
 const MIN_FOREIGN_WORD_RATIO = 0.1;
 const MIN_ENGLISH_TRIGRAM_SCORE = 0.72;
@@ -19,7 +20,11 @@ const MIN_ENGLISH_TRIGRAM_SCORE = 0.72;
  * decide first. Text with too few is English unless its trigrams are far from English.
  */
 export function isEnglish(text: string): boolean {
-  const words = text.toLowerCase().match(/\p{L}+/gu) ?? [];
+  const words =
+    text
+      .slice(0, SAMPLE_LENGTH)
+      .toLowerCase()
+      .match(/\p{L}+/gu) ?? [];
   const letters = words.join('');
   if (letters.replace(/[a-z]/g, '').length > letters.length / 2) return false;
 
