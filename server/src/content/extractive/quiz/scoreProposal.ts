@@ -1,7 +1,9 @@
-import { sumBy } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { countWords } from '../language/words.ts';
 import type { Proposal, Technique } from './types.ts';
+
+type PatternBonus = [pattern: RegExp, bonus: number];
 
 /** Higher for a technique whose questions are more often fair. */
 const TECHNIQUE_SCORES: Record<Technique, number> = {
@@ -43,7 +45,7 @@ const BROKEN_SENTENCE = /\b(?:an?|the|and|or|to|of|that|with)["”]?[.?]$|\b\p{L
 const SPELLED_OUT_ABBREVIATION = /\bstands for\b/;
 
 /** Wording which shows that a statement is not what an exam would ask. */
-const WORDING_BONUSES: [pattern: RegExp, bonus: number][] = [
+const WORDING_BONUSES: PatternBonus[] = [
   [SPELLED_OUT_ABBREVIATION, -100],
   [BROKEN_SENTENCE, -40],
   [HYPOTHETICAL_CASE, -25],
@@ -55,21 +57,25 @@ const WORDING_BONUSES: [pattern: RegExp, bonus: number][] = [
   [HEDGE, -5],
 ];
 
-const ILLUSTRATIVE_HEADING = /\b(?:studies|example|practice|scenario|animal data)\b/i;
-const ILLUSTRATION_BONUS = -15;
+const HEADING_BONUSES: PatternBonus[] = [
+  [/\b(?:example|scenario|case study)\b|^practice$/i, -45],
+  [/\b(?:clinical studies|animal data)\b/i, -20],
+];
+
 const COMFORTABLE_PROMPT_WORD_COUNT = 22;
 const EXTRA_WORD_BONUS = -0.8;
 
 export function scoreProposal({ technique, fact, prompt, bonus }: Proposal): number {
-  const wordingBonus = sumBy(WORDING_BONUSES, ([pattern, value]) => (pattern.test(prompt) ? value : 0));
-  const sectionBonus = ILLUSTRATIVE_HEADING.test(fact.headingPath.at(-1) ?? '') ? ILLUSTRATION_BONUS : 0;
-  const lengthBonus = EXTRA_WORD_BONUS * Math.max(0, countWords(prompt) - COMFORTABLE_PROMPT_WORD_COUNT);
-  return (
-    TECHNIQUE_SCORES[technique] +
-    bonus +
-    (FACT_KIND_BONUSES[fact.kind] ?? 0) +
-    sectionBonus +
-    wordingBonus +
-    lengthBonus
-  );
+  return sum([
+    TECHNIQUE_SCORES[technique],
+    bonus,
+    FACT_KIND_BONUSES[fact.kind] ?? 0,
+    sumMatchingBonuses(WORDING_BONUSES, prompt),
+    sumMatchingBonuses(HEADING_BONUSES, fact.headingPath.at(-1) ?? ''),
+    EXTRA_WORD_BONUS * Math.max(0, countWords(prompt) - COMFORTABLE_PROMPT_WORD_COUNT),
+  ]);
+}
+
+function sumMatchingBonuses(bonuses: PatternBonus[], text: string): number {
+  return sumBy(bonuses, ([pattern, bonus]) => (pattern.test(text) ? bonus : 0));
 }

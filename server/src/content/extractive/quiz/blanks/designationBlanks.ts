@@ -3,7 +3,7 @@ import { isInEnumeration, isInParentheses } from '../text/positions.ts';
 import type { Blank } from './types.ts';
 
 const DESIGNATION =
-  /\b([Pp]art|Form|Title|Article|Rule|ISO|IEEE|RFC|FIPS|SP) (\d+(?:[.-]\d+)*[A-Za-z]?)\b(?!, \d)/g;
+  /\b([Pp]art|Form|Title|Article|Rule|ISO|IEEE|RFC|FIPS|SP) (\d+(?:[.-]\d+)*[A-Za-z]?(?:-[A-Z]+)?)\b(?!, \d)/g;
 
 /** Finds the numbers of regulations, forms and standards, with the document's other ones as alternatives. */
 export function findDesignationBlanks(sentence: string, documentSentences: Sentence[]): Blank[] {

@@ -16,7 +16,7 @@ export interface Subject {
 
 const PLAIN_NAME = /^\p{L}[\p{L}\d'’/. -]*(?<!\w\w[^e]ed)$/u;
 /** "Card issued by a state" is a fragment, although its participle looks like a verb. */
-const PARTICIPLE_PHRASE = /^\w+ed (?:by|in|into|to|for|with|on|or)\b/;
+const PARTICIPLE_PHRASE = /^(?:\w+ed|paid|made|held|sent) (?:by|in|into|to|for|with|on|or)\b/;
 const CHARACTERIZING_VERB =
   /^(?:(?:is|are) (?:an?|any|the|always|used (?:to|for)|responsible|defined|designed|when)\b|(?:mean|refer|describe|measure|consist|determine|define|represent|involve|convert|contain|prevent)s?\b|identif(?:y|ies)\b|(?:occur|happen)s? when|results? from)/;
 const HEDGING_VERB = /^(?:can|should|will|would|may|might|could)\b|^\S+ (?:also|not)\b/;

@@ -7,6 +7,7 @@ const ORGANIZATION_NOUNS = createWordSet(`
   office organization union
 `);
 const CONCRETE_KINDS = createWordSet('bodyPart condition organism substance');
+const ABSTRACT_ENDING = /(?:[ie]ty|ness|usion|ancy)$/;
 const DOCUMENT_NOUNS = createWordSet('plan report statement agreement package');
 
 /** Two terms of one family, such as "loop diuretic" and "thiazide diuretic", can stand in the same sentences. */
@@ -28,6 +29,7 @@ function findBrandFamily({ text, letterCase }: Term): string | undefined {
 }
 
 function findConcreteKind(word: string): string | undefined {
+  if (isEverydayWord(word) || ABSTRACT_ENDING.test(word)) return undefined;
   const [kind = '', otherKind] = listKinds(word);
-  return CONCRETE_KINDS.has(kind) && !otherKind && !isEverydayWord(word) ? kind : undefined;
+  return CONCRETE_KINDS.has(kind) && !otherKind ? kind : undefined;
 }
