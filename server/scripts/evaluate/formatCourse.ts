@@ -19,9 +19,17 @@ export function formatTurn({ speaker, text, pauseAfterSec }: ScriptTurn): string
   return `${HOST_NAMES[speaker]}: ${text}${pauseAfterSec > 0 ? ` [pause ${pauseAfterSec} s]` : ''}`;
 }
 
-export function formatQuestion({ prompt, correctOption, distractors, explanation }: DraftQuestion): string {
+export function formatQuestion(question: DraftQuestion): string {
+  const { conceptName, prompt, correctOption, distractors, explanation } = question;
+  const technique = 'technique' in question ? ` (${question.technique})` : '';
   const wrongOptions = distractors.map((distractor) => `  [ ] ${distractor}`);
-  return [prompt, `  [x] ${correctOption}`, ...wrongOptions, `  Explanation: ${explanation}`].join('\n');
+  return [
+    prompt,
+    `  [x] ${correctOption}`,
+    ...wrongOptions,
+    `  Explanation: ${explanation}`,
+    `  Concept: ${conceptName}${technique}`,
+  ].join('\n');
 }
 
 function formatLesson({ request: { lesson, lessonIndex }, content }: EvaluatedLesson): string[] {

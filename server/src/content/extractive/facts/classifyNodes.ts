@@ -12,7 +12,7 @@ const MAX_SUBHEADING_WORD_COUNT = 12;
 /** A shorter instruction in notes, such as "hold if HR < 60", leaves its object to the heading. */
 const MIN_INSTRUCTION_WORD_COUNT = 12;
 const LIST_ANNOUNCEMENT =
-  /(?::|…|\.{3})$|\b(?:the following|as follows)\b|\b(?:includes?|including|such as|are|to|by|of|for|with|if|when|that|you|must|should|may)$/i;
+  /(?::|…|\.{3})$|\b(?:the following|as follows)\b|^there (?:are|may be) (?:two|three|four|five|several) |\b(?:includes?|including|such as|are|to|by|of|for|with|if|when|that|you|must|should|may)$/i;
 
 const CONDITION_OPENING = /^(?:if|when|to|for) /i;
 

@@ -8,7 +8,7 @@ const NEGATED_PROMPT =
   /\b(?:NOT|EXCEPT)\b.*\bfollowing\b|\bfollowing\b.*\b(?:NOT|EXCEPT|except|false|incorrect)\b/;
 const OPTION_REFERENCE = /\b(?:all|none|both|any|neither) of (?:these|the above)\b/i;
 const OPTIONS_AS_PRONOUN =
-  /\b(w)hich (?:one )?of (?:the following|these)(?=\?| (?:is|are|was|were|can|could|may|might|must|should|would|will|do|does|has|have|best|most|\w+ly|appl(?:y|ies)|(?:describe|meet|result|define|determine|cause|constitute|indicate|provide|require|control|convert|combine|offer|type of)s?)\b)/i;
+  /\b(w)hich (?:one )?of (?:the following|these)(?=\?| (?:is|are|was|were|can|could|may|might|must|should|would|will|do|does|has|have|best|most|\w+ly|appl(?:y|ies)|(?:describe|meet|result|define|determine|cause|constitute|indicate|provide|require|control|convert|combine|offer|display)s?)\b)/i;
 const OPTIONS_AS_DETERMINER = /\b(w)hich (?:one )?of (?:the following|these)\b/i;
 
 const BARE_WHICH = /^Which(?= (?:is|are) (?!.* or ))/;

@@ -1,5 +1,6 @@
+import { cleanHeading } from '../../partition/cleanHeading.ts';
 import { isNounPhrase, isPredicate, isSentence } from '../language/phraseShape.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { decapitalizeSentence, isCommonWord } from '../language/tagTokens.ts';
 import { isPluralNoun } from '../language/vocabulary.ts';
 import { formatSentence, formatSeries, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import { isSpeakable } from './findRejectionReason.ts';
@@ -12,14 +13,15 @@ const ATTRIBUTE_HEADER =
   /\b(?:onset|peak|duration|dose|dosage|range|level|antidote|agent|route|rate|size|limit|value|cost|price|capacity|frequency|speed|unit|symbol|suffix|class|type|example|sign|symptom|effect|port|time|test|target|availability|durability|fee|population|definition|meaning|use|case|indication|contraindication|input|output|role|feature|advantage|disadvantage|benefit|cause|treatment)s?$/i;
 /** Such a first column names attributes, and the other columns name the things compared. */
 const COMPARISON_HEADER = /^(?:features?|characteristics?|attributes?|criteri(?:a|on)|aspects?)?$/i;
+const CAPITALIZED_PHRASE = /^(?=.*\p{Lu}{6})[\p{Lu}—-]+(?: [\p{Lu}—-]+)+$/u;
 const CONTENT = /[\p{L}\p{N}]/u;
 const NUMERIC_VALUE = /^[<>≤≥~$−+-]?\s?\d/;
 
 /** Speaks a row with its first cell as the subject and each other value with its column header. */
 export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): TableRowFact[] {
   const [rowCell, ...otherCells] = sourceCells.map(({ header, value }) => ({
-    header: trimPunctuation(header),
-    value: trimPunctuation(removeReferences(value)),
+    header: cleanCellText(header),
+    value: cleanCellText(value),
   }));
   const valueCells = otherCells.filter(
     (cell) => removeParentheticals(cell.header) !== '' && isSpeakableCell(cell),
@@ -44,6 +46,13 @@ export function areAttributeCells(cells: Cell[]): boolean {
     cells.some(({ header }) => ATTRIBUTE_HEADER.test(header)) &&
     cells.every(({ header, value }) => isNounPhrase(header) && !isSentence(value) && !isPredicate(value))
   );
+}
+
+function cleanCellText(text: string): string {
+  const bareText = trimPunctuation(removeReferences(text));
+  return CAPITALIZED_PHRASE.test(bareText)
+    ? cleanHeading(bareText, (word) => !isCommonWord(word.toLowerCase()))
+    : bareText;
 }
 
 function isSpeakableCell({ header, value }: Cell): boolean {

@@ -25,7 +25,8 @@ const PRONOUNS = createWordSet('it its they their them');
 const BARE_VARIABLE_OPENING = /^(?:(?:If|When|Since) )?[B-HJ-Z](?: (?:is|has)\b|\()/;
 const PERSONAL_PRONOUN_OPENING = /^(?:[^,]{1,60}, )?(?:he|she|his|her)\b/i;
 /** A demonstrative this far into a sentence usually points to the sentence's own first clause. */
-const INNER_CLAUSE_START = /; |,? (?:and,|because|that (?=this|these))|, (?:and|but|so|as|since|although) /;
+const INNER_CLAUSE_START =
+  /; |,? (?:and,|because|that (?=this|these))|, (?:and|but|so|as|since|although|yet) /;
 
 export function removeAdditiveConnective(sentence: string): string {
   const remainder = sentence.replace(ADDITIVE_CONNECTIVE, '');

@@ -20,6 +20,7 @@ const MIN_STATEMENT_WORD_COUNT = 3;
 const FALSEHOOD_LABEL = /^(?:myth|misconception|false|wrong|incorrect)(?: #?\d+)?$/i;
 const OPEN_QUESTION = /^(?:what|why|how|when|where|who) (?:\S+ )+\S+\?$/i;
 const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
+const SUPPOSITION = /^(?:suppose|imagine|let \w be)\b/i;
 const EQUATION = /\S = \S/;
 
 export function extractProseFacts({ label, body }: LabeledText, scope: FactScope): Fact[] {
@@ -85,6 +86,7 @@ function isRunInHeading(label: string, [sentence, ...rest]: string[]): boolean {
 
 function isCompleteStatement(text: string): boolean {
   const [sentence = text] = splitSentences(text);
-  if (countWords(text) < MIN_STATEMENT_WORD_COUNT) return false;
+  if (countWords(text) < MIN_STATEMENT_WORD_COUNT || (sentence === text && SUPPOSITION.test(text)))
+    return false;
   return EQUATION.test(sentence) || QUANTITY.test(sentence) || !isFragment(sentence);
 }

@@ -16,6 +16,7 @@ import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.t
 import { extendScope, extractProseFacts } from './extractProseFacts.ts';
 import { isSpeakable } from './findRejectionReason.ts';
 import { MAX_STATEMENT_WORD_COUNT } from './groupSentences.ts';
+import { isDisclaimer } from './joinListItems.ts';
 import { splitLabel } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
@@ -23,9 +24,6 @@ const DEFAULT_LEAD_IN = 'From the notes';
 /** The items under such a lead-in are true only together with it. */
 const BINDING_LEAD_IN =
   /\b(?:if|when|unless|must|shall|should|may|not|except|requires?|required|to|by|that|errors|unsafe)\b/i;
-/** Without such a heading, its items would be heard as true statements or as advice. */
-const NEGATING_HEADING =
-  /\b(?:myths?|misconceptions?|mistakes|pitfalls|don['’]ts|do not|not to|never|avoid|prohibited)\b/i;
 const PRONOUN_OPENING = /^(?:it|they)\b/i;
 /** In a lead-in, "these steps" points forward to the list. */
 const FORWARD_REFERENCE = /\b(?:these|this)(?=(?: [\w-]+){1,3}$)/;
@@ -65,7 +63,7 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
  */
 export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentFacts: Fact[] = []): Fact[] {
   const heading = scope.headingPath.at(-1) ?? DEFAULT_LEAD_IN;
-  if (NEGATING_HEADING.test(heading)) return [...parentFacts, ...createListFacts(heading, nodes, scope)];
+  if (isDisclaimer(heading)) return [...parentFacts, ...createListFacts(heading, nodes, scope)];
   const factGroups = [parentFacts];
   for (const [index, run] of splitIntoRuns(nodes).entries()) {
     const previousFacts = factGroups.at(-1) ?? [];
@@ -98,7 +96,7 @@ function extractIntroducedFacts(leadIn: string, nodes: TextNode[], scope: FactSc
   const splitNodes = nodes.map(splitOffRemarks);
   const items = splitNodes.map(({ item }) => item);
   const listFacts = createListFacts(leadIn, items, scope);
-  const isBinding = BINDING_LEAD_IN.test(leadIn) || NEGATING_HEADING.test(leadIn);
+  const isBinding = BINDING_LEAD_IN.test(leadIn) || isDisclaimer(leadIn);
   if (listFacts.length > 1 && !isBinding && nodes.every(isSelfContained)) {
     return extractEach(nodes, scope);
   }

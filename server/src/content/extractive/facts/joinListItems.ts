@@ -10,23 +10,25 @@ export interface ListItem {
 }
 
 const MAX_SERIES_ITEM_WORD_COUNT = 8;
-const OWN_SEPARATOR = /^(?:and|or|must|can|not)\b|\b(?:and|or)$|[:,;] /i;
+const OWN_SEPARATOR = /^(?:and|or|must|can|not)\b|\b(?:and|or)$|[:,;] | and .* /i;
 const TRAILING_CONJUNCTION = /[,;]? (and\/or|and|or)$/i;
 // After such a lead-in the items may be alternatives, so an added "and" could change the rule.
 const CONDITIONAL_LEAD_IN =
   /\b(?:if|when|unless|either|any of|one of|one or more|not|never|may be|can be)\b/i;
+const DISCLAIMER =
+  /\b(?:myths?|misconceptions?|mistakes|pitfalls|explanations|don['’]ts|do not|not to|avoid|prohibited)\b|^never$/i;
 const SEQUENCE_LEAD_IN =
   /^(?:the )?(?:\w+ )?(?:steps|phases|stages)\b|\b(?:steps|process|procedure|order|sequence|phases|stages)$/i;
 
 /** Joins items as numbered steps, sentences, a series with "and", or else with semicolons alone. */
 export function joinListItems(leadIn: string, items: ListItem[]): string {
-  const texts = items.map((item) => decapitalizeSentence(item.text));
+  const texts = decapitalizeItems(items.map((item) => item.text));
   if (items.length > 1 && items.every((item) => item.isOrdered) && SEQUENCE_LEAD_IN.test(leadIn)) {
     return joinSentences(
       texts.map((text, index) => `${nameStep(index, texts.length)}, ${trimConjunction(text)}`),
     );
   }
-  if (CONDITIONAL_LEAD_IN.test(leadIn)) return joinWithSemicolons(texts);
+  if (CONDITIONAL_LEAD_IN.test(leadIn) || isDisclaimer(leadIn)) return joinWithSemicolons(texts);
   if (items.every((item) => item.isSentence)) return joinSentences(texts);
   const isSeries = texts.every(
     (text) => countWords(text) <= MAX_SERIES_ITEM_WORD_COUNT && !OWN_SEPARATOR.test(text),
@@ -34,8 +36,20 @@ export function joinListItems(leadIn: string, items: ListItem[]): string {
   return isSeries ? formatSeries(texts) : joinWithSemicolons(texts);
 }
 
+/** True for a heading without which its items would be heard as true statements or as advice. */
+export function isDisclaimer(heading: string): boolean {
+  return DISCLAIMER.test(heading);
+}
+
 export function trimConjunction(text: string): string {
   return text.replace(TRAILING_CONJUNCTION, '');
+}
+
+/** In a list that is mostly names, an item such as "Route 53" is a name too. */
+function decapitalizeItems(texts: string[]): string[] {
+  const decapitalized = texts.map(decapitalizeSentence);
+  const changedCount = decapitalized.filter((text, index) => text !== texts[index]).length;
+  return changedCount > texts.length / 2 ? decapitalized : texts;
 }
 
 function nameStep(index: number, stepCount: number): string {

@@ -6,8 +6,8 @@ import { AMBIGUOUS_VERBS } from './vocabulary.ts';
 import { countWords, removeParentheticals } from './words.ts';
 
 const PREDICATE_OPENING = /^(?:\w+ly )?(?:\w+[^s\W]s|can|cannot|may|must|should|is|are) /i;
-const LOWER_CASE_WORD = /(?:^| )\p{Ll}/gu;
-const MIN_LOWER_CASE_SHARE = 0.4;
+const LOWER_CASE_WORD = /(?:^| )(?!(?:stands|for|of|and) )\p{Ll}/gu;
+const MIN_LOWER_CASE_SHARE = 0.25;
 const QUESTION = /^(?:what|why|how|when|where|who|which)\b|\?$/i;
 const PREPOSITION_OPENING = /^(?:prior to|before|after|during|in|on|at|for|as|if) /i;
 
@@ -45,11 +45,13 @@ export function isFragment(text: string): boolean {
 
 /** True for a heading that fits after "What should we know about…". */
 export function isNounPhrase(heading: string): boolean {
-  return !QUESTION.test(heading) && !PREPOSITION_OPENING.test(heading) && !parseClause(heading)?.predicate;
+  if (QUESTION.test(heading) || PREPOSITION_OPENING.test(heading)) return false;
+  // Two words, such as "Test statistic", are a compound noun more often than an instruction.
+  return countWords(heading) <= 2 || !parseClause(heading)?.predicate;
 }
 
 /** True for a title, address or citation, in which few words are in lower case. */
-function isMostlyNames(text: string): boolean {
+export function isMostlyNames(text: string): boolean {
   const bareText = removeParentheticals(text);
   return (bareText.match(LOWER_CASE_WORD)?.length ?? 0) < MIN_LOWER_CASE_SHARE * countWords(bareText);
 }

@@ -3,7 +3,8 @@ export { countWords } from '../../../extraction/prose/sentences.ts';
 const LOWER_CASE_FIRST_WORD = /^[a-z](?![\p{L}\d]*[\p{Lu}\d])/u;
 const TRAILING_PUNCTUATION = /[\s.,;:!…]{1,8}$/;
 const SENTENCE_END = /[^.!][.!?]["”’]?$/;
-const PARENTHETICAL = / ?\([^()]*(?:\([^()]*\)[^()]*)?\)/g;
+// A parenthesis that is attached to a word, as in "n(1 − p)" or "401(k)", is not an aside.
+const PARENTHETICAL = /(?:^| )\([^()]*(?:\([^()]*\)[^()]*)?\)|\(s\)/g;
 
 /** Leaves a first word such as "eGFR" or "pH" as it is. */
 export function capitalizeSentence(text: string): string {

@@ -54,7 +54,7 @@ export class Interviewer {
       parent && this.announce(kind === 'first' ? phrases.FIRST_TOPIC : phrases.NEXT_TOPIC, parent);
     const topicQuestion = question ?? this.askAboutTopic(topic);
 
-    if (topicQuestion && (topic.endsWith('?') || mentionsTopic(topicQuestion, topic)))
+    if (topicQuestion && (topicQuestion === topic || mentionsTopic(topicQuestion, topic)))
       return joinSentences(parentTransition, topicQuestion);
     const templates = {
       first: phrases.FIRST_TOPIC,

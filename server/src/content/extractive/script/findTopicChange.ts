@@ -10,19 +10,25 @@ export interface TopicChange {
   parent?: string;
 }
 
+export function findFirstTopic({ headingPath }: Fact, lessonTitle: string): TopicChange | undefined {
+  const topic = describeTopic(headingPath);
+  // The outermost heading is the document's title or the chapter that names the lesson.
+  const parent = describeTopic(headingPath.slice(1, -1));
+  if (topic === undefined) return undefined;
+  const isParentNew = parent !== undefined && !mentionsTopic(`${lessonTitle} ${topic}`, parent);
+  return isParentNew ? { kind: 'first', topic, parent } : { kind: 'first', topic };
+}
+
 /** Returns undefined when the listener needs no announcement between `previous` and `fact`. */
-export function findTopicChange(fact: Fact, previous: Fact | undefined): TopicChange | undefined {
+export function findTopicChange(fact: Fact, previous: Fact): TopicChange | undefined {
   const topic = describeTopic(fact.headingPath);
   if (topic === undefined) return undefined;
-  if (!previous) return { kind: 'first', topic };
   const heardHeadings = [...previous.headingPath, getFactName(previous)];
-  const newHeadings = fact.headingPath.filter((heading) => !heardHeadings.includes(heading));
-  if (newHeadings.length === 0) {
-    const hasLeftSubsection = fact.headingPath.length < previous.headingPath.length;
-    const isUnclear = getFactName(fact) === undefined && topic !== describeTopic(previous.headingPath);
-    return hasLeftSubsection && isUnclear ? { kind: 'resumed', topic } : undefined;
-  }
-  const parent = describeTopic(newHeadings.filter((heading) => heading !== fact.headingPath.at(-1)));
+  const isNew = (heading: string): boolean => !heardHeadings.includes(heading);
+  const parent = describeTopic(fact.headingPath.slice(0, -1).filter(isNew));
   if (parent && !mentionsTopic(topic, parent)) return { kind: 'next', topic, parent };
-  return topic === describeTopic(previous.headingPath) ? undefined : { kind: 'next', topic };
+  if (topic === describeTopic(previous.headingPath)) return undefined;
+  if (fact.headingPath.some(isNew)) return { kind: 'next', topic };
+  const hasLeftSubsection = fact.headingPath.length < previous.headingPath.length;
+  return hasLeftSubsection && getFactName(fact) === undefined ? { kind: 'resumed', topic } : undefined;
 }

@@ -1,7 +1,7 @@
 import { formatAnswer } from '../facts/createKeyedQuestionFacts.ts';
 import type { Fact, ListFact } from '../facts/types.ts';
 import { countWords, formatSentence } from '../language/words.ts';
-import { findTopicChange } from './findTopicChange.ts';
+import { findFirstTopic, findTopicChange } from './findTopicChange.ts';
 import { Interviewer } from './Interviewer.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 
@@ -17,18 +17,20 @@ const MAX_REPLY_WORD_COUNT = 50;
 /** A reply this short is extended even by a fact that could have an open question of its own. */
 const SHORT_REPLY_WORD_COUNT = 30;
 
-export function planExchanges(facts: Fact[], phraseBook: PhraseBook): Exchange[] {
+export function planExchanges(facts: Fact[], lessonTitle: string, phraseBook: PhraseBook): Exchange[] {
   const interviewer = new Interviewer(phraseBook);
   const exchanges: Exchange[] = [];
   for (const fact of facts) {
     const previous = exchanges.at(-1);
-    const reply = wordReply(fact, previous);
-    const prompt = choosePrompt(fact, previous, interviewer);
+    const prompt = previous
+      ? choosePrompt(fact, previous, interviewer)
+      : chooseFirstPrompt(fact, lessonTitle, interviewer);
     if (previous && prompt === undefined && fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT)) {
-      previous.reply += ` ${reply}`;
+      previous.reply += ` ${wordReply(fact, previous.facts)}`;
       previous.facts.push(fact);
     } else {
-      exchanges.push({ prompt, reply: prompt === undefined ? fact.text : reply, facts: [fact] });
+      const reply = prompt === undefined ? fact.text : wordReply(fact, previous?.facts.slice(-1) ?? []);
+      exchanges.push({ prompt, reply, facts: [fact] });
     }
   }
   return exchanges;
@@ -40,35 +42,35 @@ export function wordAnswer(fact: Fact): string {
   return fact.kind === 'keyedQuestion' && fact.prompt.endsWith('?') ? formatAnswer(fact.answer) : fact.text;
 }
 
-function wordReply(fact: Fact, previous: Exchange | undefined): string {
-  if (fact.kind !== 'list' || !continuesList(fact, previous)) return wordAnswer(fact);
+/** A list does not repeat a lead-in that one of `recentFacts` has just spoken. */
+function wordReply(fact: Fact, recentFacts: Fact[]): string {
+  if (fact.kind !== 'list' || !recentFacts.some((other) => isSameList(fact, other))) return wordAnswer(fact);
   return formatSentence(`Also: ${fact.spokenItems}`);
 }
 
-function choosePrompt(
-  fact: Fact,
-  previous: Exchange | undefined,
-  interviewer: Interviewer,
-): string | undefined {
-  const previousFact = previous?.facts.at(-1);
-  if (fact.kind === 'list' && previous && continuesList(fact, previous)) {
-    return fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT) ? undefined : interviewer.askForMoreItems();
+function chooseFirstPrompt(fact: Fact, lessonTitle: string, interviewer: Interviewer): string {
+  const question = interviewer.askSpecificQuestion(fact, undefined);
+  const topic = findFirstTopic(fact, lessonTitle);
+  return topic ? interviewer.openTopic(topic, question) : (question ?? FIRST_QUESTION);
+}
+
+function choosePrompt(fact: Fact, previous: Exchange, interviewer: Interviewer): string | undefined {
+  const previousFact = previous.facts.at(-1);
+  const canJoinReply = fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT);
+  if (fact.kind === 'list' && isSameList(fact, previousFact)) {
+    return canJoinReply ? undefined : interviewer.askForMoreItems();
   }
   const question = interviewer.askSpecificQuestion(fact, previousFact);
-  const topicChange = findTopicChange(fact, previousFact);
+  const topicChange = previousFact && findTopicChange(fact, previousFact);
   if (topicChange) return interviewer.openTopic(topicChange, question);
-  if (question) return question;
-  if (!previous) return FIRST_QUESTION;
-  if (fitsInReply(previous, fact, SHORT_REPLY_WORD_COUNT)) return undefined;
-  // After an answer the other host may simply add a fact, but two unprompted turns never follow each other.
-  const needsFollowUp = previous.prompt === undefined && !fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT);
+  if (question || fitsInReply(previous, fact, SHORT_REPLY_WORD_COUNT)) return question;
+  // After an answer the other host may simply add a fact, but then a question is due.
+  const needsFollowUp = previous.prompt === undefined && !canJoinReply;
   return interviewer.askAboutSubject(fact) ?? (needsFollowUp ? interviewer.askFollowUp(fact) : undefined);
 }
 
-function continuesList(fact: ListFact, previous: Exchange | undefined): boolean {
-  const isSameList = (other: Fact): boolean =>
-    other.kind === 'list' && other.leadIn === fact.leadIn && other.headingPath === fact.headingPath;
-  return previous?.facts.some(isSameList) ?? false;
+function isSameList(fact: ListFact, other: Fact | undefined): boolean {
+  return other?.kind === 'list' && other.leadIn === fact.leadIn && other.headingPath === fact.headingPath;
 }
 
 function fitsInReply({ reply, facts }: Exchange, fact: Fact, maxWordCount: number): boolean {

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
+import { isMostlyNames } from '../language/phraseShape.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords } from '../language/words.ts';
 
@@ -19,18 +20,15 @@ const EMPHASIS =
   /\b(?:always|never|only|first|most|main|primary|key|essential|critical|antidote|fatal|known as|called)\b/i;
 const AUTHOR_VOICE = /\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s)\b/;
 const NOTATION = /§|[=±<>]|: .*: |\([^()]*\([^()]*\)/;
-const ACRONYM_EXPANSION = /^\S+ stands for [^,;]+$/;
-// Text in capitals is usually the label of a figure.
-const ALL_CAPITALS = /^\P{Ll}+$/u;
 const CUE_SCORES: [RegExp, number][] = [
   [QUANTITY, 1.25],
   [EMPHASIS, 0.5],
   [AUTHOR_VOICE, -0.75],
   [NOTATION, -0.5],
-  [ALL_CAPITALS, -4],
-  [ACRONYM_EXPANSION, -3],
 ];
 
+/** Such text is usually a figure's label, a list of job titles or an entry of an acronym list. */
+const MOSTLY_NAMES_SCORE = -3;
 const MIN_WORD_COUNT = 8;
 const MISSING_WORD_SCORE = -0.2;
 const COMFORTABLE_WORD_COUNT = 40;
@@ -39,10 +37,15 @@ const EXCESS_WORD_SCORE = -0.02;
 /** Estimates how likely an exam is to ask about `fact`, less how hard it is to follow by ear. */
 export function scoreFact({ kind, text }: Fact): number {
   const cueScore = sumBy(CUE_SCORES, ([cue, score]) => (cue.test(text) ? score : 0));
+  const nameScore = isMostlyNames(text) && !QUANTITY.test(text) ? MOSTLY_NAMES_SCORE : 0;
   const excessWordCount = Math.max(countWords(text) - COMFORTABLE_WORD_COUNT, 0);
   const missingWordCount = Math.max(MIN_WORD_COUNT - countWords(text), 0);
   return (
-    KIND_SCORES[kind] + cueScore + missingWordCount * MISSING_WORD_SCORE + excessWordCount * EXCESS_WORD_SCORE
+    KIND_SCORES[kind] +
+    cueScore +
+    nameScore +
+    missingWordCount * MISSING_WORD_SCORE +
+    excessWordCount * EXCESS_WORD_SCORE
   );
 }
 

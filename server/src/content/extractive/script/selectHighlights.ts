@@ -52,9 +52,13 @@ function scoreTakeaway(fact: Fact): number {
     wordCount < MIN_TAKEAWAY_WORD_COUNT,
     wordCount > MAX_TAKEAWAY_WORD_COUNT,
     wordCount > MAX_TAKEAWAY_WORD_COUNT || (fact.kind !== 'definition' && !isSentence(fact.text)),
-    CONTINUATION.test(fact.text),
+    CONTINUATION.test(fact.text) || (fact.kind === 'list' && fact.leadIn.endsWith('?')),
   ];
-  const isOnTopic = mentionsTopic(fact.text, fact.headingPath.at(-1) ?? '');
+  // A list or table row names its heading by construction.
+  const isOnTopic =
+    fact.kind !== 'list' &&
+    fact.kind !== 'tableRow' &&
+    mentionsTopic(fact.text, fact.headingPath.at(-1) ?? '');
   return scoreFact(fact) + FLAW_SCORE * flaws.filter(Boolean).length + (isOnTopic ? ON_TOPIC_SCORE : 0);
 }
 

@@ -31,7 +31,7 @@ export function writeDialogue(
   const dialogue = new Dialogue();
   const checkedFacts: Fact[] = [];
   addIntroduction(dialogue, header, phraseBook);
-  for (const [partIndex, part] of splitIntoParts(planExchanges(facts, phraseBook)).entries()) {
+  for (const [partIndex, part] of splitIntoParts(planExchanges(facts, header.title, phraseBook)).entries()) {
     for (const [index, exchange] of part.entries()) {
       addExchange(
         dialogue,
