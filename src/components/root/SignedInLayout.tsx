@@ -5,7 +5,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Reminders } from '@/components/plan/Reminders';
 
 /** These slide up like modals. They are not native modals, which iOS cannot present while a Sheet is closing. */
-const MODAL_ROUTE_NAMES = new Set(['create', 'credit-pack', 'paywall', 'player', 'session']);
+const MODAL_ROUTE_NAMES = new Set([
+  'create',
+  'credit-pack',
+  'final-review',
+  'lessons/[lessonId]/quiz',
+  'paywall',
+  'player',
+  'practice-test',
+  'session',
+]);
 
 export function SignedInLayout(): ReactElement {
   const isMotionReduced = useReducedMotion();
