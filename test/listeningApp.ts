@@ -23,6 +23,8 @@ function getResourceId(path: string) {
 
 /** An app whose server has `course`. Each signed URL differs from the one before it. */
 export function createListeningApp(studyChanges: Partial<StudyChanges> = {}) {
+  // The apps of earlier tests share the native player, so they must not act any more.
+  jest.clearAllTimers();
   removeAppStateListeners();
   const app = createTestApp();
   app.api.setResponse('GET /courses', { courses: [course] });

@@ -50,6 +50,7 @@ export function toNativeTrack({ id, url, title, subtitle, durationSec }: AudioTr
   return {
     id,
     url,
+    contentType: 'audio/mpeg',
     title,
     artist: subtitle,
     duration: durationSec,

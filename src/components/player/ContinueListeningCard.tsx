@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -9,9 +10,9 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { LessonSummary } from '@/data/types';
 import { getCurrentItem, isQueueActive } from '@/domain/playbackQueue';
-import { useLessonProgress } from '@/hooks/useLessonProgress';
 import { useContinueLesson, usePosition, useQueue } from '@/hooks/usePlayback';
 import { usePlayLesson } from '@/hooks/usePlayLesson';
+import { useServices } from '@/services/ServicesContext';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { radius } from '@/theme/tokens';
 import { formatDuration } from '@/utils/format';
@@ -29,14 +30,21 @@ export function ContinueListeningCard(): ReactElement | null {
   );
 }
 
+/** In whole seconds. Home stays mounted under other screens, and does not re-render for a position there. */
+function useDisplayedPosition(lessonId: string, isPlaying: boolean): number {
+  const { playbackStates } = useServices().study;
+  const isFocused = useIsFocused();
+  const getSavedSec = (): number => Math.floor(playbackStates.getRecord(lessonId)?.positionSec ?? 0);
+  const savedSec = useStore(playbackStates.store, () => (isFocused ? getSavedSec() : null));
+  const playingSec = usePosition((positionSec) => (isFocused && isPlaying ? Math.floor(positionSec) : null));
+
+  return playingSec ?? savedSec ?? getSavedSec();
+}
+
 function LessonCard({ lesson }: { lesson: LessonSummary }): ReactElement {
   const playLesson = usePlayLesson();
-  const isFocused = useIsFocused();
   const isPlaying = useQueue((state) => isQueueActive(state) && getCurrentItem(state)?.id === lesson.id);
-  const savedPositionSec = useLessonProgress(lesson.id).positionSec;
-  const positionSec = usePosition((currentSec) =>
-    isPlaying && isFocused ? Math.floor(currentSec) : savedPositionSec,
-  );
+  const positionSec = useDisplayedPosition(lesson.id, isPlaying);
   const durationSec = lesson.durationSec ?? 0;
   const heading = isPlaying || positionSec > 0 ? 'Continue listening' : 'Up next';
 

@@ -61,12 +61,12 @@ export function SeekBar({ durationSec }: { durationSec: number }): ReactElement 
           />
         </View>
       </View>
-      <Row aria-hidden spaceBetween style={styles.times}>
-        <Text variant="caption" tabular>
+      <Row spaceBetween style={styles.times}>
+        <Text aria-hidden variant="caption" tabular>
           {formatDuration(displayedSec)}
         </Text>
         {isBuffering && <Text variant="caption">Loading…</Text>}
-        <Text variant="caption" tabular>
+        <Text aria-hidden variant="caption" tabular>
           −{formatDuration(durationSec - displayedSec)}
         </Text>
       </Row>

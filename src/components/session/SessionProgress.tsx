@@ -14,14 +14,15 @@ import { formatDuration } from '@/utils/format';
 
 /** The time that is left of the whole session, at the learner's speed. */
 export function SessionProgress({ item }: { item: QueueItem }): ReactElement {
+  const { study, studySession } = useServices();
+  const totalSec = useStore(studySession.store, ({ durationSec }) => durationSec);
   const queue = useQueue((state) => state);
   const speed = useSpeed();
   const positionSec = usePosition(Math.floor);
-  const upcomingSec = useStore(useServices().study.playbackStates.store, ({ records }) =>
+  const upcomingSec = useStore(study.playbackStates.store, ({ records }) =>
     sumRemainingSec(getUpcomingItems(queue), records),
   );
   const remainingSec = item.durationSec - positionSec + upcomingSec;
-  const totalSec = queue.items.reduce((sum, { durationSec }) => sum + durationSec, 0);
 
   return (
     <View style={styles.container}>

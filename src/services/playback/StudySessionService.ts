@@ -4,7 +4,12 @@ import { reportUnexpectedError } from '@/data/reportUnexpectedError';
 import type { QuizQuestion } from '@/data/types';
 import type { ErrorReporter } from '@/dependencies/ErrorReporter';
 import { getClipKey, type QueueItem } from '@/domain/playbackQueue';
-import { buildStudySession, selectSessionLessonIds, type SessionSource } from '@/domain/studySession';
+import {
+  buildStudySession,
+  selectSessionLessonIds,
+  sumRemainingSec,
+  type SessionSource,
+} from '@/domain/studySession';
 
 import type { AudioLibrary } from '../downloads/AudioLibrary';
 import type { CourseCatalog } from '../lessons/CourseCatalog';
@@ -22,10 +27,16 @@ interface StudySessionServiceOptions {
   study: StudyStore;
 }
 
+interface StudySessionState {
+  /** The audio that the latest session started with, at normal speed. */
+  durationSec: number;
+  /** What an ended session played to the end. Null once its summary is dismissed. */
+  summaryItems: QueueItem[] | null;
+}
+
 /** Starts and ends hands-free study sessions, which play as one queue of the playback service. */
 export class StudySessionService implements UserService {
-  /** What the last session played to the end. Null once its summary is dismissed. */
-  readonly store = createStore<{ summaryItems: QueueItem[] | null }>(() => ({ summaryItems: null }));
+  readonly store = createStore<StudySessionState>(() => ({ durationSec: 0, summaryItems: null }));
 
   constructor(private readonly options: StudySessionServiceOptions) {
     options.playback.player.store.subscribe(({ mode, status }) => {
@@ -44,9 +55,10 @@ export class StudySessionService implements UserService {
     const { audioLibrary, playback } = this.options;
     const lessonIds = selectSessionLessonIds(this.getSource());
     const questions = (await Promise.all(lessonIds.map((lessonId) => this.loadQuestions(lessonId)))).flat();
+    // Read again, because a request that timed out has taken the app offline.
+    const source = this.getSource();
     const items = buildStudySession({
-      // Read again, because a request that timed out has taken the app offline.
-      ...this.getSource(),
+      ...source,
       questions: questions.filter(
         (question) => question.clipDurationSec !== null && audioLibrary.isPlayable(getClipKey(question)),
       ),
@@ -56,10 +68,10 @@ export class StudySessionService implements UserService {
     if (items.length === 0) {
       return false;
     }
+    this.store.setState({ durationSec: sumRemainingSec(items, source.playbackStates), summaryItems: null });
     playback.sleepTimer.setSetting('off');
     playback.player.setQueue('session', items);
     playback.player.play();
-    this.dismissSummary();
     return true;
   }
 
