@@ -35,7 +35,7 @@ export interface StudyPlan {
   dailyMinutes: number;
 }
 
-export interface PlanDay {
+interface PlanDay {
   date: Date;
   target: number;
 }

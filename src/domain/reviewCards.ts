@@ -7,7 +7,7 @@ import { compareByUpdatedAt } from './syncRules';
 
 const FORECAST_DAY_COUNT = 7;
 
-export interface ForecastDay {
+interface ForecastDay {
   date: Date;
   dueCount: number;
 }

@@ -7,7 +7,7 @@ import type { ReviewCard } from '@/data/types';
 export const GRADES = ['again', 'hard', 'good', 'easy'] as const;
 
 export type Grade = (typeof GRADES)[number];
-export type Schedule = Pick<ReviewCard, 'ease' | 'intervalDays' | 'dueAt' | 'reps' | 'lapses'>;
+type Schedule = Pick<ReviewCard, 'ease' | 'intervalDays' | 'dueAt' | 'reps' | 'lapses'>;
 
 const INITIAL_EASE = 2.5;
 const MIN_EASE = 1.3;

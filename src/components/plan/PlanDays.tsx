@@ -50,7 +50,7 @@ export function PlanDays({ plan }: { plan: StudyPlan }): ReactElement {
       ))}
       {exam && (
         <DayColumn
-          caption={exam.daysUntilExam > FUTURE_COLUMN_COUNT ? formatDate(exam.date, exam.date) : 'Exam'}
+          caption={exam.daysUntilExam > FUTURE_COLUMN_COUNT ? formatDate(exam.date, now) : 'Exam'}
           label={`${formatWeekdayDate(exam.date, now)}: exam`}
         >
           <View style={[circleStyle, { backgroundColor: colors.primary }]}>

@@ -5,8 +5,8 @@ import { Text } from '@/components/ui/Text';
 import type { StudyPlan } from '@/domain/plan';
 import { formatCount } from '@/utils/format';
 
-/** The width that one character of the "row" text style needs, with a margin for the ring's stroke. */
-const CHARACTER_WIDTH = 15;
+/** A shorter fraction is not drawn larger than one of this length. */
+const MIN_FITTED_CHARACTER_COUNT = 4;
 
 interface TodayRingProps {
   plan: StudyPlan;
@@ -16,6 +16,7 @@ interface TodayRingProps {
 export function TodayRing({ plan, size }: TodayRingProps): ReactElement {
   const { completedTodayCount, dailyTarget } = plan;
   const fraction = `${completedTodayCount}/${dailyTarget}`;
+  const fontSize = Math.ceil(size / Math.max(fraction.length, MIN_FITTED_CHARACTER_COUNT));
 
   return (
     <ProgressRing
@@ -24,10 +25,7 @@ export function TodayRing({ plan, size }: TodayRingProps): ReactElement {
       color={completedTodayCount >= dailyTarget ? 'success' : 'primary'}
       size={size}
     >
-      <Text
-        variant={fraction.length * CHARACTER_WIDTH <= size ? 'row' : 'footnoteStrong'}
-        allowFontScaling={false}
-      >
+      <Text variant="row" allowFontScaling={false} style={{ fontSize }}>
         {fraction}
       </Text>
     </ProgressRing>

@@ -18,7 +18,7 @@ export function formatTargetFormula(plan: StudyPlan): string {
   const lessons = formatCount(unfinishedLessonCount, 'unfinished lesson');
   const duration = `about ${formatMinutes(dailyMinutes)}`;
   if (exam === null) {
-    return joinDetails([lessons, duration]);
+    return joinDetails([lessons, `${duration} a day`]);
   }
   const dividend =
     completedTodayCount === 0

@@ -7,14 +7,17 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { calculateScore, type Answer } from '@/domain/quiz';
 import { spacing } from '@/theme/tokens';
 
+const HIGH_CORRECT_SHARE = 0.7;
+const MEDIUM_CORRECT_SHARE = 0.4;
+
 function getHeadline(correctShare: number): string {
   if (correctShare === 1) {
     return 'Every answer right';
   }
-  if (correctShare >= 0.7) {
+  if (correctShare >= HIGH_CORRECT_SHARE) {
     return 'Nearly there';
   }
-  return correctShare >= 0.4 ? 'Halfway there' : 'Worth another listen';
+  return correctShare >= MEDIUM_CORRECT_SHARE ? 'Halfway there' : 'Worth another listen';
 }
 
 interface ScoreSummaryProps {

@@ -16,7 +16,7 @@ const REMOVAL_CONFIRMATION: Confirmation = {
   isDestructive: true,
 };
 
-export interface ReviewQueue {
+interface ReviewQueue {
   /** Undefined when no card is left. */
   card: ReviewCard | undefined;
   isRevealed: boolean;

@@ -11,10 +11,6 @@ export class ReminderScheduler implements UserService {
 
   constructor(private readonly notifications: Notifications) {}
 
-  start(): void {}
-
-  stop(): void {}
-
   clear(): Promise<void> {
     return this.replaceReminders([]);
   }

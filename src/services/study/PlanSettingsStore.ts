@@ -36,8 +36,6 @@ export class PlanSettingsStore implements UserService {
     this.store.setState({ unsentUpdate: await this.storedUpdate.read() });
   }
 
-  stop(): void {}
-
   clear(): Promise<void> {
     this.store.setState({ unsentUpdate: undefined });
     return this.storedUpdate.remove();

@@ -64,8 +64,6 @@ export class StudyStore implements UserService {
     this.cursor = await this.storedCursor.read();
   }
 
-  stop(): void {}
-
   async clear(): Promise<void> {
     this.cursor = undefined;
     await this.storedCursor.remove();
