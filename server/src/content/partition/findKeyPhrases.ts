@@ -33,6 +33,7 @@ export function findKeyPhrases(blocks: SourceBlock[]): string[] {
   if (labels.length > blocks.length * GLOSSARY_LABEL_SHARE)
     return labels.slice(0, MAX_PHRASE_COUNT).map(removeParentheticals);
   const occurrences = blocks
+    .filter((block) => block.kind !== 'heading')
     .flatMap((block) => splitSentences(block.text))
     .filter((sentence) => sentence.length <= MAX_SENTENCE_LENGTH)
     .flatMap(findNounPhrases);

@@ -29,7 +29,7 @@ export function isSubheading(text: string): boolean {
     !announcesList(phrase) &&
     !CONDITION_OPENING.test(phrase) &&
     !dependsOnContext(phrase) &&
-    !parseClause(phrase)?.predicate
+    !isSentence(phrase)
   );
 }
 

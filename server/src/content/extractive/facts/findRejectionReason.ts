@@ -7,7 +7,7 @@ const ADDRESS =
   /:\/\/|\bwww\b|\w@\w|\w\.(?:com|org|gov|edu|net|html?|pdf)\b|\b\d{3}-\w{3}-\d{4}\b|\b\d{4,}-\d{3,}-\d/i;
 const CROSS_REFERENCE = new RegExp(
   [
-    String.raw`(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit)\b|\bskip to\b`,
+    String.raw`(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit) (?!an? |your )|\bskip to\b`,
     String.raw`\bfor (?:more|further|additional) (?:information|details|guidance)`,
     String.raw`\b(?:tables?|figures?|fig\.|exhibit|chapters?|paragraphs?|pages?|slide) (?:[a-z]-?)?\d`,
     String.raw`\b(?:can be found|(?:is|are) (?:also )?(?:discussed|described|listed|summarized|presented|shown|detailed)) (?:elsewhere|(?:in|at|on) .{0,80}?(?:guid|section|table|appendi|website|report|manual|publication|part \d|§))`,
@@ -21,7 +21,7 @@ const CROSS_REFERENCE = new RegExp(
 );
 const SELF_REFERENCE =
   /\b(?:this|these|the following) (?:document|chapter|section|subsection|appendix|publication|guide|guidance|guideline|AC|article|book|paper|page|slide|notes|table|figure|checklist|circular|handout)s?\b|\b(?:we['’]ll|let['’]s|earlier we|we saw|(?:is|are) (?:also )?provided(?=\.$))\b|©|\ball rights reserved\b/i;
-const MARKUP = /[{}\\|`*_#\uFFFD\p{Co}]|<\/?[a-z]+>|\[|\]|\S{45}/u;
+const MARKUP = /[{}\\|`_\uFFFD\p{Co}]|#(?!\d)|(?<! )\*|\*(?! )|<\/?[a-z]+>|\[|\]|\S{45}/u;
 const QUESTION_END = /\?["”)]?$/;
 const TRUNCATED_ENDING =
   /(?:\b(?:a|an|the|than|including|following|follows)\.?|\b(?:of|by|that|is|are|should|must)|[=,(] ?\.)$/;

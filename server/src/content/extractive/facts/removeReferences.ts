@@ -2,10 +2,12 @@ const POINTER_PARENTHETICAL =
   / ?[([](?:also |please |for more [^()[\]]{0,60})?(?:see|refer to|available at|coming up|more on this|cf\.|as (?:shown|described|discussed)) (?:[^()[\]]|\([^()]{0,40}\)){1,200}[)\]]/gi;
 const LOCATION_PARENTHETICAL =
   / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|above|below|(?:part \d+, )?§{1,2} ?[\d.]+(?:\(\w+\))*)\)/gi;
-const TRAILING_POINTER = /(?:[;,]| [–—-]{1,2}) (?:see|refer to) [^;]{1,80}$/i;
+const TRAILING_POINTER =
+  /(?:[;,]| [–—-]{1,2}) (?:see|refer to) (?:also |the )?(?:section|chapter|page|table|figure|appendix|above|below|§|\d)[^;]{0,80}$/i;
 const NOTE_PREFIX = /^(?:note|nb|tip|hint|important|reminder)\s?[:–—-]\s*/i;
+// A number with one period is left alone, since it may be a quantity: "2.4 GHz".
 const LEADING_ENUMERATOR =
-  /^(?:(?:(?:\d{1,2}|[A-Z])(?:\.\d{1,2})+\.?|[A-Z]{4,} [A-Z]-\d{1,2})(?= \p{Lu})|\(?(?:\d{1,2}|[a-z])[.)])\s+/u;
+  /^(?:(?:(?:\d{1,2}\.\d{1,2}|[A-Z])(?:\.\d{1,2})+\.?|[A-Z]{4,} [A-Z]-\d{1,2})(?= \p{Lu})|\(?(?:\d{1,2}|[a-z])[.)])\s+/u;
 
 /** Removes pointers to other places, which a listener cannot follow. */
 export function removeReferences(text: string): string {

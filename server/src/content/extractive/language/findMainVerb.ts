@@ -15,7 +15,7 @@ const TAGS_AFTER_NOUN = createWordSet('AUX VERB PUNCT CCONJ PRON');
 const WORDS_AFTER_NOUN = createWordSet('of - ; case cases');
 const OBJECT_START_TAGS = createWordSet('DET PRON NOUN PROPN ADJ NUM SCONJ');
 const CLAUSE_SUBJECT_WORDS = createWordSet('a an the it you we they');
-const ARTICLES = createWordSet('a an the');
+const ARTICLES = createWordSet('a an the these');
 const UNMARKED_PLURAL = /^(?:[A-Z]{2,}|\w+(?:ia|a|i)|staff|men|both|many|some|most)$/;
 const NON_FINITE_FORM = /^(?:be|been|\w{2,}ing|given|taken|known|shown|written|chosen|driven|done|seen)$/i;
 const YEAR = /^(?:1\d|20)\d\ds?$/;
@@ -91,8 +91,9 @@ function isFiniteVerb(tokens: Token[], index: number): boolean {
 }
 
 /** A noun or adjective never directly precedes an article, so in "the sponsor signs the charter" it is a verb. */
-function canBeVerb({ text, pos }: Token, next: Token | undefined): boolean {
-  return AMBIGUOUS_VERBS.has(text) || ((pos === 'NOUN' || pos === 'ADJ') && ARTICLES.has(next?.text ?? ''));
+function canBeVerb({ text, lemma, pos }: Token, next: Token | undefined): boolean {
+  if (pos !== 'NOUN' && pos !== 'ADJ') return false;
+  return AMBIGUOUS_VERBS.has(text) || IMPERATIVE_VERBS.has(lemma) || ARTICLES.has(next?.text ?? '');
 }
 
 function isPluralMarker({ text, pos }: Token): boolean {

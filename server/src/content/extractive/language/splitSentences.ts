@@ -11,6 +11,7 @@ const FALSE_ENDINGS = [FINAL_ABBREVIATION, FINAL_INITIAL, BARE_ENUMERATOR, UNCLO
 const CAPITALIZED_START = /^["“‘([]?\p{Lu}/u;
 const FINAL_WHOLE_WORD =
   /(?:\b(?!(?:etc|min|max|incl|esp|avg|hrs|lbs|yrs|pts|tsp|tbsp|config|govt|spp|sec|ref|vol|temp)\.)\p{L}{3,}|\d%?)\.$/u;
+const TAIL_PIECE_COUNT = 3;
 const TAIL_LENGTH = 120;
 
 /** Splits at sentence ends, but not after an abbreviation or initial, nor inside parentheses. */
@@ -18,7 +19,7 @@ export function splitSentences(text: string): string[] {
   const sentences: string[][] = [];
   for (const piece of text.trim().split(POSSIBLE_BOUNDARY)) {
     const pieces = sentences.at(-1);
-    if (pieces && !isBoundary(pieces.at(-1) ?? '', piece)) pieces.push(piece);
+    if (pieces && !isBoundary(pieces.slice(-TAIL_PIECE_COUNT).join(' '), piece)) pieces.push(piece);
     else if (piece !== '') sentences.push([piece]);
   }
   return sentences.map((pieces) => pieces.join(' '));

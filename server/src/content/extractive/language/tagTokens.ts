@@ -15,6 +15,7 @@ export interface Token {
 }
 
 const MAX_CACHED_TOKEN_COUNT = 200_000;
+const SECOND_WORD_ENDS_IN_S = /^\w+(?<!s|ing) \w+s /;
 const CAPITALIZED_FIRST_WORD = /^(?:A(?= )|[A-Z][a-z]+(?![\p{L}\d]))/u;
 const TECHNICAL_WORD =
   /^(?:non|anti|hyper|hypo|pre|post|after|sub|back)[a-z]{3}|(?:ol|ine|ide|one|ase|ibe|mab|ril|grel|arin|statin|sartan|mycin|cillin|azole|atran|xaban|sis|emia|itis|tics?|tions?|ives?|opes?|isms?)$/;
@@ -65,7 +66,10 @@ function runTagger(source: string): Token[] {
   // The model tags most capitalized words as proper nouns, even at the start of a sentence.
   const input = decapitalizeSentence(source).replaceAll('’', "'");
   const tokens = pipeline.readDoc(input).tokens();
-  const tags = tokens.out(pipeline.its.pos);
+  const tags: string[] = tokens.out(pipeline.its.pos);
+  // In "Lift depends on speed" the first word is the subject, although it can be a verb.
+  if (tags[0] === 'VERB' && SECOND_WORD_ENDS_IN_S.test(input) && ['VERB', 'AUX'].includes(tags[1] ?? ''))
+    tags[0] = 'NOUN';
   // @ts-expect-error wink-nlp's declaration of its.lemma does not match its own ItsFunction type.
   const lemmas: string[] = tokens.out(pipeline.its.lemma);
   let end = 0;

@@ -1,0 +1,25 @@
+import { expect, it } from 'vitest';
+import { createTableRowFacts } from '../createTableRowFacts.ts';
+
+function speakRow(row: Record<string, string>) {
+  const cells = Object.entries(row).map(([header, value]) => ({ header, value }));
+  return createTableRowFacts(cells, { blockIndexes: [0], headingPath: [] }).map((fact) => fact.text);
+}
+
+it.each([
+  [
+    { Drug: 'Morphine', Onset: '5 minutes', Peak: '20 minutes' },
+    'For morphine, the onset is 5 minutes and the peak is 20 minutes.',
+  ],
+  [{ Reaction: 'Rash', Aspirin: '9%', Placebo: '2%' }, 'Rash: 9% for Aspirin and 2% for Placebo.'],
+  [{ Feature: 'Valves', Veins: 'Yes', Arteries: 'No' }, 'Valves: for veins, yes; for arteries, no.'],
+  [{ Symptom: 'The engine is rough', Remedy: 'Apply heat' }, 'The engine is rough. Remedy: apply heat.'],
+  [{ Stage: '2', Sign: 'Pain' }, 'For stage 2, the sign is pain.'],
+  [{ Drug: 'Morphine', Onset: '5 minutes', Peak: '—' }, 'For morphine, the onset is 5 minutes.'],
+])('speaks %j with its headers', (row, expected) => {
+  expect(speakRow(row)).toEqual([expected]);
+});
+
+it('leaves out values whose headers do not name them', () => {
+  expect(speakRow({ Reaction: 'Rash', '(n=40)': '9%' })).toEqual([]);
+});

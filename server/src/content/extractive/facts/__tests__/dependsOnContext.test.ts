@@ -1,0 +1,42 @@
+import { describe, expect, it } from 'vitest';
+import { dependsOnContext, removeAdditiveConnective } from '../dependsOnContext.ts';
+
+describe('dependsOnContext', () => {
+  it.each([
+    'It slows the heart.',
+    'At high doses, it is toxic.',
+    'However, children need less.',
+    'For example, aspirin causes bleeding.',
+    'The nurse reports these signs.',
+    'Such drugs need monitoring.',
+    'The dose is therefore halved.',
+    'In 1905, he moved to Bern.',
+    'If B is square, then A is invertible.',
+    'Because the buyer has no obligation.',
+  ])('is true for %j', (sentence) => {
+    expect(dependsOnContext(sentence)).toBe(true);
+  });
+
+  it.each([
+    'Digoxin is risky because it accumulates.',
+    'It is important to wash your hands.',
+    'Drugs such as aspirin cause bleeding.',
+    'Both arteries and veins dilate.',
+    'Because insulin acts fast, meals must be ready.',
+    'IT staff rotate the keys.',
+    'Keys expire; this limits the damage of a leak.',
+  ])('is false for %j', (sentence) => {
+    expect(dependsOnContext(sentence)).toBe(false);
+  });
+});
+
+describe('removeAdditiveConnective', () => {
+  it.each([
+    ['In addition, keys expire.', 'Keys expire.'],
+    ['Note that keys expire.', 'Keys expire.'],
+    ['As noted above, keys expire.', 'Keys expire.'],
+    ['However, keys expire.', 'However, keys expire.'],
+  ])('turns %j into %j', (sentence, expected) => {
+    expect(removeAdditiveConnective(sentence)).toBe(expected);
+  });
+});

@@ -1,0 +1,171 @@
+import { describe, expect, it } from 'vitest';
+import { createBlocks } from '../../../partition/__tests__/fixtures.ts';
+import { extractFacts } from '../extractFacts.ts';
+import { selectLessonFacts } from '../selectLessonFacts.ts';
+
+function extractTexts(lines: string[]) {
+  return extractFacts(createBlocks(lines)).map((fact) => fact.text);
+}
+
+describe('paragraphs', () => {
+  it.each([
+    {
+      idea: 'makes a fact of each self-contained sentence',
+      lines: ['Veins have valves. Arteries have thick walls.'],
+      expected: ['Veins have valves.', 'Arteries have thick walls.'],
+    },
+    {
+      idea: 'keeps an exception with its rule',
+      lines: ['Pilots must carry a radio. However, gliders are exempt.'],
+      expected: ['Pilots must carry a radio. However, gliders are exempt.'],
+    },
+    {
+      idea: 'drops a sentence whose antecedent was dropped',
+      lines: ['Veins have valves. See the diagram of the aorta. It is the largest.'],
+      expected: ['Veins have valves.'],
+    },
+    {
+      idea: 'joins a dependent line to the line before',
+      lines: ['The liver makes bile.', 'It also stores iron.'],
+      expected: ['The liver makes bile. It also stores iron.'],
+    },
+    {
+      idea: 'keeps a phrase that continues a sentence',
+      lines: ['A lease conveys possession. Requires a signature.'],
+      expected: ['A lease conveys possession. Requires a signature.'],
+    },
+    {
+      idea: 'resolves an opening pronoun to the heading',
+      lines: ['# Insulin', 'It lowers blood glucose.'],
+      expected: ['Insulin lowers blood glucose.'],
+    },
+    {
+      idea: 'reads a phrase under a heading as its definition',
+      lines: ['# Observer', 'A person who watches for other aircraft.'],
+      expected: ['Observer: a person who watches for other aircraft.'],
+    },
+    {
+      idea: 'keeps a question with its answer',
+      lines: ['What is escrow? Money that a third party holds.'],
+      expected: ['What is escrow? Money that a third party holds.'],
+    },
+    { idea: 'drops a lead-in that has no list', lines: ['The causes of fever are:'], expected: [] },
+    { idea: 'drops a bare supposition', lines: ['Suppose we sample 100 adults.'], expected: [] },
+    {
+      idea: 'drops a myth and keeps its correction',
+      lines: ['Myth: Cold air causes colds.', 'Fact: Viruses are the cause of colds.'],
+      expected: ['Viruses are the cause of colds.'],
+    },
+  ])('$idea', ({ lines, expected }) => {
+    expect(extractTexts(lines)).toEqual(expected);
+  });
+});
+
+describe('lists', () => {
+  it.each([
+    {
+      idea: 'completes a lead-in with its items',
+      lines: ['Signs of shock include:', '- Confusion', '- Thirst', '- Cold skin'],
+      expected: ['Signs of shock include confusion, thirst, and cold skin.'],
+    },
+    {
+      idea: 'adds no "and" to items that may be alternatives',
+      lines: ['Call for help if there is:', '- Chest pain', '- Fever'],
+      expected: ['Call for help if there is: chest pain; fever.'],
+    },
+    {
+      idea: 'keeps the source’s own "or"',
+      lines: ['An applicant must show:', '- A passport; or', '- A license.'],
+      expected: ['An applicant must show: a passport; or a license.'],
+    },
+    {
+      idea: 'speaks steps in order',
+      lines: ['Follow these steps:', '1. Pull the pin.', '2. Aim low.', '3. Squeeze the handle.'],
+      expected: ['Follow these steps: first, pull the pin. Next, aim low. Finally, squeeze the handle.'],
+    },
+    {
+      idea: 'gives phrases their heading as a subject',
+      lines: ['# Tape storage', '- Low cost', '- Slow access'],
+      expected: ['Tape storage: low cost and slow access.'],
+    },
+    {
+      idea: 'gives nested phrases their parent as a subject',
+      lines: ['# Storage', '- Tape', '  - Low cost', '  - Slow access'],
+      expected: ['Tape: low cost and slow access.'],
+    },
+    {
+      idea: 'gives a short instruction its heading',
+      lines: ['# Digoxin', '- hold if the pulse is slow'],
+      expected: ['Digoxin: hold if the pulse is slow.'],
+    },
+    {
+      idea: 'gives an aspect label its heading',
+      lines: ['# Morphine', '- Antidote: naloxone'],
+      expected: ['For morphine, the antidote is naloxone.'],
+    },
+    {
+      idea: 'keeps a heading that negates its items',
+      lines: ['# Common myths', '- Cold air causes colds.', '- Sugar makes children wild.'],
+      expected: ['Common myths: cold air causes colds; sugar makes children wild.'],
+    },
+    {
+      idea: 'says that a list is partial when an item is dropped',
+      lines: ['The kit contains:', '- Tape', '- The tools in Table 2', '- Gloves'],
+      expected: ['The kit contains, among other things: tape and gloves.'],
+    },
+    {
+      idea: 'names labeled items and then explains each',
+      lines: ['The two forces are:', '- Lift: the upward force', '- Drag: the backward force'],
+      expected: [
+        'The two forces are lift and drag.',
+        'Lift is the upward force.',
+        'Drag is the backward force.',
+      ],
+    },
+    {
+      idea: 'moves a remark inside an item to after the list',
+      lines: ['Tell the doctor if you:', '- are pregnant. The drug can harm a baby.', '- have asthma.'],
+      expected: ['Tell the doctor if you: are pregnant; have asthma.', 'The drug can harm a baby.'],
+    },
+  ])('$idea', ({ lines, expected }) => {
+    expect(extractTexts(lines)).toEqual(expected);
+  });
+
+  it('repeats a binding lead-in in each part of a long list', () => {
+    const item = `- fly over ${'very '.repeat(35)}large crowds`;
+
+    const texts = extractTexts(['A pilot must not:', item, item, item]);
+
+    expect(texts.map((text) => text.split(':')[0])).toEqual(
+      Array(3).fill('A pilot must not, among other things'),
+    );
+  });
+});
+
+describe('scope', () => {
+  const blocks = createBlocks([
+    '# 1. Drugs',
+    '## OPIOIDS',
+    'Side effects include:',
+    '- Nausea',
+    '- Sedation',
+    'Naloxone is an antidote.',
+  ]);
+
+  it('records the cleaned headings and every cited block', () => {
+    expect(extractFacts(blocks)[0]).toMatchObject({
+      headingPath: ['Drugs', 'Opioids'],
+      blockIndexes: [3, 4, 2],
+    });
+  });
+
+  it('keeps the headings that precede a range', () => {
+    const facts = extractFacts(blocks, { firstBlockIndex: 5, lastBlockIndex: 5 });
+
+    expect(facts).toMatchObject([{ text: 'Naloxone is an antidote.', headingPath: ['Drugs', 'Opioids'] }]);
+  });
+
+  it('gives a lesson no fact that cites a later block', () => {
+    expect(selectLessonFacts(extractFacts(blocks), { firstBlockIndex: 0, lastBlockIndex: 3 })).toEqual([]);
+  });
+});

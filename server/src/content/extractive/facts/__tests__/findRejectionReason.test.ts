@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+import { findRejectionReason, isTruncated } from '../findRejectionReason.ts';
+
+describe('findRejectionReason', () => {
+  it.each([
+    ['Register at https://example.com first.', 'address'],
+    ['Call 800-555-0100 to report it.', 'address'],
+    ['See the boxed warning.', 'crossReference'],
+    ['The limits are in Table 4.', 'crossReference'],
+    ['Use the method described above.', 'crossReference'],
+    ['This chapter explains lift.', 'selfReference'],
+    ['Set {timeout} to 5.', 'markup'],
+    ['Why does it matter?', 'question'],
+    ['The dose (in adults is 5 mg.', 'unclosedParenthesis'],
+    ['word '.repeat(71), 'tooLong'],
+  ])('rejects %j as %s', (sentence, expected) => {
+    expect(findRejectionReason(sentence)).toBe(expected);
+  });
+
+  it.each([
+    'Iron can be found in spinach.',
+    'Pilots must see and avoid other aircraft.',
+    'Stay 500 feet below the clouds.',
+    'If the rash spreads, see a doctor.',
+    'Cranial nerve #7 moves the face.',
+  ])('accepts %j', (sentence) => {
+    expect(findRejectionReason(sentence)).toBeUndefined();
+  });
+});
+
+describe('isTruncated', () => {
+  it.each([
+    ['Do not wear one gown for the', true],
+    ['The mean is computed as follows.', true],
+    ['Know what the drug is for.', false],
+    ['Give vitamin A.', false],
+  ])('%j gives %s', (text, expected) => {
+    expect(isTruncated(text)).toBe(expected);
+  });
+});

@@ -1,0 +1,16 @@
+import { expect, it } from 'vitest';
+import { removeReferences } from '../removeReferences.ts';
+
+it.each([
+  ['Doses vary (see Table 2).', 'Doses vary.'],
+  ['Avoid alcohol [see Warnings (5.1)].', 'Avoid alcohol.'],
+  ['Lift rises with speed (Figure 3-1).', 'Lift rises with speed.'],
+  ['Yield to gliders (§ 91.113).', 'Yield to gliders.'],
+  ['Shred old disks; see section 4', 'Shred old disks'],
+  ['Note: Doses vary.', 'Doses vary.'],
+  ['2.1.3 Data labels', 'Data labels'],
+  ['2.4 GHz is a shared band.', '2.4 GHz is a shared band.'],
+  ['Give it slowly (over 2 minutes).', 'Give it slowly (over 2 minutes).'],
+])('turns %j into %j', (text, expected) => {
+  expect(removeReferences(text)).toBe(expected);
+});

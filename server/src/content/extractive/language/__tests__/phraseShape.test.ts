@@ -1,0 +1,38 @@
+import { describe, expect, it } from 'vitest';
+import { isFragment, isNounPhrase, isPredicate } from '../phraseShape.ts';
+
+describe('isPredicate', () => {
+  it.each([
+    ['lowers blood pressure', true],
+    ['usually refers to deleted files', true],
+    ['can be rescinded', true],
+    ['causes of fever', false],
+    ['assess renal function', false],
+  ])('%j gives %s', (phrase, expected) => {
+    expect(isPredicate(phrase)).toBe(expected);
+  });
+});
+
+describe('isFragment', () => {
+  it.each([
+    ['Information regarding the weight of the aircraft.', true],
+    ['For a list of the roles associated with the plan.', true],
+    ['Title III, Subtitle B.', true],
+    ['Lysosomes digest waste and worn-out organelles.', false],
+    ['The pilot must yield.', false],
+  ])('%j gives %s', (text, expected) => {
+    expect(isFragment(text)).toBe(expected);
+  });
+});
+
+describe('isNounPhrase', () => {
+  it.each([
+    ['Drugs that lower blood pressure', true],
+    ['Test statistic', true],
+    ['How the heart works', false],
+    ['Prior to flight', false],
+    ['Identify the assets', false],
+  ])('%j gives %s', (heading, expected) => {
+    expect(isNounPhrase(heading)).toBe(expected);
+  });
+});

@@ -1,0 +1,44 @@
+import { expect, it } from 'vitest';
+import { askAboutClause } from '../askAboutClause.ts';
+
+it.each([
+  ['If the pulse is slow, hold the dose.', 'What should you do if the pulse is slow?'],
+  ['Before takeoff, the pilot must check the fuel.', 'What must the pilot do before takeoff?'],
+  ['When a fuse blows, the circuit opens quickly.', 'What happens when a fuse blows?'],
+  ['If a key leaks, the certificate should be revoked.', 'What is recommended if a key leaks?'],
+  ['In 1903 the brothers flew a glider.', 'What happened in 1903?'],
+  ['Naloxone is the antidote for opioids.', 'What is the antidote for opioids?'],
+  ['The antidote for opioids is naloxone.', 'What is the antidote for opioids?'],
+  ['Normal sodium is 135 to 145 mEq/L.', 'What is normal sodium?'],
+  ['Early signs of shock include thirst.', 'What are some early signs of shock?'],
+  ['A car battery has a voltage of 12 volts.', 'What voltage does a car battery have?'],
+  ['Ice increases drag because it roughens the wing.', 'Why does ice increase drag?'],
+  ['The filter must be changed every 6 months.', 'How often must the filter be changed?'],
+  ['An accident must be reported within 10 days.', 'How soon must an accident be reported?'],
+  ['Records are kept for 3 years.', 'For how long are records kept?'],
+  ['Do not give morphine if breathing is slow.', 'When should you not give morphine?'],
+  ['Flaps add lift by increasing the camber.', 'How do flaps add lift?'],
+  ['Bile is stored in the gallbladder.', 'Where is bile stored?'],
+  ['Diuretics can cause dehydration.', 'What can diuretics cause?'],
+  ['Lift depends on airspeed.', 'What does lift depend on?'],
+  ['The owner is responsible for repairs.', 'What is the owner responsible for?'],
+  ['The liver makes bile.', 'What does the liver make?'],
+  ['Ice is heavy, so pilots must avoid clouds.', 'Why must pilots avoid clouds?'],
+  ['Statins lower cholesterol in the blood.', 'What do statins do?'],
+  ['In children, aspirin can cause liver damage.', 'In children, what can aspirin cause?'],
+])('asks about %j', (sentence, expected) => {
+  expect(askAboutClause(sentence)[0]?.text).toBe(expected);
+});
+
+it.each([
+  'Antibiotics do not treat viruses.',
+  'Aspirin never prevents infection.',
+  'No vaccine prevents every infection.',
+  'Only adults need a license.',
+  'The rule does not impose a limit when flying at night.',
+  'The difference is that veins have valves.',
+  'Use a soft toothbrush.',
+  'Scale based on actual measured usage.',
+])('asks nothing about %j', (sentence) => {
+  expect(askAboutClause(sentence)).toEqual([]);
+});
