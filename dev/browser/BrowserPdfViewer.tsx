@@ -1,13 +1,28 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import type { PdfViewerProps } from '@/dependencies/PdfViewer';
 
-/** The browser's own viewer, which reports neither page changes nor errors. */
-export function BrowserPdfViewer({ url, initialPageNumber }: PdfViewerProps): ReactElement {
+async function downloadToObjectUrl(url: string): Promise<string> {
+  const response = await fetch(url);
+  if (!response.ok) {
+    throw new Error(`PDF download failed with status ${response.status}`);
+  }
+  return URL.createObjectURL(await response.blob());
+}
+
+/** Downloads the file, as the phone's viewer does, for the browser's own viewer, which reports no page changes. */
+export function BrowserPdfViewer({ url, initialPageNumber, onError }: PdfViewerProps): ReactElement {
+  const [objectUrl, setObjectUrl] = useState<string>();
+
+  useEffect(() => {
+    downloadToObjectUrl(url).then(setObjectUrl, onError);
+  }, [url, onError]);
+
   return (
     <iframe
+      key={objectUrl}
       title="PDF"
-      src={`${url}#page=${initialPageNumber}&toolbar=0&view=FitH`}
+      src={objectUrl && `${objectUrl}#page=${initialPageNumber}&toolbar=0&view=FitH`}
       style={{ flex: 1, border: 0 }}
     />
   );

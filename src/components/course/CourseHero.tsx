@@ -14,17 +14,21 @@ import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { formatCount, formatMinutes, joinDetails } from '@/utils/format';
 
+import { CourseTitle } from './CourseTitle';
 import { ResumeButton } from './ResumeButton';
 
 const ARTWORK_WIDTH_RATIO = 0.27;
 /** With larger text the title needs the whole width. */
 const MAX_FONT_SCALE_WITH_ARTWORK = 1.3;
+/** On a narrower phone the three buttons fit on one line only without the secondary icons. */
+const MIN_WIDTH_WITH_ICONS = 360;
 
 export function CourseHero({ course }: { course: Course }): ReactElement {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const isOffline = useIsOffline();
   const resumeLesson = useResumeLesson(course.lessons);
+  const hasRoomForIcons = width >= MIN_WIDTH_WITH_ICONS;
 
   return (
     <View style={[styles.hero, { backgroundColor: colors.primaryContainer }]}>
@@ -36,9 +40,7 @@ export function CourseHero({ course }: { course: Course }): ReactElement {
               formatMinutes(sumLessonMinutes(course.lessons)),
             ])}
           </Text>
-          <Text role="heading" variant="subtitle" numberOfLines={4}>
-            {course.title}
-          </Text>
+          <CourseTitle title={course.title} />
         </View>
         {fontScale <= MAX_FONT_SCALE_WITH_ARTWORK && (
           <CourseArtwork courseId={course.id} width={width * ARTWORK_WIDTH_RATIO} />
@@ -49,7 +51,7 @@ export function CourseHero({ course }: { course: Course }): ReactElement {
         <Button
           pill
           variant="surface"
-          icon="message-text-outline"
+          icon={hasRoomForIcons ? 'message-text-outline' : undefined}
           label="Ask AI"
           disabled={isOffline}
           onPress={() => router.push(`/documents/${course.documentId}/ask`)}
@@ -57,7 +59,7 @@ export function CourseHero({ course }: { course: Course }): ReactElement {
         <Button
           pill
           variant="surface"
-          icon="file-document-outline"
+          icon={hasRoomForIcons ? 'file-document-outline' : undefined}
           label="Source"
           disabled={isOffline}
           onPress={() => router.push(`/documents/${course.documentId}/source`)}

@@ -43,6 +43,7 @@ function CourseContent({ course }: { course: Course }): ReactElement {
       footer={hasReadyLesson && <DownloadAllBar course={course} />}
     >
       <FlatList
+        tabIndex={0}
         data={course.lessons}
         ListHeaderComponent={<CourseHero course={course} />}
         ItemSeparatorComponent={Divider}

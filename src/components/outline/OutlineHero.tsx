@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CourseTitle } from '@/components/course/CourseTitle';
 import { Card } from '@/components/ui/Card';
 import { CourseArtwork } from '@/components/ui/CourseArtwork';
 import { Text } from '@/components/ui/Text';
@@ -18,9 +19,7 @@ export function OutlineHero({ course }: { course: Course }): ReactElement {
   return (
     <Card color="primaryContainer" style={styles.hero}>
       <CourseArtwork courseId={course.id} width={124} />
-      <Text role="heading" variant="subtitle" centered numberOfLines={4}>
-        {course.title}
-      </Text>
+      <CourseTitle title={course.title} centered />
       <Text centered>
         {joinDetails([
           formatCount(lessons.length, 'lesson'),

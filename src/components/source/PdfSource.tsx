@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -17,6 +17,7 @@ export function PdfSource({ url, initialPageNumber, renewUrl }: PdfSourceProps):
   const { PdfViewer } = useDependencies();
   const [hasFailed, setHasFailed] = useState(false);
   const [pageLabel, setPageLabel] = useState(`Page ${initialPageNumber}`);
+  const handleError = useCallback(() => setHasFailed(true), []);
 
   async function retryLoading(): Promise<void> {
     await renewUrl();
@@ -38,7 +39,7 @@ export function PdfSource({ url, initialPageNumber, renewUrl }: PdfSourceProps):
         url={url}
         initialPageNumber={initialPageNumber}
         onPageChange={(pageNumber, pageCount) => setPageLabel(`Page ${pageNumber} of ${pageCount}`)}
-        onError={() => setHasFailed(true)}
+        onError={handleError}
       />
       <Text variant="caption" color="textSecondary" centered tabular style={styles.pageLabel}>
         {pageLabel}

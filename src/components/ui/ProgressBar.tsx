@@ -6,6 +6,8 @@ import { radius } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { toPercent } from '@/utils/toPercent';
 
+import { createProgressProps } from './createProgressProps';
+
 interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
@@ -28,12 +30,7 @@ export function ProgressBar({
 
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      {...createProgressProps(label, percent)}
       style={[styles.track, { height, backgroundColor: colors[trackColor] }]}
     >
       <View style={[styles.indicator, { width: `${percent}%`, backgroundColor: colors[color] }]} />

@@ -6,6 +6,8 @@ import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/useTheme';
 import { toPercent } from '@/utils/toPercent';
 
+import { createProgressProps } from './createProgressProps';
+
 interface ProgressRingProps {
   /** From 0 to 1. */
   progress: number;
@@ -32,15 +34,7 @@ export function ProgressRing({
   const circumference = 2 * Math.PI * circle.r;
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.ring, { width: size, height: size }]}
-    >
+    <View {...createProgressProps(label, percent)} style={[styles.ring, { width: size, height: size }]}>
       <View style={styles.arcs}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.border} />

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/ui/Text';
+
+const MAX_LARGE_TITLE_LENGTH = 36;
+
+interface CourseTitleProps {
+  title: string;
+  centered?: boolean;
+}
+
+export function CourseTitle({ title, centered }: CourseTitleProps): ReactElement {
+  return (
+    <Text
+      role="heading"
+      variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'}
+      centered={centered}
+      numberOfLines={5}
+    >
+      {title}
+    </Text>
+  );
+}
