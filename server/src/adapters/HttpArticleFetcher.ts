@@ -89,8 +89,9 @@ async function readBody(stream: AsyncIterable<Buffer>, maxBodyBytes: number): Pr
   let byteCount = 0;
   for await (const chunk of stream) {
     byteCount += chunk.length;
-    if (byteCount > maxBodyBytes)
+    if (byteCount > maxBodyBytes) {
       throw new MaterialError('pageUnreadable', `the body exceeds maxBodyBytes ${maxBodyBytes}`);
+    }
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);

@@ -14,7 +14,7 @@ import { removeContents } from './removeContents.ts';
 import { removeEmptySections, removeFragments } from './removeFragments.ts';
 import { removeOverlays } from './removeOverlays.ts';
 import { removeFrontMatter, removeReferences } from './removeSections.ts';
-import { promoteHeadings, resolveLabels, resolveListMarkers } from './structure.ts';
+import { convertFragmentsToList, promoteHeadings, resolveLabels, resolveListMarkers } from './structure.ts';
 
 interface CleanupStep {
   apply(blocks: DraftBlock[]): DraftBlock[];
@@ -38,6 +38,7 @@ const CLEANUP_STEPS: CleanupStep[] = [
   { apply: removeFragments },
   { apply: removeDanglingSentences },
   { apply: removeEmptySections },
+  { apply: convertFragmentsToList },
   { apply: resolveLabels },
 ];
 

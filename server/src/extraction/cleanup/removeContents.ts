@@ -32,8 +32,9 @@ function findTitledEntries(blocks: DraftBlock[], keys: string[]): DraftBlock[] {
   const entryKeys = new Set<string | undefined>();
   for (const [index, block] of blocks.entries()) {
     if (CONTENTS_TITLE.test(block.text) || (index <= 1 && keys[index] === 'index')) isInContents = true;
-    else if (!hasEntryShape(block) || block.kind === 'heading' || entryKeys.has(keys[index]))
+    else if (!hasEntryShape(block) || block.kind === 'heading' || entryKeys.has(keys[index])) {
       isInContents = false;
+    }
     if (!isInContents) continue;
     entries.push(block);
     entryKeys.add(keys[index]);

@@ -1,8 +1,12 @@
+import { groupConsecutive } from '../collections.ts';
 import type { DraftBlock } from '../draftBlock.ts';
 import { parseListMarker, parseSectionNumber, stripListMarker } from '../prose/markers.ts';
 import { countWords, hasOpenEnding, hasSentenceEnd } from '../prose/sentences.ts';
 
 const MAX_HEADING_WORD_COUNT = 16;
+const MAX_FRAGMENT_WORD_COUNT = 16;
+/** An item that starts with "2.5" may start with a quantity, but one with "2.5.1" cannot. */
+const MIN_ITEM_SECTION_DEPTH = 3;
 const MAX_LABEL_WORD_COUNT = 10;
 const PLAIN_LABEL = /^((?:[^\s:.,;]{1,30} ){0,4}[^\s:.,;]{1,30})(?::| [-–—]) \S/;
 const CLAUSE_WORD =
@@ -15,22 +19,46 @@ export function promoteHeadings(blocks: DraftBlock[]): DraftBlock[] {
   let isUnderPromotedItem = false;
   return blocks.map((block) => {
     if (block.kind === 'heading') parentLevel = block.level;
-    if (block.kind === 'listItem' && block.depth > 0)
+    if (block.kind === 'listItem' && block.depth > 0) {
       return isUnderPromotedItem ? { ...block, depth: block.depth - 1 } : block;
-    isUnderPromotedItem = false;
-    // A PDF's headings are already known from its fonts.
-    if (
-      block.pageNumber !== null ||
-      hasSentenceEnd(block.text) ||
-      countWords(block.text.replace(/\(.*/, '')) > MAX_HEADING_WORD_COUNT
-    )
-      return block;
-    isUnderPromotedItem = block.kind === 'listItem' && (parseSectionNumber(block.text)?.depth ?? 0) > 2;
-    const isBoldLine = block.kind === 'paragraph' && block.label === block.text && !/[:=]/.test(block.text);
-    return isUnderPromotedItem || isBoldLine
+    }
+    const isPromoted = isUnmarkedHeading(block);
+    isUnderPromotedItem = isPromoted && block.kind === 'listItem';
+    return isPromoted
       ? { kind: 'heading', pageNumber: null, text: block.text, level: parentLevel + 1 }
       : block;
   });
+}
+
+function isUnmarkedHeading(block: DraftBlock): boolean {
+  // A PDF's headings are already known from its fonts.
+  if (block.pageNumber !== null || hasSentenceEnd(block.text)) return false;
+  const [title = ''] = block.text.split('(', 1);
+  if (countWords(title) > MAX_HEADING_WORD_COUNT) return false;
+  if (block.kind === 'listItem') return (parseSectionNumber(title)?.depth ?? 0) >= MIN_ITEM_SECTION_DEPTH;
+  return block.kind === 'paragraph' && block.label === block.text && !/[:=]/.test(block.text);
+}
+
+/** Makes a list of the short lines that plain notes put directly under a heading. */
+export function convertFragmentsToList(blocks: DraftBlock[]): DraftBlock[] {
+  const groups = groupConsecutive(blocks, (block, [first]) => first.kind === 'heading' && isFragment(block));
+  return groups.flatMap(([first, ...fragments]) => {
+    if (fragments.length < 2) return [first, ...fragments];
+    return [
+      first,
+      ...fragments.map((block): DraftBlock => ({ ...block, kind: 'listItem', depth: 0, isOrdered: false })),
+    ];
+  });
+}
+
+function isFragment({ kind, pageNumber, text }: DraftBlock): boolean {
+  const isPastedLine = kind === 'paragraph' && pageNumber === null;
+  return (
+    isPastedLine &&
+    countWords(text) <= MAX_FRAGMENT_WORD_COUNT &&
+    !hasSentenceEnd(text) &&
+    !text.endsWith(':')
+  );
 }
 
 /** Removes list markers from the text. A paragraph with one, such as "a) …", becomes an item under the item before it. */
@@ -42,8 +70,9 @@ export function resolveListMarkers(blocks: DraftBlock[]): DraftBlock[] {
     const marker = hasSign ? null : parseListMarker(block.text);
     const text = (marker?.content ?? block.text).replace(CHECKBOX, '');
     const isOrdered = Boolean(marker?.ordinal);
-    if (block.kind === 'paragraph' && marker)
+    if (block.kind === 'paragraph' && marker) {
       return { ...block, kind: 'listItem', text, depth: childDepth, isOrdered };
+    }
     childDepth = block.kind === 'listItem' ? block.depth + 1 : 0;
     return block.kind === 'listItem' ? { ...block, text, isOrdered } : block;
   });

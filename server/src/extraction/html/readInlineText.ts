@@ -37,8 +37,9 @@ function readNode(node: Node): string {
   if (isIgnored(node)) return '';
   if (node.localName === 'math') return convertTex(node.getAttribute('alttext') ?? UNREADABLE);
   const text = Array.from(node.childNodes, readNode).join('');
-  if (node.localName === 'sup')
+  if (node.localName === 'sup') {
     return node.querySelector('a') || node.closest('a[href^="#"]') ? '' : formatSuperscript(text);
+  }
   if (node.localName === 'sub') return formatSubscript(text);
   if (node.localName === 'li' && node.nextElementSibling) return `${text.trim()}, `;
   return INLINE_TAGS.has(node.localName) ? text : ` ${text} `;

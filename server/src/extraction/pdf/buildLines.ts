@@ -33,8 +33,9 @@ export function buildLines(segments: Segment[], pageNumber: number): Line[] {
 /** Joins a bullet or number to the text that a tab separates it from. */
 function attachMarkers(row: Segment[]): Segment[] {
   const groups = groupConsecutive(row, (segment, [marker, ...attached], index) => {
-    if (attached.length > 0 || segment.left - marker.right > segment.fontSize * MAX_MARKER_GAP_EM)
+    if (attached.length > 0 || segment.left - marker.right > segment.fontSize * MAX_MARKER_GAP_EM) {
       return false;
+    }
     const isSectionNumber = index === 1 && SECTION_NUMBER.test(marker.text) && /^\p{Lu}/u.test(segment.text);
     return isSectionNumber || NOTE_SYMBOL.test(marker.text) || stripListMarker(`${marker.text} `) === '';
   });

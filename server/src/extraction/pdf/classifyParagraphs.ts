@@ -55,8 +55,9 @@ function measureListDepths(paragraphs: Paragraph[]): Map<Paragraph, number> {
 
 function createBodyBlock({ text, lines }: Paragraph, listDepth: number | undefined): DraftBlock {
   const fields = { ...getPageSpan(lines), label: readLabel(lines) };
-  if (listDepth === undefined)
+  if (listDepth === undefined) {
     return { kind: 'paragraph', ...fields, text: parseSectionNumber(text)?.content ?? text };
+  }
   return {
     kind: 'listItem',
     ...fields,

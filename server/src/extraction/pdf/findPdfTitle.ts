@@ -15,8 +15,9 @@ export function findPdfTitle(
   const pageKey = getComparisonKey(firstParagraphs.map((paragraph) => paragraph.text).join(''));
   if (metadataTitle && isTitle(metadataTitle) && !GENERATED_TITLE.test(metadataTitle)) {
     const words = metadataTitle.split(' ');
-    if (words.filter((word) => pageKey.includes(getComparisonKey(word))).length > words.length / 2)
+    if (words.filter((word) => pageKey.includes(getComparisonKey(word))).length > words.length / 2) {
       return metadataTitle;
+    }
   }
   const segments = firstParagraphs.flatMap((paragraph) => paragraph.lines).flatMap((line) => line.segments);
   const subject = segments.map((segment) => SUBJECT_LINE.exec(segment.text)?.[1]).find(Boolean);

@@ -24,9 +24,9 @@ export function findSkippedPages(pageLines: Line[][]): Map<number, SkipReason> {
     const followsContents = skipReasons.get(pageNumber - 1) === 'contents';
     if (lines.length === 0) skipReasons.set(pageNumber, 'noText');
     else if (isContentsPage(lines, followsContents)) skipReasons.set(pageNumber, 'contents');
-    else if (hasMostly(lines, INDEX_ENTRY) || hasMostly(lines, BIBLIOGRAPHY_ENTRY))
+    else if (hasMostly(lines, INDEX_ENTRY) || hasMostly(lines, BIBLIOGRAPHY_ENTRY)) {
       skipReasons.set(pageNumber, 'references');
-    else if (pageNumber <= frontMatterPageCount) skipReasons.set(pageNumber, 'frontMatter');
+    } else if (pageNumber <= frontMatterPageCount) skipReasons.set(pageNumber, 'frontMatter');
   }
   return skipReasons;
 }
@@ -34,15 +34,17 @@ export function findSkippedPages(pageLines: Line[][]): Map<number, SkipReason> {
 /** Front matter is whatever precedes an early table of contents, or else the cover. */
 function countFrontMatterPages(pageLines: Line[][]): number {
   const contentsIndex = pageLines.findIndex((lines) => isContentsPage(lines, false));
-  if (contentsIndex > 0 && contentsIndex <= pageLines.length * MAX_FRONT_MATTER_PAGE_RATIO)
+  if (contentsIndex > 0 && contentsIndex <= pageLines.length * MAX_FRONT_MATTER_PAGE_RATIO) {
     return contentsIndex;
+  }
   return pageLines.length >= MIN_PAGE_COUNT_WITH_COVER && isCoverPage(pageLines[0] ?? []) ? 1 : 0;
 }
 
 /** Without dot leaders, entries look like a table of figures, so they also need a title. */
 function isContentsPage(lines: Line[], followsContents: boolean): boolean {
-  if (followsContents && lines.some((line) => DOT_LEADER_ENTRY.test(line.text)) && !lines.some(isStatement))
+  if (followsContents && lines.some((line) => DOT_LEADER_ENTRY.test(line.text)) && !lines.some(isStatement)) {
     return true;
+  }
   const isAnnounced = followsContents || lines.some((line) => CONTENTS_TITLE.test(line.text));
   return hasMostly(lines, DOT_LEADER_ENTRY) || (isAnnounced && hasMostly(lines, NUMBERED_ENTRY));
 }

@@ -78,8 +78,9 @@ function formatRuns(runs: NonEmptyArray<TextRun>, previous: TextRun | undefined,
   }
   if (!previous && NOTE_SYMBOL.test(text)) return '†';
   // A superscript stacked on a subscript is a fraction or a pair of limits.
-  if (previous && getScriptPosition(previous, base) !== 'baseline' && runs[0].left < previous.right - 1)
+  if (previous && getScriptPosition(previous, base) !== 'baseline' && runs[0].left < previous.right - 1) {
     return UNREADABLE;
+  }
   if (position === 'superscript') return formatSuperscript(text);
   const isVariableIndex = previous?.fontStyle === 'math' && /\D/.test(text);
   return isVariableIndex ? UNREADABLE : formatSubscript(text);

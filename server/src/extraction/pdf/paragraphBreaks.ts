@@ -19,6 +19,7 @@ const MAX_MID_SENTENCE_LEADING_RATIO = 1.6;
 const MIN_INDENT_EM = 0.7;
 const MAX_UNBREAKABLE_WIDTH_EM = 6;
 const RAGGED_MARGIN_EM = 1.5;
+const INLINE_MARKER_START = /^[\w(–+-]/;
 const LIST_ITEM_END = /[:;]$|[,;] (?:and|or)$/;
 
 const PARAGRAPH_BREAK_RULES = [
@@ -67,7 +68,7 @@ function hasVerticalGap(lineBreak: LineBreak): boolean {
 function startsWithMarker(lineBreak: LineBreak): boolean {
   const { paragraphLines, previous, line } = lineBreak;
   if (!hasMarker(line)) return false;
-  if (!/^[\w(–+-]/.test(line.text)) return true;
+  if (!INLINE_MARKER_START.test(line.text)) return true;
   const [first] = paragraphLines;
   const isSibling = hasMarker(first) && line.left < first.left + line.fontSize * MIN_INDENT_EM;
   return (

@@ -88,10 +88,11 @@ function buildBlocks(columns: Line[][], bodyFont: BodyFont, vocabulary: Vocabula
   return lines.flatMap((line) => blocksByLine.get(line) ?? []);
 }
 
-/** A browser prints a line on both pages when the page break cuts through it. */
+/** A browser prints a line on both pages when the page break cuts through it. The first copy can lack subscripts. */
 function removeRepeatedLines(lines: Line[]): Line[] {
+  const getBaselineText = ({ text }: Line): string => text.replace(/[ ₀-₉]/g, '');
   return lines.filter((line, index) => {
-    const previous = lines[index - 1];
-    return line.text !== previous?.text || line.pageNumber === previous.pageNumber;
+    const next = lines[index + 1];
+    return !next || next.pageNumber === line.pageNumber || getBaselineText(next) !== getBaselineText(line);
   });
 }

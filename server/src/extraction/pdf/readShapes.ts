@@ -16,11 +16,13 @@ export function readShapes({ fnArray, argsArray }: OperatorList, pageTransform: 
   for (const [index, operator] of fnArray.entries()) {
     const operands = argsArray[index];
     if (operator === OPS.save || operator === OPS.paintFormXObjectBegin) savedTransforms.push(transform);
-    if (operator === OPS.restore || operator === OPS.paintFormXObjectEnd)
+    if (operator === OPS.restore || operator === OPS.paintFormXObjectEnd) {
       transform = savedTransforms.pop() ?? pageTransform;
+    }
     if (operator === OPS.transform) transform = Util.transform(transform, operands);
-    if (operator === OPS.paintFormXObjectBegin && operands[0])
+    if (operator === OPS.paintFormXObjectBegin && operands[0]) {
       transform = Util.transform(transform, operands[0]);
+    }
     if (operator !== OPS.constructPath) continue;
     const [paintOperator, , bounds] = operands;
     if (bounds && paintOperator !== OPS.endPath) shapes.push(transformBounds(bounds, transform));

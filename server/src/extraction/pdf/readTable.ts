@@ -19,13 +19,16 @@ interface Cell {
 const MAX_HEADER_WORD_COUNT = 10;
 const MAX_TERM_WORD_COUNT = 9;
 const NUMERIC_CELL = /^[^\p{L}]*\d[^\p{L}]*$/u;
+const QUANTITY_START = /^[<>≤≥$]?\d/;
+const FORM_CHOICES = /^Yes No\b/;
 const WORD = /\p{L}{2}/u;
 
 /** Returns rows with their headers, a glossary's definitions or a list's items. Any other table gives no blocks. */
 export function readTable(table: Table, vocabulary: Vocabulary): DraftBlock[] {
   const { pageNumber } = table.lines[0];
-  if (isListInColumns(table.lines))
+  if (isListInColumns(table.lines)) {
     return getSegments(table).map(({ text }) => ({ kind: 'paragraph', pageNumber, text }));
+  }
   if (table.lines.some((line) => line.hasMath || line.fontStyle === 'monospace')) return [];
 
   const rows = readRows(table, vocabulary);
@@ -94,7 +97,7 @@ function isHeaderRow(row: Cell[], body: Cell[][], columnCount: number): boolean 
   const hasEmptyCorner = row.length === columnCount - 1 && row[0]?.columnIndex !== 0;
   if (row.length < 2 || (row.length < columnCount && !hasEmptyCorner)) return false;
   if (row.some((cell) => countWords(cell.text) > MAX_HEADER_WORD_COUNT)) return false;
-  const hasNumber = (cells: Cell[]): boolean => cells.some((cell) => /^[<>≤≥$]?\d/.test(cell.text));
+  const hasNumber = (cells: Cell[]): boolean => cells.some((cell) => QUANTITY_START.test(cell.text));
   return row.every((cell) => cell.isBold) || (!hasNumber(row) && body.length > 1 && body.every(hasNumber));
 }
 
@@ -111,6 +114,6 @@ function isCompleteRow(row: Cell[], columnCount: number): boolean {
   return (
     row.length === columnCount &&
     isSideBySide &&
-    !row.some((cell) => hasOpenEnding(cell.text) || cell.text.startsWith('Yes No'))
+    !row.some((cell) => hasOpenEnding(cell.text) || FORM_CHOICES.test(cell.text))
   );
 }

@@ -56,12 +56,12 @@ function joinSplitParagraphs(paragraphs: Paragraph[], vocabulary: Vocabulary): P
   const joined: Paragraph[] = [];
   for (const paragraph of paragraphs) {
     const start = findStart(paragraph, joined.slice(-MAX_INTERRUPTION_PARAGRAPH_COUNT));
-    if (start)
+    if (start) {
       joined[joined.lastIndexOf(start)] = createParagraph(
         [start.firstLine, ...start.lines.slice(1), ...paragraph.lines],
         vocabulary,
       );
-    else joined.push(paragraph);
+    } else joined.push(paragraph);
   }
   return joined;
 }
@@ -69,8 +69,9 @@ function joinSplitParagraphs(paragraphs: Paragraph[], vocabulary: Vocabulary): P
 /** Finds the "Chapter 2" that `paragraph` is the title of, or the sentence that it finishes after a box or caption. */
 function findStart({ text, firstLine }: Paragraph, recent: Paragraph[]): Paragraph | undefined {
   const previous = recent.at(-1);
-  if (previous && isDivisionTitle(previous.text) && !stripNumbering(previous.text) && !hasSentenceEnd(text))
+  if (previous && isDivisionTitle(previous.text) && !stripNumbering(previous.text) && !hasSentenceEnd(text)) {
     return previous;
+  }
   if (!startsInLowercase(text) || parseListMarker(text)) return undefined;
   return recent
     .slice(0, -1)

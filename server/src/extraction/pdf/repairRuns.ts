@@ -72,8 +72,9 @@ function insertDrawnBullets(runs: TextRun[], shapes: Shape[]): TextRun[] {
         run.right > shape.left - run.fontSize,
     );
     const item = minBy(neighbors, (run) => run.left);
-    if (item && item.left > shape.right && item.left - shape.right < item.fontSize * MAX_BULLET_GAP_EM)
+    if (item && item.left > shape.right && item.left - shape.right < item.fontSize * MAX_BULLET_GAP_EM) {
       bullets.set(item, shape);
+    }
   }
   return runs.flatMap((run) => {
     const bullet = bullets.get(run);

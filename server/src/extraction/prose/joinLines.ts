@@ -58,7 +58,8 @@ function resolveHyphen(lastToken: string, nextToken: string, vocabulary: Vocabul
 }
 
 function isCompound(head: string, tail: string, vocabulary: Vocabulary): boolean {
-  if (vocabulary.has(`${head}-${tail}`) || COMPOUND_PREFIX.test(head) || COMPOUND_SUFFIX.test(tail))
+  if (vocabulary.has(`${head}-${tail}`) || COMPOUND_PREFIX.test(head) || COMPOUND_SUFFIX.test(tail)) {
     return true;
+  }
   return [head, tail].every((part) => part.length >= MIN_COMPOUND_PART_LENGTH && vocabulary.has(part));
 }

@@ -1,4 +1,4 @@
-export interface ListMarker {
+interface ListMarker {
   /** The number or letter of an ordered item; null for a bullet. */
   ordinal: string | null;
   /** The text after the marker. */

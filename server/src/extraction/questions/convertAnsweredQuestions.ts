@@ -54,8 +54,9 @@ function findPair(blocks: DraftBlock[], startIndex: number): Pair | null {
   ).map((block) => block.text);
   const [firstAnswer] = answers;
   if (!firstAnswer) return null;
-  if (ANSWER_PREFIX.test(firstAnswer) || answers.length === 1)
+  if (ANSWER_PREFIX.test(firstAnswer) || answers.length === 1) {
     return createPair(question.text, firstAnswer, startIndex, 2);
+  }
   if (answers.length > MAX_ANSWER_BLOCK_COUNT || answers.some((answer) => /[.:]$/.test(answer))) return null;
   return createPair(question.text, answers.map(stripListMarker).join('; '), startIndex, answers.length + 1);
 }

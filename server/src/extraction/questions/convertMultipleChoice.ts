@@ -45,8 +45,9 @@ function isTestPaper(groups: ChoiceGroup[]): boolean {
   if (
     groups.filter(isMultipleChoice).length >=
     Math.max(MIN_TEST_QUESTION_COUNT, groups.length * MIN_TEST_QUESTION_RATIO)
-  )
+  ) {
     return true;
+  }
   const optionCounts = groups
     .filter(({ stem, isLettered }) => isLettered && /^\d/.test(stem))
     .map(({ options }) => options.length);

@@ -29,8 +29,9 @@ export function createQuestion(parts: QuestionParts, sourceBlocks: DraftBlock[])
     answers.length === 0 ||
     answers.some((option) => OTHER_OPTIONS.test(option)) ||
     MISSING_FIGURE.test(prompt)
-  )
+  ) {
     return [];
+  }
 
   const answer = answers.join('; ');
   const distractors = isAllCorrect ? [] : otherOptions;

@@ -88,8 +88,9 @@ function readOptions(blocks: DraftBlock[], startIndex: number): Option[] {
     if (
       ordinal &&
       (getOptionIndex(ordinal) !== options.length || isNumbered(block) !== isNumbered(blocks[startIndex]))
-    )
+    ) {
       break;
+    }
     options.push({
       text: content.replace(CORRECT_SUFFIX, ''),
       isMarked: tick !== undefined || checkbox?.toLowerCase() === 'x' || CORRECT_SUFFIX.test(content),

@@ -46,8 +46,9 @@ function findLevel(title: string, next: TextLine): number | null {
   const section = parseSectionNumber(title);
   if (section) return section.depth + 1;
   // A numbered line is a list item, unless it has prose or an unindented list of its own.
-  if (parseListMarker(title) && !isProse(next) && !(next.text.startsWith('- ') && next.indent === 0))
+  if (parseListMarker(title) && !isProse(next) && !(next.text.startsWith('- ') && next.indent === 0)) {
     return null;
+  }
   if (isUppercase(title) && !/\d/.test(stripNumbering(title))) return 1;
   if (title.endsWith(':') || countWords(title) > MAX_HEADING_WORD_COUNT) return null;
   return isProse(next) || isStructured(next) || isFullerLine(next, title) ? 2 : null;

@@ -1,7 +1,7 @@
 import type { DraftBlock, DraftDocument } from '../draftBlock.ts';
 import { parseDocument } from '../html/parseDocument.ts';
 import { readHtmlBlocks } from '../html/readHtmlBlocks.ts';
-import { countWords, isTitleCase } from '../prose/sentences.ts';
+import { countWords, hasSentenceEnd } from '../prose/sentences.ts';
 import { convertToMarkdown } from './convertToMarkdown.ts';
 import { readTextLines } from './readTextLines.ts';
 import { renderMarkdown } from './renderMarkdown.ts';
@@ -19,11 +19,10 @@ export function parseText(text: string): DraftDocument {
 function findTitle([first, ...rest]: DraftBlock[]): string | null {
   if (!first || countWords(first.text) > MAX_TITLE_WORD_COUNT) return null;
   const [second] = rest;
-  if (first.kind === 'paragraph')
-    return second?.kind === 'heading' && (isTitleCase(first.text) || !/[.:?]$/.test(first.text))
-      ? first.text
-      : null;
-  if (first.kind !== 'heading') return null;
-  const sibling = rest.find((block) => block.kind === 'heading' && block.level <= first.level);
-  return !sibling || sibling === second ? first.text : null;
+  if (first.kind === 'heading') {
+    const sibling = rest.find((block) => block.kind === 'heading' && block.level <= first.level);
+    return !sibling || sibling === second ? first.text : null;
+  }
+  const isTitleLine = first.kind === 'paragraph' && !hasSentenceEnd(first.text) && second?.kind === 'heading';
+  return isTitleLine ? first.text : null;
 }

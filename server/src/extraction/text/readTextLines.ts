@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { normalizeCharacters, UNREADABLE } from '../prose/characters.ts';
 import { isPageNumber } from '../prose/isPageNumber.ts';
 import { parseListMarker } from '../prose/markers.ts';
@@ -25,14 +26,19 @@ const WORD_BULLETS = [/^[\uF0B7\uF0D8\uF0FC\uF076]\s/, /^o(?:\t| {2})/, /^(?:\uF
 
 /** Splits pasted text into lines, without code listings, separators and page numbers. */
 export function readTextLines(text: string): TextLine[] {
-  const rawLines = text.replace(LINE_BREAK, '\n').trim().replace(YAML_FRONT_MATTER, '').split('\n');
+  const rawLines = stripVTControlCharacters(text)
+    .replace(LINE_BREAK, '\n')
+    .trim()
+    .replace(YAML_FRONT_MATTER, '')
+    .split('\n');
   const lines: TextLine[] = [];
   let followsBlankLine = true;
   for (const rawLine of replaceCodeListings(rawLines)) {
     const line = parseLine(rawLine.replace(BLOCK_QUOTE_MARKER, ''), followsBlankLine);
     const previous = lines.at(-1);
-    if (previous && isUnderline(line, previous))
+    if (previous && isUnderline(line, previous)) {
       previous.text = `${line.text.startsWith('=') ? '#' : '##'} ${previous.text}`;
+    }
     followsBlankLine = !line.text || SEPARATOR.test(line.text) || isPageLabel(line, previous);
     if (!followsBlankLine) lines.push(line);
   }

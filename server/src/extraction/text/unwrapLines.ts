@@ -62,15 +62,17 @@ function isContinuation(line: TextLine, first: TextLine, previous: TextLine, wra
   const isOpen = hasOpenEnding(previous.text);
   const isMidSentence = startsInLowercase(line.text) && !hasSentenceEnd(previous.text);
 
-  if (parseListMarker(line.text))
+  if (parseListMarker(line.text)) {
     return isFull && isOpen && !parseListMarker(first.text) && !line.text.startsWith('- ');
+  }
   // A page break in text copied from a PDF leaves blank lines within a sentence.
   if (line.followsBlankLine) return isMidSentence && (isFull || isOpen);
   if (isOpen) return true;
   if (isFull && isMidSentence) return true;
   if (LABELLED_LINE.test(line.text) || (previous === first && previous.text.endsWith('?'))) return false;
-  if (hasSentenceEnd(previous.text))
+  if (hasSentenceEnd(previous.text)) {
     return previous.text.length + firstWordLength >= wrapWidth && line.indent <= previous.indent + 1;
+  }
   return (
     isFull || (isMidSentence && !startsInLowercase(first.text) && previous.text.length >= 2 * MIN_WRAP_WIDTH)
   );

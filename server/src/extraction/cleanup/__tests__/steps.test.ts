@@ -9,7 +9,7 @@ import { removeContents } from '../removeContents.ts';
 import { removeEmptySections, removeFragments } from '../removeFragments.ts';
 import { removeOverlays } from '../removeOverlays.ts';
 import { removeFrontMatter, removeReferences } from '../removeSections.ts';
-import { promoteHeadings, resolveLabels, resolveListMarkers } from '../structure.ts';
+import { convertFragmentsToList, promoteHeadings, resolveLabels, resolveListMarkers } from '../structure.ts';
 
 const SECTIONS = ['# Heart', 'It pumps.', '# Liver', 'It filters.', '# Skin', 'It protects.'];
 const ORGAN_LIST = ['- Heart', '- Liver', '- Skin'];
@@ -102,6 +102,19 @@ describe.each([
         ['# Data', '## 2.1.1 Labels', '- Public'],
       ],
       [['- 2.5 Liters daily'], ['- 2.5 Liters daily']],
+    ],
+  },
+  {
+    step: convertFragmentsToList,
+    cases: [
+      [
+        ['# Labs', 'Sodium 135-145', 'Potassium 3.5-5'],
+        ['# Labs', '- Sodium 135-145', '- Potassium 3.5-5'],
+      ],
+      [
+        ['# Labs', 'Fast first.', 'Then test.'],
+        ['# Labs', 'Fast first.', 'Then test.'],
+      ],
     ],
   },
   {

@@ -30,6 +30,17 @@ describe('buildParagraphs', () => {
   });
 });
 
+describe('removeRepeatedLines', () => {
+  it('keeps one copy of a line that is printed on two pages', () => {
+    expect(
+      parseToLines(
+        [createRun('Vegan diets lower vitamin B levels.', 70, 700)],
+        [createRun('Vegan diets lower vitamin B₁₂ levels.', 70, 100)],
+      ),
+    ).toEqual(['Vegan diets lower vitamin B₁₂ levels.']);
+  });
+});
+
 describe('repairParagraphs', () => {
   it.each([
     ['a label in small print', createRun('Left atrium', 200, 300, { fontSize: 6 }), []],

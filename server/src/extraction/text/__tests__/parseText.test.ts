@@ -10,6 +10,7 @@ function parseToLines(text: string) {
 describe('readTextLines', () => {
   it.each([
     ['a BOM and CRLF', '\uFEFF# Heart\r\n\r\nIt pumps.\r\n', ['# Heart', 'It pumps.']],
+    ['terminal color codes', '\u001B[31mIt pumps.\u001B[0m', ['It pumps.']],
     ['YAML front matter', '---\ntags: exam\n---\nIt pumps.', ['It pumps.']],
     ['a code listing', '```js\nrun();\n```', [UNREADABLE]],
     ['an underlined heading', 'Heart\n=====\nIt pumps.', ['# Heart', 'It pumps.']],
