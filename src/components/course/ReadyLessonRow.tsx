@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LessonDownloadButton } from '@/components/downloads/LessonDownloadButton';
-import { CaptionButton } from '@/components/player/CaptionButton';
+import { CaptionButton } from '@/components/ui/CaptionButton';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import type { LessonSummary } from '@/data/types';

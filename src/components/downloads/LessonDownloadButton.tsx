@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CaptionButton } from '@/components/player/CaptionButton';
+import { CaptionButton } from '@/components/ui/CaptionButton';
 import type { LessonSummary } from '@/data/types';
 import { formatBytes } from '@/utils/format';
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDownloadControl } from '@/components/downloads/useDownloadControl';
+import { CaptionButton } from '@/components/ui/CaptionButton';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import type { LessonSummary } from '@/data/types';
 import { useIsLessonDownloaded } from '@/hooks/useDownloads';
 
-import { CaptionButton } from './CaptionButton';
 import { SleepTimerButton } from './SleepTimerButton';
 import { SpeedButton } from './SpeedButton';
 

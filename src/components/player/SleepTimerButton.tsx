@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { CaptionButton } from '@/components/ui/CaptionButton';
 import { Icon } from '@/components/ui/Icon';
 import type { SleepSetting } from '@/services/playback/SleepTimer';
 import { useServices } from '@/services/ServicesContext';
 import { formatCount, formatMinutes } from '@/utils/format';
 
-import { CaptionButton } from './CaptionButton';
 import { OptionSheet } from './OptionSheet';
 
 const SLEEP_SETTINGS: SleepSetting[] = ['off', 5, 15, 30, 45, 'endOfLesson'];

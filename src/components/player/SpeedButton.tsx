@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { CaptionButton } from '@/components/ui/CaptionButton';
 import { Text } from '@/components/ui/Text';
 import { PLAYBACK_SPEEDS } from '@/domain/playbackQueue';
 import { useSpeed } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
 
-import { CaptionButton } from './CaptionButton';
 import { OptionSheet } from './OptionSheet';
 
 function formatSpeed(speed: number): string {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CaptionButton } from '@/components/player/CaptionButton';
 import { NowPlaying } from '@/components/player/NowPlaying';
 import { PlaybackFailureBanner } from '@/components/player/PlaybackFailureBanner';
 import { PlayPauseButton } from '@/components/player/PlayPauseButton';
 import { SkipButton } from '@/components/player/SkipButton';
 import { SpeedButton } from '@/components/player/SpeedButton';
 import { useIsCompactLayout } from '@/components/player/useIsCompactLayout';
+import { CaptionButton } from '@/components/ui/CaptionButton';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 import { CourseArtwork } from './CourseArtwork';
 import { Text } from './Text';
-
-/** On a shorter phone the artwork would push the screen's content out of view. */
-const MIN_WINDOW_HEIGHT_WITH_ARTWORK = 700;
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface BrandHeroProps {
   title: string;
@@ -15,11 +13,11 @@ interface BrandHeroProps {
 }
 
 export function BrandHero({ title, subtitle }: BrandHeroProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <View style={styles.hero}>
-      {height >= MIN_WINDOW_HEIGHT_WITH_ARTWORK && <CourseArtwork width={150} color="primary" />}
+      {!isShortWindow && <CourseArtwork width={150} color="primary" />}
       <Text role="heading" variant="title" centered>
         {title}
       </Text>

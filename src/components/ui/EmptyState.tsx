@@ -6,6 +6,7 @@ import { ThemeScope } from '@/theme/ThemeScope';
 import { Card } from './Card';
 import { CourseArtwork } from './CourseArtwork';
 import { StateMessage, type StateMessageProps } from './StateMessage';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyStateProps extends Omit<StateMessageProps, 'illustration'> {
   /** Colours the artwork only. */
@@ -13,10 +14,11 @@ interface EmptyStateProps extends Omit<StateMessageProps, 'illustration'> {
 }
 
 export function EmptyState({ paletteIndex, ...messageProps }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   const illustration = (
     <ThemeScope paletteIndex={paletteIndex}>
-      <Card color="primaryContainer" style={styles.tile}>
-        <CourseArtwork width={164} />
+      <Card color="primaryContainer" style={isShortWindow ? styles.compactTile : styles.tile}>
+        <CourseArtwork width={isShortWindow ? 96 : 164} />
       </Card>
     </ThemeScope>
   );
@@ -26,4 +28,5 @@ export function EmptyState({ paletteIndex, ...messageProps }: EmptyStateProps): 
 
 const styles = StyleSheet.create({
   tile: { paddingHorizontal: 28, paddingVertical: 40 },
+  compactTile: { paddingVertical: 10 },
 });
