@@ -14,6 +14,8 @@ import type { DocumentExtractor, ExtractedDocument, Source } from './types.ts';
 const MAX_CONCURRENT_DOCUMENT_COUNT = 2;
 const MAX_PDF_PART_COUNT = 3;
 const MIN_PDF_PART_BYTES = 256 * 1024;
+/** The shortest input that reaches pdf.js, which loads its parser module on first use. */
+const EMPTY_PDF = new TextEncoder().encode('%PDF-');
 const MEMORY_CHECK_INTERVAL_MS = 50;
 const BYTES_PER_MB = 1024 * 1024;
 
@@ -79,10 +81,7 @@ export class ThreadedDocumentExtractor implements DocumentExtractor {
       );
 
     // Empty tasks start all threads at once, and before the memory check, which must not count their modules.
-    await Promise.all([
-      readParts(new Uint8Array()),
-      this.buildPool.run({ kind: 'text', text: '' }, { signal }),
-    ]);
+    await Promise.all([readParts(EMPTY_PDF), this.buildPool.run({ kind: 'text', text: '' }, { signal })]);
     const memoryCheck = this.startMemoryCheck(controller);
     const parts = await readParts(data).finally(() => clearInterval(memoryCheck));
     const contents = parts.map(unwrapResult);

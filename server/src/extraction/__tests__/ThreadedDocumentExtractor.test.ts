@@ -64,6 +64,14 @@ describe('ThreadedDocumentExtractor', () => {
     expect(blocks).toMatchObject([{ text: 'The heart has four chambers.' }]);
   });
 
+  it('does not count the loading of pdf.js toward maxMemoryGrowthMb', async () => {
+    const source = await createPdf([[{ text: 'The heart has four chambers.' }]]);
+
+    const { blocks } = await createExtractor({ maxMemoryGrowthMb: 100 }).extractDocument(source);
+
+    expect(blocks).toMatchObject([{ text: 'The heart has four chambers.' }]);
+  });
+
   it('refuses a PDF whose stream decompresses beyond maxMemoryGrowthMb', async () => {
     const source = await createPdf([[]], (pdf) => {
       const stream = pdf.context.stream(deflateSync(Buffer.alloc(16 * 1024 * 1024, ' ')), {
