@@ -3,8 +3,9 @@ import { act } from '@testing-library/react-native';
 import type { StudyChanges } from '@/data/types';
 
 import { removeAppStateListeners } from './appState';
-import { buildCourse, buildLesson, buildLessonDetail } from './builders';
-import { createTestApp, type TestApp } from './createTestApp';
+import { buildCourse, buildLesson } from './builders';
+import type { TestApp } from './createTestApp';
+import { createStudyApp } from './studyApp';
 import { buildStudyChanges } from './studyBuilders';
 
 const LESSON_TITLES = ['Beta blockers', 'ACE inhibitors', 'Diuretics', 'Digoxin'];
@@ -17,25 +18,17 @@ export const course = buildCourse({
   lessons: LESSON_TITLES.map((title, index) => buildLesson({ title, index })),
 });
 
-function getResourceId(path: string) {
-  return path.split('/')[2];
-}
-
 /** An app whose server has `course`. Each signed URL differs from the one before it. */
 export function createListeningApp(studyChanges: Partial<StudyChanges> = {}) {
   // The apps of earlier tests share the native player, so they must not act any more.
   jest.clearAllTimers();
   removeAppStateListeners();
-  const app = createTestApp();
-  app.api.setResponse('GET /courses', { courses: [course] });
+  const app = createStudyApp({ course });
   app.api.setResponse('POST /study/sync', ({ body }: { body: { cursor?: number } }) =>
     buildStudyChanges(body.cursor ? {} : studyChanges),
   );
-  app.api.setResponse('GET /lessons/{id}', ({ path }: { path: string }) =>
-    buildLessonDetail(course.lessons.find(({ id }) => id === getResourceId(path))),
-  );
   app.api.setResponse('GET /{resource}/{id}/audio', ({ path }: { path: `/${string}` }) => ({
-    url: `https://media.test/${getResourceId(path)}.mp3?signature=${app.api.getRequests(`GET ${path}`).length}`,
+    url: `https://media.test/${path.split('/')[2]}.mp3?signature=${app.api.getRequests(`GET ${path}`).length}`,
   }));
   app.fileStore.getRemoteByteCount = (url) =>
     url.includes('question') ? CLIP_BYTE_COUNT : LESSON_BYTE_COUNT;

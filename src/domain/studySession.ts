@@ -75,6 +75,15 @@ function createCardClips(request: SessionRequest, cards: ReviewCard[], kind: Cli
   return cards.flatMap(({ conceptId }) => clipsByConceptId.get(conceptId) ?? []);
 }
 
+function listRevisionItems(request: SessionRequest): QueueItem[] {
+  const weakestLessons = listWeakestLessons(request);
+  return [
+    ...createCardClips(request, selectWeakestCards(request.reviewCards), 'olderConcept'),
+    ...weakestLessons.flatMap((entry) => createLessonClips(request, entry, 'olderConcept')),
+    ...weakestLessons.map((entry): QueueItem => ({ ...createLessonItem(entry), kind: 'replay' })),
+  ];
+}
+
 /** The audio that is left of `items`, at normal speed. A lesson resumes from its saved position. */
 export function sumRemainingSec(items: QueueItem[], playbackStates: PlaybackState[]): number {
   let totalSec = 0;
@@ -124,13 +133,4 @@ export function buildStudySession(request: SessionRequest): QueueItem[] {
   }
 
   return items.length > 0 ? items : nextLessons.slice(0, 1).flatMap(createLessonGroup);
-}
-
-function listRevisionItems(request: SessionRequest): QueueItem[] {
-  const weakestLessons = listWeakestLessons(request);
-  return [
-    ...createCardClips(request, selectWeakestCards(request.reviewCards), 'olderConcept'),
-    ...weakestLessons.flatMap((entry) => createLessonClips(request, entry, 'olderConcept')),
-    ...weakestLessons.map((entry): QueueItem => ({ ...createLessonItem(entry), kind: 'replay' })),
-  ];
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { QueryErrorState } from '@/components/query/QueryErrorState';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -48,16 +49,21 @@ export function DownloadsScreen(): ReactElement {
     );
   }
 
-  const removeAllButton = (
-    <Button
-      variant="outlined"
-      label="Remove all downloads"
-      onPress={() => confirmRemoval({ title: 'Remove all downloads?', lessonIds: [...lessonIds], byteCount })}
-    />
+  const footer = (
+    <>
+      <MiniPlayer />
+      <Button
+        variant="outlined"
+        label="Remove all downloads"
+        onPress={() =>
+          confirmRemoval({ title: 'Remove all downloads?', lessonIds: [...lessonIds], byteCount })
+        }
+      />
+    </>
   );
 
   return (
-    <Screen scrollable={false} header={header} footer={removeAllButton}>
+    <Screen scrollable={false} header={header} footer={footer}>
       <FlatList
         data={courses.filter(({ lessons }) => lessons.some(({ id }) => lessonIds.has(id)))}
         ListHeaderComponent={<StorageCard byteCount={byteCount} />}

@@ -9,15 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { PLAYBACK_FAILURE_MESSAGES } from '@/data/listeningMessages';
-import {
-  getCurrentItem,
-  getItemTitle,
-  isQueueActive,
-  type QueueItem,
-  type QueueState,
-} from '@/domain/playbackQueue';
-import { usePosition, useQueue } from '@/hooks/usePlayback';
+import { getCurrentItem, getItemTitle, isQueueActive } from '@/domain/playbackQueue';
+import { usePlaybackFailureMessage, usePosition, useQueue } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { radius, spacing } from '@/theme/tokens';
@@ -26,24 +19,19 @@ import { toPercent } from '@/utils/toPercent';
 import { PlayPauseButton } from './PlayPauseButton';
 import { SkipButton } from './SkipButton';
 
-function getSubtitle({ mode, failure }: QueueState, item: QueueItem): string {
-  if (failure) {
-    return PLAYBACK_FAILURE_MESSAGES[failure].title;
-  }
-  return mode === 'session' ? 'Study session' : item.course.title;
-}
-
 export function MiniPlayer({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { playback } = useServices();
   const queue = useQueue((state) => state);
+  const failureMessage = usePlaybackFailureMessage();
   const item = getCurrentItem(queue);
 
   if (item === undefined || queue.status === 'ended') {
     return null;
   }
 
+  const isSession = queue.mode === 'session';
   const title = getItemTitle(item);
-  const subtitle = getSubtitle(queue, item);
+  const subtitle = failureMessage?.title ?? (isSession ? 'Study session' : item.course.title);
 
   return (
     <ThemeScope filled paletteIndex={item.course.paletteIndex}>
@@ -51,7 +39,7 @@ export function MiniPlayer({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
         <View style={styles.row}>
           <Touchable
             aria-label={`Open player: ${title}, ${subtitle}`}
-            onPress={() => router.navigate(queue.mode === 'session' ? '/session' : '/player')}
+            onPress={() => router.navigate(isSession ? '/session' : '/player')}
             style={[styles.row, styles.link]}
           >
             <CourseArtwork courseId={item.course.id} width={44} color="text" />

@@ -1,32 +1,39 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { DOWNLOAD_FAILURE_MESSAGES, PLAYBACK_FAILURE_MESSAGES } from '@/data/listeningMessages';
+import { DOWNLOAD_FAILURE_MESSAGES } from '@/data/listeningMessages';
 import { useLessonDownload } from '@/hooks/useDownloads';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useQueue } from '@/hooks/usePlayback';
+import { usePlaybackFailureMessage } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
 import { ThemeScope } from '@/theme/ThemeScope';
 
+const MAX_HEIGHT_RATIO = 0.25;
+
 /** Says why the current lesson stopped playing or, failing that, why its download stopped. */
-export function PlaybackFailureBanner({ lessonId }: { lessonId: string }): ReactElement {
+export function PlaybackFailureBanner({ lessonId }: { lessonId: string }): ReactElement | null {
   const { player } = useServices().playback;
-  const failure = useQueue((state) => state.failure);
+  const failureMessage = usePlaybackFailureMessage();
   const download = useLessonDownload(lessonId);
-  const isOffline = useIsOffline();
+
+  if (failureMessage) {
+    return <ErrorBanner {...failureMessage} action={{ label: 'Retry', onPress: () => player.play() }} />;
+  }
+  if (download?.status === 'failed') {
+    return <ErrorBanner message={DOWNLOAD_FAILURE_MESSAGES[download.failure]} />;
+  }
+  return null;
+}
+
+/** Scrolls with large text, so that it never pushes the controls off the screen. */
+function ErrorBanner(bannerProps: Omit<ComponentProps<typeof Banner>, 'tone'>): ReactElement {
+  const { height } = useWindowDimensions();
 
   return (
-    <ThemeScope filled={false}>
-      {failure && (
-        <Banner
-          tone="error"
-          {...PLAYBACK_FAILURE_MESSAGES[isOffline ? failure : 'unplayable']}
-          action={{ label: 'Retry', onPress: () => player.play() }}
-        />
-      )}
-      {!failure && download?.status === 'failed' && (
-        <Banner tone="error" message={DOWNLOAD_FAILURE_MESSAGES[download.failure]} />
-      )}
-    </ThemeScope>
+    <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height * MAX_HEIGHT_RATIO }}>
+      <ThemeScope filled={false}>
+        <Banner tone="error" {...bannerProps} />
+      </ThemeScope>
+    </ScrollView>
   );
 }

@@ -42,16 +42,12 @@ export const TranscriptLine = memo(function TranscriptLine({
 
   return (
     <ThemeScope filled={!isCurrent}>
-      <Card
-        color={isCurrent ? 'surface' : 'background'}
-        onLayout={handleLayout}
-        style={[styles.line, isCurrent && styles.currentLine]}
-      >
+      <Card color={isCurrent ? 'surface' : 'background'} onLayout={handleLayout} style={styles.line}>
         <Touchable
           aria-label={`${isCurrent ? 'Now playing. ' : ''}${HOST_NAMES[segment.speaker]}: ${segment.text}`}
           accessibilityHint="Jumps to this line"
           onPress={() => player.seekTo(segment.startSec)}
-          style={styles.content}
+          style={[styles.content, isCurrent && styles.currentContent]}
         >
           <Text variant="overline" color={isCurrent ? 'onPrimaryContainer' : 'textSecondary'}>
             {HOST_NAMES[segment.speaker]}
@@ -74,7 +70,7 @@ export const TranscriptLine = memo(function TranscriptLine({
 
 const styles = StyleSheet.create({
   line: { gap: 0, padding: 0 },
-  currentLine: { paddingVertical: spacing.xs },
   content: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
-  source: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  currentContent: { paddingVertical: 14 },
+  source: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });
