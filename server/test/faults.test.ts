@@ -61,6 +61,22 @@ describe('a worker that is killed', () => {
   });
 });
 
+describe('a worker that stalls and resumes after its lesson was taken over', () => {
+  it('does not block the rest of the course', async ({ server }) => {
+    const user = await server.createProUser({ subscriptionCredits: 100 });
+    await user.startJob((await user.insertCourse([{ estMinutes: 3 }, { estMinutes: 3 }])).lessons);
+    const stalledWorker = await spawnServer(server, { LESSON_DELAY_MS: '1000' });
+    await stalledWorker.waitForLogEntry('generating');
+    stalledWorker.child.kill('SIGSTOP');
+    const otherWorker = await spawnServer(server, { HEARTBEAT_TIMEOUT_SEC: '1', LESSON_DELAY_MS: '1000' });
+    await otherWorker.waitForLogEntry('generating');
+
+    stalledWorker.child.kill('SIGCONT');
+
+    await expect.poll(() => user.getLedger(), POLL_OPTIONS).toEqual(SETTLED_LEDGER);
+  });
+});
+
 describe('the clean-up of orphans', () => {
   it("keeps a ready lesson's audio and its four clips", async ({ server, user }) => {
     await user.createReadyLesson();
@@ -130,6 +146,15 @@ describe('a failing media store', () => {
     vi.spyOn(server.mediaStore, 'writeObject').mockRejectedValue(new Error('ENOSPC'));
 
     const response = await user.api.post('/documents').send({ kind: 'paste', text: SAMPLE_TEXT });
+
+    expect(response).toMatchObject({ status: 503, body: { code: 'mediaUnavailable' } });
+  });
+
+  it('answers a media request with mediaUnavailable', async ({ server, user, lesson }) => {
+    const url = new URL((await user.getBody(`/lessons/${lesson.id}/audio`)).url);
+    vi.spyOn(server.mediaStore, 'getByteCount').mockRejectedValue(new Error('EIO'));
+
+    const response = await server.api.get(url.pathname + url.search);
 
     expect(response).toMatchObject({ status: 503, body: { code: 'mediaUnavailable' } });
   });

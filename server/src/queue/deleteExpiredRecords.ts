@@ -18,6 +18,6 @@ export async function deleteExpiredRecords({ db, pool, clock }: AppContext): Pro
   await db.delete(documents).where(and(eq(documents.status, 'failed'), lt(documents.createdAt, cutoff)));
 
   const workerUtils = await makeWorkerUtils({ pgPool: pool });
-  await workerUtils.cleanup({ tasks: ['GC_JOB_QUEUES', 'DELETE_PERMAFAILED_JOBS'] });
+  await workerUtils.cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS'] });
   await workerUtils.release();
 }

@@ -1,6 +1,9 @@
+import { withTimeout } from 'es-toolkit';
 import type { Logger } from 'pino';
 
 const MAX_ATTEMPT_COUNT = 3;
+// A live worker's task is never taken over, so an attempt that hangs must end by itself.
+const ATTEMPT_TIMEOUT_MS = 20 * 60_000;
 
 interface LimitedAttempt {
   /** 1 for the first time that a worker takes the task. */
@@ -20,7 +23,7 @@ export async function runWithAttemptLimit(
 ): Promise<void> {
   if (attemptNumber > MAX_ATTEMPT_COUNT) return recordFailure();
   try {
-    await runAttempt();
+    await withTimeout(runAttempt, ATTEMPT_TIMEOUT_MS);
   } catch (error) {
     if (attemptNumber < MAX_ATTEMPT_COUNT) throw error;
     logger.error({ error, attemptNumber }, 'last attempt failed');

@@ -27,6 +27,11 @@ export async function startWorker(
   const workerPoolIds: string[] = [];
   const events: WorkerEvents = new EventEmitter();
   events.on('pool:create', ({ workerPool }) => workerPoolIds.push(workerPool.id));
+  // A runner that cannot store a result for minutes stops for good. The heartbeat would keep its tasks locked.
+  events.on('pool:fatalError', ({ error }) => {
+    context.logger.fatal({ error }, 'queue runner stopped');
+    process.exit(1);
+  });
 
   const options = { ...createRunnerOptions(context), events, concurrency: context.config.WORKER_CONCURRENCY };
   const taskLists = createTaskLists(context);

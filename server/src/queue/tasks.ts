@@ -18,8 +18,6 @@ type TaskName = keyof typeof TASK_PAYLOAD_SCHEMAS;
 export type TaskPayload<Name extends TaskName> = z.output<(typeof TASK_PAYLOAD_SCHEMAS)[Name]>;
 
 interface TaskOptions {
-  /** Tasks with the same queueName run one at a time. */
-  queueName?: string;
   /** Lower values run first. The default is 0. */
   priority?: number;
   delaySec?: number;
@@ -32,13 +30,12 @@ export async function enqueueTask<Name extends TaskName>(
   db: Database,
   name: Name,
   payload: TaskPayload<Name>,
-  { queueName, priority = 0, delaySec = 0, key }: TaskOptions = {},
+  { priority = 0, delaySec = 0, key }: TaskOptions = {},
 ): Promise<void> {
   await db.execute(sql`
     select graphile_worker.add_job(
       ${name},
       payload => ${JSON.stringify(payload)}::json,
-      queue_name => ${queueName ?? null},
       run_at => now() + make_interval(secs => ${delaySec}),
       job_key => ${key ?? null},
       priority => ${priority}

@@ -31,5 +31,5 @@ export async function spawnServer(server, environment = {}, entryPoint = 'test/s
 
   onTestFinished(() => sendSignal('SIGKILL'));
   const { port } = await waitForLogEntry('started');
-  return { url: `http://127.0.0.1:${port}`, logEntries, sendSignal, waitForLogEntry };
+  return { url: `http://127.0.0.1:${port}`, child, logEntries, sendSignal, waitForLogEntry };
 }

@@ -1,11 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { jobs, lessons, lessonTranscripts, questions } from '../../db/schema/courses.ts';
-import { tryUserTransaction, type UserTransaction } from '../account/userTransaction.ts';
 import { enqueueTask } from '../../queue/tasks.ts';
+import { tryUserTransaction, type UserTransaction } from '../account/userTransaction.ts';
 import { findLessonWithCourse, isLessonInProgress, type LessonWithCourse } from '../lessons/queries.ts';
 import { discardMedia, retainMedia } from '../media/service.ts';
 import { consumeFreeLesson } from './freeLesson.ts';
+import { enqueueNextLesson } from './lessonQueue.ts';
 import type { LessonRecords } from './lessonRecords.ts';
 import { reconcileJob } from './settlement.ts';
 
@@ -69,6 +70,7 @@ export async function recordLessonSuccess(
     await enqueueTask(db, 'generateClips', { lessonId });
     if (isFree) await consumeFreeLesson(transaction);
     await reconcileJob(transaction, jobId);
+    await enqueueNextLesson(transaction, target.course.id);
   });
   if (!isRecorded) await discardMedia(context.db, audio.audioPath);
 }
@@ -80,5 +82,6 @@ export async function recordLessonFailure(context: AppContext, target: LessonWit
       .set({ state: 'failed', isBillable: false })
       .where(eq(lessons.id, target.lesson.id));
     await reconcileJob(transaction, jobId);
+    await enqueueNextLesson(transaction, target.course.id);
   });
 }

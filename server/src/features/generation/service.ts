@@ -3,9 +3,8 @@ import { isEqual, omit } from 'es-toolkit';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
 import { getOnlyRow } from '../../db/getOnlyRow.ts';
-import { jobs, lessons, type LessonRow } from '../../db/schema/courses.ts';
+import { jobs, lessons } from '../../db/schema/courses.ts';
 import { ApiError, requireRecord } from '../../http/ApiError.ts';
-import { enqueueTask } from '../../queue/tasks.ts';
 import { runUserTransaction, type UserTransaction } from '../account/userTransaction.ts';
 import { reserveCredits } from '../credits/service.ts';
 import { getEntitlement } from '../entitlements/queries.ts';
@@ -17,6 +16,7 @@ import {
   type LessonSelection,
 } from './estimate.ts';
 import { assertNoFreeLessonInProgress, isEligibleForFreeLesson } from './freeLesson.ts';
+import { enqueueLessons } from './lessonQueue.ts';
 import type { GenerationJob, JobRequest } from './schemas.ts';
 
 export async function getJob(db: Database, userId: string, jobId: string): Promise<GenerationJob> {
@@ -43,18 +43,6 @@ async function assertGenerationAllowed(transaction: UserTransaction, isFree: boo
   if (isFree) return assertNoFreeLessonInProgress(transaction);
   const entitlement = await getEntitlement(transaction.db, transaction.user.id, transaction.now);
   if (!entitlement.active) throw new ApiError('proRequired', 'Generation requires an active entitlement');
-}
-
-/**
- * A course's lessons share a queue, so they run in order and occupy one worker slot. A lesson's priority is its
- * position in the request, so a first lesson runs before the later lessons of every other learner.
- */
-async function enqueueLessons(db: Database, queuedLessons: LessonRow[]): Promise<void> {
-  const lessonIds = queuedLessons.map((lesson) => lesson.id);
-  await db.update(lessons).set({ state: 'queued' }).where(inArray(lessons.id, lessonIds));
-  for (const [position, { id, courseId }] of queuedLessons.entries()) {
-    await enqueueTask(db, 'generateLesson', { lessonId: id }, { queueName: courseId, priority: position });
-  }
 }
 
 async function startJob(
@@ -89,7 +77,7 @@ async function startJob(
   const { id: jobId } = getOnlyRow(await db.insert(jobs).values(values).returning());
   await reserveCredits(transaction, jobId, estimatedCredits);
   await db.update(lessons).set({ jobId, isFree, isBillable: !isFree }).where(inArray(lessons.id, lessonIds));
-  await enqueueLessons(db, selection.lessons);
+  await enqueueLessons(transaction, selection.lessons);
   return getJob(db, user.id, jobId);
 }
 
@@ -111,7 +99,7 @@ export function retryJob(context: AppContext, userId: string, jobId: string): Pr
 
     const isFree = failedLessons.some((lesson) => lesson.isFree);
     await assertGenerationAllowed(transaction, isFree);
-    await enqueueLessons(db, failedLessons);
+    await enqueueLessons(transaction, failedLessons);
     await db.update(jobs).set({ state: 'running' }).where(eq(jobs.id, jobId));
     return { ...job, state: 'running' };
   });

@@ -117,6 +117,18 @@ describe('order of generation', () => {
     expect(generateLesson.mock.calls.map(([request]) => request.lessonIndex)).toEqual([0, 1, 2]);
   });
 
+  it('follows the course across several jobs', async ({ server }) => {
+    const generateLesson = vi.spyOn(server.contentGenerator, 'generateLesson');
+    const user = await server.createProUser();
+    const { lessons } = await user.insertCourse([{}, {}, {}, {}]);
+    await user.startJob(lessons.slice(0, 2));
+    await user.startJob(lessons.slice(2));
+
+    await server.runAllTasks();
+
+    expect(generateLesson.mock.calls.map(([request]) => request.lessonIndex)).toEqual([0, 1, 2, 3]);
+  });
+
   it("puts a learner's first lesson before the rest of another's earlier course", async ({ server }) => {
     const generateLesson = vi.spyOn(server.contentGenerator, 'generateLesson');
     const [firstUser, secondUser] = [await server.createProUser(), await server.createProUser()];
