@@ -12,13 +12,8 @@ export interface RateLimit {
   errorCode: ErrorCode;
 }
 
-/** Counts one request by `subject` (an address, IP or user id) in PostgreSQL, so all processes share the count. */
-export async function enforceRateLimit(
-  context: AppContext,
-  limit: RateLimit,
-  subject: string,
-): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter(context: AppContext, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: context.pool,
     storeType: 'pool',
     tableName: getTableName(rateLimits),
@@ -28,9 +23,21 @@ export async function enforceRateLimit(
     points: limit.maxRequestCount,
     duration: limit.windowSec,
   });
+}
+
+/** The subject is hashed because its row can outlive the account. */
+function hashSubject(context: AppContext, subject: string): string {
+  return createSignature(context.config, 'rateLimit', subject);
+}
+
+/** Counts one request by `subject` (an address, IP or user id) in PostgreSQL, so all processes share the count. */
+export async function enforceRateLimit(
+  context: AppContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   try {
-    // The subject is hashed because the row can outlive the account.
-    await limiter.consume(createSignature(context.config, 'rateLimit', subject));
+    await createLimiter(context, limit).consume(hashSubject(context, subject));
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     throw new ApiError(
@@ -39,4 +46,9 @@ export async function enforceRateLimit(
       { retryAfterSec: Math.ceil(error.msBeforeNext / 1000) },
     );
   }
+}
+
+/** Undoes enforceRateLimit for a request that failed through no fault of the caller. */
+export async function refundRateLimit(context: AppContext, limit: RateLimit, subject: string): Promise<void> {
+  await createLimiter(context, limit).reward(hashSubject(context, subject));
 }

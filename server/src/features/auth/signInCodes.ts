@@ -16,9 +16,14 @@ function hashCode(context: AppContext, { email, code }: Credentials): string {
   return createSignature(context.config, 'signInCode', `${email}:${code}`);
 }
 
-/** The new code replaces any earlier one for `email`. */
+/** The new code replaces any earlier one for `email`, but only once it has been sent. */
 export async function sendSignInCode(context: AppContext, email: string, publicUrl: string): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const message = createSignInMessage({ email, code }, publicUrl, CODE_LIFETIME_MINUTES);
+  await context.mailer.sendMessage(message).catch((cause: unknown) => {
+    throw new ApiError('mailUnavailable', 'The SMTP server did not accept the message', {}, { cause });
+  });
+
   const row = {
     email,
     codeHash: hashCode(context, { email, code }),
@@ -29,11 +34,6 @@ export async function sendSignInCode(context: AppContext, email: string, publicU
     .insert(signInCodes)
     .values(row)
     .onConflictDoUpdate({ target: signInCodes.email, set: row });
-
-  const message = createSignInMessage({ email, code }, publicUrl, CODE_LIFETIME_MINUTES);
-  await context.mailer.sendMessage(message).catch((cause: unknown) => {
-    throw new ApiError('mailUnavailable', 'The SMTP server did not accept the message', {}, { cause });
-  });
 }
 
 /** Counts an attempt and deletes the code if it matches. Throws the reason if it does not. */

@@ -1,4 +1,4 @@
-import { describe, expect, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 import { DevSmtpServer } from '../../../../dev/DevSmtpServer.ts';
 import { countConcurrentStatuses } from '../../../../test/support/concurrency.ts';
 import { it } from '../../../../test/support/fixtures.ts';
@@ -48,6 +48,26 @@ describe('POST /auth/request', () => {
     const response = await postRequest(server);
 
     expect(response).toMatchObject({ status: 503, body: { code: 'mailUnavailable' } });
+  });
+
+  it('keeps the earlier code when a second one cannot be sent', async ({ server }) => {
+    const code = await requestCode(server);
+    vi.spyOn(server.context.mailer, 'sendMessage').mockRejectedValue(new Error('ECONNREFUSED'));
+
+    await postRequest(server).expect(503);
+
+    expect((await postVerify(server, code)).status).toBe(200);
+  });
+
+  it('does not count codes that cannot be sent toward the limit of the address', async ({ server }) => {
+    const sendMessage = vi.spyOn(server.context.mailer, 'sendMessage');
+    sendMessage.mockRejectedValue(new Error('ECONNREFUSED'));
+    await countConcurrentStatuses(5, () => postRequest(server).expect(503));
+    sendMessage.mockRestore();
+
+    const response = await postRequest(server);
+
+    expect(response.status).toBe(204);
   });
 
   it.for(['', 'sam', 'sam@example.com\r\nBcc: other@example.com', 'sam@example.com,other@example.com'])(
