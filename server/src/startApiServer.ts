@@ -5,6 +5,10 @@ import type { Config } from './config.ts';
 import type { Service } from './shutdown.ts';
 
 const DRAIN_TIMEOUT_MS = 10_000;
+// Node's default of five minutes would cut off a 50 MB upload on any link slower than 1.4 Mbit/s.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+// Longer than a reverse proxy's usual 60 s, so that the proxy never reuses a connection that is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface ApiServer extends Service {
   port: number;
@@ -17,7 +21,8 @@ export function getListeningPort(server: Server): number {
 }
 
 export async function startApiServer(app: RequestListener, { HOST, PORT }: Config): Promise<ApiServer> {
-  const server = createServer(app).listen(PORT, HOST);
+  const timeouts = { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
+  const server = createServer(timeouts, app).listen(PORT, HOST);
   await once(server, 'listening');
   return {
     port: getListeningPort(server),

@@ -5,6 +5,9 @@ import type { Logger } from 'pino';
 
 const MAX_CONNECTION_COUNT = 12;
 const CONNECTION_TIMEOUT_MS = 20_000;
+// A machine that freezes or vanishes inside a transaction would otherwise keep its user's row locked.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** The pool or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -23,6 +26,9 @@ export function createDatabaseConnection(databaseUrl: string, logger: Logger): D
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // A lost connection emits 'error', which ends the process unless both the pool and the client listen.
   const logLostConnection = (error: Error): void => logger.warn({ error }, 'database connection lost');
