@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { QUIZ_QUESTION_COUNT } from '../../content/types.ts';
 import { idSchema, timestampSchema, userTextSchema } from '../../http/schemas.ts';
 
-const MAX_WRITES_PER_SYNC = 200;
+export const MAX_WRITES_PER_SYNC = 200;
 const MAX_CARD_TEXT_LENGTH = 4000;
 
 const counterSchema = z.int32().min(0);
