@@ -2,7 +2,7 @@ import { capitalizeSentence, trimPunctuation } from '../language/words.ts';
 import { narrowsOptions, type Wording } from './guards/questionGuards.ts';
 import { chooseIndefiniteArticle } from './text/articles.ts';
 import { listStems } from './text/stems.ts';
-import { addTopic } from './text/topic.ts';
+import { addNeededTopic, addTopic } from './text/topic.ts';
 import { BLANK, TERM_TECHNIQUES, type FactQuestion, type Proposal } from './types.ts';
 
 const MIN_DESCRIPTION_STEM_COUNT = 5;
@@ -24,7 +24,7 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
     prompt: addTopic(wording.prompt, promptTopic),
     correctOption: formatOption(wording.correctOption),
     distractors: wording.distractors.map(formatOption),
-    explanation: technique === 'definition' ? explanation : addTopic(explanation, topics[0]),
+    explanation: technique === 'definition' ? explanation : addNeededTopic(explanation, topics[0]),
     blockIndexes: fact.blockIndexes,
   };
 }

@@ -19,7 +19,6 @@ const TECHNIQUE_SCORES: Record<Technique, number> = {
   tableCell: 72,
   subject: 64,
   siblingTerm: 60,
-  timing: 60,
   designation: 60,
   keyTerm: 46,
   word: -10,
@@ -35,6 +34,7 @@ const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
 const HYPOTHETICAL_CASE =
   /\b(?:for (?:example|instance)|suppose|imagine|example:|if you (?:have|had|run|store)|you might|such as ["“])|^["“]/i;
 const STUDY_DETAIL = /\b(?:study|studies|trials?|survey|poll|respondents|rats|mice)\b/i;
+const DATED_STATEMENT = /\b(?:In|Between|[Aa]s of|[Ss]ince) (?:\w+ )?(?:19|20)\d\d\b/;
 const CALCULATION = /[=±]/;
 const RUN_OF_FIGURES = /(?:\b\d[\d.,]*\b\D+){4}/;
 const AUTHOR_VOICE = /\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/;
@@ -49,6 +49,7 @@ const WORDING_BONUSES: PatternBonus[] = [
   [SPELLED_OUT_ABBREVIATION, -100],
   [BROKEN_SENTENCE, -40],
   [HYPOTHETICAL_CASE, -25],
+  [DATED_STATEMENT, -25],
   [STUDY_DETAIL, -20],
   [CALCULATION, -20],
   [CROSS_REFERENCE, -15],

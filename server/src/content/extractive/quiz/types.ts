@@ -11,7 +11,6 @@ export type Technique =
   | 'quantity'
   | 'series'
   | 'designation'
-  | 'timing'
   | 'definition'
   | 'stepOrder'
   | 'tableCell'

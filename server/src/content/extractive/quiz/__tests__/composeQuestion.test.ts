@@ -23,9 +23,17 @@ describe('composeQuestion', () => {
     expect(question.prompt).toBe('Antidotes: What reverses heparin?');
   });
 
-  it('gives the explanation its scope', () => {
-    const question = composeQuestion(createProposal(), ['Naloxone', 'Atropine', 'Glucagon'], ['Surgery']);
+  it.each([
+    ['Protamine reverses heparin.', 'Surgery', 'Protamine reverses heparin.'],
+    ['Protamine reverses heparin.', 'Adults', 'Adults: Protamine reverses heparin.'],
+    ['Give protamine slowly.', 'Surgery', 'Surgery: Give protamine slowly.'],
+  ])('scopes the explanation "%s" under "%s"', (explanation, topic, expected) => {
+    const question = composeQuestion(
+      createProposal({ explanation }),
+      ['Naloxone', 'Atropine', 'Glucagon'],
+      [topic],
+    );
 
-    expect(question.explanation).toBe('Surgery: Protamine reverses heparin.');
+    expect(question.explanation).toBe(expected);
   });
 });

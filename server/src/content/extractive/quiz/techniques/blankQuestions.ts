@@ -5,7 +5,6 @@ import { findCategoryBlanks } from '../blanks/lexiconBlanks.ts';
 import { findQuantityBlanks } from '../blanks/quantityBlanks.ts';
 import { findSeriesBlanks } from '../blanks/seriesBlanks.ts';
 import { findTermBlanks } from '../blanks/termBlanks.ts';
-import { findTimingBlanks } from '../blanks/timingBlanks.ts';
 import type { Blank } from '../blanks/types.ts';
 import { findWordBlanks, listKeyWords } from '../blanks/wordBlanks.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
@@ -23,7 +22,6 @@ export function proposeSingleBlanks(sentence: Sentence, document: DocumentIndex)
     ...findQuantityBlanks(sentence.text),
     ...findSeriesBlanks(sentence.text),
     ...findDesignationBlanks(sentence.text, document.sentences),
-    ...findTimingBlanks(sentence.text, document.sentences),
     ...findCategoryBlanks(sentence.text),
     ...findTermBlanks(sentence.text, document),
   ];

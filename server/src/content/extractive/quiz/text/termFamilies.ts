@@ -1,5 +1,5 @@
 import { createWordSet } from '../../language/vocabulary.ts';
-import { findKindBySuffix, isEverydayWord, isPerson, listKinds } from '../lexicon/nounKinds.ts';
+import { findKindBySuffix, isPerson, listKinds } from '../lexicon/nounKinds.ts';
 import type { Term } from './terms.ts';
 
 const ORGANIZATION_NOUNS = createWordSet(`
@@ -7,14 +7,13 @@ const ORGANIZATION_NOUNS = createWordSet(`
   office organization union
 `);
 const CONCRETE_KINDS = createWordSet('bodyPart condition organism substance');
-const ABSTRACT_ENDING = /(?:[ie]ty|ness|usion|ancy)$/;
 const DOCUMENT_NOUNS = createWordSet('plan report statement agreement package');
 
 /** Two terms of one family, such as "loop diuretic" and "thiazide diuretic", can stand in the same sentences. */
 export function listTermFamilies(term: Term): string[] {
   const families = term.text.includes(' ')
     ? [`${term.letterCase} ending in ${term.headLemma}`, findKindFamily(term), findBrandFamily(term)]
-    : [findKindBySuffix(term.text) ?? findConcreteKind(term.text)];
+    : [findKindBySuffix(term.text) ?? findConcreteKind(term)];
   return families.filter((family) => family !== undefined);
 }
 
@@ -28,8 +27,7 @@ function findBrandFamily({ text, letterCase }: Term): string | undefined {
   return letterCase === 'name' ? `name starting with ${text.split(' ')[0]}` : undefined;
 }
 
-function findConcreteKind(word: string): string | undefined {
-  if (isEverydayWord(word) || ABSTRACT_ENDING.test(word)) return undefined;
-  const [kind = '', otherKind] = listKinds(word);
-  return CONCRETE_KINDS.has(kind) && !otherKind ? kind : undefined;
+function findConcreteKind({ text, isKeyTerm }: Term): string | undefined {
+  const [kind = ''] = listKinds(text);
+  return isKeyTerm && CONCRETE_KINDS.has(kind) ? kind : undefined;
 }

@@ -5,6 +5,7 @@ import { mentionsTopic } from '../../language/mentionsTopic.ts';
 import { capitalizeSentence, countWords, removeParentheticals } from '../../language/words.ts';
 import { hasSupportedQuantities } from '../guards/grounding.ts';
 import { rankBy } from '../rankBy.ts';
+import { findNamedSubject } from './subjects.ts';
 
 const MAX_TOPIC_WORD_COUNT = 9;
 const NON_TOPIC_HEADING =
@@ -36,6 +37,12 @@ export function addTopic(text: string, topic: string | undefined): string {
     return text;
   const separator = `${topic} ${text}`.includes(': ') ? '.' : ':';
   return `${capitalizeSentence(topic)}${separator} ${text}`;
+}
+
+/** A statement that names its own subject stands alone, unless `topic` limits it. */
+export function addNeededTopic(statement: string, topic = ''): string {
+  const standsAlone = findNamedSubject(statement) !== undefined && !LIMITING_HEADING.test(topic);
+  return standsAlone ? statement : addTopic(statement, topic);
 }
 
 function isTopicHeading(heading: string): boolean {
