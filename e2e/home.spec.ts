@@ -24,10 +24,11 @@ test('a cold start with no network after six weeks opens Home from the cache', a
   await expect(courseTile).toBeVisible();
 });
 
-test('reconnecting shows a course that was created meanwhile', async ({ page, learner }) => {
+test('reconnecting after an offline start shows a course created meanwhile', async ({ page, learner }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Create your first course' }).waitFor();
   await goOffline(page);
+  await page.reload();
   await learner.createOutlinedCourse({ title: 'Delegation' });
 
   await goOnline(page);

@@ -7,6 +7,8 @@ export async function goOffline(page: Page) {
   await page
     .context()
     .route(`${previewUrl}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  // Chromium treats a page that a route has fulfilled as public, and it then needs this to reach the loopback API.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
 }
 
