@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { QueryErrorState } from '@/components/query/QueryErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -49,14 +50,16 @@ export function AskScreen({ documentId }: { documentId: string }): ReactElement 
       )}
     </>
   );
+  const footer = (
+    <>
+      <MiniPlayer />
+      <QuestionComposer form={form} isLimitReached={isLimitReached} />
+    </>
+  );
 
   return (
     <ThemeScope paletteIndex={course?.paletteIndex}>
-      <Screen
-        scrollable={isEmpty}
-        header={header}
-        footer={<QuestionComposer form={form} isLimitReached={isLimitReached} />}
-      >
+      <Screen scrollable={isEmpty} header={header} footer={footer}>
         {isEmpty ? (
           <EmptyChat disabled={isOffline || isLimitReached} onSelectQuestion={form.sendQuestion} />
         ) : (
