@@ -1,4 +1,4 @@
-/** Keeps the Expo CLI off the internet. */
+/** Lets the Expo CLI run without internet access. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
