@@ -68,6 +68,7 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'crypto', 'localStorage'],

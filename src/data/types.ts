@@ -16,7 +16,6 @@ export type Entitlement = Schemas['Entitlement'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type ErrorResponse = Schemas['ErrorResponse'];
 export type Estimate = Schemas['Estimate'];
-export type GenerationJob = Schemas['GenerationJob'];
 export type LedgerEntry = Schemas['LedgerEntry'];
 export type LedgerPage = Schemas['LedgerPage'];
 export type Lesson = Schemas['Lesson'];
