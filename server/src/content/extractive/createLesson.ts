@@ -1,25 +1,28 @@
-import { omit } from 'es-toolkit';
+import { difference, omit } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
+import type { BlockRange } from '../partition/types.ts';
 import type { LessonContent, LessonRequest } from '../types.ts';
 import { validateLessonContent } from '../validation/validateLessonContent.ts';
 import { extractFacts } from './facts/extractFacts.ts';
-import { selectLessonFacts } from './facts/selectLessonFacts.ts';
+import { selectFactsInRange } from './facts/selectFactsInRange.ts';
 import { createQuiz } from './quiz/createQuiz.ts';
 import { writeScript } from './script/writeScript.ts';
 
-/** Distractors come from this much text on each side of the lesson, which bounds the work in a long document. */
-const NEARBY_TEXT_LENGTH = 20_000;
+/**
+ * The quiz reads this many characters of the lesson, and as many on each side for distractors. That is more than
+ * an ordinary lesson has, and it bounds the work in a long document.
+ */
+const MAX_QUIZ_TEXT_LENGTH = 20_000;
 
 /** The quiz comes first, so that the script is sure to teach what it asks. */
 export function createLesson(request: LessonRequest): LessonContent {
   const { blocks, lesson, lessonIndex } = request;
-  const documentFacts = extractFacts(blocks, {
-    firstBlockIndex:
-      lesson.firstBlockIndex - countNearbyBlocks(blocks.slice(0, lesson.firstBlockIndex).reverse()),
-    lastBlockIndex: lesson.lastBlockIndex + countNearbyBlocks(blocks.slice(lesson.lastBlockIndex + 1)),
-  });
-  const lessonFacts = selectLessonFacts(documentFacts, lesson);
-  const quiz = createQuiz({ lessonFacts, documentFacts, blocks });
+  const nearbyRange = widenRange(lesson, blocks);
+  const nearbyFacts = selectFactsInRange(extractFacts(blocks, nearbyRange), nearbyRange);
+  const lessonFacts = selectFactsInRange(nearbyFacts, lesson);
+  const candidateFacts = limitLength(lessonFacts, MAX_QUIZ_TEXT_LENGTH);
+  const documentFacts = difference(nearbyFacts, lessonFacts.slice(candidateFacts.length));
+  const quiz = createQuiz({ lessonFacts: candidateFacts, documentFacts, blocks });
   const quizFacts = quiz.map((question) => question.fact);
   const { turns, turnIndexByFact } = writeScript({ ...lesson, lessonIndex }, lessonFacts, quizFacts);
   const questions = quiz.map((question) => ({
@@ -30,12 +33,21 @@ export function createLesson(request: LessonRequest): LessonContent {
   return { turns, questions };
 }
 
-/** `neighbors` starts with the block nearest to the lesson. */
-function countNearbyBlocks(neighbors: SourceBlock[]): number {
+function widenRange({ firstBlockIndex, lastBlockIndex }: BlockRange, blocks: SourceBlock[]): BlockRange {
+  const blocksBefore = limitLength(blocks.slice(0, firstBlockIndex).reverse(), MAX_QUIZ_TEXT_LENGTH);
+  const blocksAfter = limitLength(blocks.slice(lastBlockIndex + 1), MAX_QUIZ_TEXT_LENGTH);
+  return {
+    firstBlockIndex: firstBlockIndex - blocksBefore.length,
+    lastBlockIndex: lastBlockIndex + blocksAfter.length,
+  };
+}
+
+/** Returns the leading items whose texts together have at most `maxLength` characters. */
+function limitLength<Item extends { text: string }>(items: Item[], maxLength: number): Item[] {
   let length = 0;
-  for (const [index, { text }] of neighbors.entries()) {
+  for (const [index, { text }] of items.entries()) {
     length += text.length;
-    if (length > NEARBY_TEXT_LENGTH) return index;
+    if (length > maxLength) return items.slice(0, index);
   }
-  return neighbors.length;
+  return items;
 }

@@ -5,17 +5,14 @@ import { shortenTitle } from '../partition/titleText.ts';
 import type { LessonPartition } from '../partition/types.ts';
 import type { CourseOutline, LessonOutline, OutlineRequest } from '../types.ts';
 import { extractFacts } from './facts/extractFacts.ts';
-import { selectLessonFacts } from './facts/selectLessonFacts.ts';
+import { selectFactsInRange } from './facts/selectFactsInRange.ts';
 import type { Fact } from './facts/types.ts';
 import { canCreateQuiz } from './quiz/canCreateQuiz.ts';
 import { addTopic } from './script/describeTopic.ts';
 import { PhraseBook } from './script/PhraseBook.ts';
 import { selectHighlights } from './script/selectHighlights.ts';
-import { predictDurationSec } from './script/writeScript.ts';
+import { predictDurationSec, reachesMinDuration } from './script/writeScript.ts';
 import { weighBlocks } from './weighBlocks.ts';
-
-const MIN_DURATION_SEC = 4 * 60;
-const UNNAMED_LESSON = { title: '', topics: [], lessonIndex: 0 };
 
 /** Returns null when the document has too few facts for one quiz. */
 export function createOutline({ document, fallbackTitle }: OutlineRequest): CourseOutline | null {
@@ -23,7 +20,7 @@ export function createOutline({ document, fallbackTitle }: OutlineRequest): Cour
   if (!canCreateQuiz(facts)) return null;
   const { lessons, skippedPages } = partitionDocument(document, {
     blockWeights: weighBlocks(document.blocks, facts),
-    isViableLesson: (range) => canFillLesson(selectLessonFacts(facts, range)),
+    isViableLesson: (range) => canFillLesson(selectFactsInRange(facts, range)),
   });
   const courseTitle = chooseCourseTitle(document, fallbackTitle);
   // No heading describes a lesson that is the whole document as well as the document's own title does.
@@ -34,7 +31,7 @@ export function createOutline({ document, fallbackTitle }: OutlineRequest): Cour
       outlineLesson(
         { ...lesson, title: sharedTitle ?? lesson.title },
         index,
-        selectLessonFacts(facts, lesson),
+        selectFactsInRange(facts, lesson),
       ),
     ),
     skippedPages,
@@ -42,7 +39,7 @@ export function createOutline({ document, fallbackTitle }: OutlineRequest): Cour
 }
 
 function canFillLesson(facts: Fact[]): boolean {
-  return canCreateQuiz(facts) && predictDurationSec(UNNAMED_LESSON, facts) >= MIN_DURATION_SEC;
+  return canCreateQuiz(facts) && reachesMinDuration(facts);
 }
 
 function outlineLesson(lesson: LessonPartition, lessonIndex: number, facts: Fact[]): LessonOutline {

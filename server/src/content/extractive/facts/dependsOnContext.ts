@@ -6,7 +6,7 @@ const ADDITIVE_CONNECTIVE =
   /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly|in fact|indeed|of course|in short|in summary|notably|ultimately|importantly),\s+|^(?:note|recall) that\s+|^as (?:previously )?(?:discussed|noted|mentioned|shown|described)(?: (?:above|below|earlier|previously|in (?:the previous|table|figure|chapter) [^,]{1,20}))?,\s+/i;
 const DEPENDENT_OPENING = new RegExp(
   `^(?:${[
-    'that|those|both(?! \\S+(?: \\S+){0,4} and )|neither is|another(?! (?:\S+ ){1,2}of )|others|here|there, |the (?:former|latter|same|others?|rest|result is|reason is|difference is|second|third|last|two)',
+    'that|those|both(?! \\S+(?: \\S+){0,4} and )|neither is|another(?! (?:\\S+ ){1,2}of )|others|here|there, |the (?:former|latter|same|others?|rest|result is|reason is|difference is|second|third|last|two (?:are|differ))',
     'however|but|and|or|so|yet|still|then|next|also|thus|hence|therefore|consequently|accordingly|otherwise|instead(?! of)|rather(?! than)',
     'conversely|alternatively|nevertheless|nonetheless|meanwhile|again|specifically|more specifically|afterwards?|thereafter|subsequently',
     'for (?:example|instance)|as (?:a result(?! of)|such)|(?:in|by) (?:contrast|comparison|turn|particular|other words)|on the other hand',

@@ -7,6 +7,9 @@ import { selectFacts, sumLengths } from './selectFacts.ts';
 import { selectHighlights } from './selectHighlights.ts';
 import { writeDialogue, type LessonHeader } from './writeDialogue.ts';
 
+const MIN_DURATION_SEC = 4 * 60;
+/** Facts of this many characters take MIN_DURATION_SEC to say, even without a question between them. */
+const SUFFICIENT_FACT_LENGTH = 4000;
 /** Under ten minutes by a margin for the error of the estimate. */
 const MAX_DURATION_SEC = 9.7 * 60;
 /** Condensing removes whole facts, so on average a condensed script ends a little under the limit. */
@@ -42,4 +45,9 @@ export function writeScript(header: LessonHeader, facts: Fact[], quizFacts: Fact
 export function predictDurationSec(header: LessonHeader, facts: Fact[]): number {
   const isFull = sumLengths(selectFacts(facts, [], MAX_FACT_LENGTH)) >= MAX_FACT_LENGTH * FILL_RATIO;
   return isFull ? CONDENSED_DURATION_SEC : writeScript(header, facts, []).durationSec;
+}
+
+export function reachesMinDuration(facts: Fact[]): boolean {
+  if (sumLengths(selectFacts(facts, [], MAX_FACT_LENGTH)) >= SUFFICIENT_FACT_LENGTH) return true;
+  return writeScript({ title: '', topics: [], lessonIndex: 0 }, facts, []).durationSec >= MIN_DURATION_SEC;
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createBlocks } from '../../../partition/__tests__/fixtures.ts';
 import { extractFacts } from '../extractFacts.ts';
-import { selectLessonFacts } from '../selectLessonFacts.ts';
+import { selectFactsInRange } from '../selectFactsInRange.ts';
 
 function extractTexts(lines: string[]) {
   return extractFacts(createBlocks(lines)).map((fact) => fact.text);
@@ -166,6 +166,6 @@ describe('scope', () => {
   });
 
   it('gives a lesson no fact that cites a later block', () => {
-    expect(selectLessonFacts(extractFacts(blocks), { firstBlockIndex: 0, lastBlockIndex: 3 })).toEqual([]);
+    expect(selectFactsInRange(extractFacts(blocks), { firstBlockIndex: 0, lastBlockIndex: 3 })).toEqual([]);
   });
 });
