@@ -11,7 +11,7 @@ import { buildStudyChanges } from './studyBuilders';
 const LESSON_TITLES = ['Beta blockers', 'ACE inhibitors', 'Diuretics', 'Digoxin'];
 
 export const LESSON_BYTE_COUNT = 2_200_000;
-export const CLIP_BYTE_COUNT = 90_000;
+const CLIP_BYTE_COUNT = 90_000;
 
 /** Four ready lessons of 6:00, each with four clips of 15 s. */
 export const course = buildCourse({

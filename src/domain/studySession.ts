@@ -93,10 +93,14 @@ export function sumRemainingSec(items: QueueItem[], playbackStates: PlaybackStat
   return totalSec;
 }
 
+function includesLesson(items: QueueItem[]): boolean {
+  return items.some(({ question }) => question === undefined);
+}
+
 /**
  * Fills lengthMinutes, at the learner's speed, with due cards, then unfinished lessons that are each followed by
  * their questions, then the weakest older concepts, and last replays of the weakest lessons. Nothing is cut short or
- * played twice. The result exceeds lengthMinutes only when a single longer lesson is all there is to play.
+ * played twice.
  */
 export function buildStudySession(request: SessionRequest): QueueItem[] {
   const { lengthMinutes, speed, playbackStates, reviewCards, now } = request;
@@ -106,7 +110,9 @@ export function buildStudySession(request: SessionRequest): QueueItem[] {
   function addIfFits(group: QueueItem[]): boolean {
     const newItems = group.filter(({ id }) => !items.some((item) => item.id === id));
     const durationSec = sumRemainingSec(newItems, playbackStates);
-    if (durationSec > availableSec) {
+    // Only half of the first lesson has to fit, or a 10-minute session could never play a 10-minute lesson.
+    const isFirstLesson = includesLesson(newItems) && !includesLesson(items);
+    if (availableSec < (isFirstLesson ? durationSec / 2 : durationSec)) {
       return false;
     }
     items.push(...newItems);
@@ -114,23 +120,17 @@ export function buildStudySession(request: SessionRequest): QueueItem[] {
     return true;
   }
 
-  function createLessonGroup(entry: CourseLesson): QueueItem[] {
-    return [createLessonItem(entry), ...createLessonClips(request, entry, 'lessonQuestion')];
-  }
-
   for (const clip of createCardClips(request, selectDueCards(reviewCards, now), 'dueCard')) {
     addIfFits([clip]);
   }
-  const nextLessons = listNextLessons(request);
-  for (const entry of nextLessons) {
+  for (const entry of listNextLessons(request)) {
     // Lessons build on each other, so a shorter one never overtakes one that does not fit.
-    if (!addIfFits(createLessonGroup(entry))) {
+    if (!addIfFits([createLessonItem(entry), ...createLessonClips(request, entry, 'lessonQuestion')])) {
       break;
     }
   }
   for (const item of listRevisionItems(request)) {
     addIfFits([item]);
   }
-
-  return items.length > 0 ? items : nextLessons.slice(0, 1).flatMap(createLessonGroup);
+  return items;
 }

@@ -101,7 +101,18 @@ describe('the time budget', () => {
     expect(items).toHaveLength(40);
   });
 
-  it('is exceeded by a long lesson when nothing else can play', () => {
+  it('leaves out a first lesson of which less than half fits', () => {
+    const request = buildRequest(9);
+    const reviewCards = request.questions
+      .slice(4)
+      .map(({ conceptId, lessonId }) => buildReviewCard({ conceptId, lessonId }));
+
+    const items = buildStudySession({ ...request, reviewCards, lengthMinutes: 10 });
+
+    expect(getIds(items, 'lesson')).toEqual([]);
+  });
+
+  it('is exceeded only by the first lesson', () => {
     const items = buildStudySession({ ...buildRequest(2, 600), lengthMinutes: 10 });
 
     expect(getIds(items, 'lesson')).toEqual(['lesson-0']);
