@@ -1,6 +1,7 @@
 import type { MailMessage } from '../src/adapters/SmtpMailer.ts';
 import { createApp } from '../src/app.ts';
 import { loadEnvironment } from '../src/config.ts';
+import { warmUpPipeline } from '../src/context.ts';
 import { startWorker } from '../src/queue/startWorker.ts';
 import { stopServices, waitForShutdownSignal } from '../src/shutdown.ts';
 import { startApiServer } from '../src/startApiServer.ts';
@@ -26,6 +27,7 @@ console.log(`API          http://localhost:${apiServer.port}
 Test logins  ${NEW_ACCOUNT_EMAIL} (a new account), ${PRO_ACCOUNT_EMAIL} (Pro, with a course)
              Enter one in the app. Its sign-in code appears here.
 Samples      server/dev/samples/`);
+await warmUpPipeline(context);
 await seedTestLogins(context);
 
 await waitForShutdownSignal();

@@ -74,6 +74,15 @@ export function createContext(config: Config, overrides: Partial<AppContext> = {
   };
 }
 
+/** For a process that runs a worker, so that its first learner does not wait for threads to start. */
+export async function warmUpPipeline(context: AppContext): Promise<void> {
+  await Promise.all([
+    context.documentExtractor.warmUp?.(),
+    context.contentGenerator.warmUp?.(),
+    context.speechSynthesizer.warmUp?.(),
+  ]);
+}
+
 export async function closeContext(context: AppContext): Promise<void> {
   await Promise.all([
     context.documentExtractor.close(),

@@ -1,6 +1,6 @@
 import { createApp } from './app.ts';
 import { loadEnvironment, parseConfig } from './config.ts';
-import { createContext } from './context.ts';
+import { createContext, warmUpPipeline } from './context.ts';
 import { startWorker } from './queue/startWorker.ts';
 import { stopServices, waitForShutdownSignal, type Service } from './shutdown.ts';
 import { startApiServer } from './startApiServer.ts';
@@ -11,7 +11,10 @@ const shutdownSignal = waitForShutdownSignal();
 
 const apiServer = await startApiServer(createApp(context), config);
 const services: Service[] = [apiServer];
-if (config.WORKER_CONCURRENCY > 0) services.push(await startWorker(context));
+if (config.WORKER_CONCURRENCY > 0) {
+  await warmUpPipeline(context);
+  services.push(await startWorker(context));
+}
 context.logger.info({ port: apiServer.port }, 'started');
 
 await shutdownSignal;

@@ -1,5 +1,5 @@
 import { loadEnvironment, parseConfig } from './config.ts';
-import { createContext } from './context.ts';
+import { createContext, warmUpPipeline } from './context.ts';
 import { startWorker } from './queue/startWorker.ts';
 import { stopServices, waitForShutdownSignal } from './shutdown.ts';
 
@@ -8,6 +8,7 @@ if (config.WORKER_CONCURRENCY === 0) throw new Error('WORKER_CONCURRENCY must be
 const context = createContext(config);
 const shutdownSignal = waitForShutdownSignal();
 
+await warmUpPipeline(context);
 const worker = await startWorker(context);
 context.logger.info('started');
 

@@ -26,7 +26,7 @@ describe('the production entry point', () => {
   });
 
   it('accepts no fake purchase', async ({ server, user }) => {
-    const { url } = await spawnServer(server, BUILT_IN_ENGINES, 'src/main.ts');
+    const { url } = await spawnServer(server, { WORKER_CONCURRENCY: '0' }, 'src/main.ts');
     const storeTransactionId = createFakeTransactionId('annual', new Date());
 
     const response = await user.createClient(url).post('/entitlements/verify').send({ storeTransactionId });

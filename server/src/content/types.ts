@@ -82,7 +82,7 @@ export interface AnswerRequest {
 export interface Answer {
   text: string;
   /** Empty when the document does not hold the answer. */
-  citations: { blockIndex: number; quote: string }[];
+  citations: { blockIndex: number; pageNumber: number | null; quote: string }[];
 }
 
 export interface ContentGenerator {
@@ -91,5 +91,7 @@ export interface ContentGenerator {
   /** Resolves only with content that has passed validateLessonContent. */
   generateLesson(request: LessonRequest): Promise<LessonContent>;
   answerQuestion(request: AnswerRequest): Promise<Answer>;
+  /** Loads in advance what the first call would otherwise wait for. */
+  warmUp?(): Promise<void>;
   close(): Promise<void>;
 }

@@ -79,5 +79,7 @@ export type Source =
 export interface DocumentExtractor {
   /** Rejects with a MaterialError when the source is refused. */
   extractDocument(source: Source): Promise<ExtractedDocument>;
+  /** Loads in advance what the first call would otherwise wait for. */
+  warmUp?(): Promise<void>;
   close(): Promise<void>;
 }

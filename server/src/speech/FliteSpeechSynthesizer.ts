@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { once } from 'es-toolkit';
-import { createThreadPool } from '../threads/createThreadPool.ts';
+import { createThreadPool, startThreads } from '../threads/createThreadPool.ts';
 import { joinMp3Clips } from './audio/mp3.ts';
 import { loadFliteProgram } from './flite/fliteProgram.ts';
 import type { FliteTask } from './flite/synthesizeTurn.ts';
@@ -30,6 +30,10 @@ export class FliteSpeechSynthesizer implements SpeechSynthesizer {
     const program = await this.loadProgram();
     const clips = await this.scheduler.mapTurns(turns, options, (turn) => this.pool.run({ program, turn }));
     return joinMp3Clips(clips, FLITE_SAMPLE_RATE);
+  }
+
+  async warmUp(): Promise<void> {
+    await Promise.all([this.loadProgram(), startThreads(this.pool, this.pool.maxThreads)]);
   }
 
   close(): Promise<void> {

@@ -3,7 +3,7 @@ import { retry } from 'es-toolkit';
 import type { SpeechCreateParams } from 'openai/resources/audio/speech';
 import { isEnglish } from '../extraction/prose/isEnglish.ts';
 import { EndpointClient, EndpointError, type EndpointOptions } from '../modelEndpoint/EndpointClient.ts';
-import { createThreadPool } from '../threads/createThreadPool.ts';
+import { createThreadPool, startThreads } from '../threads/createThreadPool.ts';
 import type { TurnRecording } from './audio/encodeTurn.ts';
 import { joinMp3Clips } from './audio/mp3.ts';
 import { cleanText } from './normalization/cleanText.ts';
@@ -49,6 +49,10 @@ export class HttpSpeechSynthesizer implements SpeechSynthesizer {
       }),
     );
     return joinMp3Clips(clips, OUTPUT_SAMPLE_RATE);
+  }
+
+  warmUp(): Promise<void> {
+    return startThreads(this.encoderPool, this.encoderPool.maxThreads);
   }
 
   close(): Promise<void> {

@@ -24,5 +24,7 @@ export interface SynthesisOptions {
 
 export interface SpeechSynthesizer {
   synthesizeScript(turns: SpeechTurn[], options: SynthesisOptions): Promise<SynthesizedAudio>;
+  /** Loads in advance what the first call would otherwise wait for. */
+  warmUp?(): Promise<void>;
   close(): Promise<void>;
 }
