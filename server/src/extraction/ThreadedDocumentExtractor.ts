@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { range } from 'es-toolkit';
 import PQueue from 'p-queue';
 import type { Piscina } from 'piscina';
-import { createThreadPool } from '../threads/createThreadPool.ts';
+import { createThreadPool, startThreads } from '../threads/createThreadPool.ts';
 import type { DocumentContent } from './buildDocument.ts';
 import { DEFAULT_EXTRACTION_LIMITS, type ExtractionLimits } from './limits.ts';
 import { MaterialError } from './MaterialError.ts';
@@ -13,11 +13,19 @@ import type { DocumentExtractor, ExtractedDocument, Source } from './types.ts';
 
 const MAX_CONCURRENT_DOCUMENT_COUNT = 2;
 const MAX_PDF_PART_COUNT = 3;
-const MIN_PDF_PART_BYTES = 256 * 1024;
+// One more than a PDF can occupy, so that a PDF that hangs does not stop the other document.
+const READ_THREAD_COUNT = MAX_PDF_PART_COUNT + 1;
+const MIN_PDF_PART_BYTES = 64 * 1024;
 /** The shortest input that reaches pdf.js, which loads its parser module on first use. */
 const EMPTY_PDF = new TextEncoder().encode('%PDF-');
 const MEMORY_CHECK_INTERVAL_MS = 50;
 const BYTES_PER_MB = 1024 * 1024;
+
+class MemoryGrowthError extends MaterialError {
+  constructor(maxMemoryGrowthMb: number) {
+    super('tooComplex', `extraction exceeded maxMemoryGrowthMb ${maxMemoryGrowthMb}`);
+  }
+}
 
 /** Extracts each document on threads of its own, which are terminated when it exceeds a limit. */
 export class ThreadedDocumentExtractor implements DocumentExtractor {
@@ -26,12 +34,14 @@ export class ThreadedDocumentExtractor implements DocumentExtractor {
   private readonly buildPool: Piscina<DocumentContent, ThreadResult<ExtractedDocument>>;
   // Documents wait here and not in a pool, so that waiting does not count toward the timeout.
   private readonly queue = new PQueue({ concurrency: MAX_CONCURRENT_DOCUMENT_COUNT });
+  private readonly exclusiveQueue = new PQueue({ concurrency: 1 });
+  private readonly maxPartCount = Math.min(MAX_PDF_PART_COUNT, availableParallelism());
 
   constructor(limits: Partial<ExtractionLimits> = {}) {
     this.limits = { ...DEFAULT_EXTRACTION_LIMITS, ...limits };
     const resourceLimits = { maxOldGenerationSizeMb: this.limits.maxHeapMb };
     this.readPool = createThreadPool(new URL('./threads/readPdfThread', import.meta.url), {
-      maxThreads: MAX_CONCURRENT_DOCUMENT_COUNT * MAX_PDF_PART_COUNT,
+      maxThreads: READ_THREAD_COUNT,
       resourceLimits,
     });
     this.buildPool = createThreadPool(new URL('./threads/buildDocumentThread', import.meta.url), {
@@ -40,12 +50,32 @@ export class ThreadedDocumentExtractor implements DocumentExtractor {
     });
   }
 
-  extractDocument(source: Source): Promise<ExtractedDocument> {
-    return this.queue.add(() => this.extractWithinLimits(source));
+  async extractDocument(source: Source): Promise<ExtractedDocument> {
+    try {
+      return await this.queue.add(() => this.extractWithinLimits(source));
+    } catch (error) {
+      if (!(error instanceof MemoryGrowthError)) throw error;
+      // Another document, an upload or synthesis may be the cause, so only growth that recurs is a refusal.
+      return this.exclusiveQueue.add(() => this.extractExclusively(source));
+    }
+  }
+
+  async warmUp(): Promise<void> {
+    await Promise.all([startThreads(this.readPool, this.maxPartCount), startThreads(this.buildPool, 1)]);
   }
 
   async close(): Promise<void> {
     await Promise.all([this.readPool.destroy(), this.buildPool.destroy()]);
+  }
+
+  private async extractExclusively(source: Source): Promise<ExtractedDocument> {
+    this.queue.pause();
+    try {
+      await this.queue.onPendingZero();
+      return await this.extractWithinLimits(source);
+    } finally {
+      this.queue.start();
+    }
   }
 
   private async extractWithinLimits(source: Source): Promise<ExtractedDocument> {
@@ -68,22 +98,13 @@ export class ThreadedDocumentExtractor implements DocumentExtractor {
 
   private async readPdfInParts(data: Uint8Array, controller: AbortController): Promise<PdfContent> {
     const { signal } = controller;
-    const partCount = Math.min(
-      Math.floor(data.length / MIN_PDF_PART_BYTES) + 1,
-      MAX_PDF_PART_COUNT,
-      availableParallelism(),
-    );
-    const readParts = (bytes: Uint8Array): Promise<ThreadResult<PdfContent>[]> =>
-      Promise.all(
-        range(partCount).map((partIndex) =>
-          this.readPool.run({ data: bytes, partIndex, partCount }, { signal }),
-        ),
-      );
-
-    // Empty tasks start all threads at once, and before the memory check, which must not count their modules.
-    await Promise.all([readParts(EMPTY_PDF), this.buildPool.run({ kind: 'text', text: '' }, { signal })]);
+    const partCount = Math.min(Math.floor(data.length / MIN_PDF_PART_BYTES) + 1, this.maxPartCount);
+    // The memory check must not count the modules that new threads load.
+    await startThreads(this.readPool, partCount);
     const memoryCheck = this.startMemoryCheck(controller);
-    const parts = await readParts(data).finally(() => clearInterval(memoryCheck));
+    const parts = await Promise.all(
+      range(partCount).map((partIndex) => this.readPool.run({ data, partIndex, partCount }, { signal })),
+    ).finally(() => clearInterval(memoryCheck));
     const contents = parts.map(unwrapResult);
     return {
       kind: 'pdf',
@@ -96,13 +117,8 @@ export class ThreadedDocumentExtractor implements DocumentExtractor {
   private startMemoryCheck(controller: AbortController): NodeJS.Timeout {
     const { maxMemoryGrowthMb } = this.limits;
     const maxBytes = process.memoryUsage.rss() + maxMemoryGrowthMb * BYTES_PER_MB;
-    let hasSharedProcess = false;
     return setInterval(() => {
-      hasSharedProcess ||= this.queue.pending > 1;
-      if (process.memoryUsage.rss() <= maxBytes) return;
-      const refusal = createLimitError('maxMemoryGrowthMb', maxMemoryGrowthMb);
-      // Another document may be the cause, in which case this one must fail in a way that the caller retries.
-      controller.abort(hasSharedProcess ? new Error(refusal.message) : refusal);
+      if (process.memoryUsage.rss() > maxBytes) controller.abort(new MemoryGrowthError(maxMemoryGrowthMb));
     }, MEMORY_CHECK_INTERVAL_MS);
   }
 }

@@ -1,6 +1,6 @@
 import { deflateSync } from 'node:zlib';
 import { PDFName } from 'pdf-lib';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import type { ExtractionLimits } from '../limits.ts';
 import { MaterialError } from '../MaterialError.ts';
 import { ThreadedDocumentExtractor } from '../ThreadedDocumentExtractor.ts';
@@ -13,6 +13,17 @@ function createExtractor(limits?: Partial<ExtractionLimits>) {
   const extractor = new ThreadedDocumentExtractor(limits);
   onTestFinished(() => extractor.close());
   return extractor;
+}
+
+/** Its one page decompresses to 512 MB. */
+function createOversizedStreamPdf() {
+  return createPdf([[]], (pdf) => {
+    const stream = pdf.context.stream(deflateSync(Buffer.alloc(16 * 1024 * 1024, ' ')), {
+      Filter: 'FlateDecode',
+    });
+    const streams = Array.from({ length: 32 }, () => pdf.context.register(stream));
+    pdf.getPage(0).node.set(PDFName.of('Contents'), pdf.context.obj(streams));
+  });
 }
 
 describe('ThreadedDocumentExtractor', () => {
@@ -73,13 +84,7 @@ describe('ThreadedDocumentExtractor', () => {
   });
 
   it('refuses a PDF whose stream decompresses beyond maxMemoryGrowthMb', async () => {
-    const source = await createPdf([[]], (pdf) => {
-      const stream = pdf.context.stream(deflateSync(Buffer.alloc(16 * 1024 * 1024, ' ')), {
-        Filter: 'FlateDecode',
-      });
-      const streams = Array.from({ length: 32 }, () => pdf.context.register(stream));
-      pdf.getPage(0).node.set(PDFName.of('Contents'), pdf.context.obj(streams));
-    });
+    const source = await createOversizedStreamPdf();
 
     const extraction = createExtractor({ maxMemoryGrowthMb: 100 }).extractDocument(source);
 
@@ -87,5 +92,27 @@ describe('ThreadedDocumentExtractor', () => {
       code: 'tooComplex',
       message: 'extraction exceeded maxMemoryGrowthMb 100',
     });
+  });
+
+  it('refuses only the PDF that exceeds maxMemoryGrowthMb', async () => {
+    const extractor = createExtractor({ maxMemoryGrowthMb: 100 });
+    const sources = [await createOversizedStreamPdf(), await createPdf([[NOTES]])];
+
+    const results = await Promise.allSettled(sources.map((source) => extractor.extractDocument(source)));
+
+    expect(results).toMatchObject([{ reason: { code: 'tooComplex' } }, { status: 'fulfilled' }]);
+  });
+
+  it('accepts a PDF during which other work makes the process grow', async () => {
+    const source = await createPdf([[NOTES]]);
+    const getResidentBytes = vi
+      .spyOn(process.memoryUsage, 'rss')
+      .mockReturnValueOnce(2e8)
+      .mockReturnValue(9e8);
+    onTestFinished(() => getResidentBytes.mockRestore());
+
+    const { blocks } = await createExtractor().extractDocument(source);
+
+    expect(blocks).toMatchObject([{ text: 'The heart has four chambers.' }]);
   });
 });

@@ -28,7 +28,8 @@ const WORD = /\p{L}{2}/u;
 
 /** Chains runs from left to right by position, since a superscript can come anywhere in the content stream. */
 export function buildSegments(pageRuns: TextRun[]): Segment[] {
-  const runs = pageRuns.map((run, streamIndex) => ({ ...run, streamIndex }));
+  // The spread comes last because V8 is slow to read an object that gained a property after a leading spread.
+  const runs = pageRuns.map((run, streamIndex) => ({ streamIndex, ...run }));
   const chains: RunChain[] = [];
   for (const run of runs.sort((a, b) => a.left - b.left)) {
     const candidates = chains.filter((chain) => isAdjacent(chain, run));
