@@ -1,5 +1,6 @@
+import type { Piscina } from 'piscina';
 import { MaterialError } from '../../extraction/MaterialError.ts';
-import { createThreadPool } from '../../threads/createThreadPool.ts';
+import { createThreadPool, startThreads } from '../../threads/createThreadPool.ts';
 import type {
   Answer,
   AnswerRequest,
@@ -12,36 +13,41 @@ import type {
 import { ExtractiveAnswerer } from './answers/ExtractiveAnswerer.ts';
 
 const THREAD_COUNT = 2;
+// Terminates a thread that hangs, which would otherwise be lost to the pool.
+const TASK_TIMEOUT_MS = 120_000;
 
 /** Builds lessons from the source's own statements, without a language model. */
 export class ExtractiveContentGenerator implements ContentGenerator {
-  // Separate pools keep a learner's outline from waiting behind another learner's lessons.
-  private readonly outlinePool = createThreadPool<OutlineRequest, CourseOutline | null>(
-    new URL('./createOutline', import.meta.url),
-    { name: 'createOutline', maxThreads: THREAD_COUNT },
-  );
-  private readonly lessonPool = createThreadPool<LessonRequest, LessonContent>(
-    new URL('./createLesson', import.meta.url),
-    { name: 'createLesson', maxThreads: THREAD_COUNT },
-  );
+  // Outlines and lessons share their threads, so a first lesson finds the tagger loaded and its text tagged.
+  private readonly pool: Piscina = createThreadPool(new URL('./threadTasks', import.meta.url), {
+    maxThreads: THREAD_COUNT,
+  });
   private readonly answerer = new ExtractiveAnswerer();
 
   async generateOutline(request: OutlineRequest): Promise<CourseOutline> {
-    const outline = await this.outlinePool.run(request);
+    const outline = await this.runTask<CourseOutline | null>('createOutline', request);
     if (outline) return outline;
     const blockCount = request.document.blocks.length;
     throw new MaterialError('nothingToTeach', `${blockCount} blocks hold too few facts for one quiz`);
   }
 
   generateLesson(request: LessonRequest): Promise<LessonContent> {
-    return this.lessonPool.run(request);
+    return this.runTask('createLesson', request);
   }
 
   answerQuestion(request: AnswerRequest): Promise<Answer> {
     return this.answerer.answerQuestion(request);
   }
 
-  async close(): Promise<void> {
-    await Promise.all([this.outlinePool.close(), this.lessonPool.close()]);
+  warmUp(): Promise<void> {
+    return startThreads(this.pool, 1);
+  }
+
+  close(): Promise<void> {
+    return this.pool.close();
+  }
+
+  private runTask<Result>(name: 'createOutline' | 'createLesson', request: object): Promise<Result> {
+    return this.pool.run(request, { name, signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
   }
 }

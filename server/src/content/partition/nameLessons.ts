@@ -1,7 +1,7 @@
 import { once, sum, sumBy, uniqBy } from 'es-toolkit';
 import { stemmer } from 'stemmer';
 import type { SourceBlock } from '../../extraction/types.ts';
-import { capitalizeSentence } from '../extractive/language/words.ts';
+import { capitalizeSentence, removeParentheticals } from '../extractive/language/words.ts';
 import { isInRange, sliceRange } from './blockRanges.ts';
 import { findKeyPhrases } from './findKeyPhrases.ts';
 import {
@@ -51,7 +51,7 @@ export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: Bl
     const getKeyPhrases = once(() => findKeyPhrases(sliceRange(blocks, range)).filter(isUnused));
     const structure = { ...findLessonSections(sections, weights, range), range, getKeyPhrases };
     const title =
-      listHeadingTitles(structure).find(isUsable) ??
+      listHeadingTitles(structure, isUnused).find(isUsable) ??
       listKeyPhraseTitles(structure).find(isUsable) ??
       `Lesson ${index + 1}`;
     const topics = chooseTopics(structure, title);
@@ -61,10 +61,14 @@ export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: Bl
   });
 }
 
-function listHeadingTitles({ range, enclosingSection, ownedSections }: LessonStructure): string[] {
+function listHeadingTitles(
+  { range, enclosingSection, ownedSections }: LessonStructure,
+  isUnused: (name: string) => boolean,
+): string[] {
+  const unusedSections = ownedSections.filter(({ title }) => isUnused(removeParentheticals(title)));
   const enclosing = enclosingSection ? [enclosingSection] : [];
-  const largest = selectLargestSections(ownedSections, 1);
-  const largestTwo = selectLargestSections(ownedSections, 2);
+  const largest = selectLargestSections(unusedSections, 1);
+  const largestTwo = selectLargestSections(unusedSections, 2);
   const candidates = [
     { sections: largest, minShare: DOMINANT_SHARE },
     { sections: largestTwo, minShare: DOMINANT_SHARE },

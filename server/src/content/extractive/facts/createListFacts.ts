@@ -11,6 +11,7 @@ import type { FactScope, ListFact } from './types.ts';
 
 const MAX_WHOLE_LIST_WORD_COUNT = 100;
 const MAX_CHUNK_WORD_COUNT = 65;
+const DEMONSTRATIVE_OPENING = /^(?:this|these)\b/i;
 const STRONG_SEPARATOR = /[;.] /;
 const CONTINUING_LEAD_IN = /\b(?:includes?|including|such as|are|is|to|by|of|for|with|must|should)$/i;
 
@@ -62,7 +63,8 @@ export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactSc
 function readListItems(nodes: TextNode[]): ListItem[] {
   const items: (ListItem | undefined)[] = [];
   for (const node of nodes) {
-    const lacksAntecedent = items.length > 0 && !items.at(-1) && isDependent(node);
+    const lacksAntecedent =
+      items.length === 0 ? DEMONSTRATIVE_OPENING.test(node.block.text) : !items.at(-1) && isDependent(node);
     items.push(lacksAntecedent ? undefined : readListItem(node));
   }
   return items.filter((item) => item !== undefined);

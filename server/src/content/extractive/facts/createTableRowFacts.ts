@@ -14,6 +14,8 @@ const ATTRIBUTE_HEADER =
 /** Such a first column names attributes, and the other columns name the things compared. */
 const COMPARISON_HEADER = /^(?:features?|characteristics?|attributes?|criteri(?:a|on)|aspects?)?$/i;
 const CAPITALIZED_PHRASE = /^(?=.*\p{Lu}{6})[\p{Lu}—-]+(?: [\p{Lu}—-]+)+$/u;
+/** A longer first cell is running text, which cannot be the subject of a spoken row. */
+const MAX_SUBJECT_WORD_COUNT = 12;
 const CONTENT = /[\p{L}\p{N}]/u;
 const NUMERIC_VALUE = /^[<>≤≥~$−+-]?\s?\d/;
 
@@ -27,6 +29,7 @@ export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): Tabl
     (cell) => removeParentheticals(cell.header) !== '' && isSpeakableCell(cell),
   );
   if (!rowCell || !isSpeakableCell(rowCell) || valueCells.length === 0) return [];
+  if (countWords(rowCell.value) > MAX_SUBJECT_WORD_COUNT) return [];
   const subject = NUMERIC_VALUE.test(rowCell.value)
     ? `${rowCell.header} ${rowCell.value}`.trim()
     : rowCell.value;

@@ -20,7 +20,7 @@ const CROSS_REFERENCE = new RegExp(
   'i',
 );
 const SELF_REFERENCE =
-  /\b(?:this|these|the following) (?:document|chapter|section|subsection|appendix|publication|guide|guidance|guideline|AC|article|book|paper|page|slide|notes|table|figure|checklist|circular|handout)s?\b|\b(?:we['’]ll|let['’]s|earlier we|we saw|(?:is|are) (?:also )?provided(?=\.$))\b|©|\ball rights reserved\b/i;
+  /\b(?:this|these|the following) (?:document|chapter|section|subsection|appendix|publication|guide|guidance|guideline|AC|article|book|paper|page|slide|notes|table|figure|checklist|circular|handout)s?\b|\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader|(?:is|are) (?:also )?provided(?=\.$))\b|©|\ball rights reserved\b/i;
 const MARKUP = /[{}\\|`_\uFFFD\p{Co}]|#(?!\d)|(?<! )\*|\*(?! )|<\/?[a-z]+>|\[|\]|\S{45}/u;
 const QUESTION_END = /\?["”)]?$/;
 const TRUNCATED_ENDING =

@@ -8,7 +8,7 @@ import { countWords, removeParentheticals } from './words.ts';
 const PREDICATE_OPENING = /^(?:\w+ly )?(?:\w+[^s\W]s|can|cannot|may|must|should|is|are) /i;
 const LOWER_CASE_WORD = /(?:^| )(?!(?:stands|for|of|and) )\p{Ll}/gu;
 const MIN_LOWER_CASE_SHARE = 0.25;
-const QUESTION = /^(?:what|why|how|when|where|who|which)\b|\?$/i;
+const QUESTION = /^(?:what|why|how|when|where|who|which)\b|(?:\?| when)$/i;
 const PREPOSITION_OPENING = /^(?:prior to|before|after|during|in|on|at|for|as|if) /i;
 
 /** True for a phrase that lacks only its subject, such as "lowers blood pressure". */

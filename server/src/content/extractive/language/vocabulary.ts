@@ -20,7 +20,7 @@ export const SUBORDINATORS = createWordSet(
 
 /** Words that never help to name a topic. */
 export const VAGUE_WORDS = createWordSet(`
-  additional case certain different example following further kind many more most name number other part purpose
+  additional case certain different example following further kind many more most name number numerous other part purpose
   reason result same several such term thing time today type use various way year
 `);
 
@@ -33,7 +33,7 @@ export const IMPERATIVE_VERBS = createWordSet(`
   dedicate define describe destroy determine develop discard discontinue disinfect dispose do document draw educate elevate enable
   encourage encrypt ensure establish evaluate expect explain find flush follow give hold identify implement include
   increase inform infuse initiate inject inspect instruct keep know leave limit listen look maintain make measure
-  mix monitor note notify observe obtain offer perform place plan post prepare prevent protect provide put read
+  mix monitor note notify observe obtain offer pay perform place plan post prepare prevent protect provide put read
   reassess recheck record reduce remember remove repeat replace report restart review rinse rotate select separate
   set start stay stop store swallow take taper teach tell test treat turn use verify wait warn wash watch wear weigh
   withhold write

@@ -11,7 +11,7 @@ const PURPOSE_OPENER = /^(?:in order )?to (?!date|the|an?\b)\w+/i;
 const DATE_OPENER = /^(?:in|on) (?:\d{1,2} )?(?:[A-Z]\w+ )?\d{4}$/i;
 const OBLIGATION_VERBS = createWordSet('must shall should');
 const STATE_OR_NEGATION = /^(?:also |then )?(?:be|have|not|never|know|understand)\b/;
-export const AGENT_NOUNS = createWordSet(`
+const AGENT_NOUNS = createWordSet(`
   administrator analyst applicant assessor client clinician customer driver employee employer facility licensee
   manufacturer nurse officer official operator organization owner patient person personnel pic pilot prescriber
   provider responder staff student taxpayer team user you

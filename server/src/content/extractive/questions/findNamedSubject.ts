@@ -4,7 +4,6 @@ import { splitSentences } from '../language/splitSentences.ts';
 import { isCommonWord, type Token } from '../language/tagTokens.ts';
 import { createWordSet, isPluralNoun, NOUN_TAGS, VAGUE_WORDS } from '../language/vocabulary.ts';
 import { removeParentheticals } from '../language/words.ts';
-import { AGENT_NOUNS } from './askAboutAction.ts';
 
 const MAX_NAME_TOKEN_COUNT = 6;
 const SERIES_COMMA = /^[^,]*, (?!such as|including|which|also)/;
@@ -18,10 +17,8 @@ export function findNamedSubject(text: string): string | undefined {
   const tokens = takeWhile(clause.subjectTokens, (token) => token.text !== ',');
   const [first, last] = [tokens[0], tokens.at(-1)];
   if (!first || !last || tokens.length > MAX_NAME_TOKEN_COUNT || !NOUN_TAGS.has(last.pos)) return undefined;
-  const isEverydayPlural =
-    first === last && isPluralNoun(first.text) && isCommonWord(first.text.toLowerCase());
-  const isAgent = first === last && AGENT_NOUNS.has(first.lemma);
-  if (isEverydayPlural || isAgent || !tokens.every((token, index) => isNameToken(token, tokens[index - 1])))
+  const isEverydayWord = first === last && (isCommonWord(first.lemma) || isPluralNoun(first.text));
+  if (isEverydayWord || !tokens.every((token, index) => isNameToken(token, tokens[index - 1])))
     return undefined;
   return removeParentheticals(sentence.slice(first.start, last.end));
 }

@@ -15,7 +15,10 @@ const MAX_REPEATED_TOPIC_WORD_COUNT = 5;
 export class Interviewer {
   private readonly usedKeys = new Set<string>();
 
-  constructor(private readonly phraseBook: PhraseBook) {}
+  constructor(
+    private readonly facts: Fact[],
+    private readonly phraseBook: PhraseBook,
+  ) {}
 
   /** Returns a question made from the fact's own words, or one about the term that it explains. */
   askSpecificQuestion(fact: Fact, previous: Fact | undefined): string | undefined {
@@ -30,10 +33,14 @@ export class Interviewer {
     return this.fillTemplate(phrases.TERM_QUESTIONS, removeParentheticals(name));
   }
 
-  /** Returns an open question about the fact's grammatical subject. */
+  /** Returns an open question about the fact's grammatical subject, if other facts mention it too. */
   askAboutSubject(fact: Fact): string | undefined {
     const subject = findNamedSubject(fact.text);
-    return subject && this.claim(subject) ? this.fillTemplate(phrases.TOPIC_QUESTIONS, subject) : undefined;
+    if (!subject) return undefined;
+    const recurs = this.facts.some(
+      (other) => other !== fact && other.text.toLowerCase().includes(subject.toLowerCase()),
+    );
+    return recurs && this.claim(subject) ? this.fillTemplate(phrases.TOPIC_QUESTIONS, subject) : undefined;
   }
 
   askFollowUp(fact: Fact): string | undefined {
@@ -52,7 +59,7 @@ export class Interviewer {
   openTopic({ kind, topic, parent }: TopicChange, question: string | undefined): string {
     const parentTransition =
       parent && this.announce(kind === 'first' ? phrases.FIRST_TOPIC : phrases.NEXT_TOPIC, parent);
-    const topicQuestion = question ?? this.askAboutTopic(topic);
+    const topicQuestion = question ?? this.askAboutTopic(topic, kind);
 
     if (topicQuestion && (topicQuestion === topic || mentionsTopic(topicQuestion, topic)))
       return joinSentences(parentTransition, topicQuestion);
@@ -65,11 +72,14 @@ export class Interviewer {
     return joinSentences(parentTransition, transition, topicQuestion);
   }
 
-  private askAboutTopic(topic: string): string | undefined {
+  private askAboutTopic(topic: string, kind: TopicChange['kind']): string | undefined {
     const isNew = this.claim(topic);
     if (topic.endsWith('?')) return isNew ? topic : undefined;
     if (!isNounPhrase(topic)) return this.phraseBook.takePhrase(phrases.OPENING_QUESTIONS);
-    return this.fillTemplate(isNew ? phrases.TOPIC_QUESTIONS : phrases.FOLLOW_UP_QUESTIONS, topic);
+    return this.fillTemplate(
+      kind === 'resumed' && !isNew ? phrases.FOLLOW_UP_QUESTIONS : phrases.TOPIC_QUESTIONS,
+      topic,
+    );
   }
 
   private announce(templates: string[], topic: string): string {

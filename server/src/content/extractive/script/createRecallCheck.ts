@@ -30,12 +30,14 @@ type Wording = Omit<RecallCheck, 'fact'>;
 
 const MIN_QUESTION_WORD_COUNT = 5;
 const MAX_QUESTION_WORD_COUNT = 28;
+const MAX_TERM_WORD_COUNT = 3;
 const WORD_SCORE = -0.07;
 const COUNTED_UNIT =
   /(?<=\b(?:within|least|than|up to|for|every|below|above|under|over|is|are|of|after|about|exceed|lasts?) )\d[\d,.]*(?: to \d[\d,.]*)? ((?:calendar.)?(?:seconds|minutes|hours|days|weeks|months|years)|feet|miles|knots|pounds|watts|volts|(?:beats|breaths|liters) per minute)\b(?! old)/;
 const YEAR = /\b(in) (1\d{3}|20\d\d)(?=[ ,.])/i;
 const LEADING_YEAR_QUESTION = /^In which year,? (.*)/;
 const TRAILING_REASON = /, (?:because|so) .*/;
+const EXCEPTION = /\. (?:However|But|Otherwise)\b|\b(?:except|unless)\b/;
 const DIGIT = /\d/;
 const PAUSE_TAGS = createWordSet('VERB AUX ADP');
 const PAUSE_POSITION = 0.75;
@@ -48,7 +50,7 @@ const TECHNIQUES: [(subject: RecallSubject) => Wording | undefined, number][] = 
   [askSpecificQuestion, 6],
   [askForLabel, 3],
   [askOpenQuestion, 2],
-  [askForEnding, 0],
+  [askForEnding, -8],
 ];
 
 /** Words a question about the most suitable of `facts`. `scoreTiming` rates how apt this moment is for a fact. */
@@ -104,18 +106,21 @@ function askForTerm({ fact, hostQuestions }: RecallSubject): Wording | undefined
   };
 }
 
-function askSpecificQuestion({ fact, hostQuestions }: RecallSubject): Wording | undefined {
+function askSpecificQuestion({ fact, sentence, hostQuestions }: RecallSubject): Wording | undefined {
   const question = hostQuestions.find(
     ({ technique, text }) => technique === 'keyed' || (technique !== 'action' && hasQuestionLength(text)),
   );
-  return question && { question: question.text, answer: wordAnswer(fact) };
+  const needsWholeFact = fact.kind === 'keyedQuestion' || fact.kind === 'list' || EXCEPTION.test(fact.text);
+  return question && { question: question.text, answer: needsWholeFact ? wordAnswer(fact) : sentence };
 }
 
 function askForLabel({ fact }: RecallSubject): Wording | undefined {
   if (fact.kind !== 'definition' || DIGIT.test(fact.text) || mentionsTopic(fact.definition, fact.term))
     return undefined;
   const question = `Which term goes with "${decapitalizeSentence(fact.definition)}"?`;
-  return fact.definition.includes(' ') && hasQuestionLength(question)
+  return fact.definition.includes(' ') &&
+    countWords(fact.term) <= MAX_TERM_WORD_COUNT &&
+    hasQuestionLength(question)
     ? { question, answer: `${capitalizeSentence(fact.term)}.` }
     : undefined;
 }

@@ -18,7 +18,7 @@ const MAX_REPLY_WORD_COUNT = 50;
 const SHORT_REPLY_WORD_COUNT = 30;
 
 export function planExchanges(facts: Fact[], lessonTitle: string, phraseBook: PhraseBook): Exchange[] {
-  const interviewer = new Interviewer(phraseBook);
+  const interviewer = new Interviewer(facts, phraseBook);
   const exchanges: Exchange[] = [];
   for (const fact of facts) {
     const previous = exchanges.at(-1);

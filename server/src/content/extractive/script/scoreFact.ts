@@ -20,11 +20,14 @@ const EMPHASIS =
   /\b(?:always|never|only|first|most|main|primary|key|essential|critical|antidote|fatal|known as|called)\b/i;
 const AUTHOR_VOICE = /\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s)\b/;
 const NOTATION = /§|[=±<>]|: .*: |\([^()]*\([^()]*\)/;
+/** History and statistics. In a document that is all history this lowers every fact alike. */
+const BACKGROUND = /\b(?:was|were|had|[mb]illion|(?:1[5-9]|20)\d\ds?(?![\d,.]* ?(?:mg|mL|feet)))\b/;
 const CUE_SCORES: [RegExp, number][] = [
   [QUANTITY, 1.25],
   [EMPHASIS, 0.5],
   [AUTHOR_VOICE, -0.75],
-  [NOTATION, -0.5],
+  [NOTATION, -1],
+  [BACKGROUND, -1],
 ];
 
 /** Such text is usually a figure's label, a list of job titles or an entry of an acronym list. */

@@ -50,6 +50,7 @@ function scoreTakeaway(fact: Fact): number {
   const wordCount = countWords(fact.text);
   const flaws = [
     wordCount < MIN_TAKEAWAY_WORD_COUNT,
+    fact.kind === 'example' || fact.text.split(': ').length > 2,
     wordCount > MAX_TAKEAWAY_WORD_COUNT,
     wordCount > MAX_TAKEAWAY_WORD_COUNT || (fact.kind !== 'definition' && !isSentence(fact.text)),
     CONTINUATION.test(fact.text) || (fact.kind === 'list' && fact.leadIn.endsWith('?')),

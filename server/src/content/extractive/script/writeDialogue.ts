@@ -16,6 +16,7 @@ export interface LessonHeader {
 }
 
 const RECALL_PAUSE_SEC = 3;
+const RECENT_EXCHANGE_COUNT = 2;
 const TIMING_SCORE = 2;
 const MIN_PART_COUNT = 2;
 const MAX_PART_COUNT = 4;
@@ -95,7 +96,8 @@ function addExchange(dialogue: Dialogue, { prompt, reply, facts }: Exchange): vo
 /** Prefers facts of this part that were not heard a moment ago and will not be heard again as takeaways. */
 function scoreTiming(fact: Fact, part: Exchange[], takeaways: Fact[]): number {
   const isEarlierInPart = part.slice(0, -1).some((exchange) => exchange.facts.includes(fact));
-  return TIMING_SCORE * [isEarlierInPart, !takeaways.includes(fact)].filter(Boolean).length;
+  const isJustHeard = part.slice(-RECENT_EXCHANGE_COUNT).some((exchange) => exchange.facts.includes(fact));
+  return TIMING_SCORE * [isEarlierInPart, !isJustHeard, !takeaways.includes(fact)].filter(Boolean).length;
 }
 
 function addClosing(dialogue: Dialogue, takeaways: Fact[], phraseBook: PhraseBook): void {

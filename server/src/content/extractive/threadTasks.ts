@@ -1,0 +1,2 @@
+export { createLesson } from './createLesson.ts';
+export { createOutline } from './createOutline.ts';
