@@ -8,13 +8,13 @@ const HTML = { 'content-type': 'text/html' };
 const LOOPBACK = { allowedAddresses: ['127.0.0.1'] };
 const REFUSAL = { name: 'MaterialError', code: 'pageUnreadable' };
 
-async function startServer(listener: RequestListener, host = '127.0.0.1') {
-  const server = createServer(listener).listen(0, host);
+async function startServer(listener: RequestListener) {
+  const server = createServer(listener).listen(0, '127.0.0.1');
   onTestFinished(() => server.close().closeAllConnections());
   await once(server, 'listening');
   const address = server.address();
   if (typeof address !== 'object' || !address) throw new Error('server.address() has no port');
-  return `http://${address.family === 'IPv6' ? `[${host}]` : host}:${address.port}/`;
+  return `http://127.0.0.1:${address.port}/`;
 }
 
 function respondWith(
@@ -73,7 +73,8 @@ describe('HttpArticleFetcher', () => {
 
   it('sends no request to a private address after a redirect', async () => {
     const listener = vi.fn(respondWith(200, HTML));
-    const location = await startServer(listener, '127.0.0.2');
+    // This address reaches the same loopback server, but is not in allowedAddresses.
+    const location = (await startServer(listener)).replace('127.0.0.1', '[::ffff:127.0.0.1]');
     const url = await startServer(respondWith(302, { location }));
 
     await expect(new HttpArticleFetcher(LOOPBACK).fetchHtml(url)).rejects.toMatchObject(REFUSAL);
