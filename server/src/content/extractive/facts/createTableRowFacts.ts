@@ -2,7 +2,13 @@ import { cleanHeading } from '../../partition/cleanHeading.ts';
 import { isNounPhrase, isPredicate, isSentence } from '../language/phraseShape.ts';
 import { decapitalizeSentence, isCommonWord } from '../language/tagTokens.ts';
 import { isPluralNoun } from '../language/vocabulary.ts';
-import { formatSentence, formatSeries, removeParentheticals, trimPunctuation } from '../language/words.ts';
+import {
+  countWords,
+  formatSentence,
+  formatSeries,
+  removeParentheticals,
+  trimPunctuation,
+} from '../language/words.ts';
 import { isSpeakable } from './findRejectionReason.ts';
 import { removeReferences } from './removeReferences.ts';
 import type { FactScope, TableRowFact } from './types.ts';
