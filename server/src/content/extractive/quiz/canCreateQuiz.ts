@@ -3,11 +3,26 @@ import type { Fact } from '../facts/types.ts';
 import { listKeyWords } from './blanks/wordBlanks.ts';
 import { listSentences } from './text/sentences.ts';
 
-/** A lesson that needs word blanks is short, so they are sought in its first facts only. */
-export const WORD_BLANK_FACT_COUNT = 8;
+const MAX_WORD_BLANK_FACT_COUNT = 8;
 
 /** True when createQuiz is sure to return four questions: four distinct words are each other's distractors. */
 export function canCreateQuiz(lessonFacts: Fact[]): boolean {
-  const sentences = lessonFacts.slice(0, WORD_BLANK_FACT_COUNT).flatMap(listSentences);
-  return listKeyWords(sentences.map(({ text }) => text)).length >= QUIZ_QUESTION_COUNT;
+  return countKeyWords(selectWordBlankFacts(lessonFacts, QUIZ_QUESTION_COUNT)) >= QUIZ_QUESTION_COUNT;
+}
+
+/** Returns the first facts that each add a content word, until they have `keyWordCount` words. */
+export function selectWordBlankFacts(lessonFacts: Fact[], keyWordCount = Infinity): Fact[] {
+  const facts: Fact[] = [];
+  let foundWordCount = 0;
+  for (const fact of lessonFacts) {
+    if (foundWordCount >= keyWordCount || facts.length === MAX_WORD_BLANK_FACT_COUNT) break;
+    const countWithFact = countKeyWords([...facts, fact]);
+    if (countWithFact > foundWordCount) facts.push(fact);
+    foundWordCount = countWithFact;
+  }
+  return facts;
+}
+
+function countKeyWords(facts: Fact[]): number {
+  return listKeyWords(facts.flatMap(listSentences).map(({ text }) => text)).length;
 }

@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import type { SourceBlock } from '../../../extraction/types.ts';
 import type { Fact } from '../facts/types.ts';
-import { WORD_BLANK_FACT_COUNT } from './canCreateQuiz.ts';
+import { selectWordBlankFacts } from './canCreateQuiz.ts';
 import { chooseDistractors } from './chooseDistractors.ts';
 import { composeQuestion } from './composeQuestion.ts';
 import { isGrounded } from './guards/grounding.ts';
@@ -35,7 +35,7 @@ export function createQuiz({ lessonFacts, documentFacts, blocks }: QuizRequest):
   const document = indexDocument(documentFacts);
   const candidates = listFairCandidates(proposeQuestions(lessonFacts, document), document, blocks);
   if (candidates.length < MAX_CANDIDATE_COUNT) {
-    const firstFacts = lessonFacts.slice(0, WORD_BLANK_FACT_COUNT);
+    const firstFacts = selectWordBlankFacts(lessonFacts);
     candidates.push(
       ...listFairCandidates(proposeWordBlanks(listQuizSentences(firstFacts)), document, blocks),
       ...listUnguardedCandidates(firstFacts),

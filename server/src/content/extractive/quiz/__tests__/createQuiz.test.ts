@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { SourceBlock } from '../../../../extraction/types.ts';
@@ -96,5 +97,11 @@ describe('canCreateQuiz', () => {
     [[], false],
   ])('judges %j', (texts, expected) => {
     expect(canCreateQuiz(createRequest(texts).lessonFacts)).toBe(expected);
+  });
+
+  it('looks past facts that add no word', () => {
+    const figures = range(20).map((count) => `It is ${count}.`);
+
+    expect(canCreateQuiz(createRequest([...figures, 'The pump moves cold water.']).lessonFacts)).toBe(true);
   });
 });
