@@ -23,6 +23,7 @@ const KIND_CUES: [StatementKind, RegExp][] = [
 const DEFINING_VERB =
   /^(?:(?:is|are) defined as|refers? to|means(?! that)|(?:is|are)(?= (?:an?|any|the) (?!(?:\S+ )?(?:same|only|most|best|main|first|good|great|key|common|major|important|critical|essential|result)\b))) /;
 const TERM_TAGS = createWordSet('NOUN PROPN ADJ VERB PUNCT NUM');
+const CONDITION = /^(?:(?!that|which|who)\S+ )+(?:if|when) /;
 const ARTICLE = /^(?:an?|the) /i;
 const MAX_TERM_TOKEN_COUNT = 6;
 const DESCRIPTIVE_WORD =
@@ -48,7 +49,8 @@ function isBareNounDefinition({ verb, predicateTokens }: Clause): boolean {
 
 function findDefinition(sentence: string): Pick<DefinitionFact, 'term' | 'definition'> | undefined {
   const clause = parseClause(sentence);
-  if (!clause || clause.opener !== '' || clause.adverbs !== '') return undefined;
+  if (!clause || clause.opener !== '' || clause.adverbs !== '' || CONDITION.test(clause.predicate))
+    return undefined;
   const verbPhrase = `${clause.verb.text} ${clause.predicate}`;
   const term = clause.subject.replace(ARTICLE, '');
   const termTokens = clause.subjectTokens.slice(term === clause.subject ? 0 : 1);

@@ -12,6 +12,7 @@ const CROSS_REFERENCE = new RegExp(
     String.raw`\b(?:tables?|figures?|fig\.|exhibit|chapters?|paragraphs?|pages?|slide) (?:[a-z]-?)?\d`,
     String.raw`\b(?:can be found|(?:is|are) (?:also )?(?:discussed|described|listed|summarized|presented|shown|detailed)) (?:elsewhere|(?:in|at|on) .{0,80}?(?:guid|section|table|appendi|website|report|manual|publication|part \d|§))`,
     String.raw`\b(?:guidance|information|details|materials|steps|examples|instructions)\b.{0,120} (?:is|are) (?:provided in|also available|available (?:at|from|in|on))\b`,
+    String.raw`\b(?:table|figure|graph|diagram) (?:provides|shows|lists|illustrates)\b`,
     String.raw`\bappendi(?:x|ces) [a-z\d]\b`,
     String.raw`\b(?:shown|listed|described|discussed|mentioned|noted|outlined|defined|given|provided|presented|stated) (?:above|below|earlier|previously|later|here)\b`,
     String.raw`\bthe (?:above|below|(?:following|next|previous|preceding) (?:table|figure|section|chapter|diagram|graph|slide|page|paragraph|example)s?)\b`,

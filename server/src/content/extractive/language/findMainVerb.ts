@@ -73,7 +73,7 @@ function opensClause(token: Token, previous: Token | undefined): boolean {
 function isFiniteVerb(tokens: Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || !(isVerbForm(token) || canBeVerb(token, next))) return false;
-  const previous = tokens.slice(0, index).findLast(({ pos }) => pos !== 'ADV');
+  const previous = findPreviousWord(tokens, index);
   if (!previous || previous.text === '-' || next?.text === '-') return false;
   if (!isVerbForm(token)) return isMistaggedVerb(previous, token, tokens.slice(index + 1));
   if (TAGS_BEFORE_NON_FINITE_VERB.has(previous.pos)) return false;
@@ -94,6 +94,10 @@ function isFiniteVerb(tokens: Token[], index: number): boolean {
 function canBeVerb({ text, lemma, pos }: Token, next: Token | undefined): boolean {
   if (pos !== 'NOUN' && pos !== 'ADJ') return false;
   return AMBIGUOUS_VERBS.has(text) || IMPERATIVE_VERBS.has(lemma) || ARTICLES.has(next?.text ?? '');
+}
+
+function findPreviousWord(tokens: Token[], index: number): Token | undefined {
+  return tokens.slice(0, index).findLast(({ pos }) => pos !== 'ADV');
 }
 
 function isPluralMarker({ text, pos }: Token): boolean {
@@ -126,7 +130,7 @@ function hasVerbInSameClause(tokens: Token[]): boolean {
   const isClearVerb = (token: Token): boolean =>
     isVerbForm(token) && (token.pos === 'AUX' || token.text.endsWith('s'));
   const verbIndex = tokens.findIndex(isClearVerb);
-  if (verbIndex === -1 || tokens[verbIndex - 1]?.pos === 'CCONJ') return false;
+  if (verbIndex === -1 || findPreviousWord(tokens, verbIndex)?.pos === 'CCONJ') return false;
   return !tokens
     .slice(0, verbIndex)
     .some(({ lemma }) => SUBORDINATORS.has(lemma) || lemma === ',' || lemma === ';');

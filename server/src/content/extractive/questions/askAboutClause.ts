@@ -40,6 +40,7 @@ export function askAboutClause(sentence: string): HostQuestion[] {
 
 /** A note such as "Scale based on measured usage" can be misread as a clause. These are the usual signs. */
 function isReliableParse({ subjectTokens, verb, predicateTokens }: Clause): boolean {
+  if (verb.pos === 'AUX') return true;
   const lastSubjectTag = subjectTokens.at(-1)?.pos;
   const hasRivalVerb = isPastForm(verb) && subjectTokens.some(({ pos }) => pos === 'VERB');
   return lastSubjectTag !== 'ADJ' && !hasRivalVerb && predicateTokens.some(({ pos }) => pos !== 'PUNCT');

@@ -32,7 +32,9 @@ export function askAboutComplement(clause: Clause): string | undefined {
   if (attribute) return `What ${attribute}${chooseDoForm(verb)} ${subject} have`;
   const isDescription =
     DEFINITE_DESCRIPTION.test(subject) && countWords(subject) >= MIN_DESCRIPTION_WORD_COUNT;
-  const isIdentified = NOUN_TAGS.has(predicateTokens[0]?.pos ?? '') || IDENTIFYING_COMPLEMENT.test(predicate);
+  const isIdentified =
+    NOUN_TAGS.has(predicateTokens.find(({ pos }) => pos !== 'ADJ')?.pos ?? '') ||
+    IDENTIFYING_COMPLEMENT.test(predicate);
   const isAskable = NUMERIC_COMPLEMENT.test(predicate) || (isDescription && isIdentified);
   return verb.lemma === 'be' && isAskable ? `What ${verb.text} ${subject}` : undefined;
 }

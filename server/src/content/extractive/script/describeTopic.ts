@@ -10,6 +10,8 @@ import type { PhraseBook } from './PhraseBook.ts';
 
 const MAX_TOPIC_WORD_COUNT = 12;
 const MAX_PARENT_WORD_COUNT = 5;
+const RESTRICTION =
+  /\b(?:p(?:a?e)diatric|adult|geriatric|pregnan|child|infant|(?:category|class|type|stage|level) (?:\d|[a-z]|[ivx]+)\b)/i;
 const TOPIC_SEPARATOR = /,? and |, | versus /i;
 
 /** Names the innermost heading, with its parent when it is an aspect: "Side effects for digoxin". */
@@ -35,12 +37,22 @@ export function getFactName(fact: Fact): string | undefined {
 
 /** Names the heading of `fact` before `text`, so that a rule heard outside its section does not sound universal. */
 export function addTopic(text: string, fact: Fact, phraseBook: PhraseBook): string {
-  const topic = describeTopic(fact.headingPath);
+  const restriction = fact.headingPath.findLast((heading) => omitsRestriction(text, heading));
+  const topic = describeTopic(restriction ? [restriction] : fact.headingPath);
   if (topic === undefined || topic.endsWith('?') || isAspectTitle(topic) || isUnconditional(fact))
     return text;
-  if ([topic, ...topic.split(TOPIC_SEPARATOR)].some((subject) => mentionsTopic(text, subject))) return text;
+  const isMentioned = [topic, ...topic.split(TOPIC_SEPARATOR)].some((subject) =>
+    mentionsTopic(text, subject),
+  );
+  if (isMentioned && !restriction) return text;
   const scope = isNounPhrase(topic) ? `On ${phraseBook.matchCase(topic)}` : `Under "${topic}"`;
   return `${scope}: ${decapitalizeSentence(text)}`;
+}
+
+/** True when `heading` limits its section to one group, such as "Pediatric use", and `text` does not say so. */
+function omitsRestriction(text: string, heading: string): boolean {
+  const restriction = RESTRICTION.exec(heading)?.[0].toLowerCase();
+  return restriction !== undefined && !text.toLowerCase().includes(restriction);
 }
 
 /** A definition holds under any heading, and an exam question is written to stand alone. */

@@ -31,7 +31,7 @@ export const OPENING_QUESTIONS = [
 export const DEFINITION_QUESTIONS = [
   'What do we mean by {}?',
   'Can you define {}?',
-  'And what about {}?',
+  "What's meant by {}?",
   'How would you describe {}?',
 ];
 
@@ -49,7 +49,7 @@ export const TOPIC_QUESTIONS = [
 export const TERM_QUESTIONS = [
   'What about {}?',
   'What do I need to know about {}?',
-  'And how about {}?',
+  'How about {}?',
   "What's the key point on {}?",
   'What should we remember about {}?',
   'Can you fill me in on {}?',
@@ -88,6 +88,14 @@ export const LISTENER_PROMPTS = [
   'See if you can answer this before we do.',
   'Try this one out loud.',
 ];
+
+export const TERM_RECALL_QUESTIONS = ['What do we call {}?', 'What is the name for {}?'];
+
+export const LABEL_RECALL_QUESTIONS = ['Which term goes with "{}"?', 'What did we describe as "{}"?'];
+
+export const OPEN_RECALL_QUESTIONS = ['What do you remember about {}?', 'What did we say about {}?'];
+
+export const ENDING_RECALL_QUESTIONS = ['How does this end: "{}…"?', 'Can you finish this: "{}…"?'];
 
 export const TAKEAWAY_INTRODUCTIONS = [
   "Let's close with the takeaways.",

@@ -30,6 +30,8 @@ const CUE_SCORES: [RegExp, number][] = [
   [BACKGROUND, -1],
 ];
 
+const EMPHASIZED_HEADING = /\b(?:key|important|warning|must.know|high.yield)\b/i;
+const EMPHASIZED_HEADING_SCORE = 1.25;
 /** Such text is usually a figure's label, a list of job titles or an entry of an acronym list. */
 const MOSTLY_NAMES_SCORE = -3;
 const MIN_WORD_COUNT = 8;
@@ -38,15 +40,17 @@ const COMFORTABLE_WORD_COUNT = 40;
 const EXCESS_WORD_SCORE = -0.02;
 
 /** Estimates how likely an exam is to ask about `fact`, less how hard it is to follow by ear. */
-export function scoreFact({ kind, text }: Fact): number {
+export function scoreFact({ kind, text, headingPath }: Fact): number {
   const cueScore = sumBy(CUE_SCORES, ([cue, score]) => (cue.test(text) ? score : 0));
   const nameScore = isMostlyNames(text) && !QUANTITY.test(text) ? MOSTLY_NAMES_SCORE : 0;
+  const headingScore = EMPHASIZED_HEADING.test(headingPath.at(-1) ?? '') ? EMPHASIZED_HEADING_SCORE : 0;
   const excessWordCount = Math.max(countWords(text) - COMFORTABLE_WORD_COUNT, 0);
   const missingWordCount = Math.max(MIN_WORD_COUNT - countWords(text), 0);
   return (
     KIND_SCORES[kind] +
     cueScore +
     nameScore +
+    headingScore +
     missingWordCount * MISSING_WORD_SCORE +
     excessWordCount * EXCESS_WORD_SCORE
   );

@@ -1,4 +1,4 @@
-import { clamp, difference, range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { isNounPhrase } from '../language/phraseShape.ts';
 import { formatSentence, formatSeries, removeParentheticals } from '../language/words.ts';
@@ -18,6 +18,7 @@ export interface LessonHeader {
 const RECALL_PAUSE_SEC = 3;
 const RECENT_EXCHANGE_COUNT = 2;
 const TIMING_SCORE = 2;
+const REPEATED_CHECK_SCORE = -100;
 const MIN_PART_COUNT = 2;
 const MAX_PART_COUNT = 4;
 const EXCHANGES_PER_PART = 8;
@@ -32,21 +33,25 @@ export function writeDialogue(
   const dialogue = new Dialogue();
   const checkedFacts: Fact[] = [];
   addIntroduction(dialogue, header, phraseBook);
-  for (const [partIndex, part] of splitIntoParts(planExchanges(facts, header.title, phraseBook)).entries()) {
-    for (const [index, exchange] of part.entries()) {
-      addExchange(
-        dialogue,
-        partIndex > 0 && index === 0 ? swapRoles(dialogue, exchange, phraseBook) : exchange,
-      );
+  const parts = splitIntoParts(planExchanges(facts, header.title, phraseBook));
+  for (const part of parts) {
+    for (const exchange of part) {
+      const opensLaterPart = exchange === part[0] && part !== parts[0];
+      addExchange(dialogue, opensLaterPart ? swapRoles(dialogue, exchange, phraseBook) : exchange);
     }
     const taughtFacts = [...dialogue.turnIndexByFact.keys()];
-    const uncheckedFacts = difference(taughtFacts, checkedFacts);
-    const check = createRecallCheck(uncheckedFacts.length > 0 ? uncheckedFacts : taughtFacts, (fact) =>
-      scoreTiming(fact, part, takeaways),
+    const check = createRecallCheck(
+      taughtFacts,
+      (fact) => scoreTiming(fact, part, takeaways, checkedFacts),
+      phraseBook,
     );
     if (!check) continue;
-    const question = `${phraseBook.takePhrase(LISTENER_PROMPTS)} ${addTopic(check.question, check.fact, phraseBook)}`;
-    dialogue.addTurn('question', question, [], RECALL_PAUSE_SEC);
+    dialogue.addTurn(
+      'question',
+      `${phraseBook.takePhrase(LISTENER_PROMPTS)} ${check.question}`,
+      [],
+      RECALL_PAUSE_SEC,
+    );
     dialogue.addTurn('answer', check.answer, [check.fact]);
     checkedFacts.push(check.fact);
   }
@@ -93,11 +98,17 @@ function addExchange(dialogue: Dialogue, { prompt, reply, facts }: Exchange): vo
   dialogue.addTurn('fact', reply, facts);
 }
 
-/** Prefers facts of this part that were not heard a moment ago and will not be heard again as takeaways. */
-function scoreTiming(fact: Fact, part: Exchange[], takeaways: Fact[]): number {
-  const isEarlierInPart = part.slice(0, -1).some((exchange) => exchange.facts.includes(fact));
-  const isJustHeard = part.slice(-RECENT_EXCHANGE_COUNT).some((exchange) => exchange.facts.includes(fact));
-  return TIMING_SCORE * [isEarlierInPart, !isJustHeard, !takeaways.includes(fact)].filter(Boolean).length;
+/** Prefers a fact of this part that was not heard a moment ago, is no takeaway and differs from the last check. */
+function scoreTiming(fact: Fact, part: Exchange[], takeaways: Fact[], checkedFacts: Fact[]): number {
+  if (checkedFacts.includes(fact)) return REPEATED_CHECK_SCORE;
+  const isTaughtIn = (exchanges: Exchange[]): boolean => exchanges.some(({ facts }) => facts.includes(fact));
+  const criteria = [
+    isTaughtIn(part.slice(0, -1)),
+    !isTaughtIn(part.slice(-RECENT_EXCHANGE_COUNT)),
+    !takeaways.includes(fact),
+    fact.kind !== checkedFacts.at(-1)?.kind,
+  ];
+  return TIMING_SCORE * criteria.filter(Boolean).length;
 }
 
 function addClosing(dialogue: Dialogue, takeaways: Fact[], phraseBook: PhraseBook): void {

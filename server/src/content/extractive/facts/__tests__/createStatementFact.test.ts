@@ -10,6 +10,7 @@ it.each([
   ['Ice on the wing causes drag.', 'cause'],
   ['Many grains, such as oats, have fiber.', 'example'],
   ['The owner is responsible for repairs.', 'statement'],
+  ['A person is a passenger if the pilot invites them.', 'statement'],
   ['The first step is a visual check.', 'statement'],
 ])('classifies %j as %s', (text, expected) => {
   expect(createStatementFact(text, scope).kind).toBe(expected);

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createRecallCheck } from '../createRecallCheck.ts';
+import { PhraseBook } from '../PhraseBook.ts';
 import { createFacts } from './fixtures.ts';
 
 it.each([
@@ -16,18 +17,23 @@ it.each([
   ['A lien is a legal claim against property.', 'What do we call a legal claim against property?', 'A lien.'],
   ['Lift depends on airspeed.', 'What does lift depend on?', 'Lift depends on airspeed.'],
   ['Oliguria: low urine output', 'Which term goes with "low urine output"?', 'Oliguria.'],
-  ['Calcium: 9 to 10.5 mg/dL', 'Calcium: what do you remember?', 'Calcium: 9 to 10.5 mg/dL.'],
+  ['Calcium: 9 to 10.5 mg/dL', 'What do you remember about calcium?', 'Calcium: 9 to 10.5 mg/dL.'],
   [
     'Gliders often circle in rising air.',
     'How does this end: "Gliders often circle in…"?',
     'Gliders often circle in rising air.',
   ],
 ])('checks %j', (line, question, answer) => {
-  expect(createRecallCheck(createFacts([line]), () => 0)).toMatchObject({ question, answer });
+  expect(createRecallCheck(createFacts([line]), () => 0, new PhraseBook(0, []))).toMatchObject({
+    question,
+    answer,
+  });
 });
 
 it('prefers a fact with a definite answer', () => {
   const facts = createFacts(['Gliders often circle in rising air.', 'Report an accident within 10 days.']);
 
-  expect(createRecallCheck(facts, () => 0)?.fact.text).toBe('Report an accident within 10 days.');
+  expect(createRecallCheck(facts, () => 0, new PhraseBook(0, []))?.fact.text).toBe(
+    'Report an accident within 10 days.',
+  );
 });

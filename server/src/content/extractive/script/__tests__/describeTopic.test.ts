@@ -24,4 +24,12 @@ describe('addTopic', () => {
 
     expect(addTopic(fact.text, fact, new PhraseBook(0, [fact]))).toBe(expected);
   });
+
+  it('names an outer heading that restricts the fact to one group', () => {
+    const fact = createFact('# Pediatric Use', '## Morphine', 'Morphine is limited to 5 mg.');
+
+    expect(addTopic(fact.text, fact, new PhraseBook(0, [fact]))).toBe(
+      'On pediatric use: morphine is limited to 5 mg.',
+    );
+  });
 });
