@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import {
   hasSimilarLength,
+  isKindOrPartOf,
   isNamedIn,
   isOtherKind,
   mayBeTrue,
@@ -55,8 +56,7 @@ function isWrong(
 ): boolean {
   if (TERM_TECHNIQUES.includes(technique) && mayBeVariant(alternative, correctOption, document.labelKeys))
     return false;
-  return (
-    !SUBSTITUTING_TECHNIQUES.includes(technique) ||
-    !mayBeTrue(alternative, prompt, document.findMentions(alternative))
-  );
+  if (!SUBSTITUTING_TECHNIQUES.includes(technique)) return true;
+  const mentions = document.findMentions(alternative);
+  return !mayBeTrue(alternative, prompt, mentions) && !isKindOrPartOf(alternative, correctOption, mentions);
 }

@@ -2,8 +2,8 @@ import { once } from 'es-toolkit';
 import { tagTokens } from '../../language/tagTokens.ts';
 import { createWordSet, isPluralNoun } from '../../language/vocabulary.ts';
 import { CATEGORIES } from '../lexicon/categories.ts';
-import { CONTRASTS } from '../lexicon/contrasts.ts';
 import { createPhraseMatcher, type PhraseMatch } from '../lexicon/createPhraseMatcher.ts';
+import { getContrastMatcher } from '../lexicon/opposites.ts';
 import { findNounPhrases } from '../text/nounPhrases.ts';
 import { isInEnumeration, isInParentheses } from '../text/positions.ts';
 import type { Technique } from '../types.ts';
@@ -23,7 +23,6 @@ const TITLE_CASE = /^\p{Lu}\p{Ll}/u;
 const ENUMERATION_BONUS = -30;
 
 const getCategoryMatcher = once(() => createPhraseMatcher(CATEGORIES));
-const getContrastMatcher = once(() => createPhraseMatcher(CONTRASTS));
 
 /** Finds the members of well-known sets, such as the electrolytes or the network layers. */
 export function findCategoryBlanks(sentence: string): Blank[] {

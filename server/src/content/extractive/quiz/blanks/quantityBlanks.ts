@@ -34,7 +34,7 @@ const THRESHOLD_BONUS = 10;
 const NO_UNIT_BONUS = -12;
 const CALENDAR_YEAR_BONUS = -14;
 const STATISTIC_BONUS = -14;
-const PARENTHESES_BONUS = -16;
+const PARENTHESES_BONUS = -35;
 
 /** Finds the doses, limits, counts and years of `sentence`. */
 export function findQuantityBlanks(sentence: string): Blank[] {

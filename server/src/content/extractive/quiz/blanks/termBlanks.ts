@@ -19,8 +19,8 @@ const NAMED_BONUS = 26;
 const SUBJECT_BONUS = 4;
 const LABEL_BONUS = -10;
 /** A sentence says less about its object than about its subject, so other terms often fit too. */
-const CLAUSE_END_BONUS = -14;
-const INNER_POSITION_BONUS = -20;
+const CLAUSE_END_BONUS = -22;
+const INNER_POSITION_BONUS = -28;
 /** Drugs, diseases and roles exclude each other wherever they stand. */
 const EXCLUSIVE_KIND_BONUS = 8;
 

@@ -1,4 +1,4 @@
-import { isSubset } from 'es-toolkit';
+import { escapeRegExp, isSubset } from 'es-toolkit';
 import { listKinds } from '../lexicon/nounKinds.ts';
 import type { Sentence } from '../text/sentences.ts';
 import { calculateCoverage, createPhraseKey, listStems } from '../text/stems.ts';
@@ -6,6 +6,7 @@ import { BLANK } from '../types.ts';
 
 /** A sentence that has this share of a prompt's words says much the same thing. */
 const RESTATEMENT_COVERAGE = 0.5;
+const RELATING_STEMS = String.raw`(?:is|ar|includ|contain)(?: \S+){0,8}`;
 const NEIGHBOR_WORD_COUNT = 3;
 const MAX_LENGTH_RATIO = 2;
 const TOLERATED_LENGTH_DIFFERENCE = 8;
@@ -28,6 +29,13 @@ export function mayBeVariant(distractor: string, correctOption: string, labelKey
     stems.at(-1) !== otherStems.at(-1) &&
     !keys.every((key) => labelKeys.has(key))
   );
+}
+
+/** True when a sentence says that one of the two is, or includes, the other: "every square is a rectangle". */
+export function isKindOrPartOf(distractor: string, correctOption: string, mentions: Sentence[]): boolean {
+  const option = `(?:${[distractor, correctOption].map((text) => escapeRegExp(createPhraseKey(text))).join('|')})`;
+  const relation = new RegExp(`${option}${RELATING_STEMS}${option}`);
+  return mentions.some(({ phraseKey }) => relation.test(phraseKey));
 }
 
 export function createAcronym(phrase: string): string {

@@ -41,8 +41,6 @@ const HEALTH = String.raw`
   once daily, twice daily, three times daily, four times daily
   rapid-acting, short-acting, intermediate-acting, long-acting @ # insulin|is #
   ototoxicity, hepatotoxicity, cardiotoxicity, phototoxicity
-  gloves, gowns, masks, goggles
-  gown, facemask, respirator, face shield
   alcohol, bleach, saline, hydrogen peroxide @ (cleans?e?|wipe|disinfect|flush|irrigate)\w* .*with #
   innate, adaptive, passive, artificial @ # immun
   systolic, diastolic, pulse, venous @ # (blood )?pressure
@@ -83,11 +81,15 @@ const SCIENCE = String.raw`
   troposphere, stratosphere, mesosphere, ionosphere
   cumulus, stratus, cirrus, cumulonimbus
   Mercury, Venus, Mars, Jupiter, Saturn, Neptune @ planet|orbit|sun|moon
-  median, mean, mode, range @ (?=.*(average|middle|outlier|skew|frequent)).*\bthe #
+  median, mean, mode, range @ (?=.*(average|sample|middle|outlier|skew|frequent)).*\bthe #
   standard deviation, standard error, interquartile range, sample size
   normal, binomial, uniform, exponential, Poisson @ # distribution
   null, alternative, composite, conditional @ # hypothes
   nominal, ordinal, interval, ratio @ # (scale|data|variable)
+  dependent, independent, constant, categorical @ # (random )?variable
+  linear, exponential, logarithmic, quadratic @ # (model|function|growth|time|relationship|regression)
+  parallel, orthogonal, identical, opposite @ # (\w*vectors|basis|lines|planes)
+  physical, chemical, biological, electrical @ # (change|indicator|weathering|hazard)
   normally, uniformly, exponentially, binomially @ # distributed
   real, imaginary, rational, integers @ (?=.*(complex|value|root|number)).*\b(are|always|be) #[.,;]
 `;

@@ -44,7 +44,7 @@ export function proposeBlank(sentence: Sentence, blank: Blank): Proposal {
     technique,
     fact: sentence.fact,
     conceptName: nameConcept(sentence.text, blank),
-    prompt: technique === 'quantity' ? hideRepeats(prompt, correctOption) : prompt,
+    prompt: ['quantity', 'category'].includes(technique) ? hideRepeats(prompt, correctOption) : prompt,
     correctOption,
     listAlternatives,
     explanation: addPrecedingText(sentence, sentence.text),
@@ -64,9 +64,9 @@ function nameConcept(text: string, blank: Blank): string {
   return nameAspect(text, aspect);
 }
 
-function hideRepeats(prompt: string, amount: string): string {
-  const wholeAmount = new RegExp(String.raw`(?<=\s)${escapeRegExp(amount)}(?=\s|[.,;](?!\d))`, 'g');
-  return prompt.replace(wholeAmount, BLANK);
+function hideRepeats(prompt: string, answer: string): string {
+  const wholeAnswer = new RegExp(String.raw`(?<=\s)${escapeRegExp(answer)}(?=\s|[.,;](?!\d))`, 'g');
+  return prompt.replace(wholeAnswer, BLANK);
 }
 
 function addPrecedingText({ precedingText }: Sentence, text: string): string {

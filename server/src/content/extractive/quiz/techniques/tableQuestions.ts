@@ -59,7 +59,11 @@ function listContrastingEntries(entry: Entry, fact: Fact, documentFacts: Fact[])
   return rankBy(rows, (row) => scoreProximity(fact, row))
     .flatMap(listEntries)
     .filter(({ rowName, header }) => header === entry.header && rowName !== entry.rowName)
-    .filter(({ value }) => calculateCoverage(listStems(entry.value), listStems(value)) < SAME_VALUE_COVERAGE);
+    .filter(({ value }) => !isRestatedBy(entry.value, value) && !isRestatedBy(value, entry.value));
+}
+
+function isRestatedBy(value: string, otherValue: string): boolean {
+  return calculateCoverage(listStems(value), listStems(otherValue)) >= SAME_VALUE_COVERAGE;
 }
 
 function describeEntry({ rowName, header, value }: Entry): string {

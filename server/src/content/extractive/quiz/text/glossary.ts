@@ -3,7 +3,7 @@ import { isAspectTitle } from '../../../partition/titleText.ts';
 import type { DefinitionFact, Fact } from '../../facts/types.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
 import { countWords, trimPunctuation } from '../../language/words.ts';
-import { findNounPhrases } from './nounPhrases.ts';
+import { findNounPhrases, isVagueNoun } from './nounPhrases.ts';
 import { createPhraseKey, listStems } from './stems.ts';
 
 export interface GlossaryEntry {
@@ -24,6 +24,7 @@ const TERM_DECORATION = /^(?:an?|the) | ?\([^()]*\)|["“”]/gi;
 const NON_TERM_LABEL =
   /^(?:task|domain|step|chapter|part|section|table|figure|question|option|week|day) (?:\S*\d|one|two|three|four|five)|^(?:all|both|note|other|(?:general|special) rules?)\b| [–-] /i;
 const CAPITALIZED_HEADING = /\p{Lu}{5,} \p{Lu}{2}|\p{Lu}{2} \p{Lu}{5}/u;
+const PARTICIPLE_END = /s \w+ed$/;
 const SECOND_CLAUSE = /(?:, (?:although|but|so|and (?:is|are|it))| and (?:is|are|must)) .*/;
 const LINKING_VERB = /^(?:\w+ly )?(?:refers? to|means) /i;
 const SEMICOLON_OUTSIDE_PARENTHESES = /; (?![^(]*\))/;
@@ -47,6 +48,8 @@ export function listGlossaryEntries(facts: Fact[]): GlossaryEntry[] {
   return entries.filter(
     ({ term, description }) =>
       isTerm(term) &&
+      !isVagueNoun(term.toLowerCase()) &&
+      !PARTICIPLE_END.test(term) &&
       (labelCounts[createPhraseKey(term)] ?? 0) <= MAX_LABEL_COUNT &&
       // A description in title case spells out an abbreviation, or is a name.
       LOWER_CASE_CONTENT_WORD.test(description),

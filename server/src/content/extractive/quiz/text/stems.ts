@@ -4,6 +4,7 @@ import { cacheByText } from './cacheByText.ts';
 
 /** "Semi-critical" is one word, and does not mention "critical". */
 const PREFIX_HYPHEN = /(?<=\b(?:non|semi|multi|anti|pre|post))-/gi;
+const LATIN_PLURAL = /(?<=matr|append)ices$/;
 const LEADING_ARTICLE = /^(?:an?|the) /i;
 
 /**
@@ -11,7 +12,10 @@ const LEADING_ARTICLE = /^(?:an?|the) /i;
  * other's, whatever their letter case, punctuation and inflection.
  */
 export const createPhraseKey = cacheByText(
-  (text) => ` ${splitWords(removeArticle(text).replace(PREFIX_HYPHEN, '')).map(stemmer).join(' ')} `,
+  (text) =>
+    ` ${splitWords(removeArticle(text).replace(PREFIX_HYPHEN, ''))
+      .map((word) => stemmer(word.replace(LATIN_PLURAL, 'ix')))
+      .join(' ')} `,
 );
 
 /** Returns the stems of the content words and numbers. */

@@ -3,6 +3,7 @@ import { createTestSentence } from '../../__tests__/fixtures.ts';
 import { createPhraseKey } from '../../text/stems.ts';
 import {
   hasSimilarLength,
+  isKindOrPartOf,
   isNamedIn,
   isOtherKind,
   mayBeTrue,
@@ -73,5 +74,15 @@ describe('mayBeTrue', () => {
     const prompt = '____ resists corrosion in warm salt water.';
 
     expect(mayBeTrue('bronze', prompt, [createTestSentence(sentence)])).toBe(expected);
+  });
+});
+
+describe('isKindOrPartOf', () => {
+  it.each([
+    ['Every square is a rectangle.', true],
+    ['Rectangles include all squares.', true],
+    ['Draw a square and a rectangle.', false],
+  ])('relates "rectangle" and "square" by "%s"', (sentence, expected) => {
+    expect(isKindOrPartOf('rectangle', 'square', [createTestSentence(sentence)])).toBe(expected);
   });
 });
