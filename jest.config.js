@@ -14,6 +14,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // The default leaves one core idle, which is half of a two-core CI machine.
+  maxWorkers: '100%',
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
   // React Native loads its components lazily, so with an empty cache the first test of a file also compiles them.

@@ -53,18 +53,18 @@ export class FakeBilling implements Billing {
     const storeTransactionId = createTransactionId(productId);
     if (productId !== 'pack') {
       await this.store.writeSubscription(storeTransactionId);
-      await this.receipt.write(storeTransactionId);
+      await this.receipt.writeValue(storeTransactionId);
     }
     return storeTransactionId;
   }
 
   async restore(): Promise<string | null> {
     const storeTransactionId = await this.store.readSubscription();
-    await this.receipt.write(storeTransactionId);
+    await this.receipt.writeValue(storeTransactionId);
     return storeTransactionId;
   }
 
   async currentEntitlement(): Promise<string | null> {
-    return (await this.receipt.read()) ?? null;
+    return (await this.receipt.readValue()) ?? null;
   }
 }

@@ -55,7 +55,7 @@ export class QueryPersistence implements UserService {
     this.unsubscribe?.();
   }
 
-  async clear(): Promise<void> {
+  async clearUserData(): Promise<void> {
     this.options.queryClient.clear();
     this.persistedData.clear();
     await this.persister.removeQueries();

@@ -48,7 +48,7 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
 
   const study = new StudyStore();
   const planSettings = new PlanSettingsStore({ ...dependencies, api, queryClient });
-  const reminders = new ReminderScheduler(dependencies.notifications);
+  const reminders = new ReminderScheduler(dependencies);
   const studySync = new StudySync({ ...dependencies, api, connectivity, planSettings, queryClient, study });
   session.addUserService(study);
   session.addUserService(planSettings);
@@ -67,7 +67,7 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
 
   async function start(): Promise<void> {
     await connectivity.start().catch(dependencies.errorReporter.captureError);
-    await session.restore();
+    await session.restoreSession();
   }
 
   return {

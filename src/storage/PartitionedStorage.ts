@@ -26,7 +26,7 @@ export class PartitionedStorage<Value> {
     this.partitionSchema = z.record(z.string(), valueSchema);
   }
 
-  async read(): Promise<StoredEntries<Value>> {
+  async readEntries(): Promise<StoredEntries<Value>> {
     const storedValues = await AsyncStorage.multiGet(await this.listPartitionKeys());
     const entries: [string, Value][] = [];
     let isComplete = true;
@@ -43,7 +43,7 @@ export class PartitionedStorage<Value> {
   }
 
   /** Writes only the partitions that hold `changedKeys`. */
-  async write(entries: ReadonlyMap<string, Value>, changedKeys: string[]): Promise<void> {
+  async writeEntries(entries: ReadonlyMap<string, Value>, changedKeys: string[]): Promise<void> {
     const partitions = new Map<string, Record<string, Value>>(
       changedKeys.map((key) => [this.getPartitionKey(key), {}]),
     );
@@ -56,7 +56,7 @@ export class PartitionedStorage<Value> {
     await AsyncStorage.multiSet([...partitions].map(([key, partition]) => [key, JSON.stringify(partition)]));
   }
 
-  async remove(): Promise<void> {
+  async removeEntries(): Promise<void> {
     const partitionKeys = await this.listPartitionKeys();
     await Promise.all(partitionKeys.map((key) => AsyncStorage.removeItem(key)));
   }

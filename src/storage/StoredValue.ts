@@ -17,16 +17,16 @@ export class StoredValue<Value> {
   }
 
   /** Resolves to undefined when the value is absent or does not match the schema. */
-  async read(): Promise<Value | undefined> {
+  async readValue(): Promise<Value | undefined> {
     const json = await AsyncStorage.getItem(this.key);
     return json === null ? undefined : parseJson(json, this.schema);
   }
 
-  write(value: Value): Promise<void> {
+  writeValue(value: Value): Promise<void> {
     return AsyncStorage.setItem(this.key, JSON.stringify(value));
   }
 
-  remove(): Promise<void> {
+  removeValue(): Promise<void> {
     return AsyncStorage.removeItem(this.key);
   }
 }

@@ -16,7 +16,7 @@ interface SyncedTableOptions<StudyRecord> {
   schema: ZodType<StudyRecord>;
   getKey: (record: StudyRecord) => string;
   /** Resolves a conflict between an unsent local record and the server's. */
-  merge: (localRecord: StudyRecord, serverRecord: StudyRecord) => StudyRecord;
+  mergeRecords: (localRecord: StudyRecord, serverRecord: StudyRecord) => StudyRecord;
 }
 
 /**
@@ -37,17 +37,17 @@ export class SyncedTable<StudyRecord extends { lessonId: string }> {
   }
 
   /** Resolves to false when some stored rows were invalid. */
-  async load(): Promise<boolean> {
-    const { entries, isComplete } = await this.storage.read();
+  async loadRecords(): Promise<boolean> {
+    const { entries, isComplete } = await this.storage.readEntries();
     this.rows = entries;
     this.publishRecords();
     return isComplete;
   }
 
-  clear(): Promise<void> {
+  clearRecords(): Promise<void> {
     this.rows.clear();
     this.publishRecords();
-    return this.storage.remove();
+    return this.storage.removeEntries();
   }
 
   getRecord(key: string): StudyRecord | undefined {
@@ -76,11 +76,11 @@ export class SyncedTable<StudyRecord extends { lessonId: string }> {
 
   /** The server's record is adopted as it is, unless the local one is still unsent. */
   mergeServerRecords(serverRecords: StudyRecord[]): Promise<void> {
-    const { getKey, merge } = this.options;
+    const { getKey, mergeRecords } = this.options;
     const mergedRows = serverRecords.map((serverRecord) => {
       const localRow = this.rows.get(getKey(serverRecord));
       return localRow?.writeId
-        ? { ...localRow, record: merge(localRow.record, serverRecord) }
+        ? { ...localRow, record: mergeRecords(localRow.record, serverRecord) }
         : { record: serverRecord, writeId: null };
     });
     return this.saveRows(mergedRows);
@@ -103,7 +103,7 @@ export class SyncedTable<StudyRecord extends { lessonId: string }> {
   private async commitChanges(changedKeys: string[]): Promise<void> {
     if (changedKeys.length > 0) {
       this.publishRecords();
-      await this.storage.write(this.rows, changedKeys);
+      await this.storage.writeEntries(this.rows, changedKeys);
     }
   }
 

@@ -57,11 +57,11 @@ it('discards an entry of another cache version', async () => {
   expect(await readAfterRestart()).toBeUndefined();
 });
 
-it('restores nothing after clear', async () => {
+it('restores nothing after clearUserData', async () => {
   const { queryClient, persistence } = await startPersistence();
   await queryClient.fetchQuery({ queryKey: PERSISTED_KEY, queryFn: () => 'fetched' });
 
-  await persistence.clear();
+  await persistence.clearUserData();
 
   expect(await readAfterRestart()).toBeUndefined();
 });

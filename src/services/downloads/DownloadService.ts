@@ -75,7 +75,7 @@ export class DownloadService implements UserService {
     [...this.taskControllers.keys()].forEach((lessonId) => this.abortTask(lessonId));
   }
 
-  async clear(): Promise<void> {
+  async clearUserData(): Promise<void> {
     this.store.setState({ downloads: new Map() });
     await this.options.audioLibrary.deleteAllFiles();
   }

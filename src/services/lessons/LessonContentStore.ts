@@ -40,7 +40,7 @@ export class LessonContentStore implements UserService {
     this.isStarted = false;
   }
 
-  clear(): Promise<void> {
+  clearUserData(): Promise<void> {
     return this.options.fileStore.deleteDirectory(CONTENT_DIRECTORY);
   }
 

@@ -61,7 +61,7 @@ export class PlaybackService implements UserService {
   }
 
   start(): Promise<void> {
-    return this.settings.load();
+    return this.settings.start();
   }
 
   /** Saves the position, empties the queue and removes the lock-screen controls. */
@@ -71,8 +71,8 @@ export class PlaybackService implements UserService {
     this.options.audioPlayer.removeAllTracks().catch(this.options.errorReporter.captureError);
   }
 
-  clear(): Promise<void> {
-    return this.settings.clear();
+  clearUserData(): Promise<void> {
+    return this.settings.clearUserData();
   }
 
   /** Makes the lesson the current item, unless it already is. A new item is paused at its saved position. */

@@ -43,7 +43,7 @@ export class QueuePlayer {
   /** Leaves the first item paused at its saved position. */
   setQueue(mode: QueueState['mode'], items: QueueItem[]): void {
     this.pause();
-    this.options.loader.unload();
+    this.options.loader.unloadTrack();
     this.store.setState({ ...EMPTY_QUEUE, mode, items });
     this.restorePosition();
   }
@@ -64,7 +64,7 @@ export class QueuePlayer {
     this.restorePosition();
     if (this.options.loader.isLoaded()) {
       this.setStatus('playing');
-      this.options.loader.resume();
+      this.options.loader.resumeTrack();
     } else {
       void this.loadItem(item);
     }
@@ -73,7 +73,7 @@ export class QueuePlayer {
   pause(): void {
     if (isQueueActive(this.store.getState())) {
       this.setStatus('paused');
-      this.options.loader.pause();
+      this.options.loader.pauseTrack();
     }
   }
 
@@ -100,7 +100,7 @@ export class QueuePlayer {
   }
 
   skipToItem(item: QueueItem): void {
-    this.options.loader.unload();
+    this.options.loader.unloadTrack();
     this.setCurrentItem(item);
     void this.loadItem(item);
   }
@@ -109,7 +109,7 @@ export class QueuePlayer {
   finishCurrentItem(): void {
     this.recordCompletion();
     if (!this.skipToNextPlayableItem()) {
-      this.options.loader.unload();
+      this.options.loader.unloadTrack();
       this.setStatus('ended');
     }
   }
@@ -160,7 +160,7 @@ export class QueuePlayer {
     const state = this.store.getState();
     const item = getCurrentItem(state);
     if (item === undefined || !isQueueActive(state)) {
-      this.options.loader.unload();
+      this.options.loader.unloadTrack();
     } else if (Math.abs(this.getPosition() - this.reloadPositionSec) < MIN_RELOAD_DISTANCE_SEC) {
       this.handleFailure('unplayable');
     } else {
@@ -173,7 +173,7 @@ export class QueuePlayer {
   private handleFailure(failure: QueueState['failure']): void {
     const hasSkipped = this.store.getState().mode === 'session' && this.skipToNextPlayableItem();
     if (!hasSkipped) {
-      this.options.loader.unload();
+      this.options.loader.unloadTrack();
       this.setStatus('paused', failure);
     }
   }

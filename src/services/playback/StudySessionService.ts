@@ -46,7 +46,7 @@ export class StudySessionService implements UserService {
     });
   }
 
-  clear(): void {
+  clearUserData(): void {
     this.dismissSummary();
   }
 

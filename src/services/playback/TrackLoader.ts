@@ -32,7 +32,7 @@ export class TrackLoader {
 
   /** Loads `item` and starts it. Resolves to false when a later call cancelled this one. */
   async playItem(item: QueueItem, positionSec: number): Promise<boolean> {
-    this.unload();
+    this.unloadTrack();
     this.state = 'loading';
     this.startPositionSec = positionSec;
     const signal = this.startOperation();
@@ -65,16 +65,16 @@ export class TrackLoader {
     }
   }
 
-  resume(): void {
+  resumeTrack(): void {
     this.reportFailure(this.options.audioPlayer.play());
   }
 
   /** Also cancels a load that is in progress. */
-  pause(): void {
+  pauseTrack(): void {
     if (this.isLoaded()) {
       this.reportFailure(this.options.audioPlayer.pause());
     } else {
-      this.unload();
+      this.unloadTrack();
     }
   }
 
@@ -86,7 +86,7 @@ export class TrackLoader {
   }
 
   /** Silences the native player but leaves the lock-screen controls. */
-  unload(): void {
+  unloadTrack(): void {
     this.state = 'unloaded';
     this.operationController.abort();
     this.reportFailure(this.options.audioPlayer.pause());

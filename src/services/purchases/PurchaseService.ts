@@ -44,7 +44,7 @@ export class PurchaseService implements UserService {
 
   async start(userId: string): Promise<void> {
     this.userId = userId;
-    this.pendingPurchases = (await this.storedPurchases.read()) ?? [];
+    this.pendingPurchases = (await this.storedPurchases.readValue()) ?? [];
     this.removeReconnectListener = this.options.connectivity.addReconnectListener(() => this.syncPurchases());
     void this.syncPurchases();
   }
@@ -55,7 +55,7 @@ export class PurchaseService implements UserService {
   }
 
   /** A pending purchase is paid for, so it stays in storage until its buyer signs in again. */
-  clear(): void {}
+  clearUserData(): void {}
 
   async purchaseProduct(productId: ProductId): Promise<PurchaseStatus> {
     const { userId } = this;
@@ -140,7 +140,7 @@ export class PurchaseService implements UserService {
   /** A failed write is only reported, because it must not keep a paid purchase from being sent. */
   private async setPendingPurchases(purchases: PendingPurchases): Promise<void> {
     this.pendingPurchases = purchases;
-    await this.storedPurchases.write(purchases).catch(this.options.errorReporter.captureError);
+    await this.storedPurchases.writeValue(purchases).catch(this.options.errorReporter.captureError);
   }
 
   private readonly handleError = (error: unknown): void => {

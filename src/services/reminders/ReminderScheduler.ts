@@ -1,33 +1,72 @@
 import PQueue from 'p-queue';
+import { z } from 'zod';
 
-import type { LocalNotification, Notifications } from '@/dependencies/Notifications';
-import type { UserService } from '@/services/session/UserService';
+import type { AppDependencies } from '@/dependencies/AppDependencies';
+import type { LocalNotification } from '@/dependencies/Notifications';
 
-/** Keeps the system's scheduled notifications equal to the latest list of reminders. */
+import type { UserService } from '../session/UserService';
+import { StoredSettings } from '../settings/StoredSettings';
+
+const settingsSchema = z.object({ isEnabled: z.boolean() });
+
+/** Keeps the system's scheduled notifications equal to the latest list of reminders, or empty while disabled. */
 export class ReminderScheduler implements UserService {
+  readonly settings: StoredSettings<z.infer<typeof settingsSchema>>;
+
   private readonly queue = new PQueue({ concurrency: 1 });
+  private reminders: LocalNotification[] = [];
   /** The JSON of the reminders that the system holds. Undefined when that is unknown. */
   private scheduledJson: string | undefined;
 
-  constructor(private readonly notifications: Notifications) {}
+  constructor(private readonly dependencies: Pick<AppDependencies, 'errorReporter' | 'notifications'>) {
+    this.settings = new StoredSettings({
+      name: 'reminderSettings',
+      schema: settingsSchema,
+      defaults: { isEnabled: true },
+      errorReporter: dependencies.errorReporter,
+    });
+  }
 
-  clear(): Promise<void> {
-    return this.replaceReminders([]);
+  start(): Promise<void> {
+    return this.settings.start();
+  }
+
+  async clearUserData(): Promise<void> {
+    await Promise.all([this.replaceReminders([]), this.settings.clearUserData()]);
+  }
+
+  replaceReminders(reminders: LocalNotification[]): Promise<void> {
+    this.reminders = reminders;
+    return this.rescheduleNotifications();
+  }
+
+  setEnabled(isEnabled: boolean): Promise<void> {
+    this.settings.update({ isEnabled });
+    return this.rescheduleNotifications();
   }
 
   /** Calls are serialized, so the notifications of two lists never interleave. */
-  replaceReminders(reminders: LocalNotification[]): Promise<void> {
+  private rescheduleNotifications(): Promise<void> {
+    const { notifications } = this.dependencies;
+
     return this.queue.add(async () => {
+      const reminders = this.getUpcomingReminders();
       const json = JSON.stringify(reminders);
       if (json === this.scheduledJson) {
         return;
       }
       this.scheduledJson = undefined;
-      await this.notifications.cancelAllNotifications();
+      await notifications.cancelAllNotifications();
       for (const reminder of reminders) {
-        await this.notifications.scheduleNotification(reminder);
+        await notifications.scheduleNotification(reminder);
       }
       this.scheduledJson = json;
     });
+  }
+
+  /** The system refuses a date in the past. */
+  private getUpcomingReminders(): LocalNotification[] {
+    const { isEnabled } = this.settings.store.getState();
+    return isEnabled ? this.reminders.filter(({ date }) => date > new Date()) : [];
   }
 }

@@ -34,12 +34,12 @@ export class Session {
     return this.token === null ? null : `Bearer ${this.token}`;
   }
 
-  async restore(): Promise<void> {
+  async restoreSession(): Promise<void> {
     try {
       // The iOS keychain survives a reinstall, so a token without a stored user is no session.
       const [token, user] = await Promise.all([
         this.dependencies.tokenStore.readToken(),
-        this.storedUser.read(),
+        this.storedUser.readValue(),
       ]);
       if (token !== null && user !== undefined) {
         await this.activate(token, user);
@@ -52,19 +52,19 @@ export class Session {
   }
 
   async signIn(token: string, user: SessionUser): Promise<void> {
-    const previousUser = await this.storedUser.read();
+    const previousUser = await this.storedUser.readValue();
     if (previousUser?.userId !== user.userId) {
       await this.clearUserData();
     }
     await this.dependencies.tokenStore.writeToken(token);
-    await this.storedUser.write(user);
+    await this.storedUser.writeValue(user);
     await this.activate(token, user);
   }
 
   async completeOnboarding(): Promise<void> {
     const state = this.store.getState();
     if (state.status === 'signedIn') {
-      await this.storedUser.write({ userId: state.userId, isOnboarded: true });
+      await this.storedUser.writeValue({ userId: state.userId, isOnboarded: true });
       this.setState({ ...state, isOnboarded: true });
     }
   }
@@ -103,8 +103,8 @@ export class Session {
 
   private async clearUserData(): Promise<void> {
     // Removed first, so that the next sign-in completes a clean-up that was interrupted.
-    await this.storedUser.remove();
-    await this.runEach([...this.userServices].reverse(), (service) => service.clear());
+    await this.storedUser.removeValue();
+    await this.runEach([...this.userServices].reverse(), (service) => service.clearUserData());
   }
 
   /** A failing service is reported and does not block the services after it. */

@@ -5,5 +5,5 @@ export interface UserService {
   /** Runs at sign-out and when the session expires. It ends timers and listeners and keeps stored data. */
   stop?(): Promise<void> | void;
   /** Deletes the user's data from memory and the device. Runs after `stop` at sign-out, and before another user's `start`. */
-  clear(): Promise<void> | void;
+  clearUserData(): Promise<void> | void;
 }

@@ -33,12 +33,12 @@ export class PlanSettingsStore implements UserService {
   constructor(private readonly options: PlanSettingsStoreOptions) {}
 
   async start(): Promise<void> {
-    this.store.setState({ unsentUpdate: await this.storedUpdate.read() });
+    this.store.setState({ unsentUpdate: await this.storedUpdate.readValue() });
   }
 
-  clear(): Promise<void> {
+  clearUserData(): Promise<void> {
     this.store.setState({ unsentUpdate: undefined });
-    return this.storedUpdate.remove();
+    return this.storedUpdate.removeValue();
   }
 
   hasUnsentUpdate(): boolean {
@@ -48,7 +48,7 @@ export class PlanSettingsStore implements UserService {
   saveSettings(update: Partial<PlanSettings>): Promise<void> {
     const unsentUpdate = { ...this.store.getState().unsentUpdate, ...update };
     this.store.setState({ unsentUpdate });
-    return this.storedUpdate.write(unsentUpdate);
+    return this.storedUpdate.writeValue(unsentUpdate);
   }
 
   /** Rejects when the update should be retried. A refused update is reported and dropped. */
@@ -67,7 +67,7 @@ export class PlanSettingsStore implements UserService {
     }
     // A change that was saved during the request is still unsent.
     if (this.store.getState().unsentUpdate === unsentUpdate) {
-      await this.clear();
+      await this.clearUserData();
     }
   }
 

@@ -23,19 +23,19 @@ export class StudyStore implements UserService {
     name: 'study.playbackStates',
     schema: playbackStateSchema,
     getKey: ({ lessonId }) => lessonId,
-    merge: mergePlaybackStates,
+    mergeRecords: mergePlaybackStates,
   });
   readonly reviewCards = new SyncedTable<ReviewCard>({
     name: 'study.reviewCards',
     schema: reviewCardSchema,
     getKey: ({ conceptId }) => conceptId,
-    merge: selectLatest,
+    mergeRecords: selectLatest,
   });
   readonly quizAttempts = new SyncedTable<QuizAttempt>({
     name: 'study.quizAttempts',
     schema: quizAttemptSchema,
     getKey: ({ id }) => id,
-    merge: (_localAttempt, serverAttempt) => serverAttempt,
+    mergeRecords: (_localAttempt, serverAttempt) => serverAttempt,
   });
   /** Derived from playbackStates. It does not change when only a position does. */
   readonly completionStore = createStore<{ completionTimes: CompletionTimes }>(() => ({
@@ -56,18 +56,18 @@ export class StudyStore implements UserService {
   }
 
   async start(): Promise<void> {
-    const loadResults = await Promise.all(this.tables.map((table) => table.load()));
+    const loadResults = await Promise.all(this.tables.map((table) => table.loadRecords()));
     if (loadResults.includes(false)) {
       // Without a cursor the next sync returns every record, which replaces the invalid ones.
-      await this.storedCursor.remove();
+      await this.storedCursor.removeValue();
     }
-    this.cursor = await this.storedCursor.read();
+    this.cursor = await this.storedCursor.readValue();
   }
 
-  async clear(): Promise<void> {
+  async clearUserData(): Promise<void> {
     this.cursor = undefined;
-    await this.storedCursor.remove();
-    await Promise.all(this.tables.map((table) => table.clear()));
+    await this.storedCursor.removeValue();
+    await Promise.all(this.tables.map((table) => table.clearRecords()));
   }
 
   savePosition(lessonId: string, positionSec: number, speed: number): Promise<void> {
@@ -135,7 +135,7 @@ export class StudyStore implements UserService {
     ]);
     // The cursor is stored last, so an interruption makes the next sync return the same changes again.
     this.cursor = changes.cursor;
-    await this.storedCursor.write(changes.cursor);
+    await this.storedCursor.writeValue(changes.cursor);
   }
 
   private updatePlaybackState(lessonId: string, update: Partial<PlaybackState>): Promise<void> {

@@ -76,7 +76,7 @@ export class StudySync implements UserService {
     this.clearTimers();
   }
 
-  clear(): void {
+  clearUserData(): void {
     this.store.setState(this.store.getInitialState());
   }
 

@@ -5,7 +5,7 @@ import { Session } from '../Session';
 const USER = { userId: 'user-1', isOnboarded: true };
 
 function createUserService() {
-  return { start: jest.fn(), stop: jest.fn(), clear: jest.fn() };
+  return { start: jest.fn(), stop: jest.fn(), clearUserData: jest.fn() };
 }
 
 async function createSignedInSession(user = USER) {
@@ -22,14 +22,14 @@ async function receiveUnauthorized(session: Session, authorization = 'Bearer tok
   await jest.runAllTimersAsync();
 }
 
-describe('restore', () => {
+describe('restoreSession', () => {
   async function restoreState(
     dependencies: ReturnType<typeof createTestDependencies>,
     service = createUserService(),
   ) {
     const session = new Session(dependencies);
     session.addUserService(service);
-    await session.restore();
+    await session.restoreSession();
     return session.store.getState();
   }
 
@@ -110,7 +110,7 @@ describe('a 401', () => {
 
     await session.signIn('token-2', { ...USER, userId });
 
-    expect(service.clear).toHaveBeenCalledTimes(expectedCount);
+    expect(service.clearUserData).toHaveBeenCalledTimes(expectedCount);
   });
 });
 
@@ -127,7 +127,7 @@ describe('signOut', () => {
     const { session, service } = await createSignedInSession();
     const calls: string[] = [];
     service.stop.mockImplementation(() => calls.push('stop'));
-    service.clear.mockImplementation(() => calls.push('clear'));
+    service.clearUserData.mockImplementation(() => calls.push('clear'));
 
     await session.signOut();
 
