@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import type { Learner } from './support/Learner';
 import {
-  createDueCard,
   downloadCourse,
   getPositionSec,
   lockPhone,
@@ -12,7 +11,7 @@ import {
   waitForClips,
 } from './support/listening';
 import { goOffline } from './support/network';
-import { completeLesson } from './support/study';
+import { completeLesson, createCard } from './support/study';
 
 async function createCourse(learner: Learner, durationSec = 60) {
   await learner.grantPro();
@@ -93,15 +92,15 @@ test('a session plays offline from a card clip into a lesson with no interaction
   learner,
 }) => {
   const course = await createCourse(learner);
-  const [{ lessonId, conceptId, prompt }] = await waitForClips(learner, course.lessons[0].id);
-  await completeLesson(learner, lessonId);
-  await createDueCard(learner, lessonId, conceptId);
+  const [question] = await waitForClips(learner, course.lessons[0].id);
+  await completeLesson(learner, question.lessonId);
+  await createCard(learner, question);
   await downloadCourse(page, course);
   await goOffline(page);
   await page.goto('/');
 
   await page.getByRole('button', { name: 'Start a 10 min session' }).click();
 
-  await expect(page.getByRole('heading', { name: prompt })).toBeVisible();
+  await expect(page.getByRole('heading', { name: question.prompt })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'ACE inhibitors' })).toBeVisible();
 });

@@ -4,11 +4,12 @@ import { expect } from '@playwright/test';
 import createClient from 'openapi-fetch';
 
 import { unwrapResponse, type ApiClient } from '@/data/apiClient';
-import type { User } from '@/data/types';
+import type { StudyWrite, User } from '@/data/types';
 import { getStorageKey } from '@/storage/storageKeys';
 
 import { TOKEN_KEY } from '../../dev/browser/BrowserTokenStore';
 import { callControlApi } from './controlApi';
+import { GENERATION_TIMEOUT_MS } from './samples';
 import { apiUrl, previewUrl } from './servers';
 
 /** A lesson that the e2e server generates with its stubs. */
@@ -63,8 +64,29 @@ export class Learner {
     return unwrapResponse(this.api.GET('/account'));
   }
 
+  async listCourses() {
+    return (await unwrapResponse(this.api.GET('/courses'))).courses;
+  }
+
   getCourse(id: string) {
     return unwrapResponse(this.api.GET('/courses/{id}', { params: { path: { id } } }));
+  }
+
+  getLesson(id: string) {
+    return unwrapResponse(this.api.GET('/lessons/{id}', { params: { path: { id } } }));
+  }
+
+  /** Sends `writes` as another device would, and resolves to all of the account's study records. */
+  syncStudyRecords(writes: StudyWrite[] = []) {
+    return unwrapResponse(this.api.POST('/study/sync', { body: { writes } }));
+  }
+
+  async askQuestions(documentId: string, questions: string[]) {
+    for (const question of questions) {
+      await unwrapResponse(
+        this.api.POST('/documents/{id}/ask', { params: { path: { id: documentId } }, body: { question } }),
+      );
+    }
   }
 
   async grantPro(subscriptionCredits = 240) {
@@ -105,6 +127,8 @@ export class Learner {
     const { id } = await this.startJob(courseId, lessonIds);
     const getJobState = async () =>
       (await unwrapResponse(this.api.GET('/jobs/{id}', { params: { path: { id } } }))).state;
-    await expect.poll(getJobState, { intervals: [100] }).toMatch(/settled|failed/);
+    await expect
+      .poll(getJobState, { intervals: [100], timeout: GENERATION_TIMEOUT_MS })
+      .toMatch(/settled|failed/);
   }
 }

@@ -1,10 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Page } from '@playwright/test';
 
-import { unwrapResponse } from '@/data/apiClient';
 import type { Course } from '@/data/types';
-import { buildReviewCard } from '@test/studyBuilders';
 
 import type { Learner } from './Learner';
 
@@ -48,17 +44,9 @@ export async function observeAudio(page: Page) {
 
 /** Resolves to the lesson's questions once the server has made their clips. */
 export async function waitForClips(learner: Learner, id: string) {
-  const getQuestions = async () =>
-    (await unwrapResponse(learner.api.GET('/lessons/{id}', { params: { path: { id } } }))).questions;
+  const getQuestions = async () => (await learner.getLesson(id)).questions;
   await expect
     .poll(async () => (await getQuestions()).every(({ clipByteCount }) => clipByteCount !== null))
     .toBe(true);
   return getQuestions();
-}
-
-export async function createDueCard(learner: Learner, lessonId: string, conceptId: string) {
-  const record = buildReviewCard({ lessonId, conceptId });
-  await unwrapResponse(
-    learner.api.POST('/study/sync', { body: { writes: [{ id: randomUUID(), type: 'reviewCard', record }] } }),
-  );
 }

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { unwrapResponse } from '@/data/apiClient';
+import type { PlaybackState, QuizQuestion } from '@/data/types';
+import { createMissedConcept } from '@/domain/quiz';
+import { buildPlaybackState, buildQuizAttempt, buildReviewCard } from '@test/studyBuilders';
 
 import type { Learner } from './Learner';
 
@@ -19,17 +21,26 @@ export async function answerQuestions(page: Page, results: (keyof typeof OPTION_
   }
 }
 
-/** Completes a lesson as another device would. */
-export async function completeLesson(learner: Learner, lessonId: string) {
-  const now = new Date().toISOString();
-  const record = { lessonId, positionSec: 0, speed: 1, completedAt: now, updatedAt: now };
-  await unwrapResponse(
-    learner.api.POST('/study/sync', {
-      body: { writes: [{ id: randomUUID(), type: 'playbackState', record }] },
-    }),
-  );
+export async function savePlaybackState(learner: Learner, state: Partial<PlaybackState>) {
+  const record = buildPlaybackState({ updatedAt: new Date().toISOString(), ...state });
+  await learner.syncStudyRecords([{ id: randomUUID(), type: 'playbackState', record }]);
+}
+
+export function completeLesson(learner: Learner, lessonId: string, completedAt = new Date()) {
+  return savePlaybackState(learner, { lessonId, completedAt: completedAt.toISOString() });
+}
+
+export async function saveQuizAttempt(learner: Learner, lessonId: string, score: number) {
+  const record = buildQuizAttempt({ id: randomUUID(), lessonId, score });
+  await learner.syncStudyRecords([{ id: randomUUID(), type: 'quizAttempt', record }]);
+}
+
+export async function createCard(learner: Learner, question: QuizQuestion, dueAt = new Date()) {
+  const { card } = createMissedConcept(question, undefined, new Date());
+  const record = buildReviewCard({ ...card, intervalDays: 3, reps: 1, dueAt: dueAt.toISOString() });
+  await learner.syncStudyRecords([{ id: randomUUID(), type: 'reviewCard', record }]);
 }
 
 export async function getServerCards(learner: Learner) {
-  return (await unwrapResponse(learner.api.POST('/study/sync', { body: { writes: [] } }))).reviewCards;
+  return (await learner.syncStudyRecords()).reviewCards;
 }
