@@ -85,6 +85,12 @@ export function createScratchDatabaseUrl(databaseUrl: string): string {
   return replaceDatabaseName(databaseUrl, `rehear_test_${randomBytes(6).toString('hex')}`);
 }
 
+/** While `isAllowed` is false, the database refuses new connections, as it does during a restart. */
+export function setConnectionsAllowed(databaseUrl: string, isAllowed: boolean): Promise<void> {
+  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  return runMaintenanceStatement(databaseUrl, `alter database ${name} allow_connections ${isAllowed}`);
+}
+
 export function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
   return runMaintenanceStatement(databaseUrl, `drop database ${name}`);

@@ -1,4 +1,5 @@
 import { describe, expect, vi } from 'vitest';
+import { setConnectionsAllowed } from '../dev/databases.ts';
 import { SAMPLE_TEXT } from '../dev/stubs/sampleLesson.ts';
 import { processDocument } from '../src/features/documents/tasks.ts';
 import { writeProvisionalMedia } from '../src/features/media/service.ts';
@@ -127,6 +128,22 @@ describe('a process whose database connections are cut', () => {
     await worker.waitForLogEntry('generating');
 
     await cutConnections(server);
+
+    await expect.poll(() => user.getLedger(), POLL_OPTIONS).toEqual(SETTLED_LEDGER);
+  });
+
+  it('generates a lesson again that ended while the database was down', async ({ server, databaseUrl }) => {
+    const user = await createUserWithQueuedLesson(server);
+    const environment = { PGAPPNAME: APPLICATION_NAME, LESSON_DELAY_MS: '2000', HEARTBEAT_TIMEOUT_SEC: '1' };
+    const worker = await spawnServer(server, environment);
+    await worker.waitForLogEntry('generating');
+    // Opens the connection that cutConnections needs while new ones are refused.
+    await server.queryRows('select 1');
+
+    await setConnectionsAllowed(databaseUrl, false);
+    await cutConnections(server);
+    await worker.waitForLogEntry('restarting queue runner');
+    await setConnectionsAllowed(databaseUrl, true);
 
     await expect.poll(() => user.getLedger(), POLL_OPTIONS).toEqual(SETTLED_LEDGER);
   });

@@ -2,13 +2,14 @@ import { sql } from 'drizzle-orm';
 import type { AppContext } from '../context.ts';
 import type { Database } from '../db/connection.ts';
 import { workerHeartbeats } from '../db/schema/infrastructure.ts';
+import type { QueueRunner } from './startRunner.ts';
 
 const HEARTBEATS_PER_TIMEOUT = 6;
 
-async function recordHeartbeat(db: Database, workerPoolIds: string[]): Promise<void> {
+async function recordHeartbeat(db: Database, runners: QueueRunner[]): Promise<void> {
   await db
     .insert(workerHeartbeats)
-    .values(workerPoolIds.map((workerPoolId) => ({ workerPoolId })))
+    .values(runners.map((runner) => ({ workerPoolId: runner.getWorkerPoolId() })))
     .onConflictDoUpdate({ target: workerHeartbeats.workerPoolId, set: { updatedAt: sql`now()` } });
 }
 
@@ -27,13 +28,13 @@ async function unlockAbandonedTasks(db: Database, timeoutSec: number): Promise<v
  */
 export function startHeartbeat(
   { db, logger }: AppContext,
-  workerPoolIds: string[],
+  runners: QueueRunner[],
   timeoutSec: number,
 ): NodeJS.Timeout {
   const intervalMs = (timeoutSec * 1000) / HEARTBEATS_PER_TIMEOUT;
   return setInterval(async () => {
     try {
-      await recordHeartbeat(db, workerPoolIds);
+      await recordHeartbeat(db, runners);
       await unlockAbandonedTasks(db, timeoutSec);
     } catch (error) {
       logger.warn({ error }, 'heartbeat failed');

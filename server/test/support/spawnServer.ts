@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { onTestFinished, vi } from 'vitest';
+import { text } from 'node:stream/consumers';
+import { onTestFailed, onTestFinished, vi } from 'vitest';
 import { createTemporaryDirectory } from './createTemporaryDirectory.ts';
 
 export const POLL_OPTIONS = { timeout: 50_000, interval: 50 };
@@ -12,8 +13,10 @@ export async function spawnServer(server, environment = {}, entryPoint = 'test/s
   const config = { DATABASE_URL, PUBLIC_URL, SMTP_URL, MAIL_FROM, SIGNING_SECRET, HOST, PORT: '0' };
   const child = spawn(process.execPath, ['--import', './dev/registerTypeScript.js', entryPoint], {
     env: { ...process.env, ...config, MEDIA_DIRECTORY: await createTemporaryDirectory(), ...environment },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
+  const errorOutput = text(child.stderr);
+  onTestFailed(async () => console.error(await errorOutput));
   const exit = once(child, 'exit');
   const logEntries = [];
   createInterface(child.stdout).on('line', (line) => logEntries.push(JSON.parse(line)));
