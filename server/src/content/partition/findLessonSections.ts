@@ -5,7 +5,7 @@ import type { BlockRange, Section } from './types.ts';
 /** A part this large stands for the whole. */
 export const DOMINANT_SHARE = 0.7;
 
-export interface LessonSection extends Section {
+interface LessonSection extends Section {
   /** The fraction of the lesson that lies in the section. */
   share: number;
 }

@@ -37,11 +37,9 @@ interface LessonStructure extends LessonSections {
 /** Gives each lesson a distinct title and topics: from its headings where they name it, else its key phrases. */
 export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: BlockRange[]): NamedLesson[] {
   const maxSectionWeight = ranges.length > 1 ? MAX_SECTION_SHARE * sum(weights) : Infinity;
-  const canNameLesson = (section: Section): boolean =>
-    !isAspectTitle(section.title) &&
-    !shortenTitle(section.title).endsWith('…') &&
-    sum(sliceRange(weights, section)) <= maxSectionWeight;
-  const sections = findSections(blocks).filter(canNameLesson);
+  const sections = findSections(blocks)
+    .filter(hasUsableTitle)
+    .filter((section) => sum(sliceRange(weights, section)) <= maxSectionWeight);
   const usedNames = new Set<string>();
   const isUnused = (name: string): boolean => !usedNames.has(stemmer(name));
   const isUsable = (title: string): boolean =>
@@ -59,6 +57,10 @@ export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: Bl
     for (const name of namesInTitle) usedNames.add(stemmer(name));
     return { ...range, title, topics };
   });
+}
+
+function hasUsableTitle({ title }: Section): boolean {
+  return !isAspectTitle(title) && !shortenTitle(title).endsWith('…');
 }
 
 function listHeadingTitles(

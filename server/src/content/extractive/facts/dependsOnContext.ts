@@ -1,47 +1,53 @@
 import { tagTokens } from '../language/tagTokens.ts';
 import { createWordSet } from '../language/vocabulary.ts';
-import { capitalizeSentence } from '../language/words.ts';
+import { capitalizeSentence, matchesAny } from '../language/words.ts';
 
-const ADDITIVE_CONNECTIVE =
-  /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly|in fact|indeed|of course|in short|in summary|notably|ultimately|importantly),\s+|^(?:note|recall) that\s+|^as (?:previously )?(?:discussed|noted|mentioned|shown|described)(?: (?:above|below|earlier|previously|in (?:the previous|table|figure|chapter) [^,]{1,20}))?,\s+/i;
-const DEPENDENT_OPENING = new RegExp(
-  `^(?:${[
-    'that|those|both(?! \\S+(?: \\S+){0,4} and )|neither is|another(?! (?:\\S+ ){1,2}of )|others|here|there, |the (?:former|latter|same|others?|rest|result is|reason is|difference is|second|third|last|two (?:are|differ))',
-    'however|but|and|or|so|yet|still|then|next|also|thus|hence|therefore|consequently|accordingly|otherwise|instead(?! of)|rather(?! than)',
-    'conversely|alternatively|nevertheless|nonetheless|meanwhile|again|specifically|more specifically|afterwards?|thereafter|subsequently',
-    'for (?:example|instance)|as (?:a result(?! of)|such)|(?:in|by) (?:contrast|comparison|turn|particular|other words)|on the other hand',
-    '(?:first|second|third)(?:ly)?,|(?:an? |one |some |common )?examples? (?:is|are|includes?|would)|e\\.g|i\\.e|if (?:so|not),|doing so|yes,|no,|because(?![^,]*,)',
-  ].join('|')})(?![\\w-])`,
-  'i',
-);
-const DEMONSTRATIVE =
-  /\b(?:this(?! context)|these|those(?! (?:who|whose|that|which|with|without|in|of|for|at|on|\w+ed|\w+ing)\b| (?:\w+ ){1,2}(?:that|who|which|where|\w+ed)\b)|such(?! (?:as|that)\b)|(?:in|at|for|of|after|by|from|on) that \w+|the (?:former|latter)|do(?:es|ing)? so)\b/i;
-const INNER_CONNECTIVE =
-  /\b(?:therefore|however|thus|for (?:example|instance),(?<!include, for example,))|^(?:\S+ ){1,6}(?<!(?:,|and) )then\b/;
-const MAX_CONNECTIVE_OFFSET = 50;
-const EXPLETIVE_IT =
-  /\bit(?:['’]s| (?:is|was|(?:may|can|would|will|should) be|becomes))(?: \w+){0,2} (?:important|necessary|possible|impossible|essential|critical|crucial|vital|recommended|best|better|useful|helpful|easy|easier|difficult|hard|common|likely|unlikely|illegal|safe|unsafe|unclear|responsibility|known|\w+ed(?= that\b))\b/gi;
-const PRONOUNS = createWordSet('it its they their them');
-const BARE_VARIABLE_OPENING = /^(?:(?:If|When|Since) )?[B-HJ-Z](?: (?:is|has)\b|\()/;
-const PERSONAL_PRONOUN_OPENING = /^(?:[^,]{1,60}, )?(?:he|she|his|her)\b/i;
-/** A demonstrative this far into a sentence usually points to the sentence's own first clause. */
-const INNER_CLAUSE_START =
+/** These only say that more follows, so a sentence means the same without them. */
+const ADDITIVE_CONNECTIVES = [
+  /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly),\s+/i,
+  /^(?:in fact|indeed|of course|in short|in summary|notably|ultimately|importantly),\s+/i,
+  /^(?:note|recall) that\s+/i,
+  /^as (?:discussed|noted|mentioned|shown)(?: above| below| earlier| in (?:the previous|table|figure) [^,]{1,20})?,\s+/i,
+];
+const DEPENDENT_OPENINGS = [
+  /^(?:however|but|and|or|so|yet|still|then|next|also|thus|hence|therefore|consequently|accordingly)(?![\w-])/i,
+  /^(?:otherwise|conversely|alternatively|nevertheless|nonetheless|meanwhile|again|afterwards?|subsequently)\b/i,
+  /^(?:instead(?! of)|rather(?! than)|as a result(?! of)|because(?![^,]*,)|on the other hand|if so)\b/i,
+  /^(?:in|by) (?:contrast|comparison|turn|particular|other words)\b/i,
+  /^(?:for example|for instance|e\.g|i\.e|(?:more )?specifically|(?:\w+ )?examples? (?:is|are|includes?|would))\b/i,
+  /^(?:first|second|third|if not|yes|no|there),/i,
+  /^(?:that|those|others|here|both(?! \S+(?: \S+){0,4} and )|another(?! (?:\S+ ){1,2}of ))\b/i,
+  /^the (?:same|others?|rest|second|third|last)\b(?! (?:\S+ )?of )/i,
+  /^the (?:result is|reason is|difference is|two are)\b/i,
+  /^(?:[^,]{1,60}, )?(?:he|she|his|her)\b/i,
+  // A variable that an earlier sentence introduced: "If B is square…".
+  /^(?:(?:If|When|Since) )?[B-HJ-Z](?: (?:is|has)\b|\()/,
+];
+const BACK_REFERENCES = [
+  /\b(?:this(?! context)|these|such(?! as\b| that\b)|the former|the latter|do(?:es|ing)? so)\b/i,
+  /\bthose\b(?! (?:\w+ ){0,2}(?:who|whose|that|which|where|\w+ed)\b| (?:with|without|in|of|for|at|on|\w+ing)\b)/i,
+  /\b(?:in|at|for|of|after|by|from|on) that \w/i,
+  /^.{0,40}\b(?:therefore|however|thus|(?<!include, )for (?:example|instance),)/,
+  /^(?:\S+ ){1,6}(?<!(?:,|and) )then\b/,
+];
+/** After the first clause, a back reference usually points to that clause. */
+const LATER_CLAUSE_START =
   /; |,? (?:and,|because|that (?=this|these))|, (?:and|but|so|as|since|although|yet) /;
+const EXPLETIVE_IT =
+  /\bit(?:['’]s| is| was| \w+ be| becomes)(?: \w+){0,2} (?:important|necessary|(?:im)?possible|essential|critical|crucial|vital|recommended|best|better|useful|helpful|easy|easier|difficult|hard|common|(?:un)?likely|illegal|(?:un)?safe|unclear|responsibility|known|\w+ed(?= that\b))\b(?=.{0,60}\b(?:to|that|if|how|whether)\b)/gi;
+const PRONOUNS = createWordSet('it its they their them');
 
 export function removeAdditiveConnective(sentence: string): string {
-  const remainder = sentence.replace(ADDITIVE_CONNECTIVE, '');
-  return remainder === sentence ? sentence : capitalizeSentence(remainder);
+  const connective = ADDITIVE_CONNECTIVES.find((pattern) => pattern.test(sentence));
+  return connective ? capitalizeSentence(sentence.replace(connective, '')) : sentence;
 }
 
 /** True when `sentence` is only understood after the sentence before it. */
 export function dependsOnContext(sentence: string): boolean {
-  const [firstClause = ''] = sentence.split(INNER_CLAUSE_START);
+  const [firstClause = ''] = sentence.split(LATER_CLAUSE_START);
   return (
-    DEPENDENT_OPENING.test(sentence) ||
-    DEMONSTRATIVE.test(firstClause) ||
-    INNER_CONNECTIVE.test(firstClause.slice(0, MAX_CONNECTIVE_OFFSET)) ||
-    BARE_VARIABLE_OPENING.test(sentence) ||
-    PERSONAL_PRONOUN_OPENING.test(sentence) ||
+    matchesAny(DEPENDENT_OPENINGS, sentence) ||
+    matchesAny(BACK_REFERENCES, firstClause) ||
     hasPronounWithoutAntecedent(sentence)
   );
 }

@@ -1,28 +1,31 @@
-import { countWords } from '../language/words.ts';
+import { countWords, matchesAny } from '../language/words.ts';
 
 const MAX_SENTENCE_WORD_COUNT = 70;
 const MIN_LETTER_SHARE = 0.4;
 
-const ADDRESS =
-  /:\/\/|\bwww\b|\w@\w|\w\.(?:com|org|gov|edu|net|html?|pdf)\b|\b\d{3}-\w{3}-\d{4}\b|\b\d{4,}-\d{3,}-\d/i;
-const CROSS_REFERENCE = new RegExp(
-  [
-    String.raw`(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit) (?!an? |your )|\bskip to\b`,
-    String.raw`\bfor (?:more|further|additional) (?:information|details|guidance)`,
-    String.raw`\b(?:tables?|figures?|fig\.|exhibit|chapters?|paragraphs?|pages?|slide) (?:[a-z]-?)?\d`,
-    String.raw`\b(?:can be found|(?:is|are) (?:also )?(?:discussed|described|listed|summarized|presented|shown|detailed)) (?:elsewhere|(?:in|at|on) .{0,80}?(?:guid|section|table|appendi|website|report|manual|publication|part \d|§))`,
-    String.raw`\b(?:guidance|information|details|materials|steps|examples|instructions)\b.{0,120} (?:is|are) (?:provided in|also available|available (?:at|from|in|on))\b`,
-    String.raw`\b(?:table|figure|graph|diagram) (?:provides|shows|lists|illustrates)\b`,
-    String.raw`\bappendi(?:x|ces) [a-z\d]\b`,
-    String.raw`\b(?:shown|listed|described|discussed|mentioned|noted|outlined|defined|given|provided|presented|stated) (?:above|below|earlier|previously|later|here)\b`,
-    String.raw`\bthe (?:above|below|(?:following|next|previous|preceding) (?:table|figure|section|chapter|diagram|graph|slide|page|paragraph|example)s?)\b`,
-    String.raw`\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula|chart|image)s? (?:above|below)\b`,
-  ].join('|'),
-  'i',
-);
-const SELF_REFERENCE =
-  /\b(?:this|these|the following) (?:document|chapter|section|subsection|appendix|publication|guide|guidance|guideline|AC|article|book|paper|page|slide|notes|table|figure|checklist|circular|handout)s?\b|\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader|(?:is|are) (?:also )?provided(?=\.$))\b|©|\ball rights reserved\b/i;
-const MARKUP = /[{}\\|`_\uFFFD\p{Co}]|#(?!\d)|(?<! )\*|\*(?! )|<\/?[a-z]+>|\[|\]|\S{45}/u;
+const MARKUP = [/[{}[\]\\|`_\uFFFD\p{Co}]/u, /#(?!\d)/, /(?<! )\*|\*(?! )/, /<\/?[a-z]+>/, /\S{45}/];
+const ADDRESSES = [
+  /:\/\/|\bwww\b|\w@\w/i,
+  /\w\.(?:com|org|gov|edu|net|html?|pdf)\b/i,
+  /\b\d{3}-\w{3}-\d{4}\b|\b\d{4,}-\d{3,}-\d/,
+];
+const CROSS_REFERENCES = [
+  /(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit) (?!an? |your )|\bskip to\b/i,
+  /\bfor (?:more|further|additional) (?:information|details|guidance)/i,
+  /\b(?:table|figure|fig\.|exhibit|chapter|paragraph|page|slide)s? (?:[a-z]-?)?\d|\bappendix [a-z\d]\b/i,
+  /\b(?:table|figure|graph|diagram) (?:provides|shows|lists|illustrates)\b/i,
+  /\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula)s? (?:above|below)\b/i,
+  /\b(?:shown|listed|described|discussed|mentioned|noted|outlined|presented|provided) (?:above|below|earlier|later|here|elsewhere)\b/i,
+  /\bthe (?:above|below|(?:following|next|previous) (?:table|figure|section|chapter|slide|page|paragraph|example))/i,
+  /\b(?:be found|(?:is|are) (?:discussed|described|listed|presented)) (?:in|at|on) .{0,80}?(?:guid|section|website|manual|publication)/i,
+  /\b(?:guidance|information|materials|steps|examples)\b.{0,120} (?:is|are) (?:provided in|also available|available (?:at|from|in|on))\b/i,
+];
+const SELF_REFERENCES = [
+  /\b(?:this|these|the following) (?:document|publication|guide|guidance|guideline|circular|article|book|paper|notes|handout|checklist)/i,
+  /\b(?:this|these) (?:chapter|section|subsection|appendix|page|slide|table|figure)s?\b/i,
+  /\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader)\b|\bare (?:also )?provided\.$/i,
+  /©|\ball rights reserved\b/i,
+];
 const QUESTION_END = /\?["”)]?$/;
 const TRUNCATED_ENDING =
   /(?:\b(?:a|an|the|than|including|following|follows)\.?|\b(?:of|by|that|is|are|should|must)|[=,(] ?\.)$/;
@@ -30,10 +33,10 @@ const LETTER = /\p{L}/gu;
 
 const REJECTION_TESTS: Record<string, (sentence: string) => boolean> = {
   tooLong: (sentence) => countWords(sentence) > MAX_SENTENCE_WORD_COUNT,
-  markup: (sentence) => MARKUP.test(sentence),
-  address: (sentence) => ADDRESS.test(sentence),
-  crossReference: (sentence) => CROSS_REFERENCE.test(sentence),
-  selfReference: (sentence) => SELF_REFERENCE.test(sentence),
+  markup: (sentence) => matchesAny(MARKUP, sentence),
+  address: (sentence) => matchesAny(ADDRESSES, sentence),
+  crossReference: (sentence) => matchesAny(CROSS_REFERENCES, sentence),
+  selfReference: (sentence) => matchesAny(SELF_REFERENCES, sentence),
   question: (sentence) => QUESTION_END.test(sentence),
   unclosedParenthesis: (sentence) => sentence.split('(').length > sentence.split(')').length,
 };

@@ -16,7 +16,7 @@ const MAX_UNMARKED_LABEL_WORD_COUNT = 6;
 const SEPARATOR = /^(?: \([^()]{1,60}\))?\s?(?:[:.](?=\s|$)|[–—=]|-{1,2}(?=\s))\s*/;
 const ARITHMETIC = /^[\d$]| [x×*/÷+−-] /;
 const DASH = /[–—-]/;
-const UNMARKED_LABEL = /^(?:[^:;,.()–—=]|\([^()]{1,30}\)){2,70}?(?=: | [–—=-] )/;
+const UNMARKED_LABEL = /^(?:[^:;,.()–—=]|\([^()]{1,30}\)){2,70}?(?=: | [–—=-] |—[A-Z])/;
 const UNFINISHED_PHRASE =
   /\b(?:such as|including|includes?|like|if|when|to|by|of|for|with|are|is)$|^(?:if|when)\b/i;
 

@@ -23,6 +23,7 @@ const TECHNICAL_WORD =
 const MULTIWORD_NAME =
   /^(?!(?:A|An|The|All|Any|Both|Each|Many|Most|Some|Other|Common|If|In|On|At|For|To|When|Before|After|Under|Vitamin) )\p{L}+[ -](?:(?:of|in|and|or) (?=\S+(?: (?:and )?\p{Lu}|[.,;]|$)))?\p{Lu}(?!\p{Lu})/u;
 
+// One instance for the thread's lifetime: the model throws a RangeError once it has been loaded many times.
 const getPipeline = once(() => winkNLP(model, ['pos']));
 
 // wink-nlp exposes its vocabulary only through a document.
@@ -68,8 +69,8 @@ function runTagger(source: string): Token[] {
   const tokens = pipeline.readDoc(input).tokens();
   const tags: string[] = tokens.out(pipeline.its.pos);
   // In "Lift depends on speed" the first word is the subject, although it can be a verb.
-  if (tags[0] === 'VERB' && SECOND_WORD_ENDS_IN_S.test(input) && ['VERB', 'AUX'].includes(tags[1] ?? ''))
-    tags[0] = 'NOUN';
+  const isSecondWordVerb = SECOND_WORD_ENDS_IN_S.test(input) && ['VERB', 'AUX'].includes(tags[1] ?? '');
+  if (tags[0] === 'VERB' && isSecondWordVerb) tags[0] = 'NOUN';
   // @ts-expect-error wink-nlp's declaration of its.lemma does not match its own ItsFunction type.
   const lemmas: string[] = tokens.out(pipeline.its.lemma);
   let end = 0;

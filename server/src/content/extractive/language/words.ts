@@ -32,3 +32,7 @@ export function formatSeries(items: string[]): string {
     .map((item, index) => (index === items.length - 1 ? `and ${item}` : item))
     .join(hasComma ? '; ' : ', ');
 }
+
+export function matchesAny(patterns: RegExp[], text: string): boolean {
+  return patterns.some((pattern) => pattern.test(text));
+}

@@ -18,7 +18,7 @@ const KIND_SCORES: Record<Fact['kind'], number> = {
 
 const EMPHASIS =
   /\b(?:always|never|only|first|most|main|primary|key|essential|critical|antidote|fatal|known as|called)\b/i;
-const AUTHOR_VOICE = /\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s)\b/;
+const AUTHOR_VOICE = /^I |\b(?:[Ww]e|[Oo]ur)\b/;
 const NOTATION = /§|[=±<>]|: .*: |\([^()]*\([^()]*\)/;
 /** History and statistics. In a document that is all history this lowers every fact alike. */
 const BACKGROUND = /\b(?:was|were|had|[mb]illion|(?:1[5-9]|20)\d\ds?(?![\d,.]* ?(?:mg|mL|feet)))\b/;

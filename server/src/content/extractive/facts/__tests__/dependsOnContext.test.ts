@@ -4,6 +4,7 @@ import { dependsOnContext, removeAdditiveConnective } from '../dependsOnContext.
 describe('dependsOnContext', () => {
   it.each([
     'It slows the heart.',
+    'It is unsafe in pregnancy.',
     'At high doses, it is toxic.',
     'However, children need less.',
     'For example, aspirin causes bleeding.',
@@ -23,6 +24,7 @@ describe('dependsOnContext', () => {
     'Drugs such as aspirin cause bleeding.',
     'Both arteries and veins dilate.',
     'Because insulin acts fast, meals must be ready.',
+    'The second stage of labor ends with birth.',
     'IT staff rotate the keys.',
     'Keys expire; this limits the damage of a leak.',
   ])('is false for %j', (sentence) => {
