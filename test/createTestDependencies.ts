@@ -7,6 +7,7 @@ import { FakeDialogs } from './doubles/FakeDialogs';
 import { FakeFileUploader } from './doubles/FakeFileUploader';
 import { FakeNetworkMonitor } from './doubles/FakeNetworkMonitor';
 import { FakeNotifications } from './doubles/FakeNotifications';
+import { FakePdfCache } from './doubles/FakePdfCache';
 import { FakePdfViewer } from './doubles/FakePdfViewer';
 import { InMemoryFakeStore } from './doubles/InMemoryFakeStore';
 import { InMemoryFileStore } from './doubles/InMemoryFileStore';
@@ -31,6 +32,7 @@ export function createTestDependencies() {
     fileUploader: new FakeFileUploader(),
     networkMonitor,
     notifications: new FakeNotifications(),
+    pdfCache: new FakePdfCache(),
     pdfPicker: new StubPdfPicker(),
     PdfViewer: FakePdfViewer,
     tokenStore: new InMemoryTokenStore(),

@@ -79,3 +79,17 @@ export function getPlaybackState(app: TestApp, lessonId = 'lesson-0') {
 export function getQueueState(app: TestApp) {
   return app.services.playback.player.store.getState();
 }
+
+export function getDownload(app: TestApp, lessonId = 'lesson-0') {
+  return app.services.downloads.store.getState().downloads.get(lessonId);
+}
+
+/** Starts downloads that stay in progress until the test drives their transfers. */
+export async function startTransfers(lessonIndexes = [0]) {
+  const app = await startListeningApp();
+  const { getRemoteByteCount } = app.fileStore;
+  app.fileStore.getRemoteByteCount = () => undefined;
+  await downloadLessons(app, lessonIndexes);
+  app.fileStore.getRemoteByteCount = getRemoteByteCount;
+  return { app, transfer: app.fileStore.transfers[0] };
+}

@@ -45,6 +45,12 @@ export async function startStudyApp(options?: StudyAppOptions) {
   return app;
 }
 
+/** Waits for the background fetch of lesson content, then deletes what it stored. */
+export async function deleteStoredLessons(app: TestApp) {
+  await settleSync();
+  await app.fileStore.deleteDirectory('lessons');
+}
+
 export function getSentWrites(app: TestApp) {
   return app.api
     .getRequests('POST /study/sync')

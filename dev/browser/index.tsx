@@ -16,6 +16,7 @@ import { BrowserNetworkMonitor } from './BrowserNetworkMonitor';
 import { BrowserNotifications } from './BrowserNotifications';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { BrowserTokenStore } from './BrowserTokenStore';
+import { emptyPdfCache } from './emptyPdfCache';
 
 // The browser tests run their own server on another port.
 const apiPort = process.env.EXPO_PUBLIC_PREVIEW_API_PORT ?? API_PORT;
@@ -32,6 +33,7 @@ registerApp({
   fileUploader: new BrowserFileUploader(),
   networkMonitor: new BrowserNetworkMonitor(),
   notifications: new BrowserNotifications(),
+  pdfCache: emptyPdfCache,
   pdfPicker: new ExpoPdfPicker(),
   PdfViewer: BrowserPdfViewer,
   tokenStore: new BrowserTokenStore(),

@@ -8,11 +8,7 @@ import type {
   StoredFile,
 } from '@/dependencies/FileStore';
 
-function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) {
-    entry.delete();
-  }
-}
+import { deleteIfExists } from './deleteIfExists';
 
 /** The native module rejects a destination that exists or whose directory does not. */
 function prepareDestination(path: string): File {

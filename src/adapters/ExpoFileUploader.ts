@@ -3,6 +3,8 @@ import * as FileSystem from 'expo-file-system/legacy';
 
 import type { FileUploader, UploadRequest, UploadResponse } from '@/dependencies/FileUploader';
 
+import { UPLOAD_DIRECTORY } from './cachePaths';
+
 const UNSAFE_FILE_NAME_CHARACTERS = /[/\\"\r\n]/g;
 
 async function runUploadTask(fileUri: string, request: UploadRequest): Promise<UploadResponse> {
@@ -33,7 +35,7 @@ export class ExpoFileUploader implements FileUploader {
   /** The native task sends the name on disk, and the picker's copy is named with a UUID, so a renamed copy is sent. */
   async uploadFile(request: UploadRequest): Promise<UploadResponse> {
     const fileName = request.file.name.replace(UNSAFE_FILE_NAME_CHARACTERS, '-');
-    const directoryUri = `${FileSystem.cacheDirectory}uploads/${randomUUID()}/`;
+    const directoryUri = `${FileSystem.cacheDirectory}${UPLOAD_DIRECTORY}/${randomUUID()}/`;
     const fileUri = directoryUri + encodeURIComponent(fileName);
     await FileSystem.makeDirectoryAsync(directoryUri, { intermediates: true });
     try {

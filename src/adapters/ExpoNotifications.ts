@@ -36,7 +36,8 @@ export class ExpoNotifications implements Notifications {
     await ensureAndroidChannel();
     await NativeNotifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { route } },
+      // Without `sound`, iOS neither plays a tone nor vibrates.
+      content: { title, body, sound: true, data: { route } },
       trigger: { type: NativeNotifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
     });
   }

@@ -6,6 +6,7 @@ import type { AudioEvent, AudioPlayer, AudioTrack, RemoteCommand } from '@/depen
 
 import {
   holdWakeLockWhilePlaying,
+  pauseForInterruptions,
   subscribeToAudioEvents,
   subscribeToRemoteCommands,
 } from './trackPlayerEvents';
@@ -103,6 +104,7 @@ export class NativeAudioPlayer implements AudioPlayer {
     }
     await TrackPlayer.updateOptions(CONTROL_OPTIONS);
     holdWakeLockWhilePlaying();
+    pauseForInterruptions();
     this.isSetUp = true;
   }
 }

@@ -6,8 +6,10 @@ import { Spinner } from '@/components/ui/Spinner';
 import type { PdfViewerProps } from '@/dependencies/PdfViewer';
 import { useTheme } from '@/theme/useTheme';
 
-/** The default name is a hash of the signed URL, which would leave one copy per visit in the cache directory. */
-const CACHE_FILE_NAME = 'source-preview.pdf';
+import { VIEWER_FILE_NAME } from './cachePaths';
+
+/** Keeps a second copy of the PDF out of the system's HTTP cache, which the app cannot clear. */
+const REQUEST_HEADERS = { 'Cache-Control': 'no-store' };
 
 export function NativePdfViewer({
   url,
@@ -19,7 +21,7 @@ export function NativePdfViewer({
 
   return (
     <Pdf
-      source={{ uri: url, cacheFileName: CACHE_FILE_NAME }}
+      source={{ uri: url, headers: REQUEST_HEADERS, cacheFileName: VIEWER_FILE_NAME }}
       page={initialPageNumber}
       // The library's default accepts any TLS certificate.
       trustAllCerts={false}

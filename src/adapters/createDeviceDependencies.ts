@@ -5,6 +5,7 @@ import { ExpoFileStore } from './ExpoFileStore';
 import { ExpoFileUploader } from './ExpoFileUploader';
 import { ExpoNetworkMonitor } from './ExpoNetworkMonitor';
 import { ExpoNotifications } from './ExpoNotifications';
+import { ExpoPdfCache } from './ExpoPdfCache';
 import { ExpoPdfPicker } from './ExpoPdfPicker';
 import { NativeAudioPlayer } from './NativeAudioPlayer';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -27,6 +28,7 @@ export function createDeviceDependencies({ apiUrl, errorReporter }: DeviceOption
     fileUploader: new ExpoFileUploader(),
     networkMonitor: new ExpoNetworkMonitor(),
     notifications: new ExpoNotifications(),
+    pdfCache: new ExpoPdfCache(),
     pdfPicker: new ExpoPdfPicker(),
     PdfViewer: NativePdfViewer,
     tokenStore: new SecureTokenStore(),

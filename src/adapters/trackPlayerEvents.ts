@@ -15,6 +15,8 @@ const REMOTE_COMMANDS: [Event, RemoteCommand][] = [
 ];
 
 const SILENT_STATES = [State.Loading, State.Buffering, State.Error];
+/** An interruption can be reported this long after it has paused the native player. */
+const MAX_INTERRUPTION_DELAY_MS = 1_000;
 
 /** When headphones are unplugged the native player clears playWhenReady, so that flag decides what is paused. */
 function getAudioStatus(state: State, playWhenReady: boolean): AudioStatus {
@@ -65,10 +67,23 @@ export function subscribeToRemoteCommands(listener: (command: RemoteCommand) => 
   TrackPlayer.addEventListener(Event.RemoteSeek, ({ position }) =>
     listener({ type: 'seek', positionSec: position }),
   );
-  // Only iOS sends this, for a call or another app's audio. It resumes by itself when a call ends.
-  TrackPlayer.addEventListener(Event.RemoteDuck, ({ paused }) => {
-    if (paused) {
-      listener({ type: 'pause' });
+}
+
+/** Only iOS reports a call or another app's audio. When that ends it plays, even if it was paused beforehand. */
+export function pauseForInterruptions(): void {
+  let pausedAtMs: number | null = null;
+  let wasPausedBeforeInterruption = false;
+
+  TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) => {
+    pausedAtMs = playWhenReady ? null : Date.now();
+  });
+  TrackPlayer.addEventListener(Event.RemoteDuck, ({ paused: isInterrupted }) => {
+    if (isInterrupted) {
+      wasPausedBeforeInterruption =
+        pausedAtMs !== null && Date.now() - pausedAtMs > MAX_INTERRUPTION_DELAY_MS;
+    }
+    if (isInterrupted || wasPausedBeforeInterruption) {
+      void TrackPlayer.pause();
     }
   });
 }

@@ -1,6 +1,7 @@
 import {
   useMutation,
   useQuery,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -9,6 +10,7 @@ import {
 import { useServices } from '@/services/ServicesContext';
 
 import { unwrapResponse, type ApiClient } from './apiClient';
+import { ledgerQueryKey } from './ledger';
 import type { Account, AccountUpdate } from './types';
 
 export interface Credentials {
@@ -20,6 +22,11 @@ export const accountQueryKey = ['account'];
 
 export function getAccountQueryOptions(api: ApiClient): UseQueryOptions<Account> {
   return { queryKey: accountQueryKey, queryFn: () => unwrapResponse(api.GET('/account')) };
+}
+
+export function invalidateCredits(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: accountQueryKey });
+  void queryClient.invalidateQueries({ queryKey: ledgerQueryKey });
 }
 
 export function useAccount(): UseQueryResult<Account> {

@@ -9,7 +9,7 @@ import {
 
 import { useServices } from '@/services/ServicesContext';
 
-import { accountQueryKey } from './account';
+import { invalidateCredits } from './account';
 import { unwrapResponse, type ApiClient } from './apiClient';
 import { fromCourseSummary, toCourseSummary } from './courseSummaries';
 import { hasErrorCode } from './errors';
@@ -19,7 +19,7 @@ const LIST_POLL_INTERVAL_MS = 4_000;
 const COURSE_POLL_INTERVAL_MS = 1_500;
 
 /** The prefix of the list's key and of each course's key. */
-export const coursesQueryKey = ['courses'];
+const coursesQueryKey = ['courses'];
 export const courseListQueryKey = [...coursesQueryKey, 'list'];
 
 function isCourseInProgress({ status }: CourseSummary): boolean {
@@ -37,6 +37,46 @@ function updateCourseList(
   }
 }
 
+function removeCourseFromList(queryClient: QueryClient, courseId: string): void {
+  updateCourseList(queryClient, (courses) => courses.filter(({ id }) => id !== courseId));
+}
+
+/** Also updates or removes the course's entry in the list, so that the two never disagree. */
+async function fetchCourse(api: ApiClient, queryClient: QueryClient, courseId: string): Promise<Course> {
+  try {
+    const course = await unwrapResponse(api.GET('/courses/{id}', { params: { path: { id: courseId } } }));
+    updateCourseList(queryClient, (courses) =>
+      courses.map((entry) => (entry.id === courseId ? toCourseSummary(course) : entry)),
+    );
+    return course;
+  } catch (error) {
+    if (hasErrorCode(error, 'notFound')) {
+      removeCourseFromList(queryClient, courseId);
+    }
+    throw error;
+  }
+}
+
+/** Calls `listener` each time the cached list changes. `previousCourses` is undefined the first time. */
+export function subscribeToCourseList(
+  queryClient: QueryClient,
+  listener: (courses: CourseSummary[], previousCourses: CourseSummary[] | undefined) => void,
+): void {
+  let latestCourses: CourseSummary[] | undefined;
+
+  queryClient.getQueryCache().subscribe((event) => {
+    // Other events can fire while React renders, when a listener must not update a store.
+    if (event.type !== 'updated' || event.action.type !== 'success') {
+      return;
+    }
+    const previousCourses = latestCourses;
+    latestCourses = queryClient.getQueryData<CourseSummary[]>(courseListQueryKey);
+    if (latestCourses !== undefined && latestCourses !== previousCourses) {
+      listener(latestCourses, previousCourses);
+    }
+  });
+}
+
 export function getCourseListQueryOptions(api: ApiClient): UseQueryOptions<CourseSummary[]> {
   return {
     queryKey: courseListQueryKey,
@@ -45,17 +85,10 @@ export function getCourseListQueryOptions(api: ApiClient): UseQueryOptions<Cours
   };
 }
 
-/** Each response also updates the course's entry in the list, so that the two never disagree. */
 export function getCourseQueryOptions(api: ApiClient, courseId: string): UseQueryOptions<Course> {
   return {
     queryKey: [...coursesQueryKey, 'detail', courseId],
-    queryFn: async ({ client }) => {
-      const course = await unwrapResponse(api.GET('/courses/{id}', { params: { path: { id: courseId } } }));
-      updateCourseList(client, (courses) =>
-        courses.map((entry) => (entry.id === courseId ? toCourseSummary(course) : entry)),
-      );
-      return course;
-    },
+    queryFn: ({ client }) => fetchCourse(api, client, courseId),
     staleTime: 0,
     refetchInterval: ({ state }) => {
       const isDeleted = hasErrorCode(state.error, 'notFound');
@@ -91,13 +124,11 @@ export function useDeleteCourse(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: (courseId) =>
       unwrapResponse(api.DELETE('/courses/{id}', { params: { path: { id: courseId } } })),
-    onSuccess: (_data, courseId) => {
-      updateCourseList(queryClient, (courses) => courses.filter(({ id }) => id !== courseId));
-    },
+    onSuccess: (_data, courseId) => removeCourseFromList(queryClient, courseId),
     onSettled: () => {
       void queryClient.invalidateQueries({ queryKey: courseListQueryKey });
       // Deleting a course settles its jobs, which changes the balance.
-      void queryClient.invalidateQueries({ queryKey: accountQueryKey });
+      invalidateCredits(queryClient);
     },
   });
 }

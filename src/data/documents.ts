@@ -13,6 +13,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { unwrapResponse } from './apiClient';
 import { courseListQueryKey, getCourseQueryOptions } from './courses';
+import { hasErrorCode } from './errors';
 import type { SourceDocument } from './types';
 import { uploadPdf } from './uploadPdf';
 
@@ -40,7 +41,7 @@ export function useCreateDocument(): UseMutationResult<string, Error, Submission
   });
 }
 
-/** Polls until the document is ready or has failed. Once `data` is ready, its course is in the cache. */
+/** Polls until the document is ready, failed or deleted. Once `data` is ready, its course is in the cache. */
 export function useDocument(documentId: string | undefined): UseQueryResult<SourceDocument> {
   const { api, queryClient } = useServices();
 
@@ -56,8 +57,10 @@ export function useDocument(documentId: string | undefined): UseQueryResult<Sour
   return useQuery({
     queryKey: ['documents', documentId, 'status'],
     queryFn: documentId === undefined ? skipToken : () => fetchDocument(documentId),
-    refetchInterval: ({ state }) =>
-      state.data?.status === 'ready' || state.data?.status === 'failed' ? false : POLL_INTERVAL_MS,
+    refetchInterval: ({ state: { data, error } }) => {
+      const isSettled = data?.status === 'ready' || data?.status === 'failed';
+      return isSettled || hasErrorCode(error, 'notFound') ? false : POLL_INTERVAL_MS;
+    },
   });
 }
 

@@ -10,18 +10,12 @@ import {
 import type { JobRequest } from '@/domain/generation';
 import { useServices } from '@/services/ServicesContext';
 
-import { accountQueryKey } from './account';
+import { invalidateCredits } from './account';
 import { unwrapResponse } from './apiClient';
-import { courseListQueryKey, getCourseQueryOptions } from './courses';
-import { ledgerQueryKey } from './ledger';
+import { getCourseQueryOptions, subscribeToCourseList } from './courses';
 import type { CourseSummary, Estimate } from './types';
 
 const estimateQueryKey = ['estimate'];
-
-function invalidateCredits(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: accountQueryKey });
-  void queryClient.invalidateQueries({ queryKey: ledgerQueryKey });
-}
 
 function countProcessedLessons(courses: CourseSummary[]): number {
   return courses
@@ -31,18 +25,10 @@ function countProcessedLessons(courses: CourseSummary[]): number {
 
 /** A lesson that becomes ready or fails can settle a job or use the free lesson, and only courses are polled. */
 export function invalidateCreditsOnJobProgress(queryClient: QueryClient): void {
-  let previousCount: number | undefined;
-
-  queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') {
-      return;
-    }
-    const courses = queryClient.getQueryData<CourseSummary[]>(courseListQueryKey);
-    const count = courses && countProcessedLessons(courses);
-    if (previousCount !== undefined && count !== previousCount) {
+  subscribeToCourseList(queryClient, (courses, previousCourses) => {
+    if (previousCourses && countProcessedLessons(courses) !== countProcessedLessons(previousCourses)) {
       invalidateCredits(queryClient);
     }
-    previousCount = count;
   });
 }
 

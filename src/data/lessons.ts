@@ -27,7 +27,7 @@ export function getLessonDetailQueryOptions(
   return { queryKey: ['lessons', lessonId], queryFn: () => lessonContent.getLesson(lessonId) };
 }
 
-/** Works offline for every lesson that has been fetched, played or downloaded on this device. */
+/** Works offline for every lesson that LessonContentStore holds. */
 export function useLessonDetail(lessonId: string): UseQueryResult<LessonDetail> {
   return useQuery(getLessonDetailQueryOptions(useServices().lessonContent, lessonId));
 }

@@ -6,9 +6,7 @@ import type { Session } from '@/services/session/Session';
 import { parseJson } from '@/utils/parseJson';
 
 import { NetworkError, parseApiError } from './errors';
-
-/** A large file on a slow network takes minutes, so only a lack of progress times out. */
-const STALL_TIMEOUT_MS = 30_000;
+import { runWithStallTimeout } from './runWithStallTimeout';
 
 const createdDocumentSchema = z.object({ id: z.string() });
 
@@ -16,31 +14,11 @@ interface UploadContext extends Pick<AppDependencies, 'apiUrl' | 'fileUploader'>
   session: Session;
 }
 
-async function uploadWithStallTimeout(
-  fileUploader: FileUploader,
-  request: UploadRequest,
-): Promise<UploadResponse> {
-  const controller = new AbortController();
-  const abortUpload = (): void => controller.abort();
-  let timer = setTimeout(abortUpload, STALL_TIMEOUT_MS);
-  request.signal.addEventListener('abort', abortUpload);
-
-  function handleProgress(fraction: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(abortUpload, STALL_TIMEOUT_MS);
-    request.onProgress(fraction);
-  }
-
+async function sendUpload(fileUploader: FileUploader, request: UploadRequest): Promise<UploadResponse> {
   try {
-    return await fileUploader.uploadFile({
-      ...request,
-      signal: controller.signal,
-      onProgress: handleProgress,
-    });
+    return await runWithStallTimeout(request, (timedRequest) => fileUploader.uploadFile(timedRequest));
   } catch (error) {
     throw new NetworkError(`POST ${request.url}`, error);
-  } finally {
-    clearTimeout(timer);
   }
 }
 
@@ -50,7 +28,7 @@ export async function uploadPdf(
   upload: Pick<UploadRequest, 'file' | 'signal' | 'onProgress'>,
 ): Promise<string> {
   const authorization = session.getAuthorization();
-  const { status, body } = await uploadWithStallTimeout(fileUploader, {
+  const { status, body } = await sendUpload(fileUploader, {
     ...upload,
     url: `${apiUrl}/documents`,
     headers: authorization === null ? {} : { Authorization: authorization },

@@ -9,6 +9,7 @@ import type { FileStore } from './FileStore';
 import type { FileUploader } from './FileUploader';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { Notifications } from './Notifications';
+import type { PdfCache } from './PdfCache';
 import type { PdfPicker } from './PdfPicker';
 import type { PdfViewerProps } from './PdfViewer';
 import type { TokenStore } from './TokenStore';
@@ -27,6 +28,7 @@ export interface AppDependencies {
   fileUploader: FileUploader;
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
+  pdfCache: PdfCache;
   pdfPicker: PdfPicker;
   PdfViewer: ComponentType<PdfViewerProps>;
   tokenStore: TokenStore;

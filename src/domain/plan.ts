@@ -5,11 +5,11 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { LessonSummary, User } from '@/data/types';
 
+import { sumLessonMinutes } from './generation';
 import type { CompletionTimes } from './lessonProgress';
 
 const TARGET_WITHOUT_EXAM_DATE = 1;
 const FINAL_REVIEW_DAY_COUNT = 3;
-const SECONDS_PER_MINUTE = 60;
 
 export interface PlanInput extends Pick<User, 'examName' | 'examDate'> {
   /** Every lesson of every course, generated or not. */
@@ -45,11 +45,7 @@ function calculateDailyTarget(remainingLessonCount: number, daysUntilExam: numbe
 }
 
 function calculateAverageMinutes(lessons: LessonSummary[]): number {
-  let totalMinutes = 0;
-  for (const { durationSec, estMinutes } of lessons) {
-    totalMinutes += durationSec === null ? estMinutes : durationSec / SECONDS_PER_MINUTE;
-  }
-  return totalMinutes / Math.max(1, lessons.length);
+  return sumLessonMinutes(lessons) / Math.max(1, lessons.length);
 }
 
 /** parseISO reads a date without a time as local midnight, whereas `new Date` reads it as UTC. */

@@ -10,9 +10,11 @@ import type { AppDependencies } from '@/dependencies/AppDependencies';
 
 import { Connectivity } from './connectivity/Connectivity';
 import { createListeningServices, type ListeningServices } from './createListeningServices';
+import { CourseCatalog } from './lessons/CourseCatalog';
 import { PurchaseService } from './purchases/PurchaseService';
 import { ReminderScheduler } from './reminders/ReminderScheduler';
 import { Session } from './session/Session';
+import { PdfCacheCleaner } from './source/PdfCacheCleaner';
 import { PlanSettingsStore } from './study/PlanSettingsStore';
 import { StudyStore } from './study/StudyStore';
 import { StudySync } from './sync/StudySync';
@@ -20,6 +22,7 @@ import { StudySync } from './sync/StudySync';
 /** The objects that outlive every screen. Components reach them with `useServices`. */
 export interface AppServices extends ListeningServices {
   api: ApiClient;
+  catalog: CourseCatalog;
   connectivity: Connectivity;
   planSettings: PlanSettingsStore;
   purchases: PurchaseService;
@@ -33,46 +36,45 @@ export interface AppServices extends ListeningServices {
 }
 
 export function createAppServices(dependencies: AppDependencies): AppServices {
+  const { captureError } = dependencies.errorReporter;
   const connectivity = new Connectivity(dependencies);
   const session = new Session(dependencies);
   const api = createApiClient({ ...dependencies, connectivity, session });
   const queryClient = createQueryClient({ ...dependencies, connectivity });
+  const catalog = new CourseCatalog({ api, queryClient });
+  const options = { ...dependencies, api, catalog, connectivity, queryClient };
 
   session.addUserService(
-    new QueryPersistence({ ...dependencies, queryClient, queryKeys: [accountQueryKey, courseListQueryKey] }),
+    new QueryPersistence({ ...options, queryKeys: [accountQueryKey, courseListQueryKey] }),
   );
+  session.addUserService(new PdfCacheCleaner(options));
 
-  const purchases = new PurchaseService({ ...dependencies, api, connectivity, queryClient });
+  const purchases = new PurchaseService(options);
   session.addUserService(purchases);
   invalidateCreditsOnJobProgress(queryClient);
 
   const study = new StudyStore();
-  const planSettings = new PlanSettingsStore({ ...dependencies, api, queryClient });
-  const reminders = new ReminderScheduler(dependencies);
-  const studySync = new StudySync({ ...dependencies, api, connectivity, planSettings, queryClient, study });
+  const planSettings = new PlanSettingsStore(options);
+  const reminders = new ReminderScheduler(options);
+  const studySync = new StudySync({ ...options, planSettings, study });
   session.addUserService(study);
   session.addUserService(planSettings);
   session.addUserService(reminders);
   session.addUserService(studySync);
+  // Absence from the list is not enough: sync can deliver a new course's records before the list is refetched.
+  catalog.addDeletionListener((lessonIds) => study.removeLessonRecords(lessonIds).catch(captureError));
 
-  const listeningServices = createListeningServices({
-    ...dependencies,
-    api,
-    connectivity,
-    queryClient,
-    session,
-    study,
-    studySync,
-  });
+  const listeningServices = createListeningServices({ ...options, session, study, studySync });
 
   async function start(): Promise<void> {
-    await connectivity.start().catch(dependencies.errorReporter.captureError);
+    await connectivity.start().catch(captureError);
     await session.restoreSession();
   }
 
   return {
     ...listeningServices,
     api,
+    catalog,
     connectivity,
     planSettings,
     purchases,

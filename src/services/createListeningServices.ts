@@ -1,13 +1,13 @@
-import type { QueryClient } from '@tanstack/react-query';
-
 import type { ApiClient } from '@/data/apiClient';
 import type { AppDependencies } from '@/dependencies/AppDependencies';
 
 import type { Connectivity } from './connectivity/Connectivity';
 import { AudioLibrary } from './downloads/AudioLibrary';
+import { DownloadResumer } from './downloads/DownloadResumer';
 import { DownloadService } from './downloads/DownloadService';
-import { CourseCatalog } from './lessons/CourseCatalog';
+import type { CourseCatalog } from './lessons/CourseCatalog';
 import { LessonContentStore } from './lessons/LessonContentStore';
+import { LessonPrefetcher } from './lessons/LessonPrefetcher';
 import { PlaybackService } from './playback/PlaybackService';
 import { StudySessionService } from './playback/StudySessionService';
 import type { Session } from './session/Session';
@@ -16,7 +16,6 @@ import type { StudySync } from './sync/StudySync';
 
 export interface ListeningServices {
   audioLibrary: AudioLibrary;
-  catalog: CourseCatalog;
   downloads: DownloadService;
   lessonContent: LessonContentStore;
   playback: PlaybackService;
@@ -28,8 +27,8 @@ interface ListeningServicesOptions extends Pick<
   'audioPlayer' | 'errorReporter' | 'fileStore'
 > {
   api: ApiClient;
+  catalog: CourseCatalog;
   connectivity: Connectivity;
-  queryClient: QueryClient;
   session: Session;
   study: StudyStore;
   studySync: StudySync;
@@ -37,15 +36,16 @@ interface ListeningServicesOptions extends Pick<
 
 /** Call this after the study store is added to `session`, so that playback stops and saves before the store clears. */
 export function createListeningServices(options: ListeningServicesOptions): ListeningServices {
-  const catalog = new CourseCatalog(options);
   const audioLibrary = new AudioLibrary(options);
-  const lessonContent = new LessonContentStore({ ...options, catalog });
-  const sources = { audioLibrary, catalog, lessonContent };
+  const lessonContent = new LessonContentStore(options);
+  const sources = { audioLibrary, lessonContent };
+  const prefetcher = new LessonPrefetcher({ ...options, lessonContent });
   const downloads = new DownloadService({ ...options, ...sources });
+  const downloadResumer = new DownloadResumer({ ...options, downloads });
   const playback = new PlaybackService({ ...options, ...sources });
   const studySession = new StudySessionService({ ...options, ...sources, playback });
 
-  for (const service of [lessonContent, downloads, playback, studySession]) {
+  for (const service of [lessonContent, prefetcher, downloads, downloadResumer, playback, studySession]) {
     options.session.addUserService(service);
   }
   return { ...sources, downloads, playback, studySession };

@@ -42,6 +42,11 @@ export class StubApi {
     );
   }
 
+  /** A proxy answers instead of the server. */
+  setProxyError(route: Route, status: number) {
+    this.setHandler(route, async () => new Response('<html>Error</html>', { status }));
+  }
+
   /** The request gets no response, until the client's timeout aborts it. */
   setPending(route: Route) {
     this.setHandler(

@@ -1,7 +1,5 @@
 /** expo-file-system's File and Directory, which throw where the Swift and Kotlin sources do. */
 
-const DOCUMENT_URI = 'file:///documents';
-
 /** The text of each file, by URI. */
 export const files = new Map<string, string>();
 const directories = new Set<string>();
@@ -21,7 +19,7 @@ function requireExistence({ uri, exists }: File | Directory, isExpected: boolean
   }
 }
 
-export const Paths = { document: DOCUMENT_URI, availableDiskSpace: 5_000 };
+export const Paths = { cache: 'file:///cache', document: 'file:///documents', availableDiskSpace: 5_000 };
 
 export class Directory {
   readonly uri: string;

@@ -47,7 +47,7 @@ it.each([
   expect(nativeModule.setNotificationChannelAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
-it('schedules a notification at its date, with its route', async () => {
+it('schedules a notification at its date, with a sound and its route', async () => {
   const date = new Date('2027-01-09T19:30:00Z');
 
   await new ExpoNotifications().scheduleNotification({
@@ -60,7 +60,7 @@ it('schedules a notification at its date, with its route', async () => {
 
   expect(nativeModule.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'day-1',
-    content: { title: 'Title', body: 'Body', data: { route: '/review' } },
+    content: { title: 'Title', body: 'Body', sound: true, data: { route: '/review' } },
     trigger: { type: 'date', date, channelId: 'reminders' },
   });
 });

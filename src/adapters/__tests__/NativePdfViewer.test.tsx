@@ -26,3 +26,12 @@ it('opens at initialPageNumber', () => {
 
   expect(screen.root).toHaveProp('page', 14);
 });
+
+it('keeps the PDF only in the file that ExpoPdfCache deletes', () => {
+  renderViewer();
+
+  expect(screen.root.props.source).toMatchObject({
+    cacheFileName: 'source-preview.pdf',
+    headers: { 'Cache-Control': 'no-store' },
+  });
+});

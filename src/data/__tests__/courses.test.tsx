@@ -1,21 +1,13 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
-import { AppProviders } from '@/components/root/AppProviders';
-import { buildCourse } from '@test/builders';
-import { createTestApp, type TestApp } from '@test/createTestApp';
+import { buildCourse, buildLesson } from '@test/builders';
+import { createTestApp } from '@test/createTestApp';
+import { renderDataHook } from '@test/renderDataHook';
 import { advanceTime } from '@test/renderScreen';
 
 import { useCourse, useCourses, useDeleteCourse } from '../courses';
 import { toCourseSummary } from '../courseSummaries';
-
-async function renderDataHook<Result>(useData: () => Result, app: TestApp) {
-  await app.start();
-  const { result } = renderHook(useData, {
-    wrapper: (props) => <AppProviders dependencies={app} services={app.services} {...props} />,
-  });
-  await advanceTime();
-  return result;
-}
+import { useLedger } from '../ledger';
 
 async function renderCourseList(course = buildCourse()) {
   const app = createTestApp();
@@ -67,4 +59,26 @@ it('removes a deleted course from the list before the refetch', async () => {
   await advanceTime();
 
   expect(list.current.data).toEqual([]);
+});
+
+it('removes a course from the list when the server no longer has it', async () => {
+  const { app, list } = await renderCourseList();
+  app.api.setError('GET /courses/{id}', 404, 'notFound');
+
+  await renderDataHook(() => useCourse('course-1'), app);
+
+  expect(list.current.data).toEqual([]);
+});
+
+it('refetches the ledger after the deletion of a course with reserved credits', async () => {
+  const { app } = await renderCourseList(buildCourse({ lessons: [buildLesson({ state: 'queued' })] }));
+  app.api.setResponse('DELETE /courses/{id}');
+  app.api.setResponse('GET /account/ledger', { entries: [], nextCursor: null });
+  await renderDataHook(useLedger, app);
+  const deletion = await renderDataHook(useDeleteCourse, app);
+
+  deletion.current.mutate('course-1');
+  await advanceTime();
+
+  expect(app.api.getRequests('GET /account/ledger')).toHaveLength(2);
 });

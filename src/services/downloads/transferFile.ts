@@ -1,9 +1,9 @@
+import { runWithStallTimeout } from '@/data/runWithStallTimeout';
 import type { FileDownloadRequest, FileDownloadResponse, FileStore } from '@/dependencies/FileStore';
 import { createUuid } from '@/utils/createUuid';
 
 export const PARTIAL_DIRECTORY = 'partial';
 
-const STALL_TIMEOUT_SEC = 30;
 /** Downloads leave this much free, so that positions and review cards can still be saved. */
 const RESERVED_BYTE_COUNT = 20_000_000;
 
@@ -34,36 +34,17 @@ export async function requireFreeSpace(fileStore: FileStore, byteCount: number):
   }
 }
 
-/** Without a timeout, an iOS background session would wait for the network indefinitely. */
-async function downloadWithStallTimeout(
+async function downloadFile(
   fileStore: FileStore,
   request: FileDownloadRequest,
 ): Promise<FileDownloadResponse> {
-  const controller = new AbortController();
-  request.signal.addEventListener('abort', () => controller.abort());
-
-  // Counting ticks excludes the time for which the app was suspended, when no progress event can arrive.
-  let stalledSec = 0;
-  const stallTimer = setInterval(() => {
-    stalledSec += 1;
-    if (stalledSec >= STALL_TIMEOUT_SEC) {
-      controller.abort();
-    }
-  }, 1000);
-
-  function handleProgress(writtenByteCount: number): void {
-    stalledSec = 0;
-    request.onProgress?.(writtenByteCount);
-  }
-
   try {
-    return await fileStore.downloadFile({
-      ...request,
-      signal: controller.signal,
-      onProgress: handleProgress,
-    });
-  } finally {
-    clearInterval(stallTimer);
+    // Without a timeout, an iOS background session would wait for the network indefinitely.
+    return await runWithStallTimeout(request, (timedRequest) => fileStore.downloadFile(timedRequest));
+  } catch {
+    // Neither platform has an error code for a disk that filled up during the transfer.
+    await requireFreeSpace(fileStore, 0);
+    throw new DownloadError('transferFailed', `transfer of ${request.path} was dropped, stalled or aborted`);
   }
 }
 
@@ -74,12 +55,8 @@ function requireNotAborted({ path, signal }: TransferRequest): void {
 }
 
 async function downloadAndVerify(fileStore: FileStore, request: TransferRequest): Promise<void> {
-  const { path, expectedByteCount } = request;
-  const { status, byteCount } = await downloadWithStallTimeout(fileStore, request).catch(async () => {
-    // Neither platform has an error code for a disk that filled up during the transfer.
-    await requireFreeSpace(fileStore, 0);
-    throw new DownloadError('transferFailed', `transfer of ${path} was dropped, stalled or aborted`);
-  });
+  const { expectedByteCount } = request;
+  const { status, byteCount } = await downloadFile(fileStore, request);
   if (status !== 200 || byteCount !== expectedByteCount) {
     throw new DownloadError(
       'transferFailed',

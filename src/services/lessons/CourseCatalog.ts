@@ -1,10 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/data/apiClient';
-import { courseListQueryKey, getCourseListQueryOptions } from '@/data/courses';
+import { courseListQueryKey, getCourseListQueryOptions, subscribeToCourseList } from '@/data/courses';
 import type { CourseSummary } from '@/data/types';
 import type { CourseLesson } from '@/domain/courseLessons';
 import { listReadyLessons } from '@/domain/listeningOrder';
+
+function getLessonIds(courses: CourseSummary[]): ReadonlySet<string> {
+  return new Set(courses.flatMap(({ lessons }) => lessons.map(({ id }) => id)));
+}
 
 /** The cached course list, for services outside React. */
 export class CourseCatalog {
@@ -31,19 +35,18 @@ export class CourseCatalog {
     await queryClient.fetchQuery({ ...getCourseListQueryOptions(api), staleTime: 0 });
   }
 
-  /**
-   * Calls `listener` with the id of every lesson each time the list changes. A lesson that is absent was deleted,
-   * here or on another device.
-   */
+  /** Calls `listener` with the id of every lesson each time the list changes. */
   addChangeListener(listener: (lessonIds: ReadonlySet<string>) => void): void {
-    let previousCourses: CourseSummary[] | undefined;
-    this.options.queryClient.getQueryCache().subscribe((event) => {
-      const courses = this.getCourses();
-      // Other events can fire while React renders, when a listener must not update a store.
-      const isDataUpdate = event.type === 'updated' && event.action.type === 'success';
-      if (isDataUpdate && courses !== undefined && courses !== previousCourses) {
-        previousCourses = courses;
-        listener(new Set(courses.flatMap(({ lessons }) => lessons.map(({ id }) => id))));
+    subscribeToCourseList(this.options.queryClient, (courses) => listener(getLessonIds(courses)));
+  }
+
+  /** Calls `listener` with the ids of the lessons that leave the list, deleted here or on another device. */
+  addDeletionListener(listener: (deletedLessonIds: ReadonlySet<string>) => void): void {
+    subscribeToCourseList(this.options.queryClient, (courses, previousCourses = []) => {
+      const courseIds = new Set(courses.map(({ id }) => id));
+      const deletedLessonIds = getLessonIds(previousCourses.filter(({ id }) => !courseIds.has(id)));
+      if (deletedLessonIds.size > 0) {
+        listener(deletedLessonIds);
       }
     });
   }

@@ -71,6 +71,11 @@ export class LessonContentStore implements UserService {
     return json === null ? undefined : parseJson(json, lessonDetailSchema);
   }
 
+  async listStoredLessonIds(): Promise<string[]> {
+    const files = await this.options.fileStore.listFiles(CONTENT_DIRECTORY);
+    return files.map(({ name }) => name.replace(FILE_EXTENSION, ''));
+  }
+
   private async fetchLesson(lessonId: string): Promise<LessonDetail> {
     const lesson = await fetchLessonDetail(this.options.api, lessonId);
     // A full disk must not hide a lesson that has arrived.
@@ -86,11 +91,9 @@ export class LessonContentStore implements UserService {
   }
 
   private async deleteOtherLessons(lessonIds: ReadonlySet<string>): Promise<void> {
-    const { fileStore } = this.options;
-    for (const { name } of await fileStore.listFiles(CONTENT_DIRECTORY)) {
-      const lessonId = name.replace(FILE_EXTENSION, '');
+    for (const lessonId of await this.listStoredLessonIds()) {
       if (!lessonIds.has(lessonId)) {
-        await fileStore.deleteFile(getContentPath(lessonId));
+        await this.options.fileStore.deleteFile(getContentPath(lessonId));
       }
     }
   }

@@ -94,7 +94,11 @@ export class PurchaseService implements UserService {
   /** Reactivates Pro when the store renewed it after the server had ended it. */
   private async sendCurrentEntitlement(): Promise<void> {
     const storeTransactionId = await this.options.billing.currentEntitlement();
-    if (storeTransactionId !== null) {
+    // A pending purchase may be another user's, and the server gives a subscription to the first who sends it.
+    const isPending = this.pendingPurchases.some(
+      (purchase) => purchase.storeTransactionId === storeTransactionId,
+    );
+    if (storeTransactionId !== null && !isPending) {
       await this.verifyTransaction(storeTransactionId);
     }
   }

@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
@@ -19,8 +20,9 @@ export class Session {
   /** The owner of the data on this device. It outlives an expired token. */
   private readonly storedUser = new StoredValue('session', sessionUserSchema);
   private readonly userServices: UserService[] = [];
+  /** Services never start, stop or clear while an earlier transition is still doing so. */
+  private readonly transitionQueue = new PQueue({ concurrency: 1 });
   private token: string | null = null;
-  private serviceStartup = Promise.resolve();
 
   constructor(private readonly dependencies: Pick<AppDependencies, 'errorReporter' | 'tokenStore'>) {}
 
@@ -42,7 +44,7 @@ export class Session {
         this.storedUser.readValue(),
       ]);
       if (token !== null && user !== undefined) {
-        await this.activate(token, user);
+        await this.transitionQueue.add(() => this.activateSession(token, user));
         return;
       }
     } catch (error) {
@@ -51,14 +53,16 @@ export class Session {
     this.setState({ status: 'signedOut' });
   }
 
-  async signIn(token: string, user: SessionUser): Promise<void> {
-    const previousUser = await this.storedUser.readValue();
-    if (previousUser?.userId !== user.userId) {
-      await this.clearUserData();
-    }
-    await this.dependencies.tokenStore.writeToken(token);
-    await this.storedUser.writeValue(user);
-    await this.activate(token, user);
+  signIn(token: string, user: SessionUser): Promise<void> {
+    return this.transitionQueue.add(async () => {
+      const previousUser = await this.storedUser.readValue();
+      if (previousUser?.userId !== user.userId) {
+        await this.clearUserData();
+      }
+      await this.dependencies.tokenStore.writeToken(token);
+      await this.storedUser.writeValue(user);
+      await this.activateSession(token, user);
+    });
   }
 
   async completeOnboarding(): Promise<void> {
@@ -75,40 +79,41 @@ export class Session {
    */
   handleUnauthorized(sentAuthorization: string | null): void {
     if (sentAuthorization !== null && sentAuthorization === this.getAuthorization()) {
-      // Not awaited, because a service's `stop` may wait for the request that received the 401.
-      this.deactivate('expired').catch(this.dependencies.errorReporter.captureError);
+      this.token = null;
+      void this.transitionQueue.add(() => this.deactivateSession('expired'));
     }
   }
 
-  async signOut(): Promise<void> {
-    await this.deactivate('signedOut');
-    await this.clearUserData();
+  signOut(): Promise<void> {
+    return this.transitionQueue.add(async () => {
+      await this.deactivateSession('signedOut');
+      await this.clearUserData();
+    });
   }
 
-  private async activate(token: string, user: SessionUser): Promise<void> {
+  private async activateSession(token: string, user: SessionUser): Promise<void> {
     this.token = token;
-    this.serviceStartup = this.runEach(this.userServices, (service) => service.start?.(user.userId));
-    await this.serviceStartup;
+    await this.runServiceStep(this.userServices, (service) => service.start?.(user.userId));
     this.setState({ status: 'signedIn', ...user });
   }
 
-  private async deactivate(status: 'signedOut' | 'expired'): Promise<void> {
+  /** Never rejects, so that a sign-out always goes on to clear the data. */
+  private async deactivateSession(status: 'signedOut' | 'expired'): Promise<void> {
+    const { errorReporter, tokenStore } = this.dependencies;
     this.token = null;
-    // One service's first request can receive a 401 before the next service has started.
-    await this.serviceStartup;
-    await this.runEach([...this.userServices].reverse(), (service) => service.stop?.());
+    await this.runServiceStep([...this.userServices].reverse(), (service) => service.stop?.());
     this.setState({ status });
-    await this.dependencies.tokenStore.deleteToken();
+    await tokenStore.deleteToken().catch(errorReporter.captureError);
   }
 
   private async clearUserData(): Promise<void> {
     // Removed first, so that the next sign-in completes a clean-up that was interrupted.
     await this.storedUser.removeValue();
-    await this.runEach([...this.userServices].reverse(), (service) => service.clearUserData());
+    await this.runServiceStep([...this.userServices].reverse(), (service) => service.clearUserData());
   }
 
   /** A failing service is reported and does not block the services after it. */
-  private async runEach(
+  private async runServiceStep(
     services: UserService[],
     step: (service: UserService) => Promise<void> | void,
   ): Promise<void> {

@@ -1,4 +1,3 @@
-import type { QueryClient } from '@tanstack/react-query';
 import PQueue from 'p-queue';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
@@ -13,11 +12,10 @@ import type { PlanSettingsStore } from '@/services/study/PlanSettingsStore';
 import type { StudyStore } from '@/services/study/StudyStore';
 
 import { isRefusal } from './isRefusal';
-import { pruneDeletedCourses } from './pruneDeletedCourses';
 
 const BATCH_SIZE = 100;
 const WRITE_DELAY_MS = 1_000;
-/** A position is saved every 5 s during playback, which would keep the radio on if each one were sent. */
+/** A position is saved every 4 s during playback, which would keep the radio on if each one were sent. */
 const POSITION_DELAY_MS = 20_000;
 const RETRY_DELAY_MS = 30_000;
 
@@ -26,7 +24,6 @@ interface StudySyncOptions {
   connectivity: Connectivity;
   errorReporter: ErrorReporter;
   planSettings: PlanSettingsStore;
-  queryClient: QueryClient;
   study: StudyStore;
 }
 
@@ -64,7 +61,6 @@ export class StudySync implements UserService {
       study.reviewCards.store.subscribe(() => this.scheduleFlush(WRITE_DELAY_MS)),
       study.quizAttempts.store.subscribe(() => this.scheduleFlush(WRITE_DELAY_MS)),
       planSettings.store.subscribe(() => this.scheduleFlush(WRITE_DELAY_MS)),
-      pruneDeletedCourses(this.options),
     ];
     void this.syncRecords();
   }
@@ -124,8 +120,10 @@ export class StudySync implements UserService {
       await this.options.planSettings.sendUpdate(signal);
     } catch (error) {
       reportUnexpectedError(this.options.errorReporter, error);
-      this.store.setState({ error });
-      this.scheduleSync(RETRY_DELAY_MS);
+      if (!signal.aborted) {
+        this.store.setState({ error });
+        this.scheduleSync(RETRY_DELAY_MS);
+      }
     }
   }
 

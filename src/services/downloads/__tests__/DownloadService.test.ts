@@ -1,29 +1,16 @@
 import { buildLessonDetail } from '@test/builders';
-import type { TestApp } from '@test/createTestApp';
 import {
   deleteCourse,
   downloadLessons,
+  getDownload,
   LESSON_BYTE_COUNT,
   runAndSettle,
   setConnected,
   startListeningApp,
+  startTransfers,
 } from '@test/listeningApp';
 
 const FAILED_TRANSFER = { status: 'failed', failure: 'transferFailed' };
-
-function getDownload(app: TestApp, lessonId = 'lesson-0') {
-  return app.services.downloads.store.getState().downloads.get(lessonId);
-}
-
-/** Starts downloads that stay in progress until the test drives their transfers. */
-async function startTransfers(lessonIndexes = [0]) {
-  const app = await startListeningApp();
-  const { getRemoteByteCount } = app.fileStore;
-  app.fileStore.getRemoteByteCount = () => undefined;
-  await downloadLessons(app, lessonIndexes);
-  app.fileStore.getRemoteByteCount = getRemoteByteCount;
-  return { app, transfer: app.fileStore.transfers[0] };
-}
 
 describe('a download', () => {
   it('stores the text, the audio and the clips', async () => {

@@ -128,6 +128,20 @@ it('sends currentEntitlement at launch', async () => {
   expect(await countVerifications(app, app.restart)).toBe(1);
 });
 
+it('does not give a pending subscription to the next user as their currentEntitlement', async () => {
+  const app = await startProApp();
+  const { purchases, session } = app.services;
+  app.api.setError(VERIFY_ROUTE, 503, 'storeUnavailable');
+  await purchases.purchaseProduct('monthly');
+  await session.signOut();
+
+  const count = await countVerifications(app, () =>
+    session.signIn('token-2', { userId: 'user-2', isOnboarded: true }),
+  );
+
+  expect(count).toBe(0);
+});
+
 describe('restoreSubscription', () => {
   it('restores a subscription after the app data is cleared', async () => {
     const app = await startProApp();

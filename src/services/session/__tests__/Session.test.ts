@@ -123,6 +123,27 @@ describe('signOut', () => {
     expect(await dependencies.tokenStore.readToken()).toBeNull();
   });
 
+  it('clears the data although secure storage fails', async () => {
+    const { dependencies, session, service } = await createSignedInSession();
+    jest.spyOn(dependencies.tokenStore, 'deleteToken').mockRejectedValue(new Error('keystore unavailable'));
+
+    await session.signOut();
+
+    expect(service.clearUserData).toHaveBeenCalledTimes(1);
+  });
+
+  it('finishes clearing before the next sign-in starts a service', async () => {
+    const { session, service } = await createSignedInSession();
+    service.clearUserData.mockReturnValueOnce(new Promise(() => {}));
+    void session.signOut();
+    await jest.runAllTimersAsync();
+
+    void session.signIn('token-2', { ...USER, userId: 'user-2' });
+    await jest.runAllTimersAsync();
+
+    expect(service.start).not.toHaveBeenCalled();
+  });
+
   it('stops a service before it clears it', async () => {
     const { session, service } = await createSignedInSession();
     const calls: string[] = [];

@@ -44,14 +44,14 @@ it('keeps a change that is saved while the previous one is in flight', async () 
 });
 
 it.each([
-  [1, 500],
-  [0, 400],
-])('has %i unsent updates after status %i', async (expected, status) => {
+  [1, 500, 'internalError'],
+  [0, 400, 'invalidRequest'],
+] as const)('has %i unsent updates after status %i', async (expectedCount, status, code) => {
   const app = await startStudyApp();
-  app.api.setError('PATCH /account', status);
+  app.api.setError('PATCH /account', status, code);
   await app.services.planSettings.saveSettings({ examName: 'NCLEX-RN' });
 
   await app.services.studySync.syncRecords();
 
-  expect(app.services.studySync.getUnsentWriteCount()).toBe(expected);
+  expect(app.services.studySync.getUnsentWriteCount()).toBe(expectedCount);
 });

@@ -1,6 +1,5 @@
-import { AppState } from 'react-native';
-
 import type { StudyChanges } from '@/data/types';
+import { removeAppStateListeners, setAppState } from '@test/appState';
 import type { TestApp } from '@test/createTestApp';
 import { buildPlaybackState, buildReviewCard, buildStudyChanges } from '@test/studyBuilders';
 import { getSentWrites, settleSync, startStudyApp } from '@test/studyApp';
@@ -62,11 +61,10 @@ describe('when the outbox is flushed', () => {
   });
 
   it('fetches the changes since its cursor on return to the foreground', async () => {
-    jest.mocked(AppState.addEventListener).mockClear();
+    removeAppStateListeners();
     const app = await startStudyApp({ changes: { cursor: 7 } });
 
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'));
-    await settleSync();
+    await setAppState('active');
 
     expect(app.api.getRequests(SYNC_ROUTE).at(-1)?.body).toEqual({ writes: [], cursor: 7 });
   });
@@ -105,9 +103,23 @@ describe('failures', () => {
     expect(getSentWrites(app)).toEqual([write, write]);
   });
 
-  it.each([400, 403, 404, 413])('drops a write that is refused with status %i', async (status) => {
+  it.each([403, 404])('keeps a write when a proxy answers with status %i', async (status) => {
     const app = await startStudyApp();
-    app.api.setError(SYNC_ROUTE, status);
+    app.api.setProxyError(SYNC_ROUTE, status);
+    await app.services.study.saveCards([buildReviewCard()]);
+
+    await app.services.studySync.syncRecords();
+
+    expect(app.services.studySync.getUnsentWriteCount()).toBe(1);
+  });
+
+  it.each([
+    [400, 'invalidRequest'],
+    [404, 'notFound'],
+    [413, 'requestTooLarge'],
+  ] as const)('drops a write that is refused with status %i', async (status, code) => {
+    const app = await startStudyApp();
+    app.api.setError(SYNC_ROUTE, status, code);
     await app.services.study.saveCards([buildReviewCard()]);
 
     await app.services.studySync.syncRecords();
@@ -120,7 +132,7 @@ describe('failures', () => {
     app.services.api.use({
       onRequest: async ({ request }) =>
         (await request.clone().text()).includes('concept-1')
-          ? new Response(null, { status: 400 })
+          ? Response.json({ code: 'invalidRequest', details: {} }, { status: 400 })
           : undefined,
     });
     await app.services.study.saveCards(buildCards(3));
@@ -201,6 +213,17 @@ describe('sessions', () => {
     await settleSync();
 
     expect(app.api.getRequests(SYNC_ROUTE).at(-1)?.body).toEqual({ writes: [] });
+  });
+
+  it('does not publish the failure of a request from before sign-out', async () => {
+    const app = await startStudyApp();
+    app.api.setPending(SYNC_ROUTE);
+    void app.services.studySync.syncRecords();
+    await app.services.session.signOut();
+
+    await jest.advanceTimersByTimeAsync(15_010);
+
+    expect(app.services.studySync.store.getState().error).toBeNull();
   });
 
   it('discards a response that arrives after sign-out', async () => {
