@@ -1,5 +1,5 @@
 import { tagTokens } from '../language/tagTokens.ts';
-import { createWordSet } from '../language/vocabulary.ts';
+import { createWordSet, OPENER_TAGS } from '../language/vocabulary.ts';
 import { capitalizeSentence, matchesAny } from '../language/words.ts';
 
 /** These only say that more follows, so a sentence means the same without them. */
@@ -64,6 +64,6 @@ function hasPronounWithoutAntecedent(sentence: string): boolean {
   const hasNoun = preceding.some(({ pos }) => pos === 'NOUN' || pos === 'PROPN');
   const hasVerb = preceding.some(({ pos }) => pos === 'VERB' || pos === 'AUX');
   // In "At high doses, it is toxic" the only noun is in the opener, and is not the antecedent.
-  const followsOpener = preceding[0]?.pos === 'ADP' && !hasVerb;
+  const followsOpener = OPENER_TAGS.has(preceding[0]?.pos ?? '') && !hasVerb;
   return !hasNoun || followsOpener;
 }

@@ -18,6 +18,7 @@ import type { Fact, FactScope } from './types.ts';
 
 const MIN_STATEMENT_WORD_COUNT = 3;
 const FALSEHOOD_LABEL = /^(?:myth|misconception|false|wrong|incorrect)(?: #?\d+)?$/i;
+const METADATA_LABEL = /^(?:revised|(?:last )?updated|authors?|instructor)$/i;
 const OPEN_QUESTION = /^(?:what|why|how|when|where|who) (?:\S+ )+\S+\?$/i;
 const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
 const SUPPOSITION = /^(?:suppose|imagine|let \w be)\b/i;
@@ -25,7 +26,7 @@ const EQUATION = /\S = \S/;
 
 export function extractProseFacts({ label, body }: LabeledText, scope: FactScope): Fact[] {
   const sentences = splitSentences(body);
-  if (FALSEHOOD_LABEL.test(label)) return [];
+  if (FALSEHOOD_LABEL.test(label) || METADATA_LABEL.test(label)) return [];
   if (label === '') return extractAnsweredQuestion(sentences, scope) ?? extractStatements(sentences, scope);
   if (isRunInHeading(label, sentences)) return extractStatements(sentences, extendScope(scope, label));
   const heading = scope.headingPath.at(-1);
@@ -77,7 +78,7 @@ function extractStatements(sentences: string[], scope: FactScope): Fact[] {
 
 /** A run-in heading only names the subject of whole sentences, which make sense without it. */
 function isRunInHeading(label: string, [sentence, ...rest]: string[]): boolean {
-  if (sentence === undefined || isGenericTitle(label)) return true;
+  if (sentence === undefined || isGenericTitle(label) || SUPPOSITION.test(sentence)) return true;
   if (PRONOUN_OPENING.test(sentence) || !isSentence(sentence)) return false;
   if (mentionsTopic(parseClause(sentence)?.subject ?? '', label)) return true;
   const isPunctuated = sentence.endsWith('.') && !startsInLowercase(sentence);

@@ -1,6 +1,6 @@
 import { findFiniteVerb, findImperativeVerb } from './findMainVerb.ts';
 import { tagTokens, type Token } from './tagTokens.ts';
-import { createWordSet, SUBORDINATORS } from './vocabulary.ts';
+import { OPENER_TAGS, SUBORDINATORS } from './vocabulary.ts';
 import { trimPunctuation } from './words.ts';
 
 /** The main clause of a sentence. The token lists leave parentheticals out. */
@@ -20,7 +20,6 @@ export interface Clause {
 }
 
 const YEAR_WITHOUT_COMMA = /^In \d{4} [A-Za-z]/;
-const OPENER_TAGS = createWordSet('SCONJ ADP ADV PART');
 /** Parsing is quadratic in the token count at worst, and no longer sentence is ever spoken. */
 const MAX_SENTENCE_LENGTH = 900;
 

@@ -14,6 +14,9 @@ export const QUANTITY =
 
 export const NOUN_TAGS = createWordSet('NOUN PROPN');
 
+/** The tags of a word that starts a phrase before the subject. */
+export const OPENER_TAGS = createWordSet('SCONJ ADP ADV PART');
+
 export const SUBORDINATORS = createWordSet(
   'that which who whose where when how if because while unless whether',
 );

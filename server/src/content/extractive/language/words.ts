@@ -4,7 +4,7 @@ const LOWER_CASE_FIRST_WORD = /^[a-z](?![\p{L}\d]*[\p{Lu}\d])/u;
 const TRAILING_PUNCTUATION = /[\s.,;:!…]{1,8}$/;
 const SENTENCE_END = /[^.!][.!?]["”’]?$/;
 // A parenthesis that is attached to a word, as in "n(1 − p)" or "401(k)", is not an aside.
-const PARENTHETICAL = /(?:^| )\([^()]*(?:\([^()]*\)[^()]*)?\)|\(s\)/g;
+const PARENTHETICAL = /(?:^| )\([^()]*(?:\([^()]*\)[^()]*){0,5}\)|\(s\)/g;
 
 /** Leaves a first word such as "eGFR" or "pH" as it is. */
 export function capitalizeSentence(text: string): string {

@@ -1,3 +1,4 @@
+import { isAspectTitle } from '../../partition/titleText.ts';
 import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { isNounPhrase } from '../language/phraseShape.ts';
@@ -74,8 +75,9 @@ export class Interviewer {
 
   private askAboutTopic(topic: string, kind: TopicChange['kind']): string | undefined {
     const isNew = this.claim(topic);
-    if (topic.endsWith('?')) return isNew ? topic : undefined;
-    if (!isNounPhrase(topic)) return this.phraseBook.takePhrase(phrases.OPENING_QUESTIONS);
+    if (topic.endsWith('?')) return isNew && kind !== 'resumed' ? topic : undefined;
+    if (!isNounPhrase(topic) || isAspectTitle(topic) || topic.includes(':'))
+      return this.phraseBook.takePhrase(phrases.OPENING_QUESTIONS);
     return this.fillTemplate(
       kind === 'resumed' && !isNew ? phrases.FOLLOW_UP_QUESTIONS : phrases.TOPIC_QUESTIONS,
       topic,

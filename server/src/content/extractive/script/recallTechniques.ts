@@ -83,6 +83,8 @@ function askForTerm({ fact, hostQuestions }: RecallSubject): Wording | undefined
 }
 
 function repeatHostQuestion({ fact, sentence, hostQuestions }: RecallSubject): Wording | undefined {
+  // Phrases under a question heading are only part of its answer.
+  if (fact.kind === 'list' && fact.leadIn.endsWith('?')) return undefined;
   // "What must the pilot do?" has too many answers once the moment has passed.
   const question = hostQuestions.find(
     ({ text, technique }) => technique === 'keyed' || !text.endsWith(' do?'),

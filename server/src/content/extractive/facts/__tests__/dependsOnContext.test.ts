@@ -5,6 +5,7 @@ describe('dependsOnContext', () => {
   it.each([
     'It slows the heart.',
     'It is unsafe in pregnancy.',
+    'Even as late as the war it made a profit.',
     'At high doses, it is toxic.',
     'However, children need less.',
     'For example, aspirin causes bleeding.',

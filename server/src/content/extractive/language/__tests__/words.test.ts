@@ -26,7 +26,7 @@ describe('formatSeries', () => {
 describe('removeParentheticals', () => {
   it.each([
     ['blood pressure (BP) falls', 'blood pressure falls'],
-    ['speed (in knots (kt))', 'speed'],
+    ['speed (in knots (kt) or miles (mi))', 'speed'],
     ['the owner(s)', 'the owner'],
     ['a 401(k) plan', 'a 401(k) plan'],
   ])('turns %j into %j', (text, expected) => {
