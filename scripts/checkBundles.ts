@@ -9,6 +9,8 @@ import { EXPO_ENVIRONMENT } from '../dev/expoEnvironment';
 
 const OUTPUT_DIRECTORY = 'artifacts/bundles';
 const MAX_ANDROID_BUNDLE_BYTE_COUNT = 7_500_000;
+/** For Linux, React Native ships the Hermes compiler only as an x64 binary. */
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 const DEVELOPMENT_MODULE_PATH = /^\/(dev|e2e|test)\//;
 
 const platformMetadataSchema = z.object({ bundle: z.string() });
@@ -22,10 +24,22 @@ const nativeConfigSchema = z.object({
   android: z.object({ permissions: z.array(z.string()) }),
 });
 
-function runExpo(commandLine: string): string {
+function runExpo(commandArguments: string[]): string {
   // Without an address the minifier would reduce the entry point to its configuration error.
   const env = { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env, ...EXPO_ENVIRONMENT };
-  return execFileSync('expo', commandLine.split(' '), { env, encoding: 'utf8', stdio: 'pipe' });
+  return execFileSync('expo', commandArguments, { env, encoding: 'utf8', stdio: 'pipe' });
+}
+
+function exportBundles(): void {
+  runExpo([
+    'export',
+    '--platform=ios',
+    '--platform=android',
+    '--source-maps',
+    '--dump-assetmap',
+    `--output-dir=${OUTPUT_DIRECTORY}`,
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
+  ]);
 }
 
 function readOutputFile<Value>(fileName: string, schema: z.ZodType<Value>): Value {
@@ -33,7 +47,8 @@ function readOutputFile<Value>(fileName: string, schema: z.ZodType<Value>): Valu
 }
 
 function checkBackgroundAudio(): void {
-  const { ios, android } = nativeConfigSchema.parse(JSON.parse(runExpo('config --type introspect --json')));
+  const configJson = runExpo(['config', '--type=introspect', '--json']);
+  const { ios, android } = nativeConfigSchema.parse(JSON.parse(configJson));
   assert(ios.infoPlist.UIBackgroundModes.includes('audio'), 'UIBackgroundModes lacks "audio"');
   for (const permission of ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK', 'WAKE_LOCK']) {
     assert(
@@ -56,6 +71,12 @@ function checkModules(platform: string, bundlePath: string): void {
 }
 
 function checkAndroidBundleSize(bundlePath: string): void {
+  if (!HAS_HERMES_COMPILER) {
+    console.log(
+      `The android bundle size is not checked: there is no Hermes compiler for arch ${process.arch}`,
+    );
+    return;
+  }
   const { size } = statSync(path.join(OUTPUT_DIRECTORY, bundlePath));
   assert(
     size < MAX_ANDROID_BUNDLE_BYTE_COUNT,
@@ -74,9 +95,7 @@ function checkIconFonts(): void {
 }
 
 checkBackgroundAudio();
-runExpo(
-  `export --platform ios --platform android --source-maps --dump-assetmap --output-dir ${OUTPUT_DIRECTORY}`,
-);
+exportBundles();
 const { android, ios } = readOutputFile('metadata.json', metadataSchema).fileMetadata;
 checkModules('ios', ios.bundle);
 checkModules('android', android.bundle);
