@@ -4,13 +4,9 @@ import { z } from 'zod';
 
 import type { AudioEvent, AudioPlayer, AudioTrack, RemoteCommand } from '@/dependencies/AudioPlayer';
 
-import {
-  holdWakeLockWhilePlaying,
-  pauseForInterruptions,
-  subscribeToAudioEvents,
-  subscribeToRemoteCommands,
-} from './trackPlayerEvents';
+import { subscribeToAudioEvents, subscribeToRemoteCommands } from './trackPlayerEvents';
 import { CONTROL_OPTIONS, SETUP_OPTIONS, toNativeTrack } from './trackPlayerOptions';
+import { holdWakeLockWhilePlaying, pauseForInterruptions } from './trackPlayerWorkarounds';
 
 const alreadyInitializedErrorSchema = z.object({ code: z.literal('player_already_initialized') });
 

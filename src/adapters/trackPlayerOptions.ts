@@ -15,7 +15,7 @@ import { SKIP_INTERVAL_SEC, type AudioTrack } from '@/dependencies/AudioPlayer';
 const PROGRESS_INTERVAL_SEC = 0.5;
 const ANDROID_WAKE_MODE_NETWORK = 2;
 
-const NOTIFICATION_CAPABILITIES = [
+const LOCK_SCREEN_CAPABILITIES = [
   Capability.Play,
   Capability.Pause,
   Capability.SeekTo,
@@ -35,8 +35,8 @@ export const SETUP_OPTIONS: PlayerOptions & { androidWakeMode: number } = {
 
 /** Android's updateOptions resets every omitted option, so these are always sent together. */
 export const CONTROL_OPTIONS: UpdateOptions = {
-  capabilities: [...NOTIFICATION_CAPABILITIES, Capability.SkipToPrevious, Capability.SkipToNext],
-  notificationCapabilities: NOTIFICATION_CAPABILITIES,
+  capabilities: [...LOCK_SCREEN_CAPABILITIES, Capability.SkipToPrevious, Capability.SkipToNext],
+  notificationCapabilities: LOCK_SCREEN_CAPABILITIES,
   backwardJumpInterval: SKIP_INTERVAL_SEC,
   forwardJumpInterval: SKIP_INTERVAL_SEC,
   progressUpdateEventInterval: PROGRESS_INTERVAL_SEC,

@@ -1,7 +1,6 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { AudioKey } from '@/domain/playbackQueue';
-import type { LessonContentStore } from '@/services/lessons/LessonContentStore';
 import { useServices } from '@/services/ServicesContext';
 
 import { unwrapResponse, type ApiClient } from './apiClient';
@@ -20,14 +19,9 @@ export async function fetchAudioUrl(api: ApiClient, { lessonId, questionId }: Au
   return (await unwrapResponse(request)).url;
 }
 
-export function getLessonDetailQueryOptions(
-  lessonContent: LessonContentStore,
-  lessonId: string,
-): UseQueryOptions<LessonDetail> {
-  return { queryKey: ['lessons', lessonId], queryFn: () => lessonContent.getLesson(lessonId) };
-}
-
 /** Works offline for every lesson that LessonContentStore holds. */
 export function useLessonDetail(lessonId: string): UseQueryResult<LessonDetail> {
-  return useQuery(getLessonDetailQueryOptions(useServices().lessonContent, lessonId));
+  const { lessonContent } = useServices();
+
+  return useQuery({ queryKey: ['lessons', lessonId], queryFn: () => lessonContent.getLesson(lessonId) });
 }

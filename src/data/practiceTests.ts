@@ -51,8 +51,9 @@ export function usePracticeQuestions(
     queryKey: ['practiceTests', testId],
     queryFn: async () => {
       const orderedLessonIds = orderPracticeLessons(lessonIds, cards, Math.random);
-      const getLessons = connectivity.isOffline() ? readStoredLessons : loadLessons;
-      const lessons = await getLessons(lessonContent, orderedLessonIds);
+      const lessons = connectivity.isOffline()
+        ? await readStoredLessons(lessonContent, orderedLessonIds)
+        : await loadLessons(lessonContent, orderedLessonIds);
       const questions = lessons.flatMap((lesson) => lesson.questions);
       return selectPracticeQuestions(questions, cards, Math.random);
     },

@@ -23,10 +23,15 @@ export function selectLatest<StudyRecord extends TimestampedRecord>(
   return compareByUpdatedAt(localRecord, serverRecord) < 0 ? serverRecord : localRecord;
 }
 
+function selectEarliestTime(firstTime: string | null, secondTime: string | null): string | null {
+  if (firstTime === null || secondTime === null) {
+    return firstTime ?? secondTime;
+  }
+  return Date.parse(firstTime) <= Date.parse(secondTime) ? firstTime : secondTime;
+}
+
 /** The latest position wins, and the earliest completedAt wins on its own. */
 export function mergePlaybackStates(localState: PlaybackState, serverState: PlaybackState): PlaybackState {
-  const [completedAt = null] = [localState.completedAt, serverState.completedAt]
-    .filter((time) => time !== null)
-    .sort((first, second) => Date.parse(first) - Date.parse(second));
+  const completedAt = selectEarliestTime(localState.completedAt, serverState.completedAt);
   return { ...selectLatest(localState, serverState), completedAt };
 }

@@ -11,7 +11,7 @@ function createNativeError(code: string) {
  * Track Player's native module, under the library's real JavaScript. Where the Swift and Kotlin sources differ, it
  * follows the one that is harder on the caller. Audio plays as the fake clock advances.
  */
-export class FakeTrackPlayerModule {
+class FakeTrackPlayerModule {
   setupOptions: PlayerOptions | undefined = undefined;
   options: UpdateOptions = {};
   queue: Track[] = [];

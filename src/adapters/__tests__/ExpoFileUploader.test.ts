@@ -62,12 +62,21 @@ it('resolves for an error status', async () => {
   expect(await upload).toEqual({ status: 413, body: '{}' });
 });
 
-it('rejects and deletes its copy when the signal aborts', async () => {
+it('rejects when the signal aborts', async () => {
   const controller = new AbortController();
   const { upload } = await startUpload({ signal: controller.signal });
 
   controller.abort();
 
   await expect(upload).rejects.toThrow('upload was aborted by signal');
+});
+
+it('deletes its copy after an aborted upload', async () => {
+  const controller = new AbortController();
+  const { upload } = await startUpload({ signal: controller.signal });
+
+  controller.abort();
+  await Promise.allSettled([upload]);
+
   expect(FileSystem.deleteAsync).toHaveBeenCalledWith('file:///cache/uploads/uuid/', { idempotent: true });
 });

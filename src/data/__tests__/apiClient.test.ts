@@ -33,20 +33,27 @@ it('rejects with the status, code and details of an error response', async () =>
 });
 
 it('treats the error page of a proxy as an internalError', async () => {
-  const result = { error: '<html>Bad Gateway</html>', response: new Response(null, { status: 502 }) };
+  app.api.setProxyError('GET /account/ledger', 502);
 
-  await expect(unwrapResponse(Promise.resolve(result))).rejects.toMatchObject({
+  await expect(requestLedger()).rejects.toMatchObject({
     status: 502,
     code: 'internalError',
   });
 });
 
-it('goes offline when a request gets no response in 15 seconds', async () => {
+it('rejects with NetworkError when a request gets no response in 15 seconds', async () => {
   app.api.setPending('GET /account/ledger');
 
   const [result] = await Promise.allSettled([requestLedger(), jest.advanceTimersByTimeAsync(15_000)]);
 
   expect(result).toMatchObject({ reason: { name: 'NetworkError' } });
+});
+
+it('goes offline when a request times out', async () => {
+  app.api.setPending('GET /account/ledger');
+
+  await Promise.allSettled([requestLedger(), jest.advanceTimersByTimeAsync(15_000)]);
+
   expect(app.services.connectivity.isOffline()).toBe(true);
 });
 

@@ -60,6 +60,10 @@ export class QueuePlayer {
     if (item === undefined || isQueueActive(state)) {
       return;
     }
+    // A lesson that ended with no signal gets its successor only after reconnection.
+    if (state.status === 'ended' && this.skipToNextPlayableItem()) {
+      return;
+    }
     // The saved position differs after the end, and when another device has played on.
     this.restorePosition();
     if (this.options.loader.isLoaded()) {

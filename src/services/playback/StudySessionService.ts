@@ -38,12 +38,22 @@ interface StudySessionState {
 export class StudySessionService implements UserService {
   readonly store = createStore<StudySessionState>(() => ({ durationSec: 0, summaryItems: null }));
 
+  private isStarted = false;
+
   constructor(private readonly options: StudySessionServiceOptions) {
     options.playback.player.store.subscribe(({ mode, status }) => {
       if (mode === 'session' && status === 'ended') {
         this.endSession();
       }
     });
+  }
+
+  start(): void {
+    this.isStarted = true;
+  }
+
+  stop(): void {
+    this.isStarted = false;
   }
 
   clearUserData(): void {
@@ -65,7 +75,8 @@ export class StudySessionService implements UserService {
       lengthMinutes,
       speed: playback.settings.getSpeed(),
     });
-    if (items.length === 0) {
+    // One of the requests may have received a 401, and Sign-in has no playback controls.
+    if (items.length === 0 || !this.isStarted) {
       return false;
     }
     this.store.setState({ durationSec: sumRemainingSec(items, source.playbackStates), summaryItems: null });

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import { z } from 'zod';
 
 import { accountQueryKey, getAccountQueryOptions } from '@/data/account';
@@ -38,20 +39,28 @@ export class PurchaseService implements UserService {
   private readonly storedPurchases = new StoredValue('pendingPurchases', pendingPurchasesSchema);
   private pendingPurchases: PendingPurchases = [];
   private userId: string | null = null;
-  private removeReconnectListener: (() => void) | undefined;
+  private unsubscribeFunctions: (() => void)[] = [];
 
   constructor(private readonly options: PurchaseServiceOptions) {}
 
   async start(userId: string): Promise<void> {
     this.userId = userId;
     this.pendingPurchases = (await this.storedPurchases.readValue()) ?? [];
-    this.removeReconnectListener = this.options.connectivity.addReconnectListener(() => this.syncPurchases());
+    const appStateSubscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') {
+        void this.sendPendingPurchases();
+      }
+    });
+    this.unsubscribeFunctions = [
+      () => appStateSubscription.remove(),
+      this.options.connectivity.addReconnectListener(() => this.syncPurchases()),
+    ];
     void this.syncPurchases();
   }
 
   stop(): void {
     this.userId = null;
-    this.removeReconnectListener?.();
+    this.unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
   /** A pending purchase is paid for, so it stays in storage until its buyer signs in again. */
@@ -83,12 +92,16 @@ export class PurchaseService implements UserService {
   }
 
   private async syncPurchases(): Promise<void> {
+    await this.sendPendingPurchases();
+    await this.sendCurrentEntitlement().catch(this.handleError);
+  }
+
+  private async sendPendingPurchases(): Promise<void> {
     for (const { userId, storeTransactionId } of this.pendingPurchases) {
       if (userId === this.userId) {
         await this.sendPurchase(storeTransactionId).catch(this.handleError);
       }
     }
-    await this.sendCurrentEntitlement().catch(this.handleError);
   }
 
   /** Reactivates Pro when the store renewed it after the server had ended it. */

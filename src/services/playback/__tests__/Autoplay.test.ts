@@ -76,6 +76,18 @@ it('plays a lesson that was generated while the phone was locked', async () => {
   expect(trackPlayerModule.getActiveTrack()?.id).toBe('lesson-1');
 });
 
+it('continues with the next lesson on play after a lesson ended with no signal', async () => {
+  const app = await startListeningApp();
+  await downloadLessons(app, [0]);
+  await setConnected(app, false);
+  await finishLessonWhileLocked(app);
+  await setConnected(app, true);
+
+  await runAndSettle(() => trackPlayerModule.emitEvent('remote-play'));
+
+  expect(trackPlayerModule.getActiveTrack()?.id).toBe('lesson-1');
+});
+
 it('stops at the end when the setting is off', async () => {
   const app = await startListeningApp();
   app.services.playback.settings.update({ isAutoplayEnabled: false });

@@ -54,6 +54,18 @@ it('does not start offline with nothing downloaded', async () => {
   expect(isStarted).toBe(false);
 });
 
+it('does not start when the session expires while its questions load', async () => {
+  const app = await startListeningApp();
+  await downloadLessons(app, [0]);
+  app.api.setError('GET /lessons/{id}', 401, 'unauthorized');
+  app.api.setPending('GET /lessons/lesson-3');
+
+  void app.services.studySession.startSession(10);
+  await jest.advanceTimersByTimeAsync(16_000);
+
+  expect(trackPlayerModule.playWhenReady).toBe(false);
+});
+
 it('continues after a clip that cannot be played', async () => {
   const app = await startListeningApp(STUDY_RECORDS);
   trackPlayerModule.getUrlOutcome = (url) => (url.includes('lesson-0-question-0') ? 'fails' : 'plays');

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { removeAppStateListeners, setAppState } from '@test/appState';
 import { buildAccount, buildProAccount } from '@test/builders';
 import { createTestApp, type TestApp } from '@test/createTestApp';
 
@@ -88,6 +89,13 @@ describe('a pending purchase', () => {
     app.networkMonitor.setConnected(false);
 
     expect(await countVerifications(app, () => app.networkMonitor.setConnected(true))).toBe(1);
+  });
+
+  it('is sent on return to the foreground', async () => {
+    removeAppStateListeners();
+    const app = await startAppWithPendingPack();
+
+    expect(await countVerifications(app, () => setAppState('active'))).toBe(1);
   });
 
   it('is removed once the server accepts it', async () => {
