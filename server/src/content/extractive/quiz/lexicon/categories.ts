@@ -46,8 +46,8 @@ const HEALTH = String.raw`
   systolic, diastolic, pulse, venous @ # (blood )?pressure
   sympathetic, parasympathetic, somatic, enteric @ # nervous
   isotonic, hypotonic, hypertonic, colloid @ # (solution|fluid)|(is|are) #
-  in the morning, at bedtime, at noon, in the afternoon @ take|give|dose|weigh
-  with meals, on an empty stomach, at bedtime, between meals @ take|give|dose
+  in the morning, at bedtime, at noon, in the afternoon @ (take|give|dose|weigh).* #[.;]
+  with meals, on an empty stomach, at bedtime, between meals @ (take|give|dose).* #[.;]
   P wave(s), T wave(s), U wave(s), Q wave(s)
 `;
 

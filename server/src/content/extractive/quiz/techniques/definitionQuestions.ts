@@ -22,11 +22,14 @@ const MIN_DISTINCTIVE_STEM_COUNT = 4;
 const MISSING_STEM_BONUS = -22;
 const EVERYDAY_WORD_BONUS = -12;
 const INSTRUCTION_BONUS = -40;
+/** The best distractors are terms that the source itself defines side by side. */
+const WHOLE_SET_BONUS = 10;
 
 /** Asks for the term by its definition, with the document's other defined terms as the alternatives. */
 export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex): Proposal[] {
   const entry = document.glossary.find((candidate) => candidate.fact === fact);
   if (!entry) return [];
+  const runLength = document.glossary.filter(({ runIndex }) => runIndex === entry.runIndex).length;
   return [
     {
       technique: 'definition',
@@ -36,7 +39,7 @@ export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex)
       correctOption: entry.term,
       listAlternatives: () => listConfusableTerms(entry, document),
       explanation: splitSentences(fact.text)[0] ?? fact.text,
-      bonus: scoreEntry(entry),
+      bonus: scoreEntry(entry) + (runLength > DISTRACTOR_COUNT ? WHOLE_SET_BONUS : 0),
     },
   ];
 }
