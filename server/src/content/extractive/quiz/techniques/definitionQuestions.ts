@@ -8,7 +8,7 @@ import { rankBy } from '../rankBy.ts';
 import type { GlossaryEntry } from '../text/glossary.ts';
 import { scoreNameSimilarity, scoreProximity } from '../text/similarity.ts';
 import { calculateCoverage } from '../text/stems.ts';
-import type { Proposal } from '../types.ts';
+import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
 
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any) /i;
 /** Tinnitus is an early sign of toxicity, but it is not the term for one. */
