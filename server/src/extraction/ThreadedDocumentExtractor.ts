@@ -61,11 +61,16 @@ export class ThreadedDocumentExtractor implements DocumentExtractor {
   }
 
   async warmUp(): Promise<void> {
-    await Promise.all([startThreads(this.readPool, this.maxPartCount), startThreads(this.buildPool, 1)]);
+    await Promise.all([this.startReadThreads(this.maxPartCount), startThreads(this.buildPool, 1)]);
   }
 
   async close(): Promise<void> {
     await Promise.all([this.readPool.destroy(), this.buildPool.destroy()]);
+  }
+
+  private async startReadThreads(threadCount: number): Promise<void> {
+    const request = { data: EMPTY_PDF, partIndex: 0, partCount: 1 };
+    await Promise.all(range(threadCount).map(() => this.readPool.run(request)));
   }
 
   private async extractExclusively(source: Source): Promise<ExtractedDocument> {
@@ -100,7 +105,7 @@ export class ThreadedDocumentExtractor implements DocumentExtractor {
     const { signal } = controller;
     const partCount = Math.min(Math.floor(data.length / MIN_PDF_PART_BYTES) + 1, this.maxPartCount);
     // The memory check must not count the modules that new threads load.
-    await startThreads(this.readPool, partCount);
+    await this.startReadThreads(partCount);
     const memoryCheck = this.startMemoryCheck(controller);
     const parts = await Promise.all(
       range(partCount).map((partIndex) => this.readPool.run({ data, partIndex, partCount }, { signal })),

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
-import { once } from 'es-toolkit';
-import { createThreadPool, startThreads } from '../threads/createThreadPool.ts';
+import { once, range } from 'es-toolkit';
+import { createThreadPool } from '../threads/createThreadPool.ts';
 import { joinMp3Clips } from './audio/mp3.ts';
 import { loadFliteProgram } from './flite/fliteProgram.ts';
 import type { FliteTask } from './flite/synthesizeTurn.ts';
@@ -12,6 +12,7 @@ import type { SpeechSynthesizer, SpeechTurn, SynthesisOptions, SynthesizedAudio 
 const MAX_THREAD_COUNT = 4;
 // A small young generation is collected often, which frees each turn's sample buffers promptly.
 const YOUNG_GENERATION_SIZE_MB = 2;
+const WARM_UP_TURN: SpeechTurn = { speaker: 'hostA', text: 'Welcome to lesson 1.', pauseAfterSec: 0 };
 
 /** Speaks English offline. Each turn is normalized, spoken and encoded on a worker thread. */
 export class FliteSpeechSynthesizer implements SpeechSynthesizer {
@@ -33,7 +34,8 @@ export class FliteSpeechSynthesizer implements SpeechSynthesizer {
   }
 
   async warmUp(): Promise<void> {
-    await Promise.all([this.loadProgram(), startThreads(this.pool, this.pool.maxThreads)]);
+    const turns = range(this.pool.maxThreads).map(() => WARM_UP_TURN);
+    await this.synthesizeScript(turns, { priority: 'low' });
   }
 
   close(): Promise<void> {

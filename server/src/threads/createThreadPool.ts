@@ -39,5 +39,8 @@ export function createThreadPool<Input, Output>(
 
 /** Starts up to `threadCount` threads ahead of their first task, since each takes a while to load its module. */
 export async function startThreads(pool: Piscina, threadCount: number): Promise<void> {
-  await Promise.all(range(threadCount).map(() => pool.run(null, EMPTY_TASK)));
+  // A thread that cannot load its module reports that only to the pool, and its task waits forever.
+  const loadFailure = new Promise((_resolve, reject) => pool.once('error', reject));
+  const emptyTasks = range(threadCount).map(() => pool.run(null, EMPTY_TASK));
+  await Promise.race([Promise.all(emptyTasks), loadFailure]);
 }

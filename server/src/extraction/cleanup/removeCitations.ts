@@ -27,6 +27,8 @@ const CITATION_PATTERNS = [
   TRAILING_SOURCE,
   ASTERISK_MARKER,
 ];
+// Each of CITATION_PATTERNS needs one of these characters, and is slow to rule out without it.
+const CITATION_DELIMITER = /[[(*]/;
 
 const DOCUMENT_KEY = /( ?)\[((?:\d{1,3} )?[A-Z]{2}[\w .,-]{0,30}|[A-Z][a-z]{1,4}\d\d)\]/g;
 // Brackets around a formula mean its concentration.
@@ -37,7 +39,9 @@ const KEY_AS_NOUN_CONTEXT =
 /** Removes footnote markers, citation markers and cross-references, none of which can be followed by ear. */
 export function removeCitations(text: string): string {
   let remainingText = text;
-  for (const pattern of CITATION_PATTERNS) remainingText = remainingText.replace(pattern, '');
+  if (CITATION_DELIMITER.test(text)) {
+    for (const pattern of CITATION_PATTERNS) remainingText = remainingText.replace(pattern, '');
+  }
   return splitSentences(resolveDocumentKeys(remainingText)).map(removeFootnoteMarkers).join(' ');
 }
 

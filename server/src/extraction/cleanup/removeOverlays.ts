@@ -9,7 +9,7 @@ const MIN_REPEATED_TEXT_RATIO = 0.6;
 export function removeOverlays(blocks: DraftBlock[]): DraftBlock[] {
   const pages = groupConsecutive(blocks, (block, [first]) => block.pageNumber === first.pageNumber);
   const slides = groupConsecutive(pages, (page, slide) => isOverlay(page, slide.at(-1) ?? []));
-  return slides.flatMap(mergeOverlays);
+  return slides.flatMap((slide) => (slide.length > 1 ? mergeOverlays(slide) : slide[0]));
 }
 
 function getKeys(page: DraftBlock[]): string[] {

@@ -19,3 +19,11 @@ it('starts threads ahead of their first task', async () => {
 
   expect(pool.threads).toHaveLength(2);
 });
+
+it('fails to start a thread whose module is missing', async () => {
+  vi.spyOn(process, 'emitWarning').mockImplementation(() => {});
+  const pool = createThreadPool(new URL('./missingThread', import.meta.url));
+  onTestFinished(() => pool.destroy());
+
+  await expect(startThreads(pool, 1)).rejects.toThrow('missingThread');
+});
