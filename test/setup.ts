@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { NativeModules } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
 
 import { resetTrackPlayerModule, trackPlayerModule } from './doubles/FakeTrackPlayerModule';
 
@@ -24,4 +24,6 @@ jest.mock('expo-font', () => ({
 NativeModules.TrackPlayer = trackPlayerModule;
 
 beforeEach(() => AsyncStorage.clear());
+// React Native's mock reports fontScale 2, which would select every screen's large-text layout.
+beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 beforeEach(resetTrackPlayerModule);

@@ -4,9 +4,11 @@ import { accountQueryKey } from '@/data/account';
 import { createApiClient, type ApiClient } from '@/data/apiClient';
 import { courseListQueryKey } from '@/data/courses';
 import { invalidateCreditsOnJobProgress } from '@/data/jobs';
+import { PersistedQuery } from '@/data/PersistedQuery';
 import { createQueryClient } from '@/data/queryClient';
-import { QueryPersistence } from '@/data/QueryPersistence';
 import type { AppDependencies } from '@/dependencies/AppDependencies';
+import { accountSchema } from '@/storage/accountSchema';
+import { courseListSchema } from '@/storage/courseListSchema';
 
 import { Connectivity } from './connectivity/Connectivity';
 import { createListeningServices, type ListeningServices } from './createListeningServices';
@@ -44,8 +46,12 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   const catalog = new CourseCatalog({ api, queryClient });
   const options = { ...dependencies, api, catalog, connectivity, queryClient };
 
+  session.addUserService({ clearUserData: () => queryClient.clear() });
   session.addUserService(
-    new QueryPersistence({ ...options, queryKeys: [accountQueryKey, courseListQueryKey] }),
+    new PersistedQuery({ ...options, queryKey: accountQueryKey, schema: accountSchema }),
+  );
+  session.addUserService(
+    new PersistedQuery({ ...options, queryKey: courseListQueryKey, schema: courseListSchema }),
   );
   session.addUserService(new PdfCacheCleaner(options));
 

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { LessonDetail } from '@/data/types';
 
+import { lessonSummarySchema } from './courseListSchema';
+
 const segmentSchema = z.object({
   speaker: z.enum(['hostA', 'hostB']),
   startSec: z.number(),
@@ -26,19 +28,10 @@ const questionSchema = z.object({
 
 const passageSchema = z.object({ blockIndex: z.int(), pageNumber: z.int().nullable(), text: z.string() });
 
-/** Only a ready lesson is stored. */
-export const lessonDetailSchema: z.ZodType<LessonDetail> = z.object({
-  id: z.string(),
-  courseId: z.string(),
+export const lessonDetailSchema: z.ZodType<LessonDetail> = lessonSummarySchema.extend({
   documentId: z.string(),
   jobId: z.string().nullable(),
-  index: z.int(),
-  title: z.string(),
-  state: z.literal('ready'),
   isFree: z.boolean(),
-  estMinutes: z.number(),
-  durationSec: z.number().nullable(),
-  audioByteCount: z.int().nullable(),
   firstPageNumber: z.int().nullable(),
   lastPageNumber: z.int().nullable(),
   topics: z.array(z.string()),
