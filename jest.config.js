@@ -1,3 +1,6 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
 const PACKAGES_TO_TRANSFORM = [
   '@?react-native',
   '@?expo',
@@ -15,7 +18,7 @@ module.exports = {
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   // The default leaves one core idle, which is half of a two-core CI machine.
-  maxWorkers: '100%',
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
   // React Native loads its components lazily, so with an empty cache the first test of a file also compiles them.
