@@ -1,6 +1,6 @@
 import type { CoursePalette } from './palettes';
 
-const WHITE = '#FFFFFF';
+export const WHITE = '#FFFFFF';
 
 const LIGHT_BASE_COLORS = {
   background: '#F1F1F4',

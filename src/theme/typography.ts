@@ -34,3 +34,6 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Text in a pinned bar grows no further, so that the content keeps most of the screen. */
+export const MAX_BAR_FONT_SCALE = 1.4;

@@ -8,3 +8,8 @@ export function navigateBack(): void {
     router.replace('/');
   }
 }
+
+/** Closes every screen above the tabs. */
+export function navigateHome(): void {
+  router.dismissTo('/');
+}

@@ -26,7 +26,7 @@ export function LicenseList(): ReactElement {
       ))}
       <ListRow
         title="App libraries"
-        subtitle={formatCount(packages.length, 'package')}
+        subtitle={formatCount(packages.length, 'library', 'libraries')}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet visible={isSheetVisible} title="App libraries" onClose={() => setIsSheetVisible(false)}>

@@ -6,10 +6,10 @@ import { SkeletonList } from '@/components/ui/Skeleton';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useAccount } from '@/data/account';
 
+import { AccountActions } from './AccountActions';
 import { AccountLinks } from './AccountLinks';
 import { BalanceCard } from './BalanceCard';
 import { RecentCreditsCard } from './RecentCreditsCard';
-import { SessionActions } from './SessionActions';
 
 /** Only the balance needs the account, so downloads and sign-out stay reachable when it fails to load. */
 export function AccountScreen(): ReactElement {
@@ -26,7 +26,7 @@ export function AccountScreen(): ReactElement {
         </>
       )}
       <AccountLinks entitlement={account?.entitlement} />
-      <SessionActions account={account} />
+      <AccountActions account={account} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MiniPlayer } from '@/components/player/MiniPlayer';
-import { QueryErrorState } from '@/components/query/QueryErrorState';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -28,13 +28,13 @@ export function AskScreen({ documentId }: { documentId: string }): ReactElement 
 
   if (chat === undefined) {
     return (
-      <Screen header={<ScreenHeader title="Ask AI" />}>
-        {error ? (
-          <QueryErrorState title="Couldn’t load this chat" error={error} onRetry={refetch} />
-        ) : (
-          <ChatSkeleton />
-        )}
-      </Screen>
+      <QueryFallbackScreen
+        header={<ScreenHeader title="Ask AI" />}
+        skeleton={<ChatSkeleton />}
+        errorTitle="Couldn’t load this chat"
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
 

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { getErrorCodeMessage } from '@/data/errorMessages';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import type { QuestionForm } from './useQuestionForm';
 
@@ -61,7 +62,7 @@ export function QuestionComposer({ form, isLimitReached }: QuestionComposerProps
         </View>
         <IconButton filled icon="arrow-up" label="Send" disabled={!canSend} onPress={sendDraft} />
       </Row>
-      <Text variant="footnote" color="textSecondary" centered>
+      <Text variant="footnote" color="textSecondary" centered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         AI answers can be wrong. Not medical advice.
       </Text>
     </>

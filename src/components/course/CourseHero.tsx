@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { CourseArtwork } from '@/components/ui/CourseArtwork';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Course } from '@/data/types';
 import { sumLessonMinutes } from '@/domain/generation';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -18,20 +19,22 @@ import { CourseTitle } from './CourseTitle';
 import { ResumeButton } from './ResumeButton';
 
 const ARTWORK_WIDTH_RATIO = 0.27;
-/** With larger text the title needs the whole width. */
-const MAX_FONT_SCALE_WITH_ARTWORK = 1.3;
-/** On a narrower phone the three buttons fit on one line only without the secondary icons. */
-const MIN_WIDTH_WITH_ICONS = 360;
+/** A longer title needs the whole width. */
+const MAX_TITLE_LENGTHS_BESIDE_ARTWORK = { narrow: 36, regular: 56 };
 
 export function CourseHero({ course }: { course: Course }): ReactElement {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const { isNarrow, hasLargeText } = useWindowLayout();
   const isOffline = useIsOffline();
   const resumeLesson = useResumeLesson(course.lessons);
-  const hasRoomForIcons = width >= MIN_WIDTH_WITH_ICONS;
+  const maxTitleLength = MAX_TITLE_LENGTHS_BESIDE_ARTWORK[isNarrow ? 'narrow' : 'regular'];
+  const hasArtwork = !hasLargeText && course.title.length <= maxTitleLength;
 
   return (
     <View style={[styles.hero, { backgroundColor: colors.primaryContainer }]}>
+      {/* Fills the gap below the header while an iOS list is pulled down. */}
+      <View style={[styles.overscroll, { top: -height, height, backgroundColor: colors.primaryContainer }]} />
       <Row gap="md">
         <View style={styles.titles}>
           <Text variant="overline" color="onPrimaryContainer">
@@ -42,16 +45,14 @@ export function CourseHero({ course }: { course: Course }): ReactElement {
           </Text>
           <CourseTitle title={course.title} />
         </View>
-        {fontScale <= MAX_FONT_SCALE_WITH_ARTWORK && (
-          <CourseArtwork courseId={course.id} width={width * ARTWORK_WIDTH_RATIO} />
-        )}
+        {hasArtwork && <CourseArtwork courseId={course.id} width={width * ARTWORK_WIDTH_RATIO} />}
       </Row>
       <Row wrap>
         {resumeLesson && <ResumeButton lessonId={resumeLesson.id} />}
         <Button
           pill
           variant="surface"
-          icon={hasRoomForIcons ? 'message-text-outline' : undefined}
+          icon={isNarrow ? undefined : 'message-text-outline'}
           label="Ask AI"
           disabled={isOffline}
           onPress={() => router.push(`/documents/${course.documentId}/ask`)}
@@ -59,7 +60,7 @@ export function CourseHero({ course }: { course: Course }): ReactElement {
         <Button
           pill
           variant="surface"
-          icon={hasRoomForIcons ? 'file-document-outline' : undefined}
+          icon={isNarrow ? undefined : 'file-document-outline'}
           label="Source"
           disabled={isOffline}
           onPress={() => router.push(`/documents/${course.documentId}/source`)}
@@ -71,5 +72,6 @@ export function CourseHero({ course }: { course: Course }): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { gap: spacing.lg, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
+  overscroll: { position: 'absolute', left: 0, right: 0 },
   titles: { flex: 1, gap: 2 },
 });

@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { QueryErrorState } from '@/components/query/QueryErrorState';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -12,6 +11,7 @@ import { useCourse } from '@/data/courses';
 import { hasErrorCode } from '@/data/errors';
 import type { Course } from '@/data/types';
 import { ThemeScope } from '@/theme/ThemeScope';
+import { navigateHome } from '@/utils/navigation';
 
 interface CourseLoaderProps {
   courseId: string;
@@ -31,20 +31,20 @@ export function CourseLoader({ courseId, title, renderCourse }: CourseLoaderProp
         <EmptyState
           title="This course is gone"
           message="It may have been deleted on another device."
-          action={{ label: 'Back to Home', onPress: () => router.dismissTo('/') }}
+          action={{ label: 'Go to your courses', onPress: navigateHome }}
         />
       </Screen>
     );
   }
   if (course === undefined) {
     return (
-      <Screen header={header}>
-        {error ? (
-          <QueryErrorState title="We couldn’t load this course" error={error} onRetry={refetch} />
-        ) : (
-          <SkeletonList label="Loading the course" headerHeight={150} rowCount={5} rowHeight={72} />
-        )}
-      </Screen>
+      <QueryFallbackScreen
+        header={header}
+        skeleton={<SkeletonList label="Loading the course" headerHeight={150} rowCount={5} rowHeight={72} />}
+        errorTitle="Couldn’t load this course"
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
   if (course.status === 'outlining') {

@@ -11,6 +11,7 @@ import { getErrorMessage } from '@/data/errorMessages';
 import type { Course } from '@/data/types';
 import { useDependencies } from '@/dependencies/DependenciesContext';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { navigateHome } from '@/utils/navigation';
 
 export function CourseMenu({ course }: { course: Course }): ReactElement {
   const { dialogs } = useDependencies();
@@ -29,7 +30,7 @@ export function CourseMenu({ course }: { course: Course }): ReactElement {
 
   function returnHome(): void {
     closeSheet();
-    router.dismissTo('/');
+    navigateHome();
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -55,6 +56,7 @@ export function CourseMenu({ course }: { course: Course }): ReactElement {
             destructive
             icon="trash-can-outline"
             title="Delete course"
+            trailing={null}
             disabled={isOffline}
             loading={deleteCourse.isPending}
             onPress={confirmDeletion}

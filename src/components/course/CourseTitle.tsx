@@ -15,7 +15,6 @@ export function CourseTitle({ title, centered }: CourseTitleProps): ReactElement
       role="heading"
       variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'}
       centered={centered}
-      numberOfLines={5}
     >
       {title}
     </Text>

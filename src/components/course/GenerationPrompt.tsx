@@ -22,8 +22,7 @@ export function GenerationPrompt({ course, generation }: GenerationPromptProps):
   return (
     <Card color="background" style={styles.prompt}>
       <Text variant="caption" color="textSecondary" centered>
-        {formatCount(lessons.length, 'lesson')} still to make · about{' '}
-        {formatMinutes(sumLessonMinutes(lessons))}
+        {formatCount(lessons.length, 'lesson')} to make · about {formatMinutes(sumLessonMinutes(lessons))}
       </Text>
       {freeLesson && (
         <Button

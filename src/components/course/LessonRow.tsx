@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { LessonSummary } from '@/data/types';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
@@ -14,7 +15,7 @@ interface LessonRowProps {
   lesson: LessonSummary;
   detail: string;
   badge: ReactNode;
-  /** The control at the end of the row. */
+  /** The controls at the end of the row, or below it when the text is large. */
   trailing: ReactNode;
   /** A control below the title. */
   footer?: ReactNode;
@@ -32,6 +33,8 @@ export function LessonRow({
   completed,
   onPress,
 }: LessonRowProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
+
   const content = (
     <>
       {completed ? (
@@ -67,8 +70,13 @@ export function LessonRow({
             {content}
           </View>
         )}
-        {trailing}
+        {!hasLargeText && trailing}
       </Row>
+      {hasLargeText && (
+        <Row wrap gap="lg" style={styles.footer}>
+          {trailing}
+        </Row>
+      )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );

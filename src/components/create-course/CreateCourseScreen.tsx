@@ -74,7 +74,7 @@ export function CreateCourseScreen(): ReactElement {
         disabled={isBusy}
         onChange={(kind) => updateDraft({ kind })}
       />
-      {state.status === 'failed' && <Banner tone="error" message={state.errorMessage} />}
+
       {isBusy && material ? (
         <MaterialCard material={material} />
       ) : (
@@ -85,6 +85,7 @@ export function CreateCourseScreen(): ReactElement {
           onChange={updateDraft}
         />
       )}
+      {state.status === 'failed' && <Banner tone="error" message={state.errorMessage} />}
       <CheckboxRow
         label="I own this material or have permission to use it. My course stays private."
         checked={isOwnershipConfirmed}

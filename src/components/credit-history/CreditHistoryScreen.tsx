@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { QueryErrorBanner } from '@/components/query/QueryErrorBanner';
-import { QueryErrorState } from '@/components/query/QueryErrorState';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, screenContentStyle } from '@/components/ui/Screen';
@@ -29,17 +29,15 @@ export function CreditHistoryScreen(): ReactElement {
 
   if (ledger.data === undefined) {
     return (
-      <Screen header={header}>
-        {ledger.isError ? (
-          <QueryErrorState
-            title="We couldn’t load your history"
-            error={ledger.error}
-            onRetry={ledger.refetch}
-          />
-        ) : (
+      <QueryFallbackScreen
+        header={header}
+        skeleton={
           <SkeletonList label="Loading your credit history" rowCount={6} rowHeight={SKELETON_ROW_HEIGHT} />
-        )}
-      </Screen>
+        }
+        errorTitle="Couldn’t load your history"
+        error={ledger.error}
+        onRetry={ledger.refetch}
+      />
     );
   }
   if (ledger.data.length === 0) {
@@ -66,15 +64,14 @@ export function CreditHistoryScreen(): ReactElement {
           </Card>
         )}
         ListFooterComponent={
-          ledger.isFetchingNextPage ? (
-            <SkeletonList label="Loading earlier entries" rowCount={1} rowHeight={SKELETON_ROW_HEIGHT} />
-          ) : (
-            <>
-              {ledger.isFetchNextPageError && (
-                <QueryErrorBanner error={ledger.error} onRetry={ledger.fetchNextPage} />
-              )}
-            </>
-          )
+          <>
+            {ledger.isFetchingNextPage && (
+              <SkeletonList label="Loading earlier entries" rowCount={1} rowHeight={SKELETON_ROW_HEIGHT} />
+            )}
+            {ledger.isFetchNextPageError && !ledger.isFetchingNextPage && (
+              <QueryErrorBanner error={ledger.error} onRetry={ledger.fetchNextPage} />
+            )}
+          </>
         }
       />
     </Screen>

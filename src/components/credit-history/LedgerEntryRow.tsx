@@ -5,6 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { LedgerEntry } from '@/data/types';
 import type { Tone } from '@/theme/colors';
 import { formatNumber, joinDetails } from '@/utils/format';
@@ -40,15 +41,16 @@ interface LedgerEntryRowProps {
 
 /** A settle entry shows no amount: its reserve entry has already deducted those credits. */
 export function LedgerEntryRow({ entry, compact }: LedgerEntryRowProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   const isSettlement = entry.type === 'settle';
   const isIncrease = entry.amount > 0;
   const magnitude = formatNumber(Math.abs(entry.amount));
 
   return (
     <Row accessible gap="md">
-      {!compact && <IconTile {...ENTRY_ICONS[entry.type]} size={40} />}
+      {!compact && !hasLargeText && <IconTile {...ENTRY_ICONS[entry.type]} size={40} />}
       <View style={styles.description}>
-        <Text numberOfLines={compact ? 1 : 3}>{getEntryTitle(entry)}</Text>
+        <Text numberOfLines={compact && !hasLargeText ? 1 : undefined}>{getEntryTitle(entry)}</Text>
         {!compact && (
           <Text variant="caption" color="textSecondary">
             {joinDetails([

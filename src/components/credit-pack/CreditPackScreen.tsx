@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { BenefitList } from '@/components/purchases/BenefitList';
 import { PurchaseButton } from '@/components/purchases/PurchaseButton';
 import { QueryErrorBanner } from '@/components/query/QueryErrorBanner';
-import { QueryErrorState } from '@/components/query/QueryErrorState';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { BrandHero } from '@/components/ui/BrandHero';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -31,13 +31,15 @@ export function CreditPackScreen(): ReactElement {
 
   if (account === undefined) {
     return (
-      <Screen header={header}>
-        {error ? (
-          <QueryErrorState title="We couldn’t load your balance" error={error} onRetry={refetch} />
-        ) : (
+      <QueryFallbackScreen
+        header={header}
+        skeleton={
           <SkeletonList label="Loading your balance" headerHeight={150} rowCount={2} rowHeight={110} />
-        )}
-      </Screen>
+        }
+        errorTitle="Couldn’t load your balance"
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
   if (!account.entitlement.active) {

@@ -9,6 +9,7 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { DOWNLOAD_FAILURE_MESSAGES } from '@/data/listeningMessages';
 import type { CourseSummary } from '@/data/types';
 import { useDownloadSummary } from '@/hooks/useDownloads';
@@ -21,15 +22,18 @@ import { useRemoveDownloads } from './useRemoveDownloads';
 export function CourseDownloadsCard({ course }: { course: CourseSummary }): ReactElement {
   const { downloadedCount, pendingCount, byteCount, failure } = useDownloadSummary(course.lessons);
   const { confirmCourseRemoval } = useRemoveDownloads();
+  const { hasLargeText } = useWindowLayout();
 
   return (
     <ThemeScope paletteIndex={course.paletteIndex}>
       <Card style={styles.card}>
         <Row>
           <Touchable onPress={() => router.push(`/courses/${course.id}`)} style={styles.link}>
-            <Card color="primaryContainer" style={styles.artwork}>
-              <CourseArtwork courseId={course.id} width={44} />
-            </Card>
+            {!hasLargeText && (
+              <Card color="primaryContainer" style={styles.artwork}>
+                <CourseArtwork courseId={course.id} width={44} />
+              </Card>
+            )}
             <View style={styles.titles}>
               <Text variant="row" numberOfLines={3}>
                 {course.title}

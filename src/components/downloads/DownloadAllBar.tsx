@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
@@ -9,6 +10,7 @@ import type { CourseSummary } from '@/data/types';
 import { useDownloadSummary } from '@/hooks/useDownloads';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useServices } from '@/services/ServicesContext';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { useRemoveDownloads } from './useRemoveDownloads';
 
@@ -46,9 +48,11 @@ export function DownloadAllBar({ course }: { course: CourseSummary }): ReactElem
     <>
       {failure && <InlineError message={DOWNLOAD_FAILURE_MESSAGES[failure]} />}
       <Row wrap spaceBetween>
-        <Text aria-live="polite">
-          {downloadedCount} of {lessons.length} downloaded
-        </Text>
+        <View aria-live="polite">
+          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {downloadedCount} of {lessons.length} downloaded
+          </Text>
+        </View>
         <Button pill variant="outlined" {...getAction()} />
       </Row>
     </>

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { MiniPlayer } from '@/components/player/MiniPlayer';
-import { QueryErrorState } from '@/components/query/QueryErrorState';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useCourses } from '@/data/courses';
 import { useDownloadedByteCount, useDownloadLessonIds } from '@/hooks/useDownloads';
 import { formatBytes } from '@/utils/format';
+import { navigateHome } from '@/utils/navigation';
 
 import { CourseDownloadsCard } from './CourseDownloadsCard';
 import { useRemoveDownloads } from './useRemoveDownloads';
@@ -27,13 +27,15 @@ export function DownloadsScreen(): ReactElement {
 
   if (courses === undefined) {
     return (
-      <Screen header={header}>
-        {error ? (
-          <QueryErrorState title="Couldn’t load your downloads" error={error} onRetry={refetch} />
-        ) : (
+      <QueryFallbackScreen
+        header={header}
+        skeleton={
           <SkeletonList label="Loading your downloads" headerHeight={120} rowCount={3} rowHeight={80} />
-        )}
-      </Screen>
+        }
+        errorTitle="Couldn’t load your downloads"
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
 
@@ -43,7 +45,7 @@ export function DownloadsScreen(): ReactElement {
         <EmptyState
           title="No downloads yet"
           message="Download a lesson or a whole course to listen where there’s no signal."
-          action={{ label: 'Go to your courses', onPress: () => router.dismissTo('/') }}
+          action={{ label: 'Go to your courses', onPress: navigateHome }}
         />
       </Screen>
     );

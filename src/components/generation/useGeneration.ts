@@ -41,7 +41,7 @@ export function useGeneration(course: Course): Generation {
     if (purchaseRoute) {
       router.push(purchaseRoute);
     } else {
-      dialogs.showMessage({ title: 'We couldn’t start this lesson', message: getErrorMessage(error) });
+      dialogs.showMessage({ title: 'Couldn’t start this lesson', message: getErrorMessage(error) });
     }
   }
 

@@ -3,6 +3,7 @@ import { FlatList, RefreshControl, StyleSheet, useWindowDimensions, View } from 
 
 import { screenContentStyle } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { CourseSummary } from '@/data/types';
 import { useServices } from '@/services/ServicesContext';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
@@ -11,8 +12,6 @@ import { useTheme } from '@/theme/useTheme';
 import { CourseTile } from './CourseTile';
 
 const COLUMN_GAP = spacing.md;
-/** Above this font scale a word such as "Pharmacology" no longer fits half the screen. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 interface CourseGridProps {
   courses: CourseSummary[];
@@ -22,17 +21,18 @@ interface CourseGridProps {
 }
 
 export function CourseGrid({ courses, emptyState, children }: CourseGridProps): ReactElement {
-  const { queryClient } = useServices();
+  const { queryClient, studySync } = useServices();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { hasLargeText } = useWindowLayout();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const columnCount = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = hasLargeText ? 1 : 2;
   const tileWidth = (width - 2 * SCREEN_MARGIN - (columnCount - 1) * COLUMN_GAP) / columnCount;
 
-  async function refreshQueries(): Promise<void> {
+  async function refreshData(): Promise<void> {
     setIsRefreshing(true);
-    await queryClient.invalidateQueries();
+    await Promise.all([queryClient.invalidateQueries(), studySync.syncRecords()]);
     setIsRefreshing(false);
   }
 
@@ -53,7 +53,7 @@ export function CourseGrid({ courses, emptyState, children }: CourseGridProps): 
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={refreshQueries}
+          onRefresh={refreshData}
           tintColor={colors.primary}
           colors={[colors.primary]}
           progressBackgroundColor={colors.surface}

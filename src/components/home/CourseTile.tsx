@@ -37,7 +37,7 @@ export function CourseTile({ course, width }: CourseTileProps): ReactElement {
         onPress={openCourse}
         style={[styles.tile, { width }]}
       >
-        <CourseArtwork courseId={course.id} width={108} />
+        <CourseArtwork courseId={course.id} width={96} />
         <Text variant="overline" color="onPrimaryContainer">
           {KIND_LABELS[course.documentKind]}
         </Text>
@@ -64,6 +64,6 @@ export function CourseTile({ course, width }: CourseTileProps): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
-  title: { alignSelf: 'stretch', flexGrow: 1, justifyContent: 'center' },
+  title: { alignSelf: 'stretch', flexGrow: 1 },
   progress: { alignSelf: 'stretch', paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
 });

@@ -1,41 +1,44 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PlanCard } from '@/components/plan/PlanCard';
-import { ContinueListeningCard } from '@/components/player/ContinueListeningCard';
-import { QueryErrorState } from '@/components/query/QueryErrorState';
-import { WaitingQuizCard } from '@/components/quiz/WaitingQuizCard';
-import { StudySessionCard } from '@/components/session/StudySessionCard';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { useAccount } from '@/data/account';
 import { useCourses } from '@/data/courses';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { CourseGrid } from './CourseGrid';
 import { HomeSkeleton } from './HomeSkeleton';
+import { ListeningCard } from './ListeningCard';
+import { PlanCard } from './PlanCard';
 
 export function HomeScreen(): ReactElement {
   const { data: courses, error, refetch } = useCourses();
   const { data: account } = useAccount();
   const isOffline = useIsOffline();
+  const { hasLargeText } = useWindowLayout();
 
   if (courses === undefined) {
     return (
-      <Screen header={<TabHeader title="Today" />}>
-        {error ? (
-          <QueryErrorState title="Couldn’t load your courses" error={error} onRetry={refetch} />
-        ) : (
-          <HomeSkeleton />
-        )}
-      </Screen>
+      <QueryFallbackScreen
+        header={<TabHeader title="Today" />}
+        skeleton={<HomeSkeleton />}
+        errorTitle="Couldn’t load your courses"
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
 
   const createAction = { disabled: isOffline, onPress: () => router.navigate('/create') };
-  const newCourseButton = courses.length > 0 && (
+  const newCourseButton = hasLargeText ? (
+    <IconButton filled icon="plus" label="New course" {...createAction} />
+  ) : (
     <Button pill icon="plus" label="New course" {...createAction} />
   );
   const offer = account?.user.freeLessonUsed
@@ -50,12 +53,13 @@ export function HomeScreen(): ReactElement {
   );
 
   return (
-    <Screen scrollable={false} header={<TabHeader title="Today" trailing={newCourseButton} />}>
+    <Screen
+      scrollable={false}
+      header={<TabHeader title="Today" trailing={courses.length > 0 && newCourseButton} />}
+    >
       <CourseGrid courses={courses} emptyState={emptyState}>
         <PlanCard />
-        <ContinueListeningCard />
-        <WaitingQuizCard />
-        <StudySessionCard />
+        <ListeningCard />
       </CourseGrid>
     </Screen>
   );

@@ -7,7 +7,7 @@ export function HomeSkeleton(): ReactElement {
   return (
     <SkeletonGroup label="Loading your courses">
       <Skeleton height={156} />
-      <Skeleton height={122} />
+      <Skeleton height={180} />
       <Skeleton height={16} width={110} />
       <Row spaceBetween>
         <Skeleton height={180} width="48%" />

@@ -5,6 +5,7 @@ import { CourseTitle } from '@/components/course/CourseTitle';
 import { Card } from '@/components/ui/Card';
 import { CourseArtwork } from '@/components/ui/CourseArtwork';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Course } from '@/data/types';
 import { sumLessonMinutes } from '@/domain/generation';
 import { spacing } from '@/theme/tokens';
@@ -14,11 +15,12 @@ import { formatPageRange } from './formatPages';
 
 export function OutlineHero({ course }: { course: Course }): ReactElement {
   const { lessons } = course;
+  const { isShort } = useWindowLayout();
   const pageRange = formatPageRange(lessons[0]?.firstPageNumber, lessons.at(-1)?.lastPageNumber);
 
   return (
     <Card color="primaryContainer" style={styles.hero}>
-      <CourseArtwork courseId={course.id} width={124} />
+      {!isShort && <CourseArtwork courseId={course.id} width={124} />}
       <CourseTitle title={course.title} centered />
       <Text centered>
         {joinDetails([

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Lesson } from '@/data/types';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -22,25 +23,26 @@ interface OutlineLessonCardProps {
 
 export function OutlineLessonCard({ lesson, action }: OutlineLessonCardProps): ReactElement {
   const { colors } = useTheme();
+  const { hasLargeText } = useWindowLayout();
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
     <Card>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.summary}>
         <View style={[styles.number, { backgroundColor: colors.primaryContainer }]}>
-          <Text variant="label" color="onPrimaryContainer">
+          <Text variant="label" color="onPrimaryContainer" allowFontScaling={false}>
             {lesson.index + 1}
           </Text>
         </View>
         <View style={styles.titles}>
-          <Row style={styles.line}>
-            <Text variant="row" style={styles.lineText}>
+          <View style={!hasLargeText && styles.titleLine}>
+            <Text variant="row" style={!hasLargeText && styles.lineText}>
               {lesson.title}
             </Text>
             <Text variant="caption" color="textSecondary" style={styles.minutes}>
               {formatMinutes(lesson.estMinutes)}
             </Text>
-          </Row>
+          </View>
           <Row gap="xs" style={styles.line}>
             <Text
               variant="caption"
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
   number: { alignItems: 'center', minWidth: 28, padding: spacing.xs, borderRadius: radius.pill },
   titles: { flex: 1, gap: 2, paddingTop: 2 },
   badge: { alignSelf: 'flex-start', paddingTop: spacing.xs },
+  titleLine: { flexDirection: 'row', gap: spacing.sm },
   line: { alignItems: 'flex-start' },
   lineText: { flex: 1 },
   minutes: { paddingTop: 2 },

@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { useAccount } from '@/data/account';
 import { useProducts } from '@/data/entitlements';
 import { calculateRolloverCap, getActivePlan, type ProPlan } from '@/domain/products';
@@ -24,6 +25,7 @@ const BENEFITS = [
 export function PaywallScreen(): ReactElement {
   const { data: account } = useAccount();
   const productsQuery = useProducts();
+  const { isShort } = useWindowLayout();
   const [selectedPlan, setSelectedPlan] = useState<ProPlan>('monthly');
   const products = productsQuery.data;
   const activePlan = account ? getActivePlan(account.entitlement) : null;
@@ -38,7 +40,7 @@ export function PaywallScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader leading="close" />} footer={footer}>
       <BrandHero title="Rehear Pro" subtitle="Hear the whole course before exam day" />
-      <BenefitList benefits={BENEFITS} />
+      {!isShort && <BenefitList benefits={BENEFITS} />}
       {productsQuery.isPending && <SkeletonList label="Loading plans" rowCount={3} rowHeight={68} />}
       {productsQuery.isLoadingError && (
         <QueryErrorBanner error={productsQuery.error} onRetry={productsQuery.refetch} />
@@ -56,6 +58,8 @@ export function PaywallScreen(): ReactElement {
           </Text>
         </>
       )}
+      {/* In a short window the plans come first, so that all three show above the button. */}
+      {isShort && <BenefitList benefits={BENEFITS} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import {
   calculateAnnualSavingPercent,
   GRANT_CREDITS,
@@ -42,8 +43,18 @@ function PlanOption({
   onSelect,
 }: PlanPickerProps & { plan: ProPlan }): ReactElement {
   const { colors } = useTheme();
+  const { hasLargeText } = useWindowLayout();
   const isSelected = plan === selectedPlan;
   const savingPercent = plan === 'annual' ? calculateAnnualSavingPercent(products) : 0;
+
+  const price = (
+    <View style={!hasLargeText && styles.trailingPrice}>
+      <Text variant="row">{products[plan].formattedPrice}</Text>
+      <Text variant="footnote" color="textSecondary">
+        a {PLAN_LABELS[plan].billingPeriod}
+      </Text>
+    </View>
+  );
 
   return (
     <Card
@@ -65,8 +76,9 @@ function PlanOption({
         <Text variant="caption" color="textSecondary">
           {GRANT_CREDITS[plan]} credits {PLAN_LABELS[plan].grantSchedule}
         </Text>
+        {hasLargeText && price}
       </View>
-      <Text variant="row">{products[plan].formattedPrice}</Text>
+      {!hasLargeText && price}
     </Card>
   );
 }
@@ -81,4 +93,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   description: { flex: 1 },
+  trailingPrice: { alignItems: 'flex-end' },
 });

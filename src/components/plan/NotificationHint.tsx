@@ -3,11 +3,16 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useDependencies } from '@/dependencies/DependenciesContext';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useReminderSetting } from '@/hooks/useReminderSetting';
 
 export function NotificationHint(): ReactElement | null {
   const { errorReporter, notifications } = useDependencies();
   const { permission, requestPermission } = useNotificationPermission();
+  const { isEnabled } = useReminderSetting();
 
+  if (!isEnabled) {
+    return null;
+  }
   if (permission === 'denied') {
     return (
       <Banner

@@ -84,6 +84,6 @@ function DayColumn({ caption, label, children }: DayColumnProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', gap: 0, marginHorizontal: -spacing.xs },
-  column: { width: '20%', alignItems: 'center', gap: spacing.xs },
+  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 });

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { QueryErrorState } from '@/components/query/QueryErrorState';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { Screen, screenContentStyle } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SkeletonList } from '@/components/ui/Skeleton';
@@ -45,13 +45,13 @@ export function PlanScreen(): ReactElement {
 
   if (plan === undefined || settings === undefined) {
     return (
-      <Screen header={<TabHeader title="Plan" />}>
-        {error ? (
-          <QueryErrorState title="Couldn’t load your plan" error={error} onRetry={retryLoad} />
-        ) : (
-          <SkeletonList label="Loading your plan" headerHeight={196} rowCount={2} rowHeight={152} />
-        )}
-      </Screen>
+      <QueryFallbackScreen
+        header={<TabHeader title="Plan" />}
+        skeleton={<SkeletonList label="Loading your plan" headerHeight={196} rowCount={2} rowHeight={152} />}
+        errorTitle="Couldn’t load your plan"
+        error={error}
+        onRetry={retryLoad}
+      />
     );
   }
 
@@ -66,9 +66,9 @@ export function PlanScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.cards}>
             <DailyTargetCard plan={plan} />
+            <PracticeCard />
             <PlanSettingsCard settings={settings} exam={plan.exam} />
             <NotificationHint />
-            <PracticeCard />
             <ReviewForecastCard />
             {outlinedCourses.length > 0 && <SectionHeading title="Progress by course" />}
           </View>

@@ -2,10 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDependencies } from '@/dependencies/DependenciesContext';
 import type { Exam } from '@/domain/plan';
 import { getReminderDate, toNotifyTime } from '@/domain/reminders';
 import { useSavePlanSettings } from '@/hooks/usePlanSettings';
+import { useReminderSetting } from '@/hooks/useReminderSetting';
 import type { PlanSettings } from '@/services/study/PlanSettingsStore';
 import { formatTime, formatWeekdayDate } from '@/utils/formatDate';
 
@@ -20,6 +22,7 @@ interface PlanSettingsCardProps {
 export function PlanSettingsCard({ settings, exam }: PlanSettingsCardProps): ReactElement {
   const { DateTimePicker } = useDependencies();
   const saveSettings = useSavePlanSettings();
+  const reminder = useReminderSetting();
   const [editedSetting, setEditedSetting] = useState<keyof PlanSettings | null>(null);
   const now = new Date();
   const reminderDate = getReminderDate(settings.notifyTime, now);
@@ -47,12 +50,6 @@ export function PlanSettingsCard({ settings, exam }: PlanSettingsCardProps): Rea
         value={exam ? formatWeekdayDate(exam.date, now) : 'Not set'}
         onPress={() => setEditedSetting('examDate')}
       />
-      <ListRow
-        icon="bell-outline"
-        title="Reminder"
-        value={formatTime(reminderDate)}
-        onPress={() => setEditedSetting('notifyTime')}
-      />
       {exam && exam.daysUntilExam >= 0 && (
         <ListRow
           icon="calendar-remove-outline"
@@ -62,6 +59,20 @@ export function PlanSettingsCard({ settings, exam }: PlanSettingsCardProps): Rea
         />
       )}
 
+      <SwitchRow
+        icon="bell-outline"
+        title="Daily reminder"
+        checked={reminder.isEnabled}
+        onChange={reminder.setEnabled}
+      />
+      {reminder.isEnabled && (
+        <ListRow
+          icon="clock-outline"
+          title="Reminder time"
+          value={formatTime(reminderDate)}
+          onPress={() => setEditedSetting('notifyTime')}
+        />
+      )}
       {editedSetting === 'examName' && (
         <ExamNameSheet examName={settings.examName} onSave={(examName) => submitUpdate({ examName })} />
       )}

@@ -21,7 +21,7 @@ export function PracticeCard(): ReactElement {
           icon="flag-checkered"
           iconColor="primary"
           title="Final review"
-          subtitle={`${formatCount(finalReviewCount, 'card')} not due before your exam`}
+          subtitle={`${formatCount(finalReviewCount, 'card')} to see before your exam`}
           onPress={() => router.push('/final-review')}
         />
       )}

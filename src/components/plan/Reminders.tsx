@@ -26,8 +26,7 @@ export function Reminders(): null {
 
   useEffect(() => {
     if (permission === 'granted' && planInput && notifyTime) {
-      // `now` only triggers the effect: it can be a minute old, and the system refuses a date in the past.
-      const upcomingReminders = createReminders({ ...planInput, notifyTime, cards }, new Date());
+      const upcomingReminders = createReminders({ ...planInput, notifyTime, cards }, now);
       reminders.replaceReminders(upcomingReminders).catch(errorReporter.captureError);
     }
   }, [permission, planInput, notifyTime, cards, now, reminders, errorReporter]);

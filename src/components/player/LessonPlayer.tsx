@@ -4,25 +4,24 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { QueueItem } from '@/domain/playbackQueue';
 import { ThemeScope } from '@/theme/ThemeScope';
 
 import { NowPlaying } from './NowPlaying';
-import { PlaybackFailureBanner } from './PlaybackFailureBanner';
 import { PlayerMenu } from './PlayerMenu';
 import { PlayerToolbar } from './PlayerToolbar';
 import { PlayPauseButton } from './PlayPauseButton';
 import { SeekBar } from './SeekBar';
 import { SkipButton } from './SkipButton';
 import { Transcript } from './Transcript';
-import { useIsCompactLayout } from './useIsCompactLayout';
 
 const SKIP_ICON_SIZE = 46;
 
 export function LessonPlayer({ item }: { item: QueueItem }): ReactElement {
   const { course, lesson, durationSec } = item;
   const [isTranscriptVisible, setIsTranscriptVisible] = useState(false);
-  const isCompact = useIsCompactLayout() || isTranscriptVisible;
+  const isCompact = useWindowLayout().isShort || isTranscriptVisible;
 
   const header = (
     <ScreenHeader
@@ -33,7 +32,6 @@ export function LessonPlayer({ item }: { item: QueueItem }): ReactElement {
   );
   const controls = (
     <>
-      <PlaybackFailureBanner lessonId={lesson.id} />
       <SeekBar durationSec={durationSec} />
       <Row style={styles.transport}>
         <SkipButton direction="backward" iconSize={SKIP_ICON_SIZE} />
@@ -50,7 +48,7 @@ export function LessonPlayer({ item }: { item: QueueItem }): ReactElement {
 
   return (
     <ThemeScope filled paletteIndex={course.paletteIndex}>
-      <Screen scrollable={!isTranscriptVisible} header={header} footer={controls}>
+      <Screen scrollable={false} header={header} footer={controls}>
         {isTranscriptVisible ? <Transcript lessonId={lesson.id} /> : <NowPlaying item={item} />}
       </Screen>
     </ThemeScope>

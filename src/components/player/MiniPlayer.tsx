@@ -14,6 +14,7 @@ import { usePlaybackFailureMessage, usePosition, useQueue } from '@/hooks/usePla
 import { useServices } from '@/services/ServicesContext';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { radius, spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { toPercent } from '@/utils/toPercent';
 
 import { PlayPauseButton } from './PlayPauseButton';
@@ -44,10 +45,15 @@ export function MiniPlayer({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
           >
             <CourseArtwork courseId={item.course.id} width={44} color="text" />
             <View style={styles.titles}>
-              <Text variant="label" numberOfLines={1}>
+              <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {title}
               </Text>
-              <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+              <Text
+                variant="footnote"
+                color="textSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             </View>
@@ -82,5 +88,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   link: { flex: 1, gap: spacing.md, paddingLeft: spacing.md, paddingVertical: spacing.sm },
   titles: { flex: 1 },
-  progress: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingBottom: spacing.xs },
+  progress: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingBottom: 6 },
 });

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { LessonSummary } from '@/data/types';
 import { useCompletionTimes } from '@/hooks/useLessonProgress';
 import { useServices } from '@/services/ServicesContext';
@@ -44,14 +44,21 @@ export function PlayerMenu({ lesson }: { lesson: LessonSummary }): ReactElement 
       <Sheet visible={isSheetVisible} title={lesson.title} onClose={closeSheet}>
         <View>
           {!isCompleted && (
-            <ListRow icon="check-circle-outline" title="Mark as done" onPress={finishLesson} />
+            <ListRow
+              icon="check-circle-outline"
+              title="Mark as done"
+              trailing={null}
+              onPress={finishLesson}
+            />
           )}
           <ListRow icon="help-circle-outline" title="Take the quiz" onPress={openQuiz} />
           <ListRow icon="format-list-numbered" title="Go to course" onPress={openCourse} />
         </View>
         <Divider />
-        <CheckboxRow
-          label="Play the next lesson when my phone is locked"
+        <SwitchRow
+          icon="playlist-play"
+          title="Play the next lesson"
+          subtitle="When my phone is locked"
           checked={isAutoplayEnabled}
           onChange={(checked) => settings.update({ isAutoplayEnabled: checked })}
         />

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 
 import { QueryErrorState } from '@/components/query/QueryErrorState';
@@ -10,6 +10,7 @@ import { useCourses } from '@/data/courses';
 import { getCurrentItem } from '@/domain/playbackQueue';
 import { useContinueLesson, useQueue } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
+import { navigateHome } from '@/utils/navigation';
 
 import { LessonPlayer } from './LessonPlayer';
 import { usePlayerNavigation } from './usePlayerNavigation';
@@ -52,7 +53,7 @@ function EmptyQueue(): ReactElement {
     <EmptyState
       title="Nothing is playing"
       message="Choose a lesson from one of your courses."
-      action={{ label: 'Go to your courses', onPress: () => router.dismissTo('/') }}
+      action={{ label: 'Go to your courses', onPress: navigateHome }}
     />
   );
 }

@@ -8,6 +8,7 @@ import { SKIP_INTERVAL_SEC } from '@/dependencies/AudioPlayer';
 import { usePosition, useQueue } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 import { formatDuration } from '@/utils/format';
 
@@ -35,8 +36,10 @@ export function SeekBar({ durationSec }: { durationSec: number }): ReactElement 
       {/* The native slider announces a percentage, so this view takes its role and announces the time. */}
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait, so VoiceOver could not move it.
+        accessibilityRole="adjustable"
         aria-label="Position"
+
         aria-valuemin={0}
         aria-valuemax={durationSec}
         aria-valuenow={positionSec}
@@ -62,11 +65,15 @@ export function SeekBar({ durationSec }: { durationSec: number }): ReactElement 
         </View>
       </View>
       <Row spaceBetween style={styles.times}>
-        <Text aria-hidden variant="caption" tabular>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} tabular>
           {formatDuration(displayedSec)}
         </Text>
-        {isBuffering && <Text variant="caption">Loading…</Text>}
-        <Text aria-hidden variant="caption" tabular>
+        {isBuffering && (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            Loading…
+          </Text>
+        )}
+        <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} tabular>
           −{formatDuration(durationSec - displayedSec)}
         </Text>
       </Row>

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { PLAYBACK_SPEEDS } from '@/domain/playbackQueue';
 import { useSpeed } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { OptionSheet } from './OptionSheet';
 
@@ -20,7 +21,11 @@ export function SpeedButton(): ReactElement {
   return (
     <>
       <CaptionButton
-        icon={<Text variant="bodyLargeStrong">{formatSpeed(speed)}</Text>}
+        icon={
+          <Text variant="bodyLargeStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {formatSpeed(speed)}
+          </Text>
+        }
         caption="Speed"
         aria-label={`Speed, ${formatSpeed(speed)}`}
         onPress={() => setIsSheetVisible(true)}

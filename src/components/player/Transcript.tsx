@@ -5,12 +5,13 @@ import { QueryErrorState } from '@/components/query/QueryErrorState';
 import { Button } from '@/components/ui/Button';
 import { screenContentStyle } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { useLessonDetail } from '@/data/lessons';
 import type { LessonDetail } from '@/data/types';
 import { spacing } from '@/theme/tokens';
 
+import { PlaybackFailureBanner } from './PlaybackFailureBanner';
 import { TranscriptLine } from './TranscriptLine';
-import { useIsCompactLayout } from './useIsCompactLayout';
 import { useTranscriptScroll } from './useTranscriptScroll';
 
 /** Leaves the previous line in view above the current one. */
@@ -35,12 +36,15 @@ export function Transcript({ lessonId }: { lessonId: string }): ReactElement {
 
 /** Not virtualized: a lesson is at most ten minutes long, and scrolling to any line needs that line's layout. */
 function TranscriptLines({ lesson }: { lesson: LessonDetail }): ReactElement {
-  const topMargin = useIsCompactLayout() ? 0 : PREVIOUS_LINE_HEIGHT;
+  const topMargin = useWindowLayout().isShort ? 0 : PREVIOUS_LINE_HEIGHT;
   const { scrollViewProps, isFollowing, resumeFollowing, setCurrentLineOffset } =
     useTranscriptScroll(topMargin);
 
   return (
     <>
+      <ScrollView alwaysBounceVertical={false} style={styles.failure}>
+        <PlaybackFailureBanner lessonId={lesson.id} />
+      </ScrollView>
       <ScrollView testID="transcript" contentContainerStyle={styles.lines} {...scrollViewProps}>
         {lesson.transcript.map((segment, index) => (
           <TranscriptLine
@@ -66,6 +70,7 @@ function TranscriptLines({ lesson }: { lesson: LessonDetail }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  failure: { flexGrow: 0, flexShrink: 0, maxHeight: '60%', marginHorizontal: spacing.md },
   lines: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: 2 * spacing.xxl },
   resumeButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { QuestionScreen } from '@/components/quiz/QuestionScreen';
@@ -14,6 +13,7 @@ import { usePracticeLessonIds } from '@/hooks/useLessonProgress';
 import { useReviewCards } from '@/hooks/useReviewCards';
 import { useStudyLoadState } from '@/hooks/useStudyLoadState';
 import { createUuid } from '@/utils/createUuid';
+import { navigateHome } from '@/utils/navigation';
 
 import { PracticeTestSummary } from './PracticeTestSummary';
 
@@ -38,7 +38,7 @@ export function PracticeTestScreen(): ReactElement {
         <EmptyState
           title="Finish a lesson first"
           message="A practice test mixes the questions of the lessons that you’ve finished."
-          action={{ label: 'Go to your courses', onPress: () => router.dismissTo('/') }}
+          action={{ label: 'Go to your courses', onPress: navigateHome }}
         />
       </Screen>
     );
@@ -52,7 +52,7 @@ export function PracticeTestScreen(): ReactElement {
         <ErrorState
           offline
           title="No questions on this phone"
-          message="None of your finished lessons has been opened here yet. Connect once to get their questions."
+          message="Connect once to get the questions of your finished lessons."
           onRetry={startNewTest}
         />
       </Screen>

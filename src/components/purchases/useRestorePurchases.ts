@@ -28,7 +28,7 @@ export function useRestorePurchases(onRestored?: () => void): RestorePurchases {
         }
       },
       onError: (error) =>
-        dialogs.showMessage({ title: 'We couldn’t restore your purchases', message: getErrorMessage(error) }),
+        dialogs.showMessage({ title: 'Couldn’t restore your purchases', message: getErrorMessage(error) }),
     });
   }
 

@@ -1,11 +1,11 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
 import { Screen, screenContentStyle } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useRevealScroll } from '@/components/ui/useRevealScroll';
 import type { QuizQuestion } from '@/data/types';
 import type { Confirmation } from '@/dependencies/Dialogs';
 import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
@@ -38,16 +38,9 @@ export function QuestionScreen({ quiz, question }: QuestionScreenProps): ReactEl
   const isComplete = answers.length === questionCount;
   const title = `Question ${questionIndex + 1} of ${questionCount}`;
 
-  const scrollViewRef = useRef<ScrollView>(null);
-  const isMotionReduced = useReducedMotion();
+  const { scrollViewRef, scrollToChild } = useRevealScroll();
   useLeaveConfirmation(answers.length > 0 && !isComplete ? LEAVE_CONFIRMATION : null);
   useAnnouncement(`${title}. ${toSpokenPrompt(question.prompt)}`);
-
-  function scrollToExplanation(): void {
-    if (answer) {
-      scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
-    }
-  }
 
   return (
     <Screen
@@ -65,7 +58,6 @@ export function QuestionScreen({ quiz, question }: QuestionScreenProps): ReactEl
         ref={scrollViewRef}
         tabIndex={0}
         contentContainerStyle={screenContentStyle}
-        onContentSizeChange={scrollToExplanation}
       >
         <View style={styles.prompt}>
           <PromptText prompt={question.prompt} />
@@ -79,7 +71,11 @@ export function QuestionScreen({ quiz, question }: QuestionScreenProps): ReactEl
             onPress={() => quiz.submitAnswer({ question, optionIndex })}
           />
         ))}
-        {answer && <AnswerExplanation answer={answer} />}
+        {answer && (
+          <View onLayout={scrollToChild}>
+            <AnswerExplanation answer={answer} />
+          </View>
+        )}
       </ScrollView>
     </Screen>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryErrorState } from '@/components/query/QueryErrorState';
-import { Screen } from '@/components/ui/Screen';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 
@@ -14,12 +13,12 @@ interface QuestionsLoadingScreenProps {
 
 export function QuestionsLoadingScreen({ title, error, onRetry }: QuestionsLoadingScreenProps): ReactElement {
   return (
-    <Screen header={<ScreenHeader leading="close" title={title} />}>
-      {error ? (
-        <QueryErrorState title="Couldn’t load the questions" error={error} onRetry={onRetry} />
-      ) : (
-        <SkeletonList label="Loading the questions" headerHeight={88} rowCount={4} rowHeight={56} />
-      )}
-    </Screen>
+    <QueryFallbackScreen
+      header={<ScreenHeader leading="close" title={title} />}
+      skeleton={<SkeletonList label="Loading the questions" headerHeight={88} rowCount={4} rowHeight={56} />}
+      errorTitle="Couldn’t load the questions"
+      error={error}
+      onRetry={onRetry}
+    />
   );
 }

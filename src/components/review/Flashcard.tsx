@@ -1,6 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ConceptLinks } from '@/components/quiz/ConceptLinks';
 import { PromptText, toSpokenPrompt } from '@/components/quiz/PromptText';
@@ -9,6 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useRevealScroll } from '@/components/ui/useRevealScroll';
 import type { ReviewCard } from '@/data/types';
 import { parseCardBack } from '@/domain/quiz';
 import { useLessonsById } from '@/hooks/useLessonsById';
@@ -25,14 +25,9 @@ interface FlashcardProps {
 
 export function Flashcard({ card, isRevealed, onRemove }: FlashcardProps): ReactElement {
   const course = useLessonsById().get(card.lessonId)?.course;
-  const scrollViewRef = useRef<ScrollView>(null);
-  const isMotionReduced = useReducedMotion();
+  const { scrollViewRef, scrollToChild } = useRevealScroll();
   const { correctOption, explanation } = parseCardBack(card.back);
   useAnnouncement(isRevealed ? card.back : toSpokenPrompt(card.front));
-
-  function scrollToBack({ nativeEvent }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
-  }
 
   return (
     <ThemeScope paletteIndex={course?.paletteIndex}>
@@ -52,7 +47,7 @@ export function Flashcard({ card, isRevealed, onRemove }: FlashcardProps): React
         <ScrollView ref={scrollViewRef} tabIndex={0} contentContainerStyle={styles.content}>
           <PromptText prompt={card.front} />
           {isRevealed && (
-            <View onLayout={scrollToBack} style={styles.back}>
+            <View onLayout={scrollToChild} style={styles.back}>
               <Divider />
               <View style={styles.answer}>
                 <Text variant="bodyLargeStrong" color="primary">

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { ReviewCard } from '@/data/types';
 import { calculateIntervalDays, GRADES, type Grade } from '@/domain/scheduling';
 import { TONE_COLORS, type Tone } from '@/theme/colors';
 import { BUTTON_HEIGHT, radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { formatCount } from '@/utils/format';
-
-/** Above this font scale four labels no longer fit side by side, so the buttons form two rows. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 const GRADE_STYLES: Record<Grade, { label: string; tone: Tone }> = {
   again: { label: 'Again', tone: 'error' },
@@ -28,7 +26,7 @@ interface GradeButtonsProps {
 
 export function GradeButtons({ card, onGrade }: GradeButtonsProps): ReactElement {
   const { colors } = useTheme();
-  const hasTwoRows = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const hasTwoRows = useWindowLayout().hasLargeText;
 
   return (
     <Row wrap={hasTwoRows}>

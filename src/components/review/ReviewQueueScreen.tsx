@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryErrorState } from '@/components/query/QueryErrorState';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -42,18 +42,20 @@ export function ReviewQueueScreen({ cards, renderHeader, emptyState }: ReviewQue
 
   if (card === undefined && !isLoaded) {
     return (
-      <Screen header={header}>
-        {error ? (
-          <QueryErrorState title="Couldn’t load your cards" error={error} onRetry={retryLoad} />
-        ) : (
+      <QueryFallbackScreen
+        header={header}
+        skeleton={
           <SkeletonList
             label="Loading your cards"
             headerHeight={340}
             rowCount={1}
             rowHeight={BUTTON_HEIGHT}
           />
-        )}
-      </Screen>
+        }
+        errorTitle="Couldn’t load your cards"
+        error={error}
+        onRetry={retryLoad}
+      />
     );
   }
   if (card === undefined) {

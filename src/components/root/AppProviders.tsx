@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScreenBannerContext } from '@/components/ui/ScreenBannerContext';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { AppDependencies } from '@/dependencies/AppDependencies';
 import { DependenciesContext } from '@/dependencies/DependenciesContext';
 import type { AppServices } from '@/services/createAppServices';
@@ -18,6 +19,7 @@ interface AppProvidersProps {
 
 export function AppProviders({ dependencies, services, children }: AppProvidersProps): ReactElement {
   const { isOffline } = useStore(services.connectivity.store);
+  useAnnouncement(isOffline ? 'You’re offline' : undefined);
 
   return (
     <DependenciesContext value={dependencies}>

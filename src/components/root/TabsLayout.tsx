@@ -61,6 +61,8 @@ export function TabsLayout(): ReactElement {
       tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height, as the system's own tab bars do.
+        tabBarAllowFontScaling: false,
         tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.primary, color: colors.onPrimary }],
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',

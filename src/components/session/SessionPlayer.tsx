@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NowPlaying } from '@/components/player/NowPlaying';
-import { PlaybackFailureBanner } from '@/components/player/PlaybackFailureBanner';
 import { PlayPauseButton } from '@/components/player/PlayPauseButton';
 import { SkipButton } from '@/components/player/SkipButton';
 import { SpeedButton } from '@/components/player/SpeedButton';
-import { useIsCompactLayout } from '@/components/player/useIsCompactLayout';
 import { CaptionButton } from '@/components/ui/CaptionButton';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,11 +12,13 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { getUpcomingItems, type QueueItem } from '@/domain/playbackQueue';
 import { useQueue } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { SessionProgress } from './SessionProgress';
 
@@ -29,7 +29,6 @@ export function SessionPlayer({ item }: { item: QueueItem }): ReactElement {
   const nextItem = useQueue((state) => getUpcomingItems(state)[0]);
   const controls = (
     <>
-      <PlaybackFailureBanner lessonId={item.lesson.id} />
       <SessionProgress item={item} />
       <SessionTransport nextItem={nextItem} />
       <SessionToolbar nextItem={nextItem} />
@@ -38,7 +37,11 @@ export function SessionPlayer({ item }: { item: QueueItem }): ReactElement {
 
   return (
     <ThemeScope filled paletteIndex={item.course.paletteIndex}>
-      <Screen header={<ScreenHeader leading="collapse" title="Study session" />} footer={controls}>
+      <Screen
+        scrollable={false}
+        header={<ScreenHeader leading="collapse" title="Study session" />}
+        footer={controls}
+      >
         <NowPlaying item={item} />
       </Screen>
     </ThemeScope>
@@ -47,11 +50,11 @@ export function SessionPlayer({ item }: { item: QueueItem }): ReactElement {
 
 function SessionTransport({ nextItem }: { nextItem: QueueItem | undefined }): ReactElement {
   const { player } = useServices().playback;
-  const isCompact = useIsCompactLayout();
-  const playButtonSize = isCompact ? 104 : 140;
+  const { isShort } = useWindowLayout();
+  const playButtonSize = isShort ? 104 : 140;
 
   return (
-    <Row spaceBetween style={!isCompact && styles.spacious}>
+    <Row spaceBetween style={!isShort && styles.spacious}>
       <SkipButton direction="backward" iconSize={SKIP_ICON_SIZE} />
       <PlayPauseButton
         filled
@@ -76,7 +79,14 @@ function SessionToolbar({ nextItem }: { nextItem: QueueItem | undefined }): Reac
   return (
     <Row gap="md" style={styles.toolbar}>
       <SpeedButton />
-      <Text variant="caption" color="textSecondary" centered numberOfLines={2} style={styles.nextTitle}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        centered
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.nextTitle}
+      >
         {nextItem && `Next: ${nextItem.question ? 'a question' : nextItem.lesson.title}`}
       </Text>
       <CaptionButton

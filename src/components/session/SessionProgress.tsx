@@ -10,6 +10,7 @@ import { sumRemainingSec } from '@/domain/studySession';
 import { usePosition, useQueue, useSpeed } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { formatDuration } from '@/utils/format';
 
 /** The time that is left of the whole session, at the learner's speed. */
@@ -28,10 +29,10 @@ export function SessionProgress({ item }: { item: QueueItem }): ReactElement {
     <View style={styles.container}>
       <ProgressBar label="Session progress" progress={1 - remainingSec / totalSec} />
       <Row wrap spaceBetween>
-        <Text variant="bodyStrong">
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {queue.status === 'buffering' ? 'Loading…' : `${queue.currentIndex + 1} of ${queue.items.length}`}
         </Text>
-        <Text variant="bodyStrong" tabular>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} tabular>
           {formatDuration(remainingSec / speed)} left
         </Text>
       </Row>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,6 +7,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { getCurrentItem } from '@/domain/playbackQueue';
 import { useQueue } from '@/hooks/usePlayback';
 import { useServices } from '@/services/ServicesContext';
+import { navigateHome } from '@/utils/navigation';
 
 import { SessionPlayer } from './SessionPlayer';
 import { SessionSummary } from './SessionSummary';
@@ -27,7 +27,7 @@ export function SessionScreen(): ReactElement {
       <EmptyState
         title="No session is playing"
         message="Start one from Home, and your reviews, lessons and questions play with no tapping."
-        action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
+        action={{ label: 'Go to Home', onPress: navigateHome }}
       />
     </Screen>
   );

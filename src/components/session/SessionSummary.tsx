@@ -56,12 +56,12 @@ export function SessionSummary({ items }: { items: QueueItem[] }): ReactElement 
         </Card>
       </ThemeScope>
       <SectionHeading title="When your hands are free" />
-      <WaitingWork />
+      <PendingTasksCard />
     </Screen>
   );
 }
 
-function WaitingWork(): ReactElement {
+function PendingTasksCard(): ReactElement {
   const waitingQuizzes = useWaitingQuizzes().slice(0, MAX_QUIZ_ROW_COUNT);
   const dueCount = useDueCards().length;
 
@@ -72,7 +72,7 @@ function WaitingWork(): ReactElement {
           icon="cards-outline"
           iconColor="primary"
           title={`Grade ${formatCount(dueCount, 'review card')}`}
-          subtitle="Listening alone doesn’t reschedule a card"
+          subtitle="Say how well you remembered"
           onPress={() => router.dismissTo('/review')}
         />
       )}

@@ -27,7 +27,7 @@ export function PdfSource({ url, initialPageNumber, renewUrl }: PdfSourceProps):
   if (hasFailed) {
     return (
       <ErrorState
-        title="We couldn’t open this PDF"
+        title="Couldn’t open this PDF"
         message="Check your connection and try again."
         onRetry={retryLoading}
       />

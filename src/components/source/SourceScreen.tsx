@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryErrorState } from '@/components/query/QueryErrorState';
+import { QueryFallbackScreen } from '@/components/query/QueryFallbackScreen';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
@@ -24,18 +24,15 @@ export function SourceScreen({ documentId, pageNumber = 1, blockIndex }: SourceS
   const course = useCourses().data?.find((candidate) => candidate.documentId === documentId);
   const header = <ScreenHeader title={course?.title ?? 'Source'} />;
 
-  if (error) {
+  if (error || preview === undefined) {
     return (
-      <Screen header={header}>
-        <QueryErrorState title="We couldn’t open your source" error={error} onRetry={refetch} />
-      </Screen>
-    );
-  }
-  if (preview === undefined) {
-    return (
-      <Screen header={header}>
-        <SkeletonList label="Loading your source" headerHeight={32} rowCount={4} rowHeight={110} />
-      </Screen>
+      <QueryFallbackScreen
+        header={header}
+        skeleton={<SkeletonList label="Loading your source" headerHeight={32} rowCount={4} rowHeight={110} />}
+        errorTitle="Couldn’t open your source"
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
   return (

@@ -9,6 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useWindowLayout } from './useWindowLayout';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -29,12 +30,18 @@ interface BannerProps {
 /** An inline message. An error or a success is the result of an action, so it is also announced. */
 export function Banner({ tone, message, title, icon, action }: BannerProps): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
+  const { isNarrow, hasLargeText } = useWindowLayout();
+  const isStacked = hasLargeText || (isNarrow && title !== undefined);
   const isResult = tone === 'error' || tone === 'success';
   useAnnouncement(isResult ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
-    <Card color={background} style={styles.banner}>
-      <View accessible role={isResult ? 'alert' : undefined} style={styles.content}>
+    <Card color={background} style={[styles.banner, !isStacked && styles.inlineBanner]}>
+      <View
+        accessible
+        role={isResult ? 'alert' : undefined}
+        style={[styles.content, !isStacked && styles.inlineContent, title === undefined && styles.centered]}
+      >
         <Icon name={icon ?? TONE_ICONS[tone]} size={22} color={foreground} />
         <View style={styles.texts}>
           {title !== undefined && (
@@ -48,7 +55,7 @@ export function Banner({ tone, message, title, icon, action }: BannerProps): Rea
         </View>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable onPress={action.onPress} style={[styles.action, isStacked && styles.stackedAction]}>
           <Text variant="label" color={foreground}>
             {action.label}
           </Text>
@@ -59,9 +66,13 @@ export function Banner({ tone, message, title, icon, action }: BannerProps): Rea
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
-  content: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  banner: { gap: spacing.sm, paddingVertical: 14 },
+  inlineBanner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { flexDirection: 'row', gap: spacing.md },
+  inlineContent: { flex: 1 },
+  centered: { alignItems: 'center' },
   texts: { flex: 1, justifyContent: 'center', gap: 2 },
   // The negative margin gives a 44-point target without making the banner taller.
   action: { padding: spacing.md, margin: -spacing.md },
+  stackedAction: { alignSelf: 'flex-end' },
 });

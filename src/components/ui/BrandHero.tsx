@@ -5,7 +5,7 @@ import { spacing } from '@/theme/tokens';
 
 import { CourseArtwork } from './CourseArtwork';
 import { Text } from './Text';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useWindowLayout } from './useWindowLayout';
 
 interface BrandHeroProps {
   title: string;
@@ -13,11 +13,11 @@ interface BrandHeroProps {
 }
 
 export function BrandHero({ title, subtitle }: BrandHeroProps): ReactElement {
-  const isShortWindow = useIsShortWindow();
+  const { isShort } = useWindowLayout();
 
   return (
     <View style={styles.hero}>
-      {!isShortWindow && <CourseArtwork width={150} color="primary" />}
+      {!isShort && <CourseArtwork width={150} color="primary" />}
       <Text role="heading" variant="title" centered>
         {title}
       </Text>

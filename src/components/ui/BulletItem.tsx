@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from './Row';
 import { Text } from './Text';
@@ -7,9 +7,11 @@ import { Text } from './Text';
 export function BulletItem({ text }: { text: string }): ReactElement {
   return (
     <Row style={styles.item}>
-      <Text aria-hidden variant="bodyStrong" color="primary">
-        •
-      </Text>
+      <View aria-hidden>
+        <Text variant="bodyStrong" color="primary">
+          •
+        </Text>
+      </View>
       <Text selectable style={styles.text}>
         {text}
       </Text>

@@ -10,7 +10,7 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ButtonVariant = 'filled' | 'outlined' | 'text' | 'destructive' | 'surface' | 'muted';
+type ButtonVariant = 'filled' | 'outlined' | 'text' | 'surface' | 'muted';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -19,7 +19,6 @@ const VARIANT_COLORS: Record<
   filled: { foreground: 'onPrimary', background: 'primary' },
   outlined: { foreground: 'primary', border: 'primary' },
   text: { foreground: 'primary' },
-  destructive: { foreground: 'onPrimary', background: 'error' },
   surface: { foreground: 'text', background: 'surface' },
   muted: { foreground: 'text', background: 'surfaceMuted' },
 };

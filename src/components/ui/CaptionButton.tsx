@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BUTTON_HEIGHT } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -16,7 +17,7 @@ export function CaptionButton({ icon, caption, ...touchableProps }: CaptionButto
   return (
     <Touchable aria-label={caption} style={styles.button} {...touchableProps}>
       <View style={styles.icon}>{icon}</View>
-      <Text variant="footnote" color="textSecondary" centered>
+      <Text variant="footnote" color="textSecondary" centered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {caption}
       </Text>
     </Touchable>

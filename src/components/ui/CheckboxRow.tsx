@@ -1,15 +1,13 @@
 import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+import { InertView } from './InertView';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** The whole row is the control, so the box itself takes neither touches nor focus. */
-const DECORATIVE_PROPS = { 'aria-hidden': true, inert: true };
 
 interface CheckboxRowProps {
   label: string;
@@ -31,10 +29,10 @@ export function CheckboxRow({ label, detail, checked, onChange, disabled }: Chec
       onPress={() => onChange(!checked)}
       style={styles.row}
     >
-      <View {...DECORATIVE_PROPS} style={styles.boxContainer}>
+      <InertView>
         {/* The check mark is always white, so the box keeps the light theme's primary in dark mode. */}
         <Checkbox value={checked} color={checked ? palette.primary : colors.outline} style={styles.box} />
-      </View>
+      </InertView>
       <Text style={styles.label}>{label}</Text>
       {detail !== undefined && <Text color="textSecondary">{detail}</Text>}
     </Touchable>
@@ -43,7 +41,6 @@ export function CheckboxRow({ label, detail, checked, onChange, disabled }: Chec
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, minHeight: MIN_TOUCH_SIZE, paddingVertical: 10 },
-  boxContainer: { padding: 2, pointerEvents: 'none' },
-  box: { width: 20, height: 20, borderRadius: 4 },
+  box: { margin: 2, width: 20, height: 20, borderRadius: 4, backgroundColor: 'transparent' },
   label: { flex: 1 },
 });

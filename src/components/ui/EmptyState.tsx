@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ThemeScope } from '@/theme/ThemeScope';
+import { spacing } from '@/theme/tokens';
 
 import { Card } from './Card';
 import { CourseArtwork } from './CourseArtwork';
 import { StateMessage, type StateMessageProps } from './StateMessage';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useWindowLayout } from './useWindowLayout';
 
 interface EmptyStateProps extends Omit<StateMessageProps, 'illustration'> {
   /** Colours the artwork only. */
@@ -14,11 +15,11 @@ interface EmptyStateProps extends Omit<StateMessageProps, 'illustration'> {
 }
 
 export function EmptyState({ paletteIndex, ...messageProps }: EmptyStateProps): ReactElement {
-  const isShortWindow = useIsShortWindow();
+  const { isShort } = useWindowLayout();
   const illustration = (
     <ThemeScope paletteIndex={paletteIndex}>
-      <Card color="primaryContainer" style={isShortWindow ? styles.compactTile : styles.tile}>
-        <CourseArtwork width={isShortWindow ? 96 : 164} />
+      <Card color="primaryContainer" style={isShort ? styles.compactTile : styles.tile}>
+        <CourseArtwork width={isShort ? 96 : 164} />
       </Card>
     </ThemeScope>
   );
@@ -28,5 +29,5 @@ export function EmptyState({ paletteIndex, ...messageProps }: EmptyStateProps): 
 
 const styles = StyleSheet.create({
   tile: { paddingHorizontal: 28, paddingVertical: 40 },
-  compactTile: { paddingVertical: 10 },
+  compactTile: { paddingVertical: spacing.md },
 });

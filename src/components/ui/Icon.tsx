@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/useTheme';
@@ -16,5 +17,10 @@ interface IconProps {
 export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
 
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  // On a phone only a View honours aria-hidden; the glyph is a Text.
+  return (
+    <View aria-hidden>
+      <MaterialCommunityIcons name={name} size={size} color={colors[color]} />
+    </View>
+  );
 }

@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useWindowLayout } from './useWindowLayout';
 
 interface ListRowProps {
   title: string;
@@ -47,10 +48,13 @@ export function ListRow({
   expanded,
   onPress,
 }: ListRowProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
+  const hasInlineValue = value !== undefined && !hasLargeText;
+
   const content = (
     <>
       {icon && <Icon name={icon} color={destructive ? 'error' : iconColor} />}
-      <View style={styles.titles}>
+      <View style={[styles.titles, hasInlineValue && styles.titlesBesideValue]}>
         <Text variant="bodyStrong" color={destructive ? 'error' : 'text'}>
           {title}
         </Text>
@@ -59,8 +63,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && hasLargeText && <Text color="textSecondary">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {hasInlineValue && (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
@@ -99,5 +104,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titles: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '45%' },
+  // The value gets the width that the title leaves, so it is the one that truncates.
+  value: { flex: 1, textAlign: 'right' },
+  titlesBesideValue: { flexGrow: 0 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/theme/tokens';
-import { fontFamilies } from '@/theme/typography';
+import { fontFamilies, MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
@@ -15,8 +15,8 @@ export function OfflineBanner(): ReactElement {
   return (
     <Row accessible role="status" style={[styles.banner, { backgroundColor: colors.border }]}>
       <Icon name="cloud-off-outline" size={18} />
-      <Text variant="caption" style={styles.message}>
-        <Text variant="caption" style={styles.status}>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.message}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.status}>
           Offline
         </Text>
         {' · downloads and reviews still work'}

@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '@/theme/colors';
@@ -10,9 +11,7 @@ import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import { ScreenBannerContext } from './ScreenBannerContext';
-
-/** With larger text a pinned footer would cover most of a small phone, so it scrolls with the body. */
-const MAX_FONT_SCALE_WITH_PINNED_FOOTER = 1.5;
+import { useWindowLayout } from './useWindowLayout';
 
 interface ScreenProps {
   children: ReactNode;
@@ -39,8 +38,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const { fontScale } = useWindowDimensions();
-  const isFooterPinned = !scrollable || fontScale <= MAX_FONT_SCALE_WITH_PINNED_FOOTER;
+  const isFocused = useIsFocused();
+  const { hasLargeText } = useWindowLayout();
+  // With large text a pinned footer would cover most of a small phone, so it scrolls with the body.
+  const isFooterPinned = !scrollable || !hasLargeText;
 
   return (
     <View
@@ -49,7 +50,8 @@ export function Screen({
         { backgroundColor: colors[backgroundColor], paddingBottom: isAboveTabBar ? 0 : insets.bottom },
       ]}
     >
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {/* The StatusBar that mounts last wins, and a screen can finish loading underneath the player. */}
+      {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
       {/* An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={{ backgroundColor: colors[headerColor], paddingTop: insets.top }}>

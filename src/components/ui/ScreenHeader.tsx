@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { navigateBack } from '@/utils/navigation';
 
 import { IconButton } from './IconButton';
@@ -17,7 +18,6 @@ const LEADING_BUTTONS = {
 interface ScreenHeaderProps {
   title?: string;
   leading?: keyof typeof LEADING_BUTTONS;
-  onLeadingPress?: () => void;
   /** One IconButton. */
   trailing?: ReactNode;
 }
@@ -25,15 +25,21 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   leading = 'back',
-  onLeadingPress = navigateBack,
+
   trailing,
 }: ScreenHeaderProps): ReactElement {
   return (
     <Row style={styles.header}>
-      <IconButton {...LEADING_BUTTONS[leading]} onPress={onLeadingPress} />
+      <IconButton {...LEADING_BUTTONS[leading]} onPress={navigateBack} />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant="row" centered numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="row"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

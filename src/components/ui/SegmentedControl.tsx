@@ -23,10 +23,13 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   disabled,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // The selected segment is the lighter one in both schemes.
+  const trackColor = isDark ? colors.surface : colors.border;
+  const selectedColor = isDark ? colors.border : colors.surface;
 
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: colors.border }]}>
+    <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: trackColor }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -38,8 +41,8 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              { borderColor: colors.border },
-              isSelected && { backgroundColor: colors.surface },
+              { borderColor: trackColor },
+              isSelected && { backgroundColor: selectedColor },
             ]}
           >
             <Text variant={isSelected ? 'bodyStrong' : 'body'} centered>

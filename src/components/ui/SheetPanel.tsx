@@ -8,6 +8,7 @@ import { MOTION_DURATION_MS, radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import { Text } from './Text';
+import { useWindowLayout } from './useWindowLayout';
 
 const INITIAL_OFFSET = 160;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -19,13 +20,14 @@ export interface SheetPanelProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
-  /** Pinned below the scrolling content. */
+  /** Pinned below the content, or scrolling with it when the text is large. */
   footer?: ReactNode;
 }
 
 export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useWindowLayout();
   const offset = useSharedValue(INITIAL_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -68,8 +70,9 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
         contentContainerStyle={styles.content}
       >
         {children}
+        {hasLargeText && footer}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {!hasLargeText && footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );
 }

@@ -12,18 +12,13 @@ const REPEAT_FOREVER = -1;
 interface SkeletonProps {
   height: number;
   width?: DimensionValue;
-  borderRadius?: number;
 }
 
 /** One placeholder block of a SkeletonGroup. */
-export function Skeleton({
-  height,
-  width = '100%',
-  borderRadius = radius.card,
-}: SkeletonProps): ReactElement {
+export function Skeleton({ height, width = '100%' }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
 
-  return <View style={{ height, width, borderRadius, backgroundColor: colors.border }} />;
+  return <View style={{ height, width, borderRadius: radius.card, backgroundColor: colors.border }} />;
 }
 
 interface SkeletonGroupProps {

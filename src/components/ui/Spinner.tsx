@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/useTheme';
@@ -13,5 +13,9 @@ interface SpinnerProps {
 export function Spinner({ color = 'primary', size = 'small' }: SpinnerProps): ReactElement {
   const { colors } = useTheme();
 
-  return <ActivityIndicator aria-hidden color={colors[color]} size={size} />;
+  return (
+    <View aria-hidden>
+      <ActivityIndicator color={colors[color]} size={size} />
+    </View>
+  );
 }

@@ -6,7 +6,7 @@ import { typography, type TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 /** Above this size a long word no longer fits on one line of a small phone. */
-const MAX_SCALED_FONT_SIZE = 48;
+const MAX_SCALED_FONT_SIZE = 40;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { BUTTON_HEIGHT, radius, spacing } from '@/theme/tokens';
@@ -15,7 +15,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** Shown below the field while there is no errorMessage. */
   hint?: string;
   errorMessage?: string;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({

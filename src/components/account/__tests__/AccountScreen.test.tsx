@@ -136,6 +136,6 @@ describe('account deletion', () => {
 
     await pressButton('Delete account');
 
-    expect(app.dialogs.messages).toMatchObject([{ title: 'We couldn’t delete your account' }]);
+    expect(app.dialogs.messages).toMatchObject([{ title: 'Couldn’t delete your account' }]);
   });
 });

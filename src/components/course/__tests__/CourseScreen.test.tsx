@@ -23,7 +23,7 @@ describe('without lessons to show', () => {
 
   it.each([
     [404, 'notFound', 'This course is gone'],
-    [429, 'rateLimited', 'We couldn’t load this course'],
+    [429, 'rateLimited', 'Couldn’t load this course'],
   ] as const)('explains a %d %s response', async (status, code, expected) => {
     const app = createTestApp();
     app.api.setError(COURSE_ROUTE, status, code);

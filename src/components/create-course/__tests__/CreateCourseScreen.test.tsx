@@ -98,13 +98,21 @@ describe('a PDF upload', () => {
     expect(screen.getByText('40%')).toBeVisible();
   });
 
-  it('is aborted by Cancel, without an error', async () => {
+  it('is aborted by Cancel', async () => {
     const { app } = await renderCreateScreen();
     await submitPdf();
 
     await pressButton('Cancel');
 
     expect(app.fileUploader.uploads[0].signal.aborted).toBe(true);
+  });
+
+  it('shows no error after Cancel', async () => {
+    const { app } = await renderCreateScreen();
+    await submitPdf();
+
+    await pressButton('Cancel');
+
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
@@ -151,7 +159,7 @@ describe('processing', () => {
     expect(screen.getByText(expectedLabel)).toBeVisible();
   });
 
-  it('opens the outline, without a question, when a poll finds the document ready', async () => {
+  it('opens the outline when a poll finds the document ready', async () => {
     const { app, getPathname } = await renderCreateScreen();
     pasteNotes();
     await confirmAndSubmit();
@@ -160,7 +168,26 @@ describe('processing', () => {
     await advanceTime(1_000);
 
     expect(getPathname()).toBe('/courses/course-1/outline');
+  });
+
+  it('asks for no confirmation when it leaves for the outline', async () => {
+    const { app, getPathname } = await renderCreateScreen();
+    pasteNotes();
+    await confirmAndSubmit();
+
+    app.api.setResponse('GET /documents/{id}', buildDocument({ status: 'ready' }));
+    await advanceTime(1_000);
+
     expect(app.dialogs.confirmations).toEqual([]);
+  });
+
+  it('says why the material is refused', async () => {
+    await renderCreateScreen({ status: 'failed', failureReason: 'unsupportedLanguage' });
+    pasteNotes();
+
+    await confirmAndSubmit();
+
+    expect(screen.getByRole('alert', { name: /written in English/ })).toBeVisible();
   });
 
   it('keeps the text when the material is refused', async () => {
@@ -169,7 +196,6 @@ describe('processing', () => {
 
     await confirmAndSubmit();
 
-    expect(screen.getByRole('alert', { name: /written in English/ })).toBeVisible();
     expect(screen.getByLabelText('Your notes')).toHaveDisplayValue(NOTES);
   });
 

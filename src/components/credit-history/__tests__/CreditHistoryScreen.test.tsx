@@ -36,7 +36,7 @@ it('shows an error while offline', async () => {
 
   await renderScreen(<CreditHistoryScreen />, app);
 
-  expect(screen.getByText('We couldn’t load your history')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load your history')).toBeOnTheScreen();
 });
 
 it('shows an empty state without entries', async () => {

@@ -30,7 +30,7 @@ it('shows an error when the account cannot be loaded', async () => {
 
   await renderScreen(<CreditPackScreen />, app);
 
-  expect(screen.getByText('We couldn’t load your balance')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load your balance')).toBeOnTheScreen();
 });
 
 it('shows an error when the store is unreachable', async () => {

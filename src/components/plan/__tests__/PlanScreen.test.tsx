@@ -126,11 +126,20 @@ describe('settings', () => {
   it('sends a new reminder time to the server', async () => {
     const { app } = await renderPlan();
 
-    await pressButton('Reminder, 7:30 PM');
+    await pressButton('Reminder time, 7:30 PM');
     await confirmPicker(new Date('2027-01-08T06:45'));
     await advanceTime(1_000);
 
     expect(app.api.getRequests('PATCH /account')).toMatchObject([{ body: { notifyTime: '06:45' } }]);
+  });
+
+  it('hides the reminder time when the reminder is switched off', async () => {
+    await renderPlan();
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Daily reminder' }));
+    await advanceTime();
+
+    expect(screen.queryByText('Reminder time')).not.toBeOnTheScreen();
   });
 
   it('links to Settings when notifications are denied', async () => {
@@ -178,7 +187,7 @@ describe('progress', () => {
   it('offers the final review three days before the exam', async () => {
     const { getPathname } = await renderPlan({ examDate: '2027-01-11' }, changes);
 
-    await pressButton('Final review, 1 card not due before your exam');
+    await pressButton('Final review, 1 card to see before your exam');
 
     expect(getPathname()).toBe('/final-review');
   });

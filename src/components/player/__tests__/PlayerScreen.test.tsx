@@ -22,7 +22,7 @@ async function renderPlayingLesson(startSec = 100) {
 }
 
 function getSeekBar() {
-  return screen.getByRole('slider', { name: 'Position' });
+  return screen.getByRole('adjustable', { name: 'Position' });
 }
 
 function getSlider() {
@@ -173,7 +173,7 @@ describe('the menu', () => {
     const { app } = await renderPlayingLesson();
     await pressButton('Lesson options');
 
-    fireEvent.press(screen.getByRole('checkbox', { name: /Play the next lesson/ }));
+    fireEvent.press(screen.getByRole('switch', { name: /Play the next lesson/ }));
 
     expect(app.services.playback.settings.store.getState().isAutoplayEnabled).toBe(false);
   });

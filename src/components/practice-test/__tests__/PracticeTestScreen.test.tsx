@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getCourseListQueryOptions } from '@/data/courses';
 import { answerQuestions, CORRECT_OPTION, WRONG_OPTION } from '@test/quizActions';
 import { advanceTime, pressButton, renderScreen } from '@test/renderScreen';
-import { buildCourseWithLessons, startStudyApp } from '@test/studyApp';
+import { buildCourseWithLessons, deleteStoredLessons, startStudyApp } from '@test/studyApp';
 import { buildCompletedState } from '@test/studyBuilders';
 
 import { PracticeTestScreen } from '../PracticeTestScreen';
@@ -14,6 +14,7 @@ async function startApp(completedCount: number) {
   const playbackStates = course.lessons.slice(0, completedCount).map(({ id }) => buildCompletedState(id));
   const app = await startStudyApp({ course, changes: { playbackStates } });
   await app.services.queryClient.prefetchQuery(getCourseListQueryOptions(app.services.api));
+  await deleteStoredLessons(app);
   return app;
 }
 

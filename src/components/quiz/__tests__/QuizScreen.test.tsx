@@ -159,13 +159,21 @@ describe('leaving', () => {
     expect(getPathname()).toBe('/screen');
   });
 
-  it('closes mid-quiz after a confirmation', async () => {
+  it('warns mid-quiz that the answers are lost', async () => {
     const { app, getPathname } = await renderQuiz();
     await pressButton(WRONG_OPTION);
 
     await pressButton('Close');
 
     expect(app.dialogs.confirmations).toMatchObject([{ message: 'Your answers so far won’t be saved.' }]);
+  });
+
+  it('closes mid-quiz after a confirmation', async () => {
+    const { app, getPathname } = await renderQuiz();
+    await pressButton(WRONG_OPTION);
+
+    await pressButton('Close');
+
     expect(getPathname()).toBe('/');
   });
 });
@@ -180,12 +188,19 @@ describe('the result', () => {
     expect(app.services.study.quizAttempts.getRecords()).toMatchObject([{ answers: [0, 0, 0, 1], score: 3 }]);
   });
 
-  it('shows the score and the new cards', async () => {
+  it('shows the score', async () => {
     await renderQuiz();
 
     await answerQuestions(TWO_WRONG_ANSWERS);
 
     expect(screen.getByRole('progressbar', { name: '2 of 4 correct' })).toBeOnTheScreen();
+  });
+
+  it('counts the new cards', async () => {
+    await renderQuiz();
+
+    await answerQuestions(TWO_WRONG_ANSWERS);
+
     expect(screen.getByText('2 new review cards · due tomorrow')).toBeOnTheScreen();
   });
 

@@ -86,12 +86,19 @@ describe('a due card', () => {
     expect(screen.queryByText('A pulse of 54')).not.toBeOnTheScreen();
   });
 
-  it('reveals its back with links to the audio and the source', async () => {
+  it('reveals its back', async () => {
     await renderReview([firstCard]);
 
     await pressButton('Show answer');
 
     expect(screen.getByText('A pulse of 54')).toBeOnTheScreen();
+  });
+
+  it('links to the audio and the source once revealed', async () => {
+    await renderReview([firstCard]);
+
+    await pressButton('Show answer');
+
     expect(await screen.findAllByRole('button', { name: /^(Hear it at 0:10|Page 2)$/ })).toHaveLength(2);
   });
 
@@ -103,12 +110,19 @@ describe('a due card', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('gives way to the next card after a grade', async () => {
+  it('is replaced by the next card after a grade', async () => {
     await renderReview([firstCard, secondCard]);
 
     await gradeCard(/^Good/);
 
     expect(screen.getByText('Second question?')).toBeOnTheScreen();
+  });
+
+  it('counts as reviewed after a grade', async () => {
+    await renderReview([firstCard, secondCard]);
+
+    await gradeCard(/^Good/);
+
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 

@@ -47,7 +47,7 @@ it('shows an error while offline', async () => {
 
   await renderScreen(<SourceScreen documentId="document-1" />, app);
 
-  expect(screen.getByText('We couldn’t open your source')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t open your source')).toBeOnTheScreen();
 });
 
 describe('text', () => {

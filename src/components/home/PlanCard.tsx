@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DueReviewsRow } from '@/components/plan/DueReviewsRow';
+import { describePlanWithoutTarget, formatCountdown, formatDailyTarget } from '@/components/plan/planText';
+import { TodayRing } from '@/components/plan/TodayRing';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
@@ -14,9 +17,7 @@ import { spacing } from '@/theme/tokens';
 import { joinDetails } from '@/utils/format';
 import { formatDate } from '@/utils/formatDate';
 
-import { DueReviewsRow } from './DueReviewsRow';
-import { describePlanWithoutTarget, formatCountdown, formatDailyTarget } from './planText';
-import { TodayRing } from './TodayRing';
+import { WaitingQuizRow } from './WaitingQuizRow';
 
 const DEFAULT_PLAN_TEXT = { title: 'One lesson a day', message: 'Add your exam date for a countdown' };
 
@@ -37,7 +38,7 @@ function openPlan(): void {
   router.navigate('/plan');
 }
 
-/** Home's summary of the plan: the countdown, today's target and the due reviews. */
+/** The countdown, today's target, and the reviews and quizzes that are waiting. */
 export function PlanCard(): ReactElement | null {
   const plan = useStudyPlan();
 
@@ -70,13 +71,14 @@ export function PlanCard(): ReactElement | null {
           <Text color="textSecondary">{message}</Text>
         </View>
         {hasDailyTarget(plan) ? (
-          <TodayRing plan={plan} size={76} />
+          <TodayRing plan={plan} size={72} />
         ) : (
           <Icon name="chevron-right" size={22} color="textSecondary" />
         )}
       </Touchable>
       <Divider />
       <DueReviewsRow />
+      <WaitingQuizRow />
     </Card>
   );
 }

@@ -4,17 +4,17 @@ import { pressButton, renderScreen } from '@test/renderScreen';
 import { createStudyApp } from '@test/studyApp';
 import { buildCompletedState, buildQuizAttempt } from '@test/studyBuilders';
 
-import { WaitingQuizCard } from '../WaitingQuizCard';
+import { WaitingQuizRow } from '../WaitingQuizRow';
 
 const playbackStates = [buildCompletedState('lesson-0')];
 
 it('opens the quiz of a completed lesson', async () => {
   const { getPathname } = await renderScreen(
-    <WaitingQuizCard />,
+    <WaitingQuizRow />,
     createStudyApp({ changes: { playbackStates } }),
   );
 
-  await pressButton('1 quiz waiting. Take the quiz on Beta blockers');
+  await pressButton('1 quiz waiting, Beta blockers');
 
   expect(getPathname()).toBe('/lessons/lesson-0/quiz');
 });
@@ -22,7 +22,7 @@ it('opens the quiz of a completed lesson', async () => {
 it('is absent once the quiz has been taken', async () => {
   const app = createStudyApp({ changes: { playbackStates, quizAttempts: [buildQuizAttempt()] } });
 
-  await renderScreen(<WaitingQuizCard />, app);
+  await renderScreen(<WaitingQuizRow />, app);
 
   expect(screen.queryByRole('button')).not.toBeOnTheScreen();
 });

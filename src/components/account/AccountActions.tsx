@@ -12,7 +12,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { createDeletionConfirmation, createSignOutConfirmation } from './confirmations';
 
-export function SessionActions({ account }: { account: Account | undefined }): ReactElement {
+export function AccountActions({ account }: { account: Account | undefined }): ReactElement {
   const { dialogs } = useDependencies();
   const { studySync } = useServices();
   const syncRecords = useMutation({ mutationFn: () => studySync.syncRecords() });
@@ -33,7 +33,7 @@ export function SessionActions({ account }: { account: Account | undefined }): R
     if (await dialogs.confirm(createDeletionConfirmation(account?.entitlement))) {
       deleteAccount.mutate(undefined, {
         onError: (error) =>
-          dialogs.showMessage({ title: 'We couldn’t delete your account', message: getErrorMessage(error) }),
+          dialogs.showMessage({ title: 'Couldn’t delete your account', message: getErrorMessage(error) }),
       });
     }
   }

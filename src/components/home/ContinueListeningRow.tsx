@@ -8,27 +8,14 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { LessonSummary } from '@/data/types';
 import { getCurrentItem, isQueueActive } from '@/domain/playbackQueue';
-import { useContinueLesson, usePosition, useQueue } from '@/hooks/usePlayback';
+import { usePosition, useQueue } from '@/hooks/usePlayback';
 import { usePlayLesson } from '@/hooks/usePlayLesson';
 import { useServices } from '@/services/ServicesContext';
-import { ThemeScope } from '@/theme/ThemeScope';
-import { radius } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 import { formatDuration } from '@/utils/format';
-
-export function ContinueListeningCard(): ReactElement | null {
-  const continueLesson = useContinueLesson();
-
-  if (continueLesson === undefined) {
-    return null;
-  }
-  return (
-    <ThemeScope paletteIndex={continueLesson.course.paletteIndex}>
-      <LessonCard lesson={continueLesson.lesson} />
-    </ThemeScope>
-  );
-}
 
 /** In whole seconds. Home stays mounted under other screens, and does not re-render for a position there. */
 function useDisplayedPosition(lessonId: string, isPlaying: boolean): number {
@@ -41,7 +28,7 @@ function useDisplayedPosition(lessonId: string, isPlaying: boolean): number {
   return playingSec ?? savedSec ?? getSavedSec();
 }
 
-function LessonCard({ lesson }: { lesson: LessonSummary }): ReactElement {
+export function ContinueListeningRow({ lesson }: { lesson: LessonSummary }): ReactElement {
   const playLesson = usePlayLesson();
   const isPlaying = useQueue((state) => isQueueActive(state) && getCurrentItem(state)?.id === lesson.id);
   const positionSec = useDisplayedPosition(lesson.id, isPlaying);
@@ -49,16 +36,17 @@ function LessonCard({ lesson }: { lesson: LessonSummary }): ReactElement {
   const heading = isPlaying || positionSec > 0 ? 'Continue listening' : 'Up next';
 
   return (
-    <Card
+    <Touchable
       aria-label={`${heading}: ${lesson.title}, ${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
       onPress={() => playLesson(lesson.id)}
+      style={styles.row}
     >
       <Row gap="md">
         <View style={styles.titles}>
           <Text variant="overline" color="textSecondary">
             {heading}
           </Text>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="bodyLargeStrong" numberOfLines={2}>
             {lesson.title}
           </Text>
         </View>
@@ -67,7 +55,7 @@ function LessonCard({ lesson }: { lesson: LessonSummary }): ReactElement {
         </Card>
       </Row>
       <View aria-hidden style={styles.progress}>
-        <ProgressBar label="Position" progress={positionSec / durationSec} />
+        <ProgressBar label="Position" progress={positionSec / durationSec} height={6} />
         <Row spaceBetween>
           <Text variant="caption" color="textSecondary" tabular>
             {formatDuration(positionSec)}
@@ -77,11 +65,12 @@ function LessonCard({ lesson }: { lesson: LessonSummary }): ReactElement {
           </Text>
         </Row>
       </View>
-    </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingVertical: spacing.md },
   titles: { flex: 1, gap: 2 },
   playIcon: {
     width: 48,
@@ -91,5 +80,5 @@ const styles = StyleSheet.create({
     padding: 0,
     borderRadius: radius.pill,
   },
-  progress: { gap: 6 },
+  progress: { gap: spacing.xs },
 });

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { useWaitingQuizzes } from '@/hooks/useLessonProgress';
+import { formatCount } from '@/utils/format';
+
+/** Offers the quiz of the lesson that was completed last without one. */
+export function WaitingQuizRow(): ReactElement | null {
+  const waitingQuizzes = useWaitingQuizzes();
+  const [latestQuiz] = waitingQuizzes;
+
+  if (latestQuiz === undefined) {
+    return null;
+  }
+  return (
+    <ListRow
+      icon="help-circle-outline"
+      iconColor="primary"
+      title={`${formatCount(waitingQuizzes.length, 'quiz', 'quizzes')} waiting`}
+      value={latestQuiz.lesson.title}
+      onPress={() => router.push(`/lessons/${latestQuiz.lesson.id}/quiz`)}
+    />
+  );
+}
