@@ -2,9 +2,12 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { defineSceneTests } from './scenes/defineSceneTests';
+import { createRequestScene } from './scenes/requestScenes';
 import { SCRIPTED_SCENES } from './scenes/scriptedScenes';
 import { expect, test } from './support/fixtures';
 
+/** Every screen but Account shares its loading and error layout with Home. */
+const SCENES = [...SCRIPTED_SCENES, createRequestScene('home'), createRequestScene('account')];
 /** Chromium itself logs each request that a scene makes fail. */
 const FAILED_REQUEST_MESSAGE = /^Failed to load resource/;
 
@@ -38,7 +41,7 @@ async function findConsoleWarnings(page: Page) {
 }
 
 test.describe('has no serious axe violation and no console warning', () => {
-  defineSceneTests(SCRIPTED_SCENES, async (page, stateName) => {
+  defineSceneTests(SCENES, async (page, stateName) => {
     expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
     expect.soft(await findConsoleWarnings(page), stateName).toEqual([]);
   });

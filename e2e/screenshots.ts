@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { defineSceneTests } from './scenes/defineSceneTests';
 import { PIPELINE_SCENE } from './scenes/pipelineScene';
+import { REQUEST_SCENES } from './scenes/requestScenes';
 import { SCRIPTED_SCENES } from './scenes/scriptedScenes';
-import { expect } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 /** The default size and scheme come last, so that a scene continues in them. */
 const PHONES = [
@@ -25,4 +26,17 @@ async function saveScreenshots(page: Page, stateName: string) {
   }
 }
 
-defineSceneTests([PIPELINE_SCENE, ...SCRIPTED_SCENES], saveScreenshots);
+// Chromium lets React render between media query listeners, and react-native-web's useColorScheme resubscribes on
+// every render, so some components would miss a change of scheme. One listener that calls them all prevents that.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    const listeners = new Set<(event: MediaQueryListEvent) => void>();
+    MediaQueryList.prototype.addListener = (listener) => listener && listeners.add(listener);
+    MediaQueryList.prototype.removeListener = (listener) => listener && listeners.delete(listener);
+    matchMedia('(prefers-color-scheme: dark)').addEventListener('change', (event) =>
+      [...listeners].forEach((listener) => listener(event)),
+    );
+  }),
+);
+
+defineSceneTests([PIPELINE_SCENE, ...SCRIPTED_SCENES, ...REQUEST_SCENES], saveScreenshots);

@@ -3,6 +3,7 @@ import { goOffline, overrideResponse } from '../support/network';
 import { CARDIAC_COURSE, LONG_COURSE } from './sampleCourses';
 import type { Scene } from './Scene';
 
+const QUESTION = 'Why not stop a beta blocker suddenly?';
 const LESSON_STATES = ['generating', 'queued', 'failed', 'outlined', 'outlined'];
 
 export const COURSE_SCENES: Scene[] = [
@@ -63,7 +64,7 @@ export const COURSE_SCENES: Scene[] = [
       const { documentId } = await learner.createOutlinedCourse();
       await page.goto(`/documents/${documentId}/ask`);
       await captureState('ask-empty', 'Ask about your material');
-      await askQuestion(page, 'Why not stop a beta blocker suddenly?');
+      await askQuestion(page, QUESTION);
       await captureState('ask', '9 of 10');
       await pressButton(page, 'Source');
       await captureState('source-passage', 'From your material');
@@ -78,7 +79,7 @@ export const COURSE_SCENES: Scene[] = [
     name: 'the free limit of Ask AI',
     async visitStates({ page, learner, captureState }) {
       const { documentId } = await learner.createOutlinedCourse();
-      await learner.askQuestions(documentId, Array(10).fill('When is the dose held?'));
+      await learner.askQuestions(documentId, Array(10).fill(QUESTION));
       await page.goto(`/documents/${documentId}/ask`);
       await captureState('ask-limit', 'Get Pro');
     },

@@ -10,7 +10,7 @@ export function defineSceneTests(
 ) {
   for (const { name, startsSignedOut, visitStates } of scenes) {
     test.describe(() => {
-      test.use({ isSignedIn: !startsSignedOut, contextOptions: { reducedMotion: 'reduce' } });
+      test.use({ isSignedIn: !startsSignedOut });
 
       test(name, ({ page, learner }) =>
         visitStates({

@@ -22,18 +22,22 @@ const SCREEN_PATHS: Record<string, (course: Course) => string> = {
   'credit-pack': () => '/credit-pack',
 };
 
-export const REQUEST_SCENES: Scene[] = Object.entries(SCREEN_PATHS).map(([screenName, getPath]) => ({
-  name: `${screenName} with an empty cache`,
-  async visitStates({ page, learner, captureState }) {
-    const course = await learner.createOutlinedCourse();
-    const failRequests = await suspendApi(page);
-    await page.goto(getPath(course));
-    await captureState(`${screenName}-loading`, /^Loading/);
-    failRequests();
-    await captureState(`${screenName}-error`, 'Something went wrong on our side');
-    await goOffline(page);
-    await page.unrouteAll();
-    await pressButton(page, 'Try again');
-    await captureState(`${screenName}-offline-uncached`, 'We can’t reach Rehear');
-  },
-}));
+export function createRequestScene(screenName: string): Scene {
+  return {
+    name: `${screenName} with an empty cache`,
+    async visitStates({ page, learner, captureState }) {
+      const course = await learner.createOutlinedCourse();
+      const failRequests = await suspendApi(page);
+      await page.goto(SCREEN_PATHS[screenName](course));
+      await captureState(`${screenName}-loading`, /^Loading/);
+      failRequests();
+      await captureState(`${screenName}-error`, 'Something went wrong on our side');
+      await goOffline(page);
+      await page.unrouteAll();
+      await pressButton(page, 'Try again');
+      await captureState(`${screenName}-offline-uncached`, 'We can’t reach Rehear');
+    },
+  };
+}
+
+export const REQUEST_SCENES = Object.keys(SCREEN_PATHS).map(createRequestScene);

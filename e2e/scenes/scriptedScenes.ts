@@ -1,7 +1,6 @@
 import { ACCOUNT_SCENES } from './accountScenes';
 import { COURSE_SCENES } from './courseScenes';
 import { LISTENING_SCENES } from './listeningScenes';
-import { REQUEST_SCENES } from './requestScenes';
 import { START_SCENES } from './startScenes';
 import { STUDY_SCENES } from './studyScenes';
 
@@ -12,5 +11,4 @@ export const SCRIPTED_SCENES = [
   ...LISTENING_SCENES,
   ...STUDY_SCENES,
   ...ACCOUNT_SCENES,
-  ...REQUEST_SCENES,
 ];
