@@ -14,7 +14,7 @@ export interface Subject {
   clause: Clause;
 }
 
-const PLAIN_NAME = /^\p{L}[\p{L}\d'’/. -]*(?<!\w\w[^e]ed)$/u;
+const PLAIN_NAME = /^\p{L}[\p{L}\d'’/. -]+(?<!\w\w[^e]ed)$/u;
 /** "Card issued by a state" is a fragment, although its participle looks like a verb. */
 const PARTICIPLE_PHRASE = /^(?:\w+ed|paid|made|held|sent) (?:by|in|into|to|for|with|on|or)\b/;
 const CHARACTERIZING_VERB =

@@ -12,6 +12,7 @@ describe('listGlossaryEntries', () => {
   });
 
   it.each([
+    ['a second, but related, claim', 'a second, but related, claim'],
     ['usually refers to a claim on property', 'a claim on property'],
     ['a claim on property, although it gives no title', 'a claim on property'],
   ])('shortens the definition "%s"', (definition, expected) => {
