@@ -12,22 +12,27 @@ export interface QueueRunner extends Service {
 }
 
 /**
- * A graphile-worker runner stops for good when it cannot store a task's result. This one starts again as soon as
- * the database answers. Its former id then gets no heartbeat, so the tasks that it left locked are taken over.
+ * After a failed query, a graphile-worker runner can stop for good, fail every later fetch, or hold the lock of a
+ * task that it never received. This one is then replaced. Its former id gets no heartbeat, so its locks expire.
  */
 export async function startRunner(options: RunnerOptions, logger: Logger): Promise<QueueRunner> {
-  let workerPoolId: string;
-  const events: WorkerEvents = new EventEmitter();
-  events.on('pool:create', ({ workerPool }) => {
-    workerPoolId = workerPool.id;
-  });
-  const createRunner = (): Promise<Runner> => run({ ...options, events });
   const shutdown = new AbortController();
   const shutdownRequest = once(shutdown.signal, 'abort');
+  let workerPoolId: string;
+
+  function createRunner(): Promise<Runner> {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => {
+      workerPoolId = workerPool.id;
+    });
+    return run({ ...options, events });
+  }
 
   async function superviseRunner(runner: Runner): Promise<void> {
-    await Promise.race([runner.promise, shutdownRequest]);
-    if (shutdown.signal.aborted) return runner.stop();
+    await Promise.race([runner.promise, once(runner.events, 'worker:getJob:error'), shutdownRequest]);
+    // stop() rejects if the runner has already stopped by itself.
+    await Promise.allSettled([runner.stop(), runner.promise]);
+    if (shutdown.signal.aborted) return;
     logger.warn('restarting queue runner');
     return superviseRunner(await retry(createRunner, { delay: RESTART_DELAY_MS, signal: shutdown.signal }));
   }
