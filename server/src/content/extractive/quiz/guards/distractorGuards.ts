@@ -6,7 +6,7 @@ import { BLANK } from '../types.ts';
 
 /** A sentence that has this share of a prompt's words says much the same thing. */
 const RESTATEMENT_COVERAGE = 0.5;
-const RELATING_STEMS = String.raw`(?:is|ar|includ|contain)(?: \S+){0,8}`;
+const RELATING_STEMS = String.raw`(?:is|ar|includ|contain)(?! that| differ| not)(?: \S+){0,8}`;
 const NEIGHBOR_WORD_COUNT = 3;
 const MAX_LENGTH_RATIO = 2;
 const TOLERATED_LENGTH_DIFFERENCE = 8;

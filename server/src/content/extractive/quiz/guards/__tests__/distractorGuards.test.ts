@@ -81,6 +81,7 @@ describe('isKindOrPartOf', () => {
   it.each([
     ['Every square is a rectangle.', true],
     ['Rectangles include all squares.', true],
+    ['A square is different from a rectangle.', false],
     ['Draw a square and a rectangle.', false],
   ])('relates "rectangle" and "square" by "%s"', (sentence, expected) => {
     expect(isKindOrPartOf('rectangle', 'square', [createTestSentence(sentence)])).toBe(expected);
