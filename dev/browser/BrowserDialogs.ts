@@ -32,7 +32,7 @@ export function showDialog({ title, message }: DialogMessage, buttonLabels: stri
 }
 
 export class BrowserDialogs implements Dialogs {
-  async confirm(confirmation: Confirmation): Promise<boolean> {
+  async showConfirmation(confirmation: Confirmation): Promise<boolean> {
     const { confirmLabel, cancelLabel = 'Cancel' } = confirmation;
     return (await showDialog(confirmation, [cancelLabel, confirmLabel])) === confirmLabel;
   }

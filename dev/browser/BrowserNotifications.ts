@@ -31,7 +31,7 @@ export class BrowserNotifications implements Notifications {
   }
 
   async openSettings(): Promise<void> {
-    const isAllowed = await new BrowserDialogs().confirm({
+    const isAllowed = await new BrowserDialogs().showConfirmation({
       title: 'Allow notifications?',
       message: 'This dialog stands in for the phone’s permission prompt.',
       confirmLabel: 'Allow',

@@ -3,7 +3,7 @@ import { Alert } from 'react-native';
 import type { Confirmation, DialogMessage, Dialogs } from '@/dependencies/Dialogs';
 
 export class AlertDialogs implements Dialogs {
-  confirm({
+  showConfirmation({
     title,
     message,
     confirmLabel,

@@ -13,6 +13,6 @@ export interface Confirmation extends DialogMessage {
 /** The system's alert dialogs. */
 export interface Dialogs {
   /** Resolves to false when the dialog is cancelled or dismissed. */
-  confirm(confirmation: Confirmation): Promise<boolean>;
+  showConfirmation(confirmation: Confirmation): Promise<boolean>;
   showMessage(message: DialogMessage): void;
 }

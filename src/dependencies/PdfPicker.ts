@@ -2,7 +2,7 @@ export interface PickedFile {
   uri: string;
   name: string;
   /** Null when the file's provider reports no size. */
-  sizeBytes: number | null;
+  byteCount: number | null;
 }
 
 /** The system's file picker, limited to PDFs. */

@@ -9,7 +9,7 @@ export function useLeaveConfirmation(confirmation: Confirmation | null, onLeave?
   const navigation = useNavigation();
 
   usePreventRemove(confirmation !== null, async ({ data }) => {
-    if (confirmation === null || (await dialogs.confirm(confirmation))) {
+    if (confirmation === null || (await dialogs.showConfirmation(confirmation))) {
       onLeave?.();
       navigation.dispatch(data.action);
     }

@@ -5,7 +5,7 @@ import type { ReviewCard } from '@/data/types';
 import { calculatePlan, isFinalReviewPeriod, type PlanInput, type StudyPlan } from '@/domain/plan';
 import { selectCardsDueAfter } from '@/domain/reviewCards';
 
-import { useCompletionTimes } from './useLessonProgress';
+import { useCompletionTimes } from './useStudyProgress';
 import { useNow } from './useNow';
 import { usePlanSettings } from './usePlanSettings';
 import { useReviewCards } from './useReviewCards';

@@ -6,7 +6,7 @@ export class FakeDialogs implements Dialogs {
   readonly confirmations: Confirmation[] = [];
   readonly messages: DialogMessage[] = [];
 
-  async confirm(confirmation: Confirmation) {
+  async showConfirmation(confirmation: Confirmation) {
     this.confirmations.push(confirmation);
     return this.shouldConfirm;
   }

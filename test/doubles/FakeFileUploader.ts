@@ -1,11 +1,11 @@
 import type { FileUploader, UploadRequest, UploadResponse } from '@/dependencies/FileUploader';
 
 interface PendingUpload extends UploadRequest {
-  respond(status: number, body: unknown): void;
-  fail(): void;
+  sendResponse(status: number, body: unknown): void;
+  dropConnection(): void;
 }
 
-/** Each upload stays pending until the test calls its `respond` or `fail`, or its signal aborts. */
+/** Each upload stays pending until the test calls its `sendResponse` or `dropConnection`, or its signal aborts. */
 export class FakeFileUploader implements FileUploader {
   readonly uploads: PendingUpload[] = [];
 
@@ -14,8 +14,8 @@ export class FakeFileUploader implements FileUploader {
       request.signal.addEventListener('abort', () => reject(new Error('upload was aborted by signal')));
       this.uploads.push({
         ...request,
-        respond: (status, body) => resolve({ status, body: JSON.stringify(body) }),
-        fail: () => reject(new Error('upload connection failed')),
+        sendResponse: (status, body) => resolve({ status, body: JSON.stringify(body) }),
+        dropConnection: () => reject(new Error('upload connection failed')),
       });
     });
   }

@@ -3,8 +3,8 @@ import type { FileDownloadRequest, FileDownloadResponse, FileStore } from '@/dep
 interface Transfer {
   url: string;
   reportProgress: (writtenByteCount: number) => void;
-  complete: (response: FileDownloadResponse) => void;
-  drop: () => void;
+  sendResponse: (response: FileDownloadResponse) => void;
+  dropConnection: () => void;
 }
 
 export class InMemoryFileStore implements FileStore {
@@ -70,10 +70,10 @@ export class InMemoryFileStore implements FileStore {
   }
 
   private waitForTransfer(url: string, signal: AbortSignal, reportProgress: Transfer['reportProgress']) {
-    return new Promise<FileDownloadResponse>((complete, reject) => {
-      const drop = () => reject(new Error(`download of ${url} failed`));
-      signal.addEventListener('abort', drop);
-      this.transfers.push({ url, reportProgress, complete, drop });
+    return new Promise<FileDownloadResponse>((sendResponse, reject) => {
+      const dropConnection = () => reject(new Error(`download of ${url} failed`));
+      signal.addEventListener('abort', dropConnection);
+      this.transfers.push({ url, reportProgress, sendResponse, dropConnection });
     }).finally(() =>
       this.transfers.splice(
         this.transfers.findIndex((transfer) => transfer.url === url),

@@ -4,7 +4,11 @@ import { AlertDialogs } from '../AlertDialogs';
 
 function openConfirmation() {
   const alert = jest.spyOn(Alert, 'alert').mockImplementation();
-  const answer = new AlertDialogs().confirm({ title: 'Title', message: 'Message', confirmLabel: 'Delete' });
+  const answer = new AlertDialogs().showConfirmation({
+    title: 'Title',
+    message: 'Message',
+    confirmLabel: 'Delete',
+  });
   const [, , buttons, options] = alert.mock.lastCall;
   return { answer, buttons, options };
 }

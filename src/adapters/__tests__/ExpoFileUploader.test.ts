@@ -29,7 +29,7 @@ async function startUpload(overrides: Partial<UploadRequest> = {}) {
     headers: {},
     fieldName: 'file',
     mimeType: 'application/pdf',
-    file: { uri: 'file:///cache/DocumentPicker/1234.pdf', name: 'Week 1/2 café.pdf', sizeBytes: 100 },
+    file: { uri: 'file:///cache/DocumentPicker/1234.pdf', name: 'Week 1/2 café.pdf', byteCount: 100 },
     signal: new AbortController().signal,
     onProgress: jest.fn(),
     ...overrides,

@@ -23,14 +23,14 @@ it('resolves to the copy, with the original name', async () => {
   expect(file).toEqual({
     uri: 'file:///cache/DocumentPicker/4f1c.pdf',
     name: 'Café notes.pdf',
-    sizeBytes: 2_400_000,
+    byteCount: 2_400_000,
   });
 });
 
 it('has a null size when the provider reports none', async () => {
   const file = await pickPdf({ canceled: false, assets: [ASSET] });
 
-  expect(file?.sizeBytes).toBeNull();
+  expect(file?.byteCount).toBeNull();
 });
 
 it('resolves to null when the picker is cancelled', async () => {

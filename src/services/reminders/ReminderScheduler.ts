@@ -41,7 +41,7 @@ export class ReminderScheduler implements UserService {
   }
 
   setEnabled(isEnabled: boolean): Promise<void> {
-    this.settings.update({ isEnabled });
+    this.settings.saveChanges({ isEnabled });
     return this.rescheduleNotifications();
   }
 

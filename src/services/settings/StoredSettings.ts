@@ -33,7 +33,7 @@ export class StoredSettings<Settings extends object> implements UserService {
     await this.storedSettings.removeValue();
   }
 
-  update(changes: Partial<Settings>): void {
+  saveChanges(changes: Partial<Settings>): void {
     this.store.setState(changes);
     this.storedSettings.writeValue(this.store.getState()).catch(this.options.errorReporter.captureError);
   }

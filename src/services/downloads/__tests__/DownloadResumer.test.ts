@@ -22,7 +22,7 @@ it('offers a retry after a launch with no network', async () => {
 
 it('starts a failed download again at the next launch', async () => {
   const { app, transfer } = await startTransfers();
-  await runAndSettle(transfer.drop);
+  await runAndSettle(transfer.dropConnection);
 
   await runAndSettle(app.restart);
 

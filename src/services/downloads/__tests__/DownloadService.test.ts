@@ -56,7 +56,7 @@ describe('a failure', () => {
   it('leaves a dropped download not downloaded', async () => {
     const { app, transfer } = await startTransfers();
 
-    await runAndSettle(transfer.drop);
+    await runAndSettle(transfer.dropConnection);
 
     expect(getDownload(app)).toEqual(FAILED_TRANSFER);
   });
@@ -65,7 +65,7 @@ describe('a failure', () => {
     const { app, transfer } = await startTransfers();
     transfer.reportProgress(1_000);
 
-    await runAndSettle(transfer.drop);
+    await runAndSettle(transfer.dropConnection);
 
     expect([...app.fileStore.files.keys()]).toEqual(['lessons/lesson-0.json']);
   });
@@ -76,7 +76,7 @@ describe('a failure', () => {
   ])('follows a response of %j', async (response) => {
     const { app, transfer } = await startTransfers();
 
-    await runAndSettle(() => transfer.complete(response));
+    await runAndSettle(() => transfer.sendResponse(response));
 
     expect(getDownload(app)).toEqual(FAILED_TRANSFER);
   });
@@ -107,14 +107,14 @@ describe('a failure', () => {
     const { app, transfer } = await startTransfers();
     app.fileStore.freeByteCount = 0;
 
-    await runAndSettle(transfer.drop);
+    await runAndSettle(transfer.dropConnection);
 
     expect(getDownload(app)).toEqual({ status: 'failed', failure: 'storageFull' });
   });
 
   it('can be retried', async () => {
     const { app, transfer } = await startTransfers();
-    await runAndSettle(transfer.drop);
+    await runAndSettle(transfer.dropConnection);
 
     await downloadLessons(app, [0]);
 
@@ -148,7 +148,7 @@ describe('clips', () => {
   it('are downloaded after reconnection', async () => {
     const { app, transfer } = await startTransfers();
     await setConnected(app, false);
-    await runAndSettle(() => transfer.complete({ status: 200, byteCount: LESSON_BYTE_COUNT }));
+    await runAndSettle(() => transfer.sendResponse({ status: 200, byteCount: LESSON_BYTE_COUNT }));
 
     await setConnected(app, true);
     await jest.advanceTimersByTimeAsync(6_000);

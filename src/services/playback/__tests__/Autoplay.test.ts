@@ -90,7 +90,7 @@ it('continues with the next lesson on play after a lesson ended with no signal',
 
 it('stops at the end when the setting is off', async () => {
   const app = await startListeningApp();
-  app.services.playback.settings.update({ isAutoplayEnabled: false });
+  app.services.playback.settings.saveChanges({ isAutoplayEnabled: false });
 
   await finishLessonWhileLocked(app);
 

@@ -72,7 +72,7 @@ describe('starting a lesson', () => {
 
   it('uses the speed that was chosen before a restart', async () => {
     const app = await startListeningApp();
-    await runAndSettle(() => app.services.playback.settings.update({ speed: 1.5 }));
+    await runAndSettle(() => app.services.playback.settings.saveChanges({ speed: 1.5 }));
     await app.restart();
 
     await playLesson(app);

@@ -31,7 +31,7 @@ export function useQuizAttempts(): QuizAttempt[] {
 }
 
 /** The only hook in this module that re-renders when a position is saved, and only for its own lesson. */
-export function useLessonProgress(lessonId: string): LessonProgress {
+export function useLessonStudyState(lessonId: string): LessonProgress {
   const { playbackStates } = useServices().study;
   const playbackState = useStore(playbackStates.store, () => playbackStates.getRecord(lessonId));
   const attempts = useQuizAttempts().filter((attempt) => attempt.lessonId === lessonId);
