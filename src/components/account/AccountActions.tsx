@@ -24,13 +24,13 @@ export function AccountActions({ account }: { account: Account | undefined }): R
     if (!isOffline && studySync.getUnsentWriteCount() > 0) {
       await syncRecords.mutateAsync();
     }
-    if (await dialogs.confirm(createSignOutConfirmation(studySync.getUnsentWriteCount()))) {
+    if (await dialogs.showConfirmation(createSignOutConfirmation(studySync.getUnsentWriteCount()))) {
       signOut.mutate();
     }
   }
 
   async function confirmDeletion(): Promise<void> {
-    if (await dialogs.confirm(createDeletionConfirmation(account?.entitlement))) {
+    if (await dialogs.showConfirmation(createDeletionConfirmation(account?.entitlement))) {
       deleteAccount.mutate(undefined, {
         onError: (error) =>
           dialogs.showMessage({ title: 'Couldn’t delete your account', message: getErrorMessage(error) }),

@@ -19,7 +19,7 @@ const RECENT_ENTRY_COUNT = 3;
 export function RecentCreditsCard(): ReactElement {
   return (
     <Card>
-      <Row spaceBetween>
+      <Row wrap spaceBetween>
         <SectionHeading title="Credit history" />
         <Button
           pill

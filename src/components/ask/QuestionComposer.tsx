@@ -8,6 +8,7 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { getErrorCodeMessage } from '@/data/errorMessages';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
@@ -23,6 +24,7 @@ interface QuestionComposerProps {
 
 export function QuestionComposer({ form, isLimitReached }: QuestionComposerProps): ReactElement {
   const isOffline = useIsOffline();
+  const placeholder = useWindowLayout().hasLargeText ? 'Question' : 'Ask about this document';
   const isDisabled = isOffline || isLimitReached;
   const question = form.draft.trim();
   const canSend = !isDisabled && question !== '' && form.pendingQuestion === undefined;
@@ -50,7 +52,7 @@ export function QuestionComposer({ form, isLimitReached }: QuestionComposerProps
           <TextField
             label="Your question"
             labelHidden
-            placeholder={isOffline ? 'Go online to ask' : 'Ask about this document'}
+            placeholder={isOffline ? 'Go online to ask' : placeholder}
             value={form.draft}
             maxLength={MAX_QUESTION_LENGTH}
             readOnly={isDisabled}

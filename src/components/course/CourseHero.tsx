@@ -10,7 +10,7 @@ import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Course } from '@/data/types';
 import { sumLessonMinutes } from '@/domain/generation';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useResumeLesson } from '@/hooks/useLessonProgress';
+import { useResumeLesson } from '@/hooks/useStudyProgress';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { formatCount, formatMinutes, joinDetails } from '@/utils/format';

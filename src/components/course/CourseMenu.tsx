@@ -34,7 +34,7 @@ export function CourseMenu({ course }: { course: Course }): ReactElement {
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: `Delete “${course.title}”?`,
       message:
         'Its source, audio, downloads, review cards and Ask AI chat are deleted for good. Credits are not refunded.',

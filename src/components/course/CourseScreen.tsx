@@ -16,8 +16,8 @@ import { CourseHero } from './CourseHero';
 import { CourseLoader } from './CourseLoader';
 import { CourseMenu } from './CourseMenu';
 import { GenerationPrompt } from './GenerationPrompt';
-import { PendingLessonRow } from './PendingLessonRow';
-import { ReadyLessonRow } from './ReadyLessonRow';
+import { PendingLessonListItem } from './PendingLessonListItem';
+import { ReadyLessonListItem } from './ReadyLessonListItem';
 
 export function CourseScreen({ courseId }: { courseId: string }): ReactElement {
   return (
@@ -53,9 +53,9 @@ function CourseContent({ course }: { course: Course }): ReactElement {
               <GenerationPrompt course={course} generation={generation} />
             )}
             {lesson.state === 'ready' ? (
-              <ReadyLessonRow lesson={lesson} />
+              <ReadyLessonListItem lesson={lesson} />
             ) : (
-              <PendingLessonRow lesson={lesson} generation={generation} />
+              <PendingLessonListItem lesson={lesson} generation={generation} />
             )}
           </>
         )}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 
@@ -15,8 +16,13 @@ export function CourseTitle({ title, centered }: CourseTitleProps): ReactElement
       role="heading"
       variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'}
       centered={centered}
+      style={styles.title}
     >
       {title}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { alignSelf: 'stretch' },
+});

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useLessonProgress } from '@/hooks/useLessonProgress';
+import { useLessonStudyState } from '@/hooks/useStudyProgress';
 import { usePlayLesson } from '@/hooks/usePlayLesson';
 
 export function ResumeButton({ lessonId }: { lessonId: string }): ReactElement {
-  const { positionSec } = useLessonProgress(lessonId);
+  const { positionSec } = useLessonStudyState(lessonId);
   const playLesson = usePlayLesson();
 
   return (

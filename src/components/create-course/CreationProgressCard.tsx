@@ -71,16 +71,17 @@ export function CreationProgressCard({ kind, progress }: CreationProgressCardPro
         return (
           <Row key={stage} accessible gap="md">
             <View style={styles.icon}>{STATUS_ICONS[status]}</View>
-            <Text
-              variant={status === 'pending' ? 'body' : 'bodyStrong'}
-              color={status === 'pending' ? 'textSecondary' : 'text'}
-              style={styles.label}
-            >
-              {labels[stage][status]}
-            </Text>
-            <Text variant="caption" color="textSecondary" tabular>
-              {getStageDetail(stage, progress)}
-            </Text>
+            <Row wrap spaceBetween gap="xs" style={styles.texts}>
+              <Text
+                variant={status === 'pending' ? 'body' : 'bodyStrong'}
+                color={status === 'pending' ? 'textSecondary' : 'text'}
+              >
+                {labels[stage][status]}
+              </Text>
+              <Text variant="caption" color="textSecondary" tabular>
+                {getStageDetail(stage, progress)}
+              </Text>
+            </Row>
           </Row>
         );
       })}
@@ -92,5 +93,5 @@ export function CreationProgressCard({ kind, progress }: CreationProgressCardPro
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   icon: { width: 24, alignItems: 'center' },
-  label: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Material } from '@/data/documents';
 import { formatBytes, formatCount } from '@/utils/format';
 
@@ -16,11 +17,11 @@ interface MaterialCardProps {
 function describeMaterial(material: Material): { icon: IconName; title: string; detail: string } {
   switch (material.kind) {
     case 'pdf': {
-      const { name, sizeBytes } = material.file;
+      const { name, byteCount } = material.file;
       return {
         icon: 'file-pdf-box',
         title: name,
-        detail: sizeBytes === null ? 'PDF' : formatBytes(sizeBytes),
+        detail: byteCount === null ? 'PDF' : formatBytes(byteCount),
       };
     }
     case 'paste':
@@ -36,12 +37,13 @@ function describeMaterial(material: Material): { icon: IconName; title: string; 
 
 export function MaterialCard({ material, trailing }: MaterialCardProps): ReactElement {
   const { icon, title, detail } = describeMaterial(material);
+  const { hasLargeText } = useWindowLayout();
 
   return (
     <Card style={styles.card}>
-      <IconTile icon={icon} size={48} />
+      {!hasLargeText && <IconTile icon={icon} size={48} />}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

@@ -38,7 +38,7 @@ function validateFile(file: PickedFile | null): ValidationResult {
   if (file === null) {
     return { errorMessage: 'Choose a PDF first.' };
   }
-  if (file.sizeBytes !== null && file.sizeBytes > MAX_PDF_BYTE_COUNT) {
+  if (file.byteCount !== null && file.byteCount > MAX_PDF_BYTE_COUNT) {
     return { errorMessage: getErrorCodeMessage('fileTooLarge') };
   }
   return { material: { kind: 'pdf', file } };

@@ -30,7 +30,7 @@ export function useRemoveDownloads(): DownloadRemoval {
   }
 
   async function confirmRemoval({ title, lessonIds, byteCount }: RemovalRequest): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title,
       message: `This frees ${formatBytes(byteCount)}. You’ll need a connection to listen, and your progress stays.`,
       confirmLabel: 'Remove',

@@ -9,6 +9,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { LessonSummary } from '@/data/types';
 import { getCurrentItem, isQueueActive } from '@/domain/playbackQueue';
 import { usePosition, useQueue } from '@/hooks/usePlayback';
@@ -29,6 +30,7 @@ function useDisplayedPosition(lessonId: string, isPlaying: boolean): number {
 }
 
 export function ContinueListeningRow({ lesson }: { lesson: LessonSummary }): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   const playLesson = usePlayLesson();
   const isPlaying = useQueue((state) => isQueueActive(state) && getCurrentItem(state)?.id === lesson.id);
   const positionSec = useDisplayedPosition(lesson.id, isPlaying);
@@ -46,7 +48,7 @@ export function ContinueListeningRow({ lesson }: { lesson: LessonSummary }): Rea
           <Text variant="overline" color="textSecondary">
             {heading}
           </Text>
-          <Text variant="bodyLargeStrong" numberOfLines={2}>
+          <Text variant="bodyLargeStrong" numberOfLines={hasLargeText ? undefined : 2}>
             {lesson.title}
           </Text>
         </View>

@@ -6,8 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { CourseArtwork } from '@/components/ui/CourseArtwork';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { CourseSummary, DocumentKind } from '@/data/types';
-import { useCompletedLessonCount } from '@/hooks/useLessonProgress';
+import { useCompletedLessonCount } from '@/hooks/useStudyProgress';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { spacing } from '@/theme/tokens';
 
@@ -22,6 +23,7 @@ interface CourseTileProps {
 
 export function CourseTile({ course, width }: CourseTileProps): ReactElement {
   const completedCount = useCompletedLessonCount(course.lessons);
+  const { hasLargeText } = useWindowLayout();
   const progressText = describeCourseProgress(course, completedCount);
 
   function openCourse(): void {
@@ -42,7 +44,7 @@ export function CourseTile({ course, width }: CourseTileProps): ReactElement {
           {KIND_LABELS[course.documentKind]}
         </Text>
         <View style={styles.title}>
-          <Text variant="row" centered numberOfLines={3}>
+          <Text variant="row" centered numberOfLines={hasLargeText ? undefined : 3}>
             {course.title}
           </Text>
         </View>

@@ -64,7 +64,7 @@ export function PlanCard(): ReactElement | null {
     <Card list>
       <Touchable onPress={openPlan} style={styles.summary}>
         <View style={styles.texts}>
-          <Text variant="overline" color="textSecondary" numberOfLines={2}>
+          <Text variant="overline" color="textSecondary">
             {joinDetails([plan.examName ?? 'Your plan', plan.exam && formatDate(plan.exam.date, new Date())])}
           </Text>
           <Text variant="subtitle">{title}</Text>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useWaitingQuizzes } from '@/hooks/useLessonProgress';
+import { useWaitingQuizzes } from '@/hooks/useStudyProgress';
 import { formatCount } from '@/utils/format';
 
 /** Offers the quiz of the lesson that was completed last without one. */

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useCourses } from '@/data/courses';
 import { calculateCourseProgress, getMissCounts, type StudyResults } from '@/domain/courseProgress';
 import { getLatestQuizScores } from '@/domain/lessonProgress';
-import { useCompletionTimes, useQuizAttempts } from '@/hooks/useLessonProgress';
+import { useCompletionTimes, useQuizAttempts } from '@/hooks/useStudyProgress';
 import { usePlanSettings } from '@/hooks/usePlanSettings';
 import { useReviewCards } from '@/hooks/useReviewCards';
 import { useStudyLoadState } from '@/hooks/useStudyLoadState';

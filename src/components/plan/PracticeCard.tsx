@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { usePracticeLessonIds } from '@/hooks/useLessonProgress';
+import { usePracticeLessonIds } from '@/hooks/useStudyProgress';
 import { useFinalReviewCards } from '@/hooks/useStudyPlan';
 import { formatCount } from '@/utils/format';
 

@@ -76,7 +76,7 @@ function LessonCover({ item }: { item: QueueItem }): ReactElement {
       <Text role="heading" variant={titleVariant} centered>
         {lesson.title}
       </Text>
-      <Text color="textSecondary" centered numberOfLines={isShort ? 1 : 2}>
+      <Text color="textSecondary" centered numberOfLines={2}>
         {course.title}
       </Text>
     </>

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { LessonSummary } from '@/data/types';
-import { useCompletionTimes } from '@/hooks/useLessonProgress';
+import { useCompletionTimes } from '@/hooks/useStudyProgress';
 import { useServices } from '@/services/ServicesContext';
 
 export function PlayerMenu({ lesson }: { lesson: LessonSummary }): ReactElement {
@@ -60,7 +60,7 @@ export function PlayerMenu({ lesson }: { lesson: LessonSummary }): ReactElement 
           title="Play the next lesson"
           subtitle="When my phone is locked"
           checked={isAutoplayEnabled}
-          onChange={(checked) => settings.update({ isAutoplayEnabled: checked })}
+          onChange={(checked) => settings.saveChanges({ isAutoplayEnabled: checked })}
         />
       </Sheet>
     </>

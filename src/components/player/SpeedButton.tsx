@@ -36,7 +36,7 @@ export function SpeedButton(): ReactElement {
         options={PLAYBACK_SPEEDS}
         formatOption={formatSpeed}
         value={speed}
-        onChange={(value) => settings.update({ speed: value })}
+        onChange={(value) => settings.saveChanges({ speed: value })}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { usePracticeQuestions } from '@/data/practiceTests';
 import type { QuizQuestion } from '@/data/types';
-import { usePracticeLessonIds } from '@/hooks/useLessonProgress';
+import { usePracticeLessonIds } from '@/hooks/useStudyProgress';
 import { useReviewCards } from '@/hooks/useReviewCards';
 import { useStudyLoadState } from '@/hooks/useStudyLoadState';
 import { createUuid } from '@/utils/createUuid';

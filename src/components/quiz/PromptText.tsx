@@ -2,6 +2,8 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import type { TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 const BLANK_PATTERN = /_{4,}/g;
@@ -14,10 +16,18 @@ export function toSpokenPrompt(prompt: string): string {
   return prompt.replace(BLANK_PATTERN, 'blank');
 }
 
+function selectVariant(prompt: string, hasLargeText: boolean): TextVariant {
+  if (hasLargeText) {
+    return 'row';
+  }
+  return prompt.length > MAX_HEADING_LENGTH ? 'bodyLargeStrong' : 'heading';
+}
+
 /** A question's prompt, with each `____` drawn as a gap to fill and read as "blank". */
 export function PromptText({ prompt }: { prompt: string }): ReactElement {
   const { colors } = useTheme();
-  const variant = prompt.length > MAX_HEADING_LENGTH ? 'bodyLargeStrong' : 'heading';
+  const { hasLargeText } = useWindowLayout();
+  const variant = selectVariant(prompt, hasLargeText);
   const blank = (
     <Text
       variant={variant}

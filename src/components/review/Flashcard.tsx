@@ -14,6 +14,7 @@ import { parseCardBack } from '@/domain/quiz';
 import { useLessonsById } from '@/hooks/useLessonsById';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 const CARD_PADDING = 20;
 
@@ -33,7 +34,13 @@ export function Flashcard({ card, isRevealed, onRemove }: FlashcardProps): React
     <ThemeScope paletteIndex={course?.paletteIndex}>
       <Card style={styles.card}>
         <Card color="primaryContainer" style={styles.header}>
-          <Text variant="overline" color="onPrimaryContainer" numberOfLines={1} style={styles.courseTitle}>
+          <Text
+            variant="overline"
+            color="onPrimaryContainer"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.courseTitle}
+          >
             {course?.title}
           </Text>
           <IconButton

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getNextDueDate } from '@/domain/reviewCards';
-import { usePracticeLessonIds } from '@/hooks/useLessonProgress';
+import { usePracticeLessonIds } from '@/hooks/useStudyProgress';
 import { useContinueLesson } from '@/hooks/usePlayback';
 import { usePlayLesson } from '@/hooks/usePlayLesson';
 import { useReviewCards } from '@/hooks/useReviewCards';

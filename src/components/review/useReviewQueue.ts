@@ -61,7 +61,7 @@ export function useReviewQueue(cards: ReviewCard[]): ReviewQueue {
   }
 
   async function confirmRemoval(card: ReviewCard): Promise<void> {
-    if (await dialogs.confirm(REMOVAL_CONFIRMATION)) {
+    if (await dialogs.showConfirmation(REMOVAL_CONFIRMATION)) {
       changeCard(card, { deletedAt: new Date().toISOString() });
     }
   }

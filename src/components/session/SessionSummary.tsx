@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import type { QueueItem } from '@/domain/playbackQueue';
-import { useWaitingQuizzes } from '@/hooks/useLessonProgress';
+import { useWaitingQuizzes } from '@/hooks/useStudyProgress';
 import { useDueCards } from '@/hooks/useReviewCards';
 import { useServices } from '@/services/ServicesContext';
 import { GREEN_PALETTE_INDEX } from '@/theme/palettes';

@@ -1,6 +1,6 @@
 import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -8,6 +8,7 @@ import { useTheme } from '@/theme/useTheme';
 import { InertView } from './InertView';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useWindowLayout } from './useWindowLayout';
 
 interface CheckboxRowProps {
   label: string;
@@ -20,6 +21,7 @@ interface CheckboxRowProps {
 
 export function CheckboxRow({ label, detail, checked, onChange, disabled }: CheckboxRowProps): ReactElement {
   const { colors, palette } = useTheme();
+  const { hasLargeText } = useWindowLayout();
 
   return (
     <Touchable
@@ -33,8 +35,10 @@ export function CheckboxRow({ label, detail, checked, onChange, disabled }: Chec
         {/* The check mark is always white, so the box keeps the light theme's primary in dark mode. */}
         <Checkbox value={checked} color={checked ? palette.primary : colors.outline} style={styles.box} />
       </InertView>
-      <Text style={styles.label}>{label}</Text>
-      {detail !== undefined && <Text color="textSecondary">{detail}</Text>}
+      <View style={[styles.texts, !hasLargeText && styles.inlineTexts]}>
+        <Text style={styles.label}>{label}</Text>
+        {detail !== undefined && <Text color="textSecondary">{detail}</Text>}
+      </View>
     </Touchable>
   );
 }
@@ -42,5 +46,7 @@ export function CheckboxRow({ label, detail, checked, onChange, disabled }: Chec
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, minHeight: MIN_TOUCH_SIZE, paddingVertical: 10 },
   box: { margin: 2, width: 20, height: 20, borderRadius: 4, backgroundColor: 'transparent' },
-  label: { flex: 1 },
+  texts: { flex: 1 },
+  inlineTexts: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  label: { flexShrink: 1 },
 });

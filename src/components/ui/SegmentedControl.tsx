@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { Text } from './Text';
@@ -45,7 +46,11 @@ export function SegmentedControl<Value extends string | number>({
               isSelected && { backgroundColor: selectedColor },
             ]}
           >
-            <Text variant={isSelected ? 'bodyStrong' : 'body'} centered>
+            <Text
+              variant={isSelected ? 'bodyStrong' : 'body'}
+              centered
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,5 +1,5 @@
 import { useRef, type RefObject } from 'react';
-import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 interface RevealScroll {

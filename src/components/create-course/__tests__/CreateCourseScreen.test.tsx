@@ -108,7 +108,7 @@ describe('a PDF upload', () => {
   });
 
   it('shows no error after Cancel', async () => {
-    const { app } = await renderCreateScreen();
+    await renderCreateScreen();
     await submitPdf();
 
     await pressButton('Cancel');
@@ -129,7 +129,7 @@ describe('a PDF upload', () => {
     const { app } = await renderCreateScreen();
     await submitPdf();
 
-    app.fileUploader.uploads[0].fail();
+    app.fileUploader.uploads[0].dropConnection();
     await advanceTime();
 
     expect(screen.getByRole('button', { name: 'Change PDF' })).toBeVisible();
@@ -139,7 +139,7 @@ describe('a PDF upload', () => {
     const { app } = await renderCreateScreen();
     await submitPdf();
 
-    app.fileUploader.uploads[0].respond(413, { code: 'fileTooLarge', message: '', details: {} });
+    app.fileUploader.uploads[0].sendResponse(413, { code: 'fileTooLarge', message: '', details: {} });
     await advanceTime();
 
     expect(screen.getByRole('alert', { name: 'This PDF is too large. The limit is 50 MB.' })).toBeVisible();
@@ -171,7 +171,7 @@ describe('processing', () => {
   });
 
   it('asks for no confirmation when it leaves for the outline', async () => {
-    const { app, getPathname } = await renderCreateScreen();
+    const { app } = await renderCreateScreen();
     pasteNotes();
     await confirmAndSubmit();
 

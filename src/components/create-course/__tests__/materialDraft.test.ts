@@ -15,8 +15,8 @@ it.each([
   [52_428_800, undefined],
   [52_428_801, 'This PDF is too large. The limit is 50 MB.'],
   [null, undefined],
-])('validates a PDF whose sizeBytes is %p', (sizeBytes, expectedMessage) => {
-  const result = validateDraft({ ...EMPTY_DRAFT, file: { uri: 'file:///a.pdf', name: 'a.pdf', sizeBytes } });
+])('validates a PDF whose byteCount is %p', (byteCount, expectedMessage) => {
+  const result = validateDraft({ ...EMPTY_DRAFT, file: { uri: 'file:///a.pdf', name: 'a.pdf', byteCount } });
 
   expect(result.errorMessage).toBe(expectedMessage);
 });

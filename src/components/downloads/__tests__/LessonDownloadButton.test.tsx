@@ -39,7 +39,7 @@ it('cancels a download in progress', async () => {
 it('offers a retry after a dropped download', async () => {
   const transfer = await startTransfer();
 
-  await runAndSettle(transfer.drop);
+  await runAndSettle(transfer.dropConnection);
 
   expect(screen.getByRole('button', { name: /^Retry download/ })).toBeEnabled();
 });

@@ -63,12 +63,12 @@ it('seeks to a line that is pressed', async () => {
   expect(trackPlayerModule.positionSec).toBe(10);
 });
 
-it('scrolls to the current line', async () => {
+it('scrolls to 96 points above the current line', async () => {
   await renderTranscript(await startListeningApp());
 
   layOutCurrentLine(500);
 
-  expect(scrollTo).toHaveBeenCalledWith({ y: 500, animated: true });
+  expect(scrollTo).toHaveBeenCalledWith({ y: 404, animated: true });
 });
 
 it('yields while the learner scrolls', async () => {
@@ -87,7 +87,7 @@ it('follows again 8 s after the learner stops scrolling', async () => {
 
   await advanceTime(8_000);
 
-  expect(scrollTo).toHaveBeenCalledWith({ y: 500, animated: true });
+  expect(scrollTo).toHaveBeenCalledWith({ y: 404, animated: true });
 });
 
 it('follows again on request', async () => {

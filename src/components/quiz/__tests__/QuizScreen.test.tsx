@@ -160,7 +160,7 @@ describe('leaving', () => {
   });
 
   it('warns mid-quiz that the answers are lost', async () => {
-    const { app, getPathname } = await renderQuiz();
+    const { app } = await renderQuiz();
     await pressButton(WRONG_OPTION);
 
     await pressButton('Close');
@@ -169,7 +169,7 @@ describe('leaving', () => {
   });
 
   it('closes mid-quiz after a confirmation', async () => {
-    const { app, getPathname } = await renderQuiz();
+    const { getPathname } = await renderQuiz();
     await pressButton(WRONG_OPTION);
 
     await pressButton('Close');

@@ -37,7 +37,7 @@ describe('the player', () => {
   it('shows the time that is left at the current speed', async () => {
     const { app } = await renderSession();
 
-    await runAndSettle(() => app.services.playback.settings.update({ speed: 2 }));
+    await runAndSettle(() => app.services.playback.settings.saveChanges({ speed: 2 }));
 
     expect(screen.getByText('4:00 left')).toBeVisible();
   });

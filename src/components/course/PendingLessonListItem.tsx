@@ -6,17 +6,17 @@ import type { Lesson } from '@/data/types';
 import { formatMinutes } from '@/utils/format';
 
 import { LessonBadge } from './LessonBadge';
-import { LessonRow } from './LessonRow';
+import { LessonListItem } from './LessonListItem';
 
-interface PendingLessonRowProps {
+interface PendingLessonListItemProps {
   lesson: Lesson;
   generation: Generation;
 }
 
 /** A lesson that has no audio yet. */
-export function PendingLessonRow({ lesson, generation }: PendingLessonRowProps): ReactElement {
+export function PendingLessonListItem({ lesson, generation }: PendingLessonListItemProps): ReactElement {
   return (
-    <LessonRow
+    <LessonListItem
       lesson={lesson}
       detail={lesson.state === 'failed' ? 'No credits used' : `about ${formatMinutes(lesson.estMinutes)}`}
       badge={lesson.state !== 'outlined' && <LessonBadge status={lesson.state} />}
@@ -25,7 +25,7 @@ export function PendingLessonRow({ lesson, generation }: PendingLessonRowProps):
   );
 }
 
-function GenerationButton({ lesson, generation }: PendingLessonRowProps): ReactElement | null {
+function GenerationButton({ lesson, generation }: PendingLessonListItemProps): ReactElement | null {
   const buttonProps = { pill: true, variant: 'text', disabled: generation.isDisabled } as const;
 
   if (lesson.state === 'failed') {

@@ -8,20 +8,20 @@ import { Icon } from '@/components/ui/Icon';
 import type { LessonSummary } from '@/data/types';
 import { QUIZ_QUESTION_COUNT } from '@/domain/quiz';
 import { useIsLessonDownloaded } from '@/hooks/useDownloads';
-import { useLessonProgress, type LessonProgress } from '@/hooks/useLessonProgress';
+import { useLessonStudyState, type LessonProgress } from '@/hooks/useStudyProgress';
 import { usePlayLesson } from '@/hooks/usePlayLesson';
 import { formatDuration } from '@/utils/format';
 
 import { LessonBadge } from './LessonBadge';
-import { LessonRow } from './LessonRow';
+import { LessonListItem } from './LessonListItem';
 
 function formatLessonTime(durationSec: number, { positionSec, isCompleted }: LessonProgress): string {
   const isPartlyPlayed = positionSec > 0 && !isCompleted;
   return isPartlyPlayed ? `${formatDuration(durationSec - positionSec)} left` : formatDuration(durationSec);
 }
 
-export function ReadyLessonRow({ lesson }: { lesson: LessonSummary }): ReactElement {
-  const progress = useLessonProgress(lesson.id);
+export function ReadyLessonListItem({ lesson }: { lesson: LessonSummary }): ReactElement {
+  const progress = useLessonStudyState(lesson.id);
   const isDownloaded = useIsLessonDownloaded(lesson.id);
   const playLesson = usePlayLesson();
 
@@ -44,7 +44,7 @@ export function ReadyLessonRow({ lesson }: { lesson: LessonSummary }): ReactElem
   );
 
   return (
-    <LessonRow
+    <LessonListItem
       lesson={lesson}
       completed={progress.isCompleted}
       detail={formatLessonTime(lesson.durationSec ?? 0, progress)}

@@ -11,7 +11,7 @@ import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
 const MARKER_WIDTH = 24;
 
-interface LessonRowProps {
+interface LessonListItemProps {
   lesson: LessonSummary;
   detail: string;
   badge: ReactNode;
@@ -23,8 +23,8 @@ interface LessonRowProps {
   onPress?: () => void;
 }
 
-/** The layout that ReadyLessonRow and PendingLessonRow share. */
-export function LessonRow({
+/** The layout that ReadyLessonListItem and PendingLessonListItem share. */
+export function LessonListItem({
   lesson,
   detail,
   badge,
@@ -32,7 +32,7 @@ export function LessonRow({
   footer,
   completed,
   onPress,
-}: LessonRowProps): ReactElement {
+}: LessonListItemProps): ReactElement {
   const { hasLargeText } = useWindowLayout();
 
   const content = (
