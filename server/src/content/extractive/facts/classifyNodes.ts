@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit';
 import { hasSentenceEnd, startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import { parseClause } from '../language/parseClause.ts';
 import { isFragment, isPredicate, isSentence } from '../language/phraseShape.ts';
@@ -14,6 +15,7 @@ const MIN_INSTRUCTION_WORD_COUNT = 12;
 const LIST_ANNOUNCEMENT =
   /(?::|…|\.{3})$|\b(?:the following|as follows)\b|^there (?:are|may be) (?:two|three|four|five|several) |\b(?:includes?|including|such as|are|to|by|of|for|with|if|when|that|you|must|should|may)$/i;
 
+const EXCEPTION_OPENING = /^(?:however|but|except|unless|otherwise|this does not)\b/i;
 const CONDITION_OPENING = /^(?:if|when|to|for) /i;
 
 export function announcesList(sentence: string): boolean {
@@ -65,14 +67,20 @@ export function splitIntoRuns(nodes: TextNode[]): TextNode[][] {
   return runs.filter((run) => run.length > 0);
 }
 
-/** Separates the sentences that continue a list's lead-in from later ones that stand on their own. */
+/**
+ * Separates the part of an item that continues the list's lead-in from the sentences after it. A remark inside
+ * a list of phrases would seem to govern the items that follow, so only an exception stays with a phrase.
+ */
 export function splitOffRemarks(node: TextNode): { item: TextNode; remark?: TextNode } {
-  const sentences = splitSentences(node.block.text);
-  const start = sentences.findIndex((sentence, index) => index > 0 && !dependsOnContext(sentence));
-  if (start === -1 || node.children.length > 0 || hasLabel(node)) return { item: node };
+  const [first = '', ...rest] = splitSentences(node.block.text);
+  const isPhrase = startsInLowercase(first) || !isSentence(first);
+  const attached = takeWhile(rest, (sentence) =>
+    isPhrase ? EXCEPTION_OPENING.test(sentence) : dependsOnContext(sentence),
+  );
+  if (attached.length === rest.length || node.children.length > 0 || hasLabel(node)) return { item: node };
   const createNode = (parts: string[]): TextNode => ({
     ...node,
     block: { ...node.block, text: parts.join(' ') },
   });
-  return { item: createNode(sentences.slice(0, start)), remark: createNode(sentences.slice(start)) };
+  return { item: createNode([first, ...attached]), remark: createNode(rest.slice(attached.length)) };
 }

@@ -11,6 +11,7 @@ const OPTIONS_AS_PRONOUN =
   /\b(w)hich (?:one )?of (?:the following|these)(?=\?| (?:is|are|was|were|can|could|may|might|must|should|would|will|do|does|has|have|best|most|\w+ly|appl(?:y|ies)|(?:describe|meet|result|define|determine|cause|constitute|indicate|provide|require|control|convert|combine|offer|display)s?)\b)/i;
 const OPTIONS_AS_DETERMINER = /\b(w)hich (?:one )?of (?:the following|these)\b/i;
 
+const QUOTED_QUESTION_MARK = /\?(["”])$/;
 const BARE_WHICH = /^Which(?= (?:is|are) (?!.* or ))/;
 const PLURAL_BEFORE_SINGULAR_VERB =
   /(?<=\b[Ww]hich (?:[\w-]+ ){0,3})\w+[^su]s(?= (?:of [\w ]{1,30}? )?(?:is|has|does|(?:best )?(?:describe|use|require|offer|provide|applie|cause)s)\b)/;
@@ -22,7 +23,7 @@ export function createKeyedQuestionFacts(question: KeyedQuestion, scope: FactSco
   const { answer, distractors } = question;
   const needsOptions = NEGATED_PROMPT.test(question.prompt) || OPTION_REFERENCE.test(answer);
   if (needsOptions || !isSpeakable(question.prompt.replaceAll('?', '.')) || !isSpeakable(answer)) return [];
-  const prompt = removeOptionsReference(question.prompt);
+  const prompt = removeOptionsReference(question.prompt).replace(QUOTED_QUESTION_MARK, '$1?');
   const text = prompt.endsWith('?')
     ? `${prompt} ${formatAnswer(answer)}`
     : formatSentence(`${trimPunctuation(prompt)}: ${decapitalizeSentence(answer)}`);

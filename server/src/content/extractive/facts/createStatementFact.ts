@@ -23,7 +23,8 @@ const KIND_CUES: [StatementKind, RegExp][] = [
 const DEFINING_VERB =
   /^(?:(?:is|are) defined as|refers? to|means(?! that)|(?:is|are)(?= (?:an?|any|the) (?!(?:\S+ )?(?:same|only|most|best|main|first|good|great|key|common|major|important|critical|essential|result)\b))) /;
 const TERM_TAGS = createWordSet('NOUN PROPN ADJ VERB PUNCT NUM');
-const CONDITION = /^(?:(?!that|which|who)\S+ )+(?:if|when) /;
+/** "Shock is an emergency and must be treated" and "X is a Y if…" state a rule and define nothing. */
+const SECOND_CLAUSE = /^(?:(?!that|which|who)\S+ )+(?:if|when|and (?:must|should|can|is|are|has)) /;
 const ARTICLE = /^(?:an?|the) /i;
 const MAX_TERM_TOKEN_COUNT = 6;
 const DESCRIPTIVE_WORD =
@@ -49,7 +50,7 @@ function isBareNounDefinition({ verb, predicateTokens }: Clause): boolean {
 
 function findDefinition(sentence: string): Pick<DefinitionFact, 'term' | 'definition'> | undefined {
   const clause = parseClause(sentence);
-  if (!clause || clause.opener !== '' || clause.adverbs !== '' || CONDITION.test(clause.predicate))
+  if (!clause || clause.opener !== '' || clause.adverbs !== '' || SECOND_CLAUSE.test(clause.predicate))
     return undefined;
   const verbPhrase = `${clause.verb.text} ${clause.predicate}`;
   const term = clause.subject.replace(ARTICLE, '');

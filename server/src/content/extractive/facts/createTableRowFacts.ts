@@ -1,6 +1,5 @@
-import { cleanHeading } from '../../partition/cleanHeading.ts';
 import { isNounPhrase, isPredicate, isSentence } from '../language/phraseShape.ts';
-import { decapitalizeSentence, isCommonWord } from '../language/tagTokens.ts';
+import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { isPluralNoun } from '../language/vocabulary.ts';
 import {
   countWords,
@@ -10,18 +9,19 @@ import {
   trimPunctuation,
 } from '../language/words.ts';
 import { isSpeakable } from './findRejectionReason.ts';
+import { lowerCapitalizedPhrase } from './lowerCapitalizedPhrase.ts';
 import { removeReferences } from './removeReferences.ts';
 import type { FactScope, TableRowFact } from './types.ts';
 
 type Cell = TableRowFact['cells'][number];
 
 const ATTRIBUTE_HEADER =
-  /\b(?:onset|peak|duration|dose|dosage|range|level|antidote|agent|route|rate|size|limit|value|cost|price|capacity|frequency|speed|unit|symbol|suffix|class|type|example|sign|symptom|effect|port|time|test|target|availability|durability|fee|population|definition|meaning|use|case|indication|contraindication|input|output|role|feature|advantage|disadvantage|benefit|cause|treatment)s?$/i;
+  /\b(?:name|onset|peak|duration|dose|dosage|range|level|antidote|agent|route|rate|size|limit|value|cost|price|capacity|frequency|speed|unit|symbol|suffix|class|type|example|sign|symptom|effect|port|time|test|target|availability|durability|fee|population|definition|meaning|use|case|indication|contraindication|input|output|role|feature|advantage|disadvantage|benefit|cause|treatment)s?$/i;
 /** Such a first column names attributes, and the other columns name the things compared. */
 const COMPARISON_HEADER = /^(?:features?|characteristics?|attributes?|criteri(?:a|on)|aspects?)?$/i;
-const CAPITALIZED_PHRASE = /^(?=.*\p{Lu}{6})[\p{Lu}—-]+(?: [\p{Lu}—-]+)+$/u;
 /** A longer first cell is running text, which cannot be the subject of a spoken row. */
 const MAX_SUBJECT_WORD_COUNT = 12;
+const SIDE_HEADER = /^(?:pros|advantages|benefits|strengths|do['’]?s?)$/;
 const CONTENT = /[\p{L}\p{N}]/u;
 const NUMERIC_VALUE = /^[<>≤≥~$−+-]?\s?\d/;
 
@@ -49,6 +49,19 @@ export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): Tabl
   ];
 }
 
+/** True for lists set side by side, as under "Pros" and "Cons", where the first cell is no subject for the others. */
+export function hasIndependentColumns(cells: Cell[]): boolean {
+  const [first = '', ...others] = cells.map(({ header }) => trimPunctuation(header).toLowerCase());
+  const isSiblingOfFirst = (header: string): boolean =>
+    header !== first && header.split(' ').at(-1) === first.split(' ').at(-1);
+  const areSiblings =
+    first.includes(' ') &&
+    !ATTRIBUTE_HEADER.test(first) &&
+    others.length > 0 &&
+    others.every(isSiblingOfFirst);
+  return areSiblings || SIDE_HEADER.test(first) || others.includes('you');
+}
+
 /** True when the columns are attributes of the row, so that a cell can be spoken as "the onset is 15 minutes". */
 export function areAttributeCells(cells: Cell[]): boolean {
   return (
@@ -58,10 +71,7 @@ export function areAttributeCells(cells: Cell[]): boolean {
 }
 
 function cleanCellText(text: string): string {
-  const bareText = trimPunctuation(removeReferences(text));
-  return CAPITALIZED_PHRASE.test(bareText)
-    ? cleanHeading(bareText, (word) => !isCommonWord(word.toLowerCase()))
-    : bareText;
+  return lowerCapitalizedPhrase(trimPunctuation(removeReferences(text)));
 }
 
 function isSpeakableCell({ header, value }: Cell): boolean {

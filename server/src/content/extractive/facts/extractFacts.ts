@@ -1,10 +1,13 @@
 import type { SourceBlock, TableRowBlock } from '../../../extraction/types.ts';
 import type { BlockRange } from '../../partition/types.ts';
+import { formatSentence, trimPunctuation } from '../language/words.ts';
 import { buildPassages, type Passage } from './buildPassages.ts';
 import { createKeyedQuestionFacts } from './createKeyedQuestionFacts.ts';
-import { createTableRowFacts } from './createTableRowFacts.ts';
+import { createStatementFact } from './createStatementFact.ts';
+import { createTableRowFacts, hasIndependentColumns } from './createTableRowFacts.ts';
 import { extractProseFacts } from './extractProseFacts.ts';
 import { extractNodeFacts, extractSiblingFacts } from './extractTreeFacts.ts';
+import { isSpeakable } from './findRejectionReason.ts';
 import { removeReferences } from './removeReferences.ts';
 import { supplyHeadingAsSubject } from './supplyHeadingAsSubject.ts';
 import type { Fact, FactScope } from './types.ts';
@@ -39,6 +42,12 @@ function extractPassageFacts(passage: Passage): Fact[] {
 }
 
 function extractTableRowFacts({ cells }: TableRowBlock, scope: FactScope): Fact[] {
+  if (hasIndependentColumns(cells)) {
+    const statements = cells
+      .filter(({ value }) => value !== '')
+      .map(({ header, value }) => `${trimPunctuation(header)}: ${value}`);
+    return statements.filter(isSpeakable).map((text) => createStatementFact(formatSentence(text), scope));
+  }
   const [termCell, definitionCell] = cells;
   if (cells.length !== 2 || !termCell || !definitionCell || !DEFINITION_HEADER.test(definitionCell.header)) {
     return createTableRowFacts(cells, scope);

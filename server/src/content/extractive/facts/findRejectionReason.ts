@@ -21,7 +21,7 @@ const CROSS_REFERENCES = [
   /\b(?:guidance|information|materials|steps|examples)\b.{0,120} (?:is|are) (?:provided in|also available|available (?:at|from|in|on))\b/i,
 ];
 const SELF_REFERENCES = [
-  /\b(?:this|these|the following) (?:document|publication|guide|guidance|guideline|circular|article|book|paper|notes|handout|checklist)/i,
+  /\b(?:this|these|the following) (?:document|publication|guide|guidance|guideline|circular|article|book|paper|notes|handout|leaflet|checklist)/i,
   /\b(?:this|these) (?:chapter|section|subsection|appendix|page|slide|table|figure)s?\b/i,
   /\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader)\b|\bare (?:also )?provided\.$/i,
   /©|\ball rights reserved\b/i,

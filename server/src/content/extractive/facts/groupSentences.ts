@@ -4,7 +4,7 @@ import { countWords, formatSentence } from '../language/words.ts';
 import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
 import { isMostlyWords, isSpeakable, isTruncated } from './findRejectionReason.ts';
 
-const ENCLOSING_PARENTHESES = /^\(([^()]+\.)\)$/;
+const ENCLOSING_PARENTHESES = /^\(([^()]+\.["”]?)\)$/;
 
 const MAX_AFTERTHOUGHT_WORD_COUNT = 8;
 

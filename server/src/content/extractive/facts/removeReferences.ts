@@ -1,9 +1,10 @@
 const POINTER_PARENTHETICAL =
-  / ?[([](?:also |please |for more [^()[\]]{0,60})?(?:see|refer to|available at|coming up|more on this|cf\.|as (?:shown|described|discussed)) (?:[^()[\]]|\([^()]{0,40}\)){1,200}[)\]]/gi;
+  / ?[([](?:also |please |for more [^()[\]]{0,60})?(?:see|refer to|available at|coming up|more on this|cf\.|as (?:shown|described|discussed)|discussed) (?:[^()[\]]|\([^()]{0,40}\)){1,200}[)\]]/gi;
 const LOCATION_PARENTHETICAL =
   / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|above|below|(?:part \d+, )?§{1,2} ?[\d.]+(?:\(\w+\))*)\)/gi;
 const TRAILING_POINTER =
   /(?:[;,]| [–—-]{1,2}) (?:see|refer to) (?:also |the )?(?:section|chapter|page|table|figure|appendix|above|below|§|\d)[^;]{0,80}$/i;
+const LOCATION_CLAUSE = /(?:,|,? as) (?:discussed|described|outlined) in this \w+(?=\.?$)/;
 const NOTE_PREFIX = /^(?:note|nb|tip|hint|important|reminder)\s?[:–—-]\s*/i;
 // A number with one period is left alone, since it may be a quantity: "2.4 GHz".
 const LEADING_ENUMERATOR =
@@ -17,5 +18,6 @@ export function removeReferences(text: string): string {
     .replace(POINTER_PARENTHETICAL, '')
     .replace(LOCATION_PARENTHETICAL, '')
     .replace(TRAILING_POINTER, '')
+    .replace(LOCATION_CLAUSE, '')
     .trim();
 }

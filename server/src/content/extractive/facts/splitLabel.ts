@@ -4,6 +4,7 @@ import { countWords, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
 import { isSpeakable } from './findRejectionReason.ts';
+import { lowerCapitalizedPhrase } from './lowerCapitalizedPhrase.ts';
 import { removeReferences } from './removeReferences.ts';
 
 export interface LabeledText {
@@ -32,7 +33,9 @@ export function splitLabel(block: TextNode['block']): LabeledText {
   if (DASH.test(separator) && label.includes(' ') && isTitleCase(text)) return { label: '', body: text };
   if (separator.includes('=') && ARITHMETIC.test(body)) return { label: '', body: text };
   const fullLabel = label + separator.slice(0, separator.lastIndexOf(')') + 1);
-  return isSpeakable(fullLabel) ? { label: fullLabel, body } : { label: '', body: text };
+  return isSpeakable(fullLabel)
+    ? { label: lowerCapitalizedPhrase(fullLabel), body }
+    : { label: '', body: text };
 }
 
 function findMarkedLabel(text: string, markedLabel = ''): string | undefined {
@@ -43,7 +46,7 @@ function findMarkedLabel(text: string, markedLabel = ''): string | undefined {
 }
 
 function findUnmarkedLabel(text: string): string | undefined {
-  const label = UNMARKED_LABEL.exec(text)?.[0];
+  const label = UNMARKED_LABEL.exec(text)?.[0].trimEnd();
   if (!label || countWords(label) > MAX_UNMARKED_LABEL_WORD_COUNT) return undefined;
   return UNFINISHED_PHRASE.test(label) || dependsOnContext(label) || parseClause(label) ? undefined : label;
 }

@@ -35,7 +35,7 @@ const ADJUNCT_PATTERNS = ADJUNCT_CUES.map(([questionWord, cue]) => ({
 }));
 
 const SECOND_CLAUSE =
-  /[,;:–—"“]|\b(?:that|which|who|whether|how|what|if|when|where|but|than|unless|until|because|even|except|as)\b|\b(?:and|or) (?:\w+s (?:the|an?)|must|should|can|may|is|are)\b/;
+  /[,;:–—"“]|\b(?:that|which|who|whether|how|what|if|when|where|but|than|unless|until|because|even|except|as|to tell|to know)\b|\b(?:and|or) (?:\w+s (?:the|an?)|must|should|can|may|is|are)\b/;
 const COPULA_COMPLEMENT = /^(?:\w+ly |always |not )?(?:an?|the|to|\w+ing)\b/;
 const UNFINISHED_TAGS = createWordSet('AUX ADP DET CCONJ PART SCONJ');
 const UNFINISHED_WORDS = createWordSet(

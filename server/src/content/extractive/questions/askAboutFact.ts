@@ -10,7 +10,8 @@ import { askAboutClause } from './askAboutClause.ts';
 import { getSimpleSubject, invertClause } from './clauseText.ts';
 import type { HostQuestion } from './types.ts';
 
-const DESCRIPTION = /^(?:an?|the|any\w*|\w{3,}ing|(?:[a-z-]+ ){1,3}(?:that|of)) /i;
+const DESCRIPTION =
+  /^(?:an?|the \w+ (?:who|that|of|responsible)|any\w*|\w{3,}ing|(?:[a-z-]+ ){1,3}(?:that|of)) /i;
 const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 const COUNT = String.raw`(?:${COUNT_WORDS.join('|')}|\d+)`;
 const NAMED_ITEMS = new RegExp(

@@ -15,7 +15,7 @@ const ACTIVE_VERB = new RegExp(
   `^(?:(?:also|\\w+ly) )?(?:${PREPOSITIONAL_VERBS}|${[...OBJECT_VERBS].join('|')})(?= )`,
 );
 const PASSIVE_WITH_PREPOSITION =
-  /^(?:be )?(?:also |\w+ly )?(?:used for|responsible for|caused by|composed of|made (?:up )?of|based on|associated with|divided into|characterized by|determined by|known as|called|limited to|measured in|treated with|monitored with|indicated for)(?= )/;
+  /^(?:be )?(?:also |\w+ly )?(?:used for|responsible for|caused by|composed of|made (?:up )?of|based on|associated with|divided into|characterized by|determined by|known as|called|limited to|measured in|treated with|monitored with|indicated for)(?= (?!only))/;
 const PASSIVE_OF_PURPOSE = /^(?:be )?(?:also |\w+ly )?(?:used|designed|intended|required) to(?= (?!be ))/;
 /** "What should you use?" says nothing, so an instruction is asked about only with one of these verbs. */
 const INSTRUCTION_VERBS = createWordSet('monitor avoid report watch');

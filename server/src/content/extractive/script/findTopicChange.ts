@@ -10,11 +10,11 @@ export interface TopicChange {
   parent?: string;
 }
 
-export function findFirstTopic({ headingPath }: Fact, lessonTitle: string): TopicChange | undefined {
+export function findFirstTopic({ kind, headingPath }: Fact, lessonTitle: string): TopicChange | undefined {
   const topic = describeTopic(headingPath);
   // The outermost heading is the document's title or the chapter that names the lesson.
   const parent = describeTopic(headingPath.slice(1, -1));
-  if (topic === undefined) return undefined;
+  if (topic === undefined || (kind === 'keyedQuestion' && topic.endsWith('?'))) return undefined;
   const isParentNew = parent !== undefined && !mentionsTopic(`${lessonTitle} ${topic}`, parent);
   return isParentNew ? { kind: 'first', topic, parent } : { kind: 'first', topic };
 }

@@ -11,6 +11,7 @@ it.each([
   ['Many grains, such as oats, have fiber.', 'example'],
   ['The owner is responsible for repairs.', 'statement'],
   ['A person is a passenger if the pilot invites them.', 'statement'],
+  ['Shock is an emergency and must be treated.', 'rule'],
   ['The first step is a visual check.', 'statement'],
 ])('classifies %j as %s', (text, expected) => {
   expect(createStatementFact(text, scope).kind).toBe(expected);

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createTableRowFacts } from '../createTableRowFacts.ts';
+import { createTableRowFacts, hasIndependentColumns } from '../createTableRowFacts.ts';
 
 function speakRow(row: Record<string, string>) {
   const cells = Object.entries(row).map(([header, value]) => ({ header, value }));
@@ -22,4 +22,14 @@ it.each([
 
 it('leaves out values whose headers do not name them', () => {
   expect(speakRow({ Reaction: 'Rash', '(n=40)': '9%' })).toEqual([]);
+});
+
+it.each([
+  [['Pros', 'Cons'], true],
+  [['Civil law', 'Criminal law'], true],
+  [['Landlord', 'You'], true],
+  [['Symptom', 'Cause'], false],
+  [['Generic name', 'Brand name'], false],
+])('finds whether the columns %j are independent: %s', (headers, expected) => {
+  expect(hasIndependentColumns(headers.map((header) => ({ header, value: 'text' })))).toBe(expected);
 });

@@ -7,6 +7,7 @@ it.each([
   ['Lift rises with speed (Figure 3-1).', 'Lift rises with speed.'],
   ['Yield to gliders (§ 91.113).', 'Yield to gliders.'],
   ['Shred old disks; see section 4', 'Shred old disks'],
+  ['Use the standard method, described in this guide.', 'Use the standard method.'],
   ['Note: Doses vary.', 'Doses vary.'],
   ['2.1.3 Data labels', 'Data labels'],
   ['2.4 GHz is a shared band.', '2.4 GHz is a shared band.'],
