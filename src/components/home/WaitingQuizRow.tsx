@@ -18,7 +18,7 @@ export function WaitingQuizRow(): ReactElement | null {
       icon="help-circle-outline"
       iconColor="primary"
       title={`${formatCount(waitingQuizzes.length, 'quiz', 'quizzes')} waiting`}
-      value={latestQuiz.lesson.title}
+      value={`Lesson ${latestQuiz.lesson.index + 1}`}
       onPress={() => router.push(`/lessons/${latestQuiz.lesson.id}/quiz`)}
     />
   );

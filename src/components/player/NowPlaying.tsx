@@ -76,7 +76,7 @@ function LessonCover({ item }: { item: QueueItem }): ReactElement {
       <Text role="heading" variant={titleVariant} centered>
         {lesson.title}
       </Text>
-      <Text color="textSecondary" centered numberOfLines={2}>
+      <Text color="textSecondary" centered numberOfLines={2} style={styles.subtitle}>
         {course.title}
       </Text>
     </>
@@ -96,7 +96,7 @@ function ClipQuestion({ item, prompt }: { item: QueueItem; prompt: string }): Re
           <PromptText prompt={prompt} />
         </Card>
       </ThemeScope>
-      <Text color="textSecondary" centered numberOfLines={2}>
+      <Text color="textSecondary" centered numberOfLines={2} style={styles.subtitle}>
         {item.lesson.title}
       </Text>
     </>
@@ -105,6 +105,7 @@ function ClipQuestion({ item, prompt }: { item: QueueItem; prompt: string }): Re
 
 const styles = StyleSheet.create({
   item: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  subtitle: { paddingHorizontal: spacing.xl },
   artwork: { alignItems: 'center' },
   spaciousArtwork: { paddingBottom: spacing.xl },
   spaciousCard: { marginVertical: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },

@@ -77,6 +77,7 @@ export function useTranscriptScroll(topMargin: number): TranscriptScroll {
     scrollViewProps: {
       ref: scrollViewRef,
       scrollEventThrottle: 100,
+      onLayout: resumeFollowing,
       onScroll: handleScroll,
       onScrollBeginDrag: suspendFollowing,
     },

@@ -36,7 +36,7 @@ export function CheckboxRow({ label, detail, checked, onChange, disabled }: Chec
         <Checkbox value={checked} color={checked ? palette.primary : colors.outline} style={styles.box} />
       </InertView>
       <View style={[styles.texts, !hasLargeText && styles.inlineTexts]}>
-        <Text style={styles.label}>{label}</Text>
+        <Text style={!hasLargeText && styles.inlineLabel}>{label}</Text>
         {detail !== undefined && <Text color="textSecondary">{detail}</Text>}
       </View>
     </Touchable>
@@ -45,8 +45,8 @@ export function CheckboxRow({ label, detail, checked, onChange, disabled }: Chec
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, minHeight: MIN_TOUCH_SIZE, paddingVertical: 10 },
-  box: { margin: 2, width: 20, height: 20, borderRadius: 4, backgroundColor: 'transparent' },
+  box: { margin: 2, width: 20, height: 20, borderRadius: 4 },
   texts: { flex: 1 },
-  inlineTexts: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  label: { flexShrink: 1 },
+  inlineTexts: { flexDirection: 'row', gap: spacing.md },
+  inlineLabel: { flex: 1 },
 });

@@ -14,7 +14,7 @@ it('opens the quiz of a completed lesson', async () => {
     createStudyApp({ changes: { playbackStates } }),
   );
 
-  await pressButton('1 quiz waiting, Beta blockers');
+  await pressButton('1 quiz waiting, Lesson 1');
 
   expect(getPathname()).toBe('/lessons/lesson-0/quiz');
 });
