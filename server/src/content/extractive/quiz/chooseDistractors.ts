@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import {
+  countEchoes,
   hasSimilarLength,
   isKindOrPartOf,
   isNamedIn,
@@ -14,18 +15,10 @@ import { DISTRACTOR_COUNT, TERM_TECHNIQUES, type Proposal, type Technique } from
 /** Alternatives further down the list are too unlike the answer. */
 const MAX_ALTERNATIVE_COUNT = 20;
 /** The alternatives of these techniques are wrong by construction. */
-const EXACT_TECHNIQUES: Technique[] = ['keyedQuestion', 'quantity', 'minimalPair', 'stepOrder'];
-/** These put another phrase into a sentence, which could leave the sentence true. */
-const SUBSTITUTING_TECHNIQUES: Technique[] = [
-  'series',
-  'designation',
-  'category',
-  'opposedTerm',
-  'siblingTerm',
-  'subject',
-  'keyTerm',
-  'word',
-];
+const EXACT_TECHNIQUES: Technique[] = ['keyedQuestion', 'quantity', 'minimalPair', 'fullName', 'stepOrder'];
+/** Their alternatives come from the source's own structure. The others could leave a sentence true. */
+const STRUCTURAL_TECHNIQUES: Technique[] = ['answeredQuestion', 'definition', 'tableCell'];
+const DEFINING_PROMPT = /^(?:An? |The )?_+(?: \w+)? (?:is|are) (?:an?|the|\w+ing|\w+ (?:that|who)) /;
 
 /** Returns the first three alternatives that pass the guards, or fewer. */
 export function chooseDistractors(proposal: Proposal, document: DocumentIndex): string[] {
@@ -34,10 +27,9 @@ export function chooseDistractors(proposal: Proposal, document: DocumentIndex): 
 
   const distractors: string[] = [];
   for (const alternative of alternatives) {
-    const isDistinct = ![proposal.correctOption, ...distractors].some((option) =>
-      overlapsOption(alternative, option),
-    );
-    if (isDistinct && isPlausible(alternative, proposal) && isWrong(alternative, proposal, document))
+    if ([proposal.correctOption, ...distractors].some((option) => overlapsOption(alternative, option)))
+      continue;
+    if (isPlausible(alternative, proposal) && isWrong(alternative, proposal, document))
       distractors.push(alternative);
     if (distractors.length === DISTRACTOR_COUNT) break;
   }
@@ -46,17 +38,19 @@ export function chooseDistractors(proposal: Proposal, document: DocumentIndex): 
 
 function isPlausible(alternative: string, { technique, prompt, correctOption }: Proposal): boolean {
   if (TERM_TECHNIQUES.includes(technique) && isOtherKind(alternative, correctOption)) return false;
+  if (countEchoes(prompt, alternative) < countEchoes(prompt, correctOption)) return false;
   return hasSimilarLength(alternative, correctOption) && !isNamedIn(prompt, alternative);
 }
 
-function isWrong(
-  alternative: string,
-  { technique, prompt, correctOption }: Proposal,
-  document: DocumentIndex,
-): boolean {
+function isWrong(alternative: string, proposal: Proposal, document: DocumentIndex): boolean {
+  const { technique, prompt, correctOption } = proposal;
+  const isContrasted = technique === 'series' || document.areContrasted(correctOption, alternative);
+  // The definitions of contrasted terms share most of their words, yet each fits its own term only.
+  if (isContrasted && DEFINING_PROMPT.test(prompt)) return true;
+  const mentions = STRUCTURAL_TECHNIQUES.includes(technique) ? [] : document.findMentions(alternative);
+  if (mayBeTrue(alternative, prompt, mentions)) return false;
+  if (isContrasted) return true;
   if (TERM_TECHNIQUES.includes(technique) && mayBeVariant(alternative, correctOption, document.labelKeys))
     return false;
-  if (!SUBSTITUTING_TECHNIQUES.includes(technique)) return true;
-  const mentions = document.findMentions(alternative);
-  return !mayBeTrue(alternative, prompt, mentions) && !isKindOrPartOf(alternative, correctOption, mentions);
+  return !isKindOrPartOf(alternative, correctOption, mentions);
 }

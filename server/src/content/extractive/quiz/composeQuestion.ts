@@ -2,18 +2,25 @@ import { capitalizeSentence, trimPunctuation } from '../language/words.ts';
 import { narrowsOptions, type Wording } from './guards/questionGuards.ts';
 import { chooseIndefiniteArticle } from './text/articles.ts';
 import { listStems } from './text/stems.ts';
-import { addNeededTopic, addTopic } from './text/topic.ts';
+import { findNamedSubject } from './text/subjects.ts';
+import { addNeededTopic, addTopic, isScopeHeading } from './text/topic.ts';
 import { BLANK, TERM_TECHNIQUES, type FactQuestion, type Proposal } from './types.ts';
 
-const MIN_DESCRIPTION_STEM_COUNT = 5;
-const MIN_SELF_CONTAINED_STEM_COUNT = 8;
+const MIN_DESCRIPTION_STEM_COUNT = 4;
+const MIN_UNNAMED_STEM_COUNT = 10;
 const ASIDE = / \((?:e\.g\.|i\.e\.)[^()_]*\)/g;
+const BLANK_LABEL = new RegExp(`^${BLANK}: ([^_]+)\\.$`);
+const LABEL_QUESTION = 'Which term fits this description: “$1”?';
 const ARTICLE_AND_BLANK = new RegExp(String.raw`\b(?:an?|^An?) ${BLANK}`);
 
 /** `topics` are the headings that could scope the question, innermost first. */
 export function composeQuestion(proposal: Proposal, distractors: string[], topics: string[]): FactQuestion {
   const { technique, fact, conceptName, prompt, correctOption, explanation } = proposal;
-  const wording = moveArticleIntoOptions({ prompt: prompt.replace(ASIDE, ''), correctOption, distractors });
+  const wording = moveArticleIntoOptions({
+    prompt: prompt.replace(ASIDE, '').replace(BLANK_LABEL, LABEL_QUESTION),
+    correctOption,
+    distractors,
+  });
   const promptTopic = listNeededTopics(proposal, topics).find(
     (topic) => !narrowsOptions({ ...wording, prompt: topic }),
   );
@@ -29,11 +36,14 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
   };
 }
 
-/** A short prompt needs any topic. A longer one needs only its own scope, unless it describes a term. */
-function listNeededTopics({ technique, prompt }: Proposal, topics: string[]): string[] {
+/** A short prompt needs any topic. A longer one needs only a heading that names its subject or limits it. */
+function listNeededTopics({ technique, prompt, explanation }: Proposal, topics: string[]): string[] {
+  if (technique === 'fullName') return [];
   const stemCount = listStems(prompt).length;
-  if (TERM_TECHNIQUES.includes(technique)) return stemCount < MIN_DESCRIPTION_STEM_COUNT ? topics : [];
-  return stemCount < MIN_SELF_CONTAINED_STEM_COUNT ? topics : topics.slice(0, 1);
+  if (TERM_TECHNIQUES.includes(technique) || BLANK_LABEL.test(prompt))
+    return stemCount < MIN_DESCRIPTION_STEM_COUNT ? topics : [];
+  const minStemCount = findNamedSubject(explanation) ? MIN_DESCRIPTION_STEM_COUNT : MIN_UNNAMED_STEM_COUNT;
+  return stemCount < minStemCount ? topics : topics.slice(0, 1).filter(isScopeHeading);
 }
 
 /** "An ____" would rule out every option that starts with a consonant. */

@@ -32,7 +32,7 @@ const UNGUARDED_SCORE = -200;
 
 /** Returns four questions with distinct concept names if canCreateQuiz(lessonFacts), and otherwise maybe fewer. */
 export function createQuiz({ lessonFacts, documentFacts, blocks }: QuizRequest): FactQuestion[] {
-  const document = indexDocument(documentFacts);
+  const document = indexDocument(documentFacts, blocks);
   const candidates = listFairCandidates(proposeQuestions(lessonFacts, document), document, blocks);
   if (candidates.length < MAX_CANDIDATE_COUNT) {
     const firstFacts = selectWordBlankFacts(lessonFacts);

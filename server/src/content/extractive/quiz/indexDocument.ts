@@ -1,17 +1,15 @@
-import { countBy, memoize, uniq } from 'es-toolkit';
+import { groupBy, memoize, uniq } from 'es-toolkit';
+import type { SourceBlock } from '../../../extraction/types.ts';
 import type { Fact } from '../facts/types.ts';
+import { removeParentheticals } from '../language/words.ts';
 import { isEverydayWord } from './lexicon/nounKinds.ts';
+import { areOpposedTerms } from './lexicon/opposites.ts';
+import { findAgencies } from './text/abbreviations.ts';
+import { findEnumerations } from './text/enumerations.ts';
 import { listGlossaryEntries, type GlossaryEntry } from './text/glossary.ts';
 import { listSentences, type Sentence } from './text/sentences.ts';
 import { createPhraseKey } from './text/stems.ts';
-import { findNamedSubject, type Subject } from './text/subjects.ts';
-import { listTermFamilies } from './text/termFamilies.ts';
 import { indexTerms, isVagueTerm, scoreProminence, type Term } from './text/terms.ts';
-
-interface DocumentSubject extends Subject {
-  fact: Fact;
-  prominence: number;
-}
 
 /** What the techniques need from the text around a lesson, to find distractors and to check that they are false. */
 export interface DocumentIndex {
@@ -19,54 +17,72 @@ export interface DocumentIndex {
   sentences: Sentence[];
   /** Returns the sentences that mention a phrase. */
   findMentions(phrase: string): Sentence[];
+  /** True for opposites, and for terms that the document lists together, defines side by side or gives sibling sections. */
+  areContrasted(term: string, otherTerm: string): boolean;
   glossary: GlossaryEntry[];
   /** The phrase keys of the headings and the defined terms. */
   labelKeys: Set<string>;
-  /** The stems that so many sentences use that they tell none apart. */
-  commonStems: Set<string>;
   termsByKey: Map<string, Term>;
-  distractorSubjects: DocumentSubject[];
   distractorTerms: Term[];
-  termsByFamily: Map<string, Term[]>;
-  /** All terms of several words, by their last noun. */
-  termsByHead: Map<string, Term[]>;
+  /** Covers all `blocks`, since a document may spell an abbreviation out only once. */
+  agencies: string[];
 }
 
 /** A document with fewer established terms than this needs all its phrases as distractors. */
 const MIN_ESTABLISHED_TERM_COUNT = 30;
-const MAX_DISTINCTIVE_SENTENCE_COUNT = 4;
 
-export function indexDocument(facts: Fact[]): DocumentIndex {
+export function indexDocument(facts: Fact[], blocks: Pick<SourceBlock, 'text'>[]): DocumentIndex {
   const sentences = facts.flatMap(listSentences);
   const glossary = listGlossaryEntries(facts);
-  const labels = [...facts.flatMap(({ headingPath }) => headingPath), ...glossary.map(({ term }) => term)];
-  const labelKeys = new Set(labels.map(createPhraseKey));
+  const labelSets = listLabelSets(facts, glossary);
+  const labelKeys = new Set(labelSets.flat().map(createPhraseKey));
   const termsByKey = indexTerms(sentences, labelKeys);
 
   const terms = [...termsByKey.values()].filter((term) => !isVagueTerm(term));
   const establishedTerms = terms.filter(isEstablishedTerm);
-  const isShort = establishedTerms.length < MIN_ESTABLISHED_TERM_COUNT;
-  const distractorTerms = isShort ? terms : establishedTerms;
   return {
     facts,
     sentences,
     findMentions: createMentionFinder(sentences),
+    areContrasted: createContrastTest([
+      ...labelSets,
+      ...sentences.flatMap(({ text }) => findEnumerations(text)),
+    ]),
     glossary,
     labelKeys,
-    commonStems: findCommonStems(sentences),
     termsByKey,
-    distractorSubjects: listSubjects(sentences, termsByKey).filter(
-      ({ prominence }) => isShort || prominence >= 0,
-    ),
-    distractorTerms,
-    termsByFamily: groupTerms(distractorTerms, listTermFamilies),
-    termsByHead: groupTerms(terms, ({ text, headLemma }) => (text.includes(' ') ? [headLemma] : [])),
+    distractorTerms: establishedTerms.length < MIN_ESTABLISHED_TERM_COUNT ? terms : establishedTerms,
+    agencies: findAgencies(blocks.map(({ text }) => text).join('\n')),
   };
+}
+
+/** Returns the headings by their parent, and the defined terms by their run. */
+function listLabelSets(facts: Fact[], glossary: GlossaryEntry[]): string[][] {
+  const factGroups = Object.values(
+    groupBy(facts, ({ headingPath }) => `/${headingPath.slice(0, -1).join('/')}`),
+  );
+  const runs = Object.values(groupBy(glossary, ({ runIndex }) => runIndex));
+  return [
+    ...factGroups.map((group) =>
+      uniq(group.flatMap(({ headingPath }) => headingPath.slice(-1))).map(removeParentheticals),
+    ),
+    ...runs.map((run) => run.map(({ term }) => term)),
+  ];
 }
 
 function createMentionFinder(sentences: Sentence[]): DocumentIndex['findMentions'] {
   const findByKey = memoize((key: string) => sentences.filter(({ phraseKey }) => phraseKey.includes(key)));
   return (phrase) => findByKey(createPhraseKey(phrase));
+}
+
+function createContrastTest(termSets: string[][]): DocumentIndex['areContrasted'] {
+  const keySets = termSets.map((terms) => terms.map(createPhraseKey));
+  const findSiblingKeys = memoize(
+    (key: string) => new Set(keySets.filter((keys) => keys.includes(key)).flat()),
+  );
+  return (term, otherTerm) =>
+    findSiblingKeys(createPhraseKey(term)).has(createPhraseKey(otherTerm)) ||
+    areOpposedTerms(term, otherTerm);
 }
 
 /** A phrase that occurs once, such as "brief report", is more often a description than a term. */
@@ -76,31 +92,4 @@ function isEstablishedTerm(term: Term): boolean {
     term.letterCase !== 'lowerCase' ||
     !(term.text.includes(' ') || isEverydayWord(term.text))
   );
-}
-
-function findCommonStems(sentences: Sentence[]): Set<string> {
-  const sentenceCounts = countBy(
-    sentences.flatMap(({ stems }) => uniq(stems)),
-    (stem) => stem,
-  );
-  const commonEntries = Object.entries(sentenceCounts).filter(
-    ([, count]) => count > MAX_DISTINCTIVE_SENTENCE_COUNT,
-  );
-  return new Set(commonEntries.map(([stem]) => stem));
-}
-
-function listSubjects(sentences: Sentence[], termsByKey: Map<string, Term>): DocumentSubject[] {
-  return sentences.flatMap(({ text, fact }) => {
-    const subject = findNamedSubject(text);
-    if (!subject) return [];
-    return { ...subject, fact, prominence: scoreProminence(termsByKey.get(createPhraseKey(subject.name))) };
-  });
-}
-
-function groupTerms(terms: Term[], listKeys: (term: Term) => string[]): Map<string, Term[]> {
-  const groups = new Map<string, Term[]>();
-  for (const term of terms) {
-    for (const key of listKeys(term)) groups.set(key, [...(groups.get(key) ?? []), term]);
-  }
-  return groups;
 }

@@ -3,10 +3,10 @@ import type { Fact } from '../facts/types.ts';
 import type { DocumentIndex } from './indexDocument.ts';
 import { proposeSingleBlanks } from './techniques/blankQuestions.ts';
 import { proposeDefinition } from './techniques/definitionQuestions.ts';
+import { proposeFullNames } from './techniques/fullNameQuestions.ts';
 import { proposeMinimalPair } from './techniques/minimalPairQuestions.ts';
 import { proposeSourceQuestion } from './techniques/sourceQuestions.ts';
 import { proposeStepOrder } from './techniques/stepQuestions.ts';
-import { proposeSubjectQuestion } from './techniques/subjectQuestions.ts';
 import { proposeTableCells } from './techniques/tableQuestions.ts';
 import { createSentence, listSentences, type Sentence } from './text/sentences.ts';
 import { splitClauses } from './text/splitClauses.ts';
@@ -18,7 +18,7 @@ export function proposeQuestions(lessonFacts: Fact[], document: DocumentIndex): 
   return [
     ...lessonFacts.flatMap((fact) => proposeFromStructure(fact, document)),
     ...sentences.flatMap((sentence) => proposeSingleBlanks(sentence, document)),
-    ...sentences.flatMap((sentence) => proposeSubjectQuestion(sentence, document)),
+    ...sentences.flatMap(proposeFullNames),
     ...proseFacts.flatMap(listSentences).flatMap(proposeMinimalPair),
   ];
 }

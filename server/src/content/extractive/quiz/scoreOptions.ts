@@ -1,26 +1,38 @@
-import { meanBy } from 'es-toolkit';
+import { sumBy, takeWhile } from 'es-toolkit';
 import type { DocumentIndex } from './indexDocument.ts';
 import { scoreNameSimilarity } from './text/similarity.ts';
-import { createPhraseKey, listStems, removeArticle } from './text/stems.ts';
-import { TERM_TECHNIQUES, type FactQuestion } from './types.ts';
+import { calculateCoverage, createPhraseKey, listStems, removeArticle } from './text/stems.ts';
+import { scoreProminence } from './text/terms.ts';
+import { TERM_TECHNIQUES, type FactQuestion, type Technique } from './types.ts';
 
+const NAMING_TECHNIQUES: Technique[] = [...TERM_TECHNIQUES, 'category', 'designation', 'agency'];
+const REPEAT_COVERAGE = 0.5;
+const REPEAT_BONUS = -30;
 const MIN_FAMILIAR_MENTION_COUNT = 4;
 const DOUBLED_MENTIONS_BONUS = -12;
 const OPENING_ANSWER_BONUS = -22;
 /** The similarity of two single words of the same kind. */
 const TYPICAL_SIMILARITY = 5;
 const SIMILARITY_WEIGHT = 5;
-const MIN_DISTINCTIVE_STEM_COUNT = 4;
-const MISSING_STEM_BONUS = -5;
+const CONTRASTED_BONUS = 3;
+const PASSING_DISTRACTOR_BONUS = -6;
 
 /** Scores what shows only once the distractors are chosen. */
 export function scoreOptions(question: FactQuestion, document: DocumentIndex): number {
-  const isTermQuestion = TERM_TECHNIQUES.includes(question.technique);
-  if (!isTermQuestion && !['category', 'designation'].includes(question.technique)) return 0;
-  const dominanceBonus = scoreDominance(question, document);
+  const { technique, correctOption, distractors } = question;
+  const terms = TERM_TECHNIQUES.includes(technique) ? distractors.map(removeArticle) : [];
   return (
-    dominanceBonus + (isTermQuestion ? scoreLikeness(question) + scoreDistinctiveness(question, document) : 0)
+    scoreNovelty(question, document) +
+    (NAMING_TECHNIQUES.includes(technique) ? scoreDominance(question, document) : 0) +
+    sumBy(terms, (term) => scoreDistractor(term, removeArticle(correctOption), document))
   );
+}
+
+/** An earlier lesson has probably asked about a statement that the document repeats. */
+function scoreNovelty({ fact, prompt, correctOption }: FactQuestion, document: DocumentIndex): number {
+  const earlierMentions = takeWhile(document.findMentions(correctOption), (mention) => mention.fact !== fact);
+  const coverages = earlierMentions.map(({ stems }) => calculateCoverage(listStems(prompt), stems));
+  return Math.max(...coverages) >= REPEAT_COVERAGE ? REPEAT_BONUS : 0;
 }
 
 /** A listener who knows nothing picks the option that the document opens with or keeps repeating. */
@@ -36,16 +48,12 @@ function scoreDominance(
   return DOUBLED_MENTIONS_BONUS * Math.max(0, Math.log2(ratio));
 }
 
-function scoreLikeness({ correctOption, distractors }: FactQuestion): number {
-  const answer = removeArticle(correctOption);
-  const similarity = meanBy(distractors, (distractor) =>
-    scoreNameSimilarity(answer, removeArticle(distractor)),
-  );
-  return SIMILARITY_WEIGHT * Math.min(0, similarity - TYPICAL_SIMILARITY);
-}
-
-/** A prompt made only of the document's commonest words fits many of its terms. */
-function scoreDistinctiveness({ prompt }: FactQuestion, { commonStems }: DocumentIndex): number {
-  const distinctiveStems = listStems(prompt).filter((stem) => !commonStems.has(stem));
-  return MISSING_STEM_BONUS * Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - distinctiveStems.length);
+/** A phrase that is unlike the answer, or that the document uses only in passing, is either absurd or true too. */
+function scoreDistractor(distractor: string, answer: string, document: DocumentIndex): number {
+  const likenessBonus =
+    SIMILARITY_WEIGHT * Math.min(0, scoreNameSimilarity(answer, distractor) - TYPICAL_SIMILARITY);
+  if (document.areContrasted(answer, distractor)) return CONTRASTED_BONUS + likenessBonus / 2;
+  const key = createPhraseKey(distractor);
+  const isPassing = !document.labelKeys.has(key) && scoreProminence(document.termsByKey.get(key)) < 0;
+  return likenessBonus + (isPassing ? PASSING_DISTRACTOR_BONUS : 0);
 }

@@ -1,28 +1,9 @@
 import { sum, sumBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { countWords } from '../language/words.ts';
-import type { Proposal, Technique } from './types.ts';
+import { TECHNIQUE_SCORES, type Proposal } from './types.ts';
 
 type PatternBonus = [pattern: RegExp, bonus: number];
-
-/** Higher for a technique whose questions are more often fair. */
-const TECHNIQUE_SCORES: Record<Technique, number> = {
-  keyedQuestion: 100,
-  answeredQuestion: 90,
-  definition: 90,
-  stepOrder: 88,
-  quantity: 80,
-  series: 80,
-  minimalPair: 80,
-  category: 78,
-  opposedTerm: 76,
-  tableCell: 72,
-  subject: 64,
-  siblingTerm: 60,
-  designation: 60,
-  keyTerm: 46,
-  word: -10,
-};
 
 const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
   rule: 5,
@@ -31,14 +12,14 @@ const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
   contrast: 2,
 };
 
-const HYPOTHETICAL_CASE =
-  /\b(?:for (?:example|instance)|suppose|imagine|example:|if you (?:have|had|run|store)|you might|such as ["“])|^["“]/i;
+const HYPOTHETICAL_CASE = /\b(?:suppose|imagine|if you (?:have|had|run|store)|you might|such as ["“])|^["“]/i;
+const EXAMPLE = /\bfor (?:example|instance)|\bexample:/i;
 const STUDY_DETAIL = /\b(?:study|studies|trials?|survey|poll|respondents|rats|mice)\b/i;
 const DATED_STATEMENT = /\b(?:In|Between|[Aa]s of|[Ss]ince) (?:\w+ )?(?:19|20)\d\d\b/;
 const CALCULATION = /[=±]/;
 const RUN_OF_FIGURES = /(?:\b\d[\d.,]*\b\D+){4}/;
 const AUTHOR_VOICE = /\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/;
-const HEDGE = /\b(?:may|might|could)\b(?! not)/;
+const HEDGE = /\b(?:may|might|could|would|also)\b(?! not)/;
 const CROSS_REFERENCE = /\b(?:following|preceding|here|earlier|can be found)\b(?!.*:)|§/;
 /** A sentence that is cut off, or that has run into a heading. */
 const BROKEN_SENTENCE = /\b(?:an?|the|and|or|to|of|that|with)["”]?[.?]$|\b\p{Lu}{5,} \p{Lu}{3,}/u;
@@ -47,15 +28,16 @@ const SPELLED_OUT_ABBREVIATION = /\bstands for\b/;
 /** Wording which shows that a statement is not what an exam would ask. */
 const WORDING_BONUSES: PatternBonus[] = [
   [SPELLED_OUT_ABBREVIATION, -100],
+  [HYPOTHETICAL_CASE, -55],
   [BROKEN_SENTENCE, -40],
-  [HYPOTHETICAL_CASE, -25],
+  [CALCULATION, -40],
+  [EXAMPLE, -30],
   [DATED_STATEMENT, -25],
   [STUDY_DETAIL, -20],
-  [CALCULATION, -20],
   [CROSS_REFERENCE, -15],
   [RUN_OF_FIGURES, -12],
   [AUTHOR_VOICE, -10],
-  [HEDGE, -5],
+  [HEDGE, -8],
 ];
 
 const HEADING_BONUSES: PatternBonus[] = [

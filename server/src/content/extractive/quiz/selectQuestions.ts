@@ -19,6 +19,7 @@ const PAIR_PENALTIES: [test: PairTest, penalty: number][] = [
   [(question, other) => question.distractors.includes(other.correctOption), 8],
   [(question, other) => question.fact === other.fact, 7],
   [(question, other) => question.technique === other.technique, 3],
+  [(question, other) => hasLowestAnswer(question) && hasLowestAnswer(other), 3],
 ];
 
 /** Picks the best four candidates that go together, and returns them in the order that the lesson teaches them. */
@@ -63,4 +64,9 @@ function repeatsStatement(question: FactQuestion, other: FactQuestion): boolean 
   return (
     calculateCoverage(listStems(question.fact.text), listStems(other.fact.text)) >= SAME_STATEMENT_COVERAGE
   );
+}
+
+/** Small amounts have few lower values, so without a penalty the lowest option could win a whole quiz. */
+function hasLowestAnswer({ correctOption, distractors }: FactQuestion): boolean {
+  return distractors.every((distractor) => parseFloat(distractor) > parseFloat(correctOption));
 }

@@ -19,4 +19,29 @@ describe('chooseDistractors', () => {
 
     expect(chooseDistractors(proposal, document)).toEqual(['iron', 'zinc', 'tin']);
   });
+
+  it('takes only alternatives that echo the prompt as much as the answer does', () => {
+    const proposal = createProposal({
+      prompt: 'The ____ signs each safety report.',
+      correctOption: 'safety officer',
+      listAlternatives: () => ['site foreman', 'safety engineer'],
+    });
+
+    expect(chooseDistractors(proposal, document)).toEqual(['safety engineer']);
+  });
+
+  it('keeps an opposite term whose definition has nearly the same words', () => {
+    const proposal = createProposal({
+      prompt: '____ are debts that have collateral.',
+      correctOption: 'Secured loans',
+      listAlternatives: () => ['unsecured loans'],
+    });
+
+    const distractors = chooseDistractors(
+      proposal,
+      indexTexts(['Unsecured loans are debts that lack collateral.']),
+    );
+
+    expect(distractors).toEqual(['unsecured loans']);
+  });
 });

@@ -13,6 +13,14 @@ describe('composeQuestion', () => {
     });
   });
 
+  it('words a hidden label as a question', () => {
+    const proposal = createProposal({ prompt: '____: Grants a right of way.', correctOption: 'Easement' });
+
+    expect(composeQuestion(proposal, ['Lien', 'Deed', 'Option'], []).prompt).toBe(
+      'Which term fits this description: “Grants a right of way”?',
+    );
+  });
+
   it('names the next topic out when the innermost one is the answer', () => {
     const question = composeQuestion(
       createProposal(),

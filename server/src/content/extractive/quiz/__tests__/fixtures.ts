@@ -19,7 +19,8 @@ export function createTestSentence(text: string) {
 }
 
 export function indexTexts(texts: string[]) {
-  return indexDocument(texts.map((text) => createStatement(text)));
+  const facts = texts.map((text) => createStatement(text));
+  return indexDocument(facts, facts);
 }
 
 export function listHiddenTexts(sentence: string, blanks: Blank[]) {
@@ -41,5 +42,5 @@ export function createProposal(overrides: Partial<Proposal> = {}): Proposal {
 
 export function createQuestion(overrides: Partial<FactQuestion> = {}): FactQuestion {
   const distractors = ['Naloxone', 'Atropine', 'Flumazenil'];
-  return { ...wording, technique: 'subject', distractors, blockIndexes: [0], ...overrides };
+  return { ...wording, technique: 'keyTerm', distractors, blockIndexes: [0], ...overrides };
 }

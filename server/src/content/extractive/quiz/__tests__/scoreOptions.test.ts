@@ -8,20 +8,22 @@ const question = createQuestion({
   correctOption: 'A mallet',
   distractors: ['A chisel', 'A lathe', 'A clamp'],
 });
+const DISTRACTOR_TEXTS = ['A chisel is a blade.', 'A lathe is a machine.', 'A clamp is a holder.'];
 
 describe('scoreOptions', () => {
   it.each([
     ['a neutral document', ['Glue dries.'], 0],
     ['a document that opens with the answer', ['A mallet is wooden.'], -22],
     ['a document that keeps naming the answer', range(16).map(() => 'Buy a mallet.'), -24],
-    ['a document that keeps using the words of the prompt', range(5).map(() => 'Drive wooden pegs.'), -10],
+    ['a document that made the statement before', ['Drive wooden pegs with a mallet.'], -30],
+    ['a document that lists the answer with a distractor', ['Buy a mallet or a chisel.'], 3],
   ])('scores the options in %s', (_, texts, expected) => {
-    expect(scoreOptions(question, indexTexts(texts))).toBeCloseTo(expected);
+    expect(scoreOptions(question, indexTexts([...texts, ...DISTRACTOR_TEXTS]))).toBeCloseTo(expected);
   });
 
-  it('penalizes distractors of another kind', () => {
+  it('penalizes distractors of another kind that the document does not teach', () => {
     const distractors = ['Honesty', 'Tinnitus', 'A decade'];
 
-    expect(scoreOptions({ ...question, distractors }, indexTexts([]))).toBe(-20);
+    expect(scoreOptions({ ...question, distractors }, indexTexts([]))).toBe(-78);
   });
 });

@@ -1,20 +1,39 @@
+import type { DocumentIndex } from '../indexDocument.ts';
+import { rankBy } from '../rankBy.ts';
+import { isCoordinated, isInEnumeration, isInParentheses } from '../text/positions.ts';
 import type { Sentence } from '../text/sentences.ts';
-import { isInEnumeration, isInParentheses } from '../text/positions.ts';
 import type { Blank } from './types.ts';
 
 const DESIGNATION =
   /\b([Pp]art|Form|Title|Article|Rule|ISO|IEEE|RFC|FIPS|SP) (\d+(?:[.-]\d+)*[A-Za-z]?(?:-[A-Z]+)?)\b(?!, \d)/g;
+/** Next to a number or a capitalized word an abbreviation is a part of a name, and after "a" it is one of many. */
+const STANDALONE_ABBREVIATION =
+  /(?<![\w-]|\S \p{Lu}\S* |\ban? (?!\w+-))\p{Lu}{2,}(?![\w'’]|[ -][\d\p{Lu}])/gu;
 
 /** Finds the numbers of regulations, forms and standards, with the document's other ones as alternatives. */
 export function findDesignationBlanks(sentence: string, documentSentences: Sentence[]): Blank[] {
-  return [...sentence.matchAll(DESIGNATION)].flatMap(({ 0: designation, 1: name, index }): Blank[] => {
-    const span = { start: index, end: index + designation.length };
-    if (isInEnumeration(sentence, span) || isInParentheses(sentence, span)) return [];
-    const listAlternatives = (): string[] =>
-      documentSentences
-        .flatMap(({ text }) => [...text.matchAll(DESIGNATION)])
-        .filter(([, otherName]) => otherName?.toLowerCase() === name?.toLowerCase())
-        .map(([otherDesignation]) => otherDesignation);
-    return [{ ...span, technique: 'designation', listAlternatives, bonus: 0 }];
+  return [...sentence.matchAll(DESIGNATION)].flatMap(
+    ({ 0: designation, 1: name, 2: number, index }): Blank[] => {
+      const span = { start: index, end: index + designation.length };
+      const citesOwnSection = sentence.includes(` ${number}.`) && sentence.includes('§');
+      if (citesOwnSection || isInEnumeration(sentence, span) || isInParentheses(sentence, span)) return [];
+      const listAlternatives = (): string[] =>
+        documentSentences
+          .flatMap(({ text }) => [...text.matchAll(DESIGNATION)])
+          .filter(([, otherName]) => otherName?.toLowerCase() === name?.toLowerCase())
+          .map(([otherDesignation]) => otherDesignation);
+      return [{ ...span, technique: 'designation', listAlternatives, bonus: 0 }];
+    },
+  );
+}
+
+/** Finds the agency that approves, receives or requires a thing, with the document's other ones as alternatives. */
+export function findAgencyBlanks(sentence: string, { agencies, findMentions }: DocumentIndex): Blank[] {
+  return [...sentence.matchAll(STANDALONE_ABBREVIATION)].flatMap(({ 0: text, index }): Blank[] => {
+    const span = { start: index, end: index + text.length };
+    if (!agencies.includes(text) || isCoordinated(sentence, span) || isInParentheses(sentence, span))
+      return [];
+    const listAlternatives = (): string[] => rankBy(agencies, (other) => findMentions(other).length);
+    return [{ ...span, technique: 'agency', listAlternatives, bonus: 0 }];
   });
 }

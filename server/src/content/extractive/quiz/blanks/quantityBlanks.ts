@@ -21,10 +21,11 @@ const REVEALING_BEFORE = new RegExp(
 );
 const REVEALING_AFTER = new RegExp(`^(?:,|,? (?:to|and|or)) ${ANY_NUMBER}`, 'i');
 /** A singular unit gives 1 away, and the wording usually gives away 0 and 100%. */
-const OBVIOUS_AMOUNT = /^(?:0%?|1|100%)$/;
+const OBVIOUS_AMOUNT = /^(?:0%?|1|\S+ to 1|100%)$/;
 /** A figure this precise is a measurement, which nobody is expected to memorize. */
 const STATISTIC =
   /^(?!99)\d+(?:\.\d+|[1-46-9])%$|^\D?[1-9](?:[.,]?\d){2,}(?<!\.)[1-9]0*$|^[1-9]\.\d[1-46-9]$/;
+const SHARE_OF_GROUP = /^\S+% of (?:\S+ ){0,2}(?:\w+[^s]s|people)\b/;
 const PAST_TENSE = /\b(?:was|were|had)\b/;
 /** These units go into the options: "1 week" and "2 weeks" differ in number, and "____°F" cannot be spoken. */
 const OPTION_UNIT =
@@ -34,6 +35,7 @@ const THRESHOLD_BONUS = 10;
 const NO_UNIT_BONUS = -12;
 const CALENDAR_YEAR_BONUS = -14;
 const STATISTIC_BONUS = -14;
+const SURVEY_BONUS = -25;
 const PARENTHESES_BONUS = -35;
 
 /** Finds the doses, limits, counts and years of `sentence`. */
@@ -61,6 +63,7 @@ function isGuessable({ amount, before, after }: AmountContext): boolean {
 function scoreAmount(context: AmountContext, unit: string): number {
   if (unit === 'calendarYear') return CALENDAR_YEAR_BONUS;
   if (unit === 'port') return THRESHOLD_BONUS;
+  if (SHARE_OF_GROUP.test(context.amount + context.after)) return SURVEY_BONUS;
   if (STATISTIC.test(context.amount) || PAST_TENSE.test(context.before)) return STATISTIC_BONUS;
   return (isThreshold(context) ? THRESHOLD_BONUS : 0) + (unit === 'none' ? NO_UNIT_BONUS : 0);
 }

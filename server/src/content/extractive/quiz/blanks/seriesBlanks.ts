@@ -20,7 +20,7 @@ const LENGTH_BY_SERIES = new Map([
 ]);
 
 /** Many things come in two types only, which rules out two of the options. */
-const SHORT_SERIES_BONUS = -15;
+const SHORT_SERIES_BONUS = -8;
 
 /** Finds the members of a numbered or lettered series, such as "Type II" and "Class B". */
 export function findSeriesBlanks(sentence: string): Blank[] {

@@ -1,58 +1,64 @@
-import { sum, uniq } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import { isPluralNoun } from '../../language/vocabulary.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
-import { areOpposites } from '../lexicon/opposites.ts';
+import { isPerson } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
 import type { NounPhrase } from '../text/nounPhrases.ts';
 import { scoreNameSimilarity } from '../text/similarity.ts';
-import { listTermFamilies } from '../text/termFamilies.ts';
+import { listStems } from '../text/stems.ts';
 import type { Term } from '../text/terms.ts';
 
-const KEY_TERM_WEIGHT = 2;
-const LAST_WORD = /\p{L}+$/u;
+type HiddenTerm = { term: Term; phrase: NounPhrase; document: DocumentIndex };
 
-export function listSiblingTerms(term: Term, document: DocumentIndex): Term[] {
-  const siblings = listTermFamilies(term).flatMap((family) => document.termsByFamily.get(family) ?? []);
-  return rankAlternatives(term, uniq(siblings));
+const AGREEMENT_WEIGHT = 2;
+const GENERIC_ROLE = /^(?:member|participant|stakeholder|team|user)s?$/i;
+
+/** "Charge nurse", "nurse" and "charge RN" may all be one person, so a role must not start or end like `term`. */
+export function listOtherRoles({ term, phrase, document }: HiddenTerm): string[] {
+  const roles = document.distractorTerms
+    .filter(
+      ({ text, isAgent }) => isPerson(text) && (text.includes(' ') || (isAgent && !GENERIC_ROLE.test(text))),
+    )
+    .filter(
+      ({ text, headLemma }) => headLemma !== term.headLemma && listStems(text)[0] !== listStems(term.text)[0],
+    );
+  return rankAlternatives(term, phrase, roles);
 }
 
-/** Includes the terms that the document mentions only once. */
-export function listSameHeadTerms(term: Term, document: DocumentIndex): Term[] {
-  return rankAlternatives(term, document.termsByHead.get(term.headLemma) ?? []);
-}
-
-/** Returns "uncontrolled airspace" for "controlled airspace", if the document mentions it. */
-export function listOppositeTerms(term: Term, document: DocumentIndex): Term[] {
-  const sameHeadTerms = term.text.includes(' ') ? (document.termsByHead.get(term.headLemma) ?? []) : [];
-  return sameHeadTerms.filter((other) => areOpposites(getFirstWord(term), getFirstWord(other)));
-}
-
-export function listSameShapeTerms(term: Term, hasArticle: boolean, document: DocumentIndex): Term[] {
-  const sameShapeTerms = document.distractorTerms.filter(
-    (other) => other.letterCase === term.letterCase && (other.isPlural || other.takesArticle === hasArticle),
+/** Returns the terms that surely differ from `term`: those of its family, and those that the document contrasts it with. */
+export function listSiblingTerms({ term, phrase, document }: HiddenTerm): string[] {
+  const siblings = document.distractorTerms.filter(
+    (other) =>
+      (term.family !== undefined && other.family === term.family) ||
+      (hasSameShape(other, term) && document.areContrasted(term.text, other.text)),
   );
-  return rankAlternatives(term, sameShapeTerms);
+  return rankAlternatives(term, phrase, siblings);
 }
 
-/** Returns the texts of the `terms` that have, or can be given, the grammatical number of `phrase`. */
-export function inflectLike({ head }: NounPhrase, terms: Term[]): string[] {
-  const isPlural = isPluralNoun(head.text);
-  return terms
-    .filter((term) => term.isPlural === isPlural || term.headLemma === head.lemma)
-    .map((term) => (term.isPlural === isPlural ? term.text : term.text.replace(LAST_WORD, head.text)));
+/** Other phrases with the same noun overlap, as "sterile gloves" and "surgical gloves" do, so only siblings share it. */
+export function listSimilarTerms({ term, phrase, document }: HiddenTerm): string[] {
+  const others = document.distractorTerms.filter(
+    ({ letterCase, headLemma }) => letterCase === term.letterCase && headLemma !== term.headLemma,
+  );
+  return [...listSiblingTerms({ term, phrase, document }), ...rankAlternatives(term, phrase, others)];
 }
 
-/** Prefers key terms that look like `term` and that the listener hears about as often. */
-function rankAlternatives(term: Term, others: Term[]): Term[] {
-  return rankBy(others, (other) =>
+/** Prefers terms that look like `term` and are heard about as often. Gives each the number of `phrase`. */
+function rankAlternatives(term: Term, phrase: NounPhrase, others: Term[]): string[] {
+  const form = isPluralNoun(phrase.head.text) ? 'plural' : 'singular';
+  const fittingTerms = others.filter((other) => other[form] !== undefined);
+  const rankedTerms = rankBy(fittingTerms, (other) =>
     sum([
       scoreNameSimilarity(term.text, other.text),
-      KEY_TERM_WEIGHT * Number(other.isKeyTerm),
+      AGREEMENT_WEIGHT * (Number(other.isKeyTerm === term.isKeyTerm) + Number(hasSameShape(other, term))),
+      Number(other.isAgent === term.isAgent),
       -Math.abs(Math.log(other.mentionCount / term.mentionCount)),
     ]),
   );
+  return rankedTerms.flatMap((other) => other[form] ?? []);
 }
 
-function getFirstWord({ text }: Term): string {
-  return text.slice(0, text.indexOf(' ')).toLowerCase();
+function hasSameShape(other: Term, term: Term): boolean {
+  const hasSameArticle = !term.singular || !other.singular || other.takesArticle === term.takesArticle;
+  return other.letterCase === term.letterCase && hasSameArticle;
 }

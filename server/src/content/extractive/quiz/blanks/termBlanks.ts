@@ -1,72 +1,55 @@
 import type { DocumentIndex } from '../indexDocument.ts';
 import { findKindBySuffix, isPerson } from '../lexicon/nounKinds.ts';
-import { findNounPhrases, type NounPhrase } from '../text/nounPhrases.ts';
-import { isAtClauseEnd, isInEnumeration, isInParentheses, isIntroducedByName } from '../text/positions.ts';
-import { createPhraseKey } from '../text/stems.ts';
-import { findNamedSubject, scorePredicate } from '../text/subjects.ts';
-import { followsArticle, isVagueTerm, scoreProminence, type Term } from '../text/terms.ts';
-import type { Technique } from '../types.ts';
-import {
-  inflectLike,
-  listOppositeTerms,
-  listSameHeadTerms,
-  listSameShapeTerms,
-  listSiblingTerms,
-} from './termAlternatives.ts';
+import type { NounPhrase } from '../text/nounPhrases.ts';
+import { isInEnumeration, isInParentheses, isIntroducedByName } from '../text/positions.ts';
+import { createPhraseKey, listStems } from '../text/stems.ts';
+import { findNamedSubject } from '../text/subjects.ts';
+import { findTermPhrases, isAgent, isDefined, isWholePhrase } from '../text/termPhrases.ts';
+import { isVagueTerm, scoreProminence } from '../text/terms.ts';
+import { listOtherRoles, listSiblingTerms, listSimilarTerms } from './termAlternatives.ts';
 import type { Blank } from './types.ts';
 
-const NAMED_BONUS = 26;
-const SUBJECT_BONUS = 4;
-const LABEL_BONUS = -10;
+const DEFINED_BONUS = 16;
+const SUBJECT_BONUS = -4;
 /** A sentence says less about its object than about its subject, so other terms often fit too. */
-const CLAUSE_END_BONUS = -22;
-const INNER_POSITION_BONUS = -28;
-/** Drugs, diseases and roles exclude each other wherever they stand. */
+const OBJECT_BONUS = -26;
+const MIN_SPECIFIC_STEM_COUNT = 9;
+const MISSING_STEM_BONUS = -5;
+/** Drugs and diseases exclude each other wherever they stand. */
 const EXCLUSIVE_KIND_BONUS = 8;
+/** Several roles can review or consider a thing, but only one approves it or answers for it. */
+const EXCLUSIVE_DUTY =
+  /\b(?:responsib|accountab|only|must|(?:approv|designat|determin|issu|prepar|decid|verifi|certifi)e[sd]?\b|(?:sign|assign|appoint|submit)(?:s|ed)?\b)/;
+const SHARED_DUTY_BONUS = -14;
 
-/** Finds the document's own terms in `sentence`, with other terms of the document as alternatives. */
+/** Finds the document's own terms and roles in `sentence`, with its other ones as alternatives. */
 export function findTermBlanks(sentence: string, document: DocumentIndex): Blank[] {
-  return findNounPhrases(sentence).flatMap((phrase): Blank[] => {
+  return findTermPhrases(sentence).flatMap((phrase): Blank[] => {
     const term = document.termsByKey.get(createPhraseKey(phrase.text));
-    if (!term || isVagueTerm(term) || isInParentheses(sentence, phrase)) return [];
-    if (isInEnumeration(sentence, phrase) && !isIntroducedByName(sentence, phrase)) return [];
-
-    const bonus = scorePosition(sentence, phrase) + scoreTerm(term);
-    const createBlank = (technique: Technique, listTerms: () => Term[]): Blank => ({
-      technique,
-      start: phrase.start,
-      end: phrase.end,
-      listAlternatives: () => inflectLike(phrase, listTerms()),
-      bonus,
-    });
-    const listSimilarTerms = (): Term[] =>
-      listSameShapeTerms(term, followsArticle(sentence, phrase.start), document);
-    const blanks = [
-      createBlank('siblingTerm', () => listSiblingTerms(term, document)),
-      createBlank('keyTerm', listSimilarTerms),
-    ];
-    const opposites = listOppositeTerms(term, document);
-    if (opposites.length === 0) return blanks;
+    if (!term || isVagueTerm(term) || !canHide(sentence, phrase)) return [];
+    const hiddenTerm = { term, phrase, document };
+    if (isPerson(term.text) && term.letterCase !== 'name' && isAgent(sentence, phrase)) {
+      const bonus = EXCLUSIVE_DUTY.test(sentence) ? 0 : SHARED_DUTY_BONUS;
+      return [{ ...phrase, technique: 'actor', listAlternatives: () => listOtherRoles(hiddenTerm), bonus }];
+    }
+    const kindBonus = findKindBySuffix(term.text) ? EXCLUSIVE_KIND_BONUS : 0;
+    const bonus = scorePosition(sentence, phrase) + scoreProminence(term) + kindBonus;
     return [
-      createBlank('opposedTerm', () => [
-        ...opposites,
-        ...listSameHeadTerms(term, document),
-        ...listSimilarTerms(),
-      ]),
-      ...blanks,
+      { ...phrase, technique: 'siblingTerm', listAlternatives: () => listSiblingTerms(hiddenTerm), bonus },
+      { ...phrase, technique: 'keyTerm', listAlternatives: () => listSimilarTerms(hiddenTerm), bonus },
     ];
   });
 }
 
-function scorePosition(sentence: string, phrase: NounPhrase): number {
-  if (isIntroducedByName(sentence, phrase)) return NAMED_BONUS;
-  if (sentence.startsWith(`${phrase.text}: `)) return LABEL_BONUS;
-  const subject = findNamedSubject(sentence);
-  if (subject?.name === phrase.text) return SUBJECT_BONUS + scorePredicate(subject.clause);
-  return isAtClauseEnd(sentence, phrase) ? CLAUSE_END_BONUS : INNER_POSITION_BONUS;
+function canHide(sentence: string, phrase: NounPhrase): boolean {
+  if (isInParentheses(sentence, phrase) || !isWholePhrase(sentence, phrase)) return false;
+  return isIntroducedByName(sentence, phrase) || !isInEnumeration(sentence, phrase);
 }
 
-function scoreTerm(term: Term): number {
-  const isRole = isPerson(term.text) && term.text.includes(' ');
-  return scoreProminence(term) + (isRole || findKindBySuffix(term.text) ? EXCLUSIVE_KIND_BONUS : 0);
+function scorePosition(sentence: string, phrase: NounPhrase): number {
+  if (isDefined(sentence, phrase)) return DEFINED_BONUS;
+  const isSubject =
+    findNamedSubject(sentence)?.name === phrase.text || sentence.startsWith(`${phrase.text}: `);
+  const missingStemCount = Math.max(0, MIN_SPECIFIC_STEM_COUNT - listStems(sentence).length);
+  return (isSubject ? SUBJECT_BONUS : OBJECT_BONUS) + MISSING_STEM_BONUS * missingStemCount;
 }

@@ -1,12 +1,12 @@
-import { escapeRegExp, isSubset } from 'es-toolkit';
+import { escapeRegExp, intersection, isSubset } from 'es-toolkit';
 import { listKinds } from '../lexicon/nounKinds.ts';
 import type { Sentence } from '../text/sentences.ts';
-import { calculateCoverage, createPhraseKey, listStems } from '../text/stems.ts';
+import { calculateCoverage, createPhraseKey, listRoots, listStems } from '../text/stems.ts';
 import { BLANK } from '../types.ts';
 
 /** A sentence that has this share of a prompt's words says much the same thing. */
-const RESTATEMENT_COVERAGE = 0.5;
-const RELATING_STEMS = String.raw`(?:is|ar|includ|contain)(?! that| differ| not)(?: \S+){0,8}`;
+const RESTATEMENT_COVERAGE = 0.6;
+const RELATING_STEMS = String.raw`(?:is|ar|who|includ|contain)(?! that| differ| not)(?: \S+){0,8}`;
 const NEIGHBOR_WORD_COUNT = 3;
 const MAX_LENGTH_RATIO = 2;
 const TOLERATED_LENGTH_DIFFERENCE = 8;
@@ -20,15 +20,11 @@ export function overlapsOption(distractor: string, option: string): boolean {
   return createAcronym(distractor) === option || createAcronym(option) === distractor;
 }
 
-/** Writers vary the last word, as in "drug vial" and "drug container". Only terms that both have a label surely differ. */
+/** Writers vary a term, as in "drug vial" and "drug container". Only terms that both have a label surely differ. */
 export function mayBeVariant(distractor: string, correctOption: string, labelKeys: Set<string>): boolean {
   const keys = [distractor, correctOption].map(createPhraseKey);
-  const [stems = [], otherStems = []] = keys.map((key) => key.trim().split(' '));
-  return (
-    stems[0] === otherStems[0] &&
-    stems.at(-1) !== otherStems.at(-1) &&
-    !keys.every((key) => labelKeys.has(key))
-  );
+  const [firstStem, otherFirstStem] = keys.map((key) => key.trim().split(' ')[0]);
+  return firstStem === otherFirstStem && !keys.every((key) => labelKeys.has(key));
 }
 
 /** True when a sentence says that one of the two is, or includes, the other: "every square is a rectangle". */
@@ -45,6 +41,11 @@ export function createAcronym(phrase: string): string {
 /** A learner rules out an option that the prompt already names. */
 export function isNamedIn(text: string, option: string): boolean {
   return createPhraseKey(text).includes(createPhraseKey(option));
+}
+
+/** A learner picks the option that repeats the most words of the prompt. */
+export function countEchoes(prompt: string, option: string): number {
+  return intersection(listRoots(option), listRoots(prompt)).length;
 }
 
 /** Other kinds blur into each other, but nobody mistakes a person or a drug for anything else. */

@@ -41,7 +41,7 @@ const HEALTH = String.raw`
   once daily, twice daily, three times daily, four times daily
   rapid-acting, short-acting, intermediate-acting, long-acting @ # insulin|is #
   ototoxicity, hepatotoxicity, cardiotoxicity, phototoxicity
-  alcohol, bleach, saline, hydrogen peroxide @ (cleans?e?|wipe|disinfect|flush|irrigate)\w* .*with #
+  alcohol, bleach, saline, iodine @ (cleans?e?|wipe|disinfect|flush|irrigate)\w* .*with #
   innate, adaptive, passive, artificial @ # immun
   systolic, diastolic, pulse, venous @ # (blood )?pressure
   sympathetic, parasympathetic, somatic, enteric @ # nervous
@@ -84,7 +84,7 @@ const SCIENCE = String.raw`
   median, mean, mode, range @ (?=.*(average|sample|middle|outlier|skew|frequent)).*\bthe #
   standard deviation, standard error, interquartile range, sample size
   normal, binomial, uniform, exponential, Poisson @ # distribution
-  null, alternative, composite, conditional @ # hypothes
+  null, alternative, composite, conditional @ ^(?!.*\bH([₀0]|A\b)).*# hypothes
   nominal, ordinal, interval, ratio @ # (scale|data|variable)
   dependent, independent, constant, categorical @ # (random )?variable
   linear, exponential, logarithmic, quadratic @ # (model|function|growth|time|relationship|regression)
@@ -148,14 +148,22 @@ const GENERAL = String.raw`
   rises, falls, stays the same, drops to zero @ \b(as|when|if)\b.* #[.;]
   goes up, goes down, stays flat, drops to zero @ \b(as|when|if)\b.* #[.;]
   higher, lower, unchanged, zero @ \b(as|when|if)\b.*\b(is|are|be) #[.,;]
-  optional, mandatory, prohibited, temporary @ \b(is|are) #[.,;]
-  not required, always required, never allowed, usually required @ \b(is|are) #
+  one-quarter, one-third, two-thirds, three-quarters
+  50th, 75th, 90th, 95th, 99th @ # percentile
+  second, third, fourth, fifth, sixth @ #[ -](\w+est|most)\b
+  immediately, overnight, weekly, monthly @ (load|report|updat|process|sent)\w* #(?! (after|before|prior|follow|upon))
+  second, minute, hour, day, week, month, year @ \b(each|every|once a|twice a) #[.,;]
+  seconds, minutes, hours, days, weeks, months @ \b(within|takes?|few|several) #
+  email, fax, phone, letter @ \b(by|via) #[.,;]
+  electronically, by mail, in person, by phone @ (sign|submit|transmit|fil)\w*(s|ed) .*#
+  vertical, horizontal, diagonal, inverted @ # (position|axis|line|scaling|polarization)
   northeast, northwest, southeast, southwest
   Africa, Asia, Europe, South America, North America
   Atlantic, Pacific, Indian, Arctic @ # ocean
   Dutch, French, Spanish, Portuguese, British, German, Italian @ # (explorer|scientist|physicist|chemist|engineer|philosopher)
   Latin, Greek, Arabic, Sanskrit
-  weekly, monthly, quarterly, annually @ #[.,;]
+  weekly, monthly, quarterly, annually @ #[.,;]| least #|ed # 
+  daily, weekly, monthly, quarterly @ (?<!once|twice|times|maximum|total) # \w
   red, green, yellow, blue, orange @ # (colou?r|light|urine|vision|halo|wire)
   lift, drag, thrust, weight @ \b(lift|drag|thrust|wings?|propellers?)\b
   aileron(s), rudder(s), elevator(s), flap(s) @ pitch|roll|yaw|wing

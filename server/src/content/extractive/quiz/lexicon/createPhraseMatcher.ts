@@ -20,13 +20,16 @@ const PLURAL_MARK = '(s)';
 const CAPITALIZED_WORD = /\b\p{Lu}(?=\p{Ll})/gu;
 
 /**
- * `lexicon` has one set a line: its members, separated by commas, then optionally " @ " and a pattern that the
- * sentence must match, in which "#" is the member.
+ * `lexicon` has sets separated by line breaks or semicolons. A set is its members, separated by commas, then
+ * optionally " @ " and a pattern that the sentence must match, in which "#" is the member.
  * A member that ends in "(s)" stands for its singular and its plural.
  */
 export function createPhraseMatcher(lexicon: string): (sentence: string) => PhraseMatch[] {
   const setsByMember = new Map<string, PhraseSet[]>();
-  for (const set of lexicon.trim().split(/\n+/).flatMap(parseSets)) {
+  for (const set of lexicon
+    .trim()
+    .split(/\n+|; /)
+    .flatMap(parseSets)) {
     for (const key of set.members.map(normalizeCase))
       setsByMember.set(key, [...(setsByMember.get(key) ?? []), set]);
   }

@@ -34,10 +34,12 @@ const KINDS_BY_SUFFIX: [kind: string, suffix: RegExp][] = [
 
 /** People whose noun also names a thing, as "server" does, or names a group. */
 const PERSON_NOUNS = createWordSet(`
-  adult architect broker child children client lead counsel controller custodian director engineer individual manager
+  adult architect broker child children client lead counsel controller custodian director engineer executive individual manager
   manufacturer member minor nurse officer official operator patient people person personnel pic pilot provider staff
   steward team user worker
 `);
+const ORGANIZATION_NAME =
+  /\b(?:Administration|Agency|Association|Authority|Board|Bureau|Centers?|Commission|Committee|Council|Court|Department|Institute|Office|Organi[sz]ation|Society|Union)$/;
 const COMPLEMENT = / (?:of|in|for|with|on|to) .*| ?\(.*/;
 const PLURAL_ENDINGS: [ending: RegExp, replacement: string][] = [
   [/(?<!s)s$/, ''],
@@ -54,8 +56,10 @@ export const listKinds = cacheByText((phrase): string[] => {
   const head = name.split(/[ -]/).at(-1) ?? '';
   const suffixKind = findKindBySuffix(head);
   if (suffixKind) return [suffixKind];
+  if (ORGANIZATION_NAME.test(name)) return ['organization'];
   if (listBaseForms(head).some((form) => PERSON_NOUNS.has(form))) return ['person'];
-  if (isAcronym(head)) return [];
+  if (isAcronym(head))
+    return listSenses(head.toLowerCase()).map(getKind).join() === 'group' ? ['organization'] : [];
 
   const senses = [name, head].map(listNounSenses).find(({ length }) => length > 0) ?? [];
   const kinds = senses.map(getKind);

@@ -3,20 +3,20 @@ import { cacheByText } from '../text/cacheByText.ts';
 import { CONTRASTS } from './contrasts.ts';
 import { createPhraseMatcher } from './createPhraseMatcher.ts';
 
-const CONTRASTING_PREFIX = /^(?:intra|inter|extra|un|non|in|semi|multi|hyper|hypo|pre|post)-?(?=\p{L}{4})/u;
+const CONTRASTING_PREFIX =
+  /^(?:intra|inter|extra|un|non|in|out|semi|multi|hyper|hypo|pre|post)-?(?=\p{L}{4})/u;
 const COMPOUND_START = /^\p{L}+(?=-)/u;
 
 export const getContrastMatcher = once(() => createPhraseMatcher(CONTRASTS));
 
 const listOpposites = cacheByText((word) => getContrastMatcher()(word).flatMap(({ siblings }) => siblings));
 
-/** True for "controlled" and "uncontrolled", "time-driven" and "event-driven", or "innate" and "adaptive". */
-export function areOpposites(word: string, otherWord: string): boolean {
+/** True for "controlled" and "uncontrolled", "time-driven" and "event-driven", or "innate" and "adaptive", before one noun. */
+export function areOpposedTerms(term: string, otherTerm: string): boolean {
+  const [word = '', ...nouns] = term.toLowerCase().split(' ');
+  const [otherWord = '', ...otherNouns] = otherTerm.toLowerCase().split(' ');
+  if (nouns.length === 0 || nouns.at(-1) !== otherNouns.at(-1)) return false;
   if (word.replace('-', '') === otherWord.replace('-', '')) return false;
   const differsOnlyIn = (part: RegExp): boolean => word.replace(part, '') === otherWord.replace(part, '');
-  return (
-    differsOnlyIn(CONTRASTING_PREFIX) ||
-    differsOnlyIn(COMPOUND_START) ||
-    listOpposites(word).includes(otherWord)
-  );
+  return [CONTRASTING_PREFIX, COMPOUND_START].some(differsOnlyIn) || listOpposites(word).includes(otherWord);
 }

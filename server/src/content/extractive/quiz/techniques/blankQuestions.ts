@@ -1,12 +1,11 @@
 import { escapeRegExp } from 'es-toolkit';
 import { capitalizeSentence } from '../../language/words.ts';
-import { findDesignationBlanks } from '../blanks/designationBlanks.ts';
-import { findCategoryBlanks } from '../blanks/lexiconBlanks.ts';
-import { findQuantityBlanks } from '../blanks/quantityBlanks.ts';
-import { findSeriesBlanks } from '../blanks/seriesBlanks.ts';
+import { findAgencyBlanks, findDesignationBlanks } from '../blanks/designationBlanks.ts';
 import { findTermBlanks } from '../blanks/termBlanks.ts';
 import type { Blank } from '../blanks/types.ts';
+import { findValueBlanks } from '../blanks/varyValue.ts';
 import { findWordBlanks, listKeyWords } from '../blanks/wordBlanks.ts';
+import { isNamedIn } from '../guards/distractorGuards.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
 import { findEnclosingPhrase, findMeasure, nameAspect } from '../text/conceptName.ts';
 import type { Span } from '../text/nounPhrases.ts';
@@ -19,13 +18,14 @@ const ATTACHED_UNIT = /^\p{L}/u;
 
 export function proposeSingleBlanks(sentence: Sentence, document: DocumentIndex): Proposal[] {
   const blanks = [
-    ...findQuantityBlanks(sentence.text),
-    ...findSeriesBlanks(sentence.text),
+    ...findValueBlanks(sentence.text),
     ...findDesignationBlanks(sentence.text, document.sentences),
-    ...findCategoryBlanks(sentence.text),
+    ...findAgencyBlanks(sentence.text, document),
     ...findTermBlanks(sentence.text, document),
   ];
-  return blanks.map((blank) => proposeBlank(sentence, blank));
+  return blanks
+    .map((blank) => proposeBlank(sentence, blank))
+    .filter(({ correctOption }) => !isNamedIn(sentence.precedingText, correctOption));
 }
 
 export function proposeWordBlanks(sentences: Sentence[]): Proposal[] {

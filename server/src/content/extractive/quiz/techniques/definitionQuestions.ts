@@ -8,7 +8,7 @@ import { rankBy } from '../rankBy.ts';
 import type { GlossaryEntry } from '../text/glossary.ts';
 import { scoreNameSimilarity, scoreProximity } from '../text/similarity.ts';
 import { calculateCoverage } from '../text/stems.ts';
-import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
+import type { Proposal } from '../types.ts';
 
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any) /i;
 /** Tinnitus is an early sign of toxicity, but it is not the term for one. */
@@ -17,19 +17,16 @@ const RELATIONAL_DESCRIPTION =
 /** Two terms whose definitions share this much may be synonyms. */
 const SYNONYM_COVERAGE = 0.75;
 const SIBLING_BONUS = 3;
-const UNDEFINED_TERM_BONUS = -2;
+const UNDEFINED_TERM_BONUS = -3;
 const MIN_DISTINCTIVE_STEM_COUNT = 4;
 const MISSING_STEM_BONUS = -22;
 const EVERYDAY_WORD_BONUS = -12;
 const INSTRUCTION_BONUS = -40;
-/** The best distractors are terms that the source itself defines side by side. */
-const WHOLE_SET_BONUS = 10;
 
 /** Asks for the term by its definition, with the document's other defined terms as the alternatives. */
 export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex): Proposal[] {
   const entry = document.glossary.find((candidate) => candidate.fact === fact);
   if (!entry) return [];
-  const runLength = document.glossary.filter(({ runIndex }) => runIndex === entry.runIndex).length;
   return [
     {
       technique: 'definition',
@@ -39,7 +36,7 @@ export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex)
       correctOption: entry.term,
       listAlternatives: () => listConfusableTerms(entry, document),
       explanation: splitSentences(fact.text)[0] ?? fact.text,
-      bonus: scoreEntry(entry) + (runLength > DISTRACTOR_COUNT ? WHOLE_SET_BONUS : 0),
+      bonus: scoreEntry(entry),
     },
   ];
 }
@@ -51,9 +48,10 @@ function scoreEntry({ term, description, descriptionStems }: GlossaryEntry): num
   return MISSING_STEM_BONUS * missingStemCount + (isEverydayWord(term) ? EVERYDAY_WORD_BONUS : 0);
 }
 
-function wordPrompt({ term, description }: GlossaryEntry): string {
+function wordPrompt({ fact, term, description }: GlossaryEntry): string {
   const noun = listKinds(term).includes('drug') ? 'drug' : 'term';
-  if (!NOUN_PHRASE_OPENING.test(description))
+  const isLabelledSentence = fact.text.includes(': ') && parseClause(description)?.verb.text.endsWith('s');
+  if (isLabelledSentence || !NOUN_PHRASE_OPENING.test(description))
     return `Which ${noun} fits this description: “${capitalizeSentence(description)}”?`;
   const nounPhrase = description.replace(NOUN_PHRASE_OPENING, (word) => word.toLowerCase());
   if (noun === 'drug') return `Which drug is ${nounPhrase}?`;
@@ -63,27 +61,15 @@ function wordPrompt({ term, description }: GlossaryEntry): string {
 }
 
 /** Prefers other defined terms, but takes any key term or subject that is much more like the answer. */
-function listConfusableTerms(
-  entry: GlossaryEntry,
-  { glossary, distractorSubjects }: DocumentIndex,
-): string[] {
+function listConfusableTerms(entry: GlossaryEntry, { glossary, distractorTerms }: DocumentIndex): string[] {
   const synonyms = glossary.filter((other) => mayBeSynonym(entry, other)).map(({ term }) => term);
-  const definedTerms = glossary.map((other) => ({
-    name: other.term,
-    fact: other.fact,
-    bonus: scoreSibling(entry, other),
-  }));
-  const otherTerms = distractorSubjects.map(({ name, fact }) => ({
-    name,
-    fact,
-    bonus: UNDEFINED_TERM_BONUS,
-  }));
-  const rankedTerms = rankBy(
-    [...definedTerms, ...otherTerms].filter(({ name }) => !synonyms.includes(name)),
-    ({ name, fact, bonus }) =>
-      scoreNameSimilarity(entry.term, name) + scoreProximity(entry.fact, fact) + bonus,
-  );
-  return rankedTerms.map(({ name }) => name);
+  const terms = [
+    ...glossary.map((other) => ({ text: other.term, bonus: scoreSibling(entry, other) })),
+    ...distractorTerms.flatMap(({ text, isAgent }) => (isAgent ? { text, bonus: UNDEFINED_TERM_BONUS } : [])),
+  ];
+  return rankBy(terms, ({ text, bonus }) => scoreNameSimilarity(entry.term, text) + bonus)
+    .map(({ text }) => text)
+    .filter((text) => !synonyms.includes(text));
 }
 
 function mayBeSynonym(entry: GlossaryEntry, other: GlossaryEntry): boolean {
@@ -91,5 +77,6 @@ function mayBeSynonym(entry: GlossaryEntry, other: GlossaryEntry): boolean {
 }
 
 function scoreSibling(entry: GlossaryEntry, other: GlossaryEntry): number {
-  return SIBLING_BONUS * (Number(other.genus === entry.genus) + Number(other.runIndex === entry.runIndex));
+  const agreementCount = Number(other.genus === entry.genus) + Number(other.runIndex === entry.runIndex);
+  return SIBLING_BONUS * agreementCount + scoreProximity(entry.fact, other.fact);
 }

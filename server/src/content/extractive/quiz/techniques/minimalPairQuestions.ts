@@ -11,8 +11,6 @@ const INDEFINITE_ARTICLE_BEFORE = /\ban? $/i;
 const INDEPENDENT_LINK = /\w,? (?:and|but) (?:(?:is|are|an?) )?$|, (?:while|and) |\b(?:whereas|but) /;
 /** In "as price rises, demand falls" both opposites together are true too. */
 const DEPENDENCE = /\b(?:if|when|as|because|since|so|thus|thereby|therefore)\b/i;
-/** With "maximum" and "minimum" in one sentence, the two options that repeat a word are absurd. */
-const SAME_PAIR_BONUS = -45;
 
 /** Two blanks with two values each give four options of equal length, and need no other text. */
 export function proposeMinimalPair(sentence: Sentence): Proposal[] {
@@ -21,6 +19,8 @@ export function proposeMinimalPair(sentence: Sentence): Proposal[] {
   if (!first || !second || sentence.precedingText !== '' || !areIndependent(text, first, second)) return [];
 
   const [firstValues, secondValues] = [listValues(text, first), listValues(text, second)];
+  // With "maximum" and "minimum" in one sentence, the two options that repeat a word would be absurd.
+  if (firstValues.some((value) => secondValues.includes(value))) return [];
   const [correctOption = '', ...alternatives] = firstValues.flatMap((firstValue) =>
     secondValues.map((secondValue) => `${firstValue} / ${secondValue}`),
   );
@@ -30,7 +30,6 @@ export function proposeMinimalPair(sentence: Sentence): Proposal[] {
       prompt: hideSpan(hideSpan(text, second), first),
       correctOption,
       listAlternatives: () => alternatives,
-      bonus: firstValues.some((value) => secondValues.includes(value)) ? SAME_PAIR_BONUS : 0,
     },
   ];
 }

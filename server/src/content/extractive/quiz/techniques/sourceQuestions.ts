@@ -2,13 +2,15 @@ import { meanBy } from 'es-toolkit';
 import type { Fact, KeyedQuestionFact } from '../../facts/types.ts';
 import { tagTokens } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
-import { capitalizeSentence, countWords } from '../../language/words.ts';
-import { varyValue } from '../blanks/varyValue.ts';
+import { capitalizeSentence, countWords, formatSentence } from '../../language/words.ts';
+import { findValueBlanks, varyValue } from '../blanks/varyValue.ts';
 import { rankBy } from '../rankBy.ts';
 import { nameLongestPhrase } from '../text/conceptName.ts';
+import { createSentence } from '../text/sentences.ts';
 import { scoreNameSimilarity } from '../text/similarity.ts';
 import { calculateCoverage, listStems, removeArticle } from '../text/stems.ts';
 import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
+import { proposeBlank } from './blankQuestions.ts';
 
 const NEEDS_OPTIONS =
   /\bthe following\b|\bof these\b|\b[Ww]h(?:ich|at) statements?\b|\bis true\b|\bNOT\b|\bEXCEPT\b|\b[Ff]igure\b/;
@@ -20,7 +22,7 @@ const FUNCTION_WORD_TAGS = createWordSet('ADP SCONJ PART PRON ADV');
 const SAME_QUESTION_COVERAGE = 0.85;
 const PROMPT_COVERAGE_WEIGHT = 10;
 const OTHER_FORM_SIMILARITY = -8;
-const BORROWED_ANSWERS_BONUS = -50;
+const BORROWED_ANSWERS_BONUS = -70;
 const RELATEDNESS_WEIGHT = 4;
 /** The longer an answer to another question, the easier it is to see that it is off the subject. */
 const ANSWER_WORD_BONUS = -3;
@@ -46,6 +48,10 @@ export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fa
   if (variants.length >= DISTRACTOR_COUNT) {
     return [{ ...question, technique: 'answeredQuestion', listAlternatives: () => variants, bonus: 0 }];
   }
+  const answerSentence = createSentence(fact, formatSentence(answer), prompt);
+  const blanks = findValueBlanks(answerSentence.text);
+  if (blanks.length > 0) return blanks.map((blank) => proposeBlank(answerSentence, blank));
+
   const related = listRelatedAnswers(fact, documentFacts);
   if (distractors.length + related.length < DISTRACTOR_COUNT) return [];
   const relatedness = meanBy(related.slice(0, DISTRACTOR_COUNT), (other) => other.relatedness);

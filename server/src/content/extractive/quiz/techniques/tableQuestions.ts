@@ -1,6 +1,7 @@
 import type { Fact, TableRowFact } from '../../facts/types.ts';
 import { capitalizeSentence, countWords, trimPunctuation } from '../../language/words.ts';
 import { varyValue } from '../blanks/varyValue.ts';
+import { isPerson } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
 import { isTerm } from '../text/glossary.ts';
 import { scoreProximity } from '../text/similarity.ts';
@@ -16,33 +17,47 @@ interface Entry {
 
 const NAME = /^\p{L}/u;
 const SAMPLE_SIZE = / ?\(n ?= ?\d+\)/i;
+/** Only a table's caption says what such a figure measures. */
+const BARE_FIGURE = /^\P{L}*[%/.]\P{L}*$/u;
+const BARE_FIGURE_BONUS = -40;
 const MAX_OPTION_WORD_COUNT = 6;
+const MAX_ROLE_COUNT = 3;
 /** Two cells that share this much say nearly the same. */
 const SAME_VALUE_COVERAGE = 0.7;
 
 /** Asks for a short cell by its row and column, and for the row by a long cell. */
 export function proposeTableCells(fact: TableRowFact, documentFacts: Fact[]): Proposal[] {
-  // A cell with semicolons is a list, which overlaps the lists of other rows.
-  const entries = listEntries(fact).filter(
-    ({ rowName, header, value }) =>
-      isTerm(rowName) && NAME.test(rowName) && NAME.test(header) && !value.includes('; '),
-  );
-  return entries.map((entry) => {
-    const askedField = countWords(entry.value) <= MAX_OPTION_WORD_COUNT ? 'value' : 'rowName';
-    return {
-      technique: 'tableCell',
-      fact,
-      conceptName: capitalizeSentence(`${entry.rowName}: ${entry.header}`),
-      prompt: describeEntry({ ...entry, [askedField]: BLANK }),
-      correctOption: entry[askedField],
-      listAlternatives: () => [
-        ...listContrastingEntries(entry, fact, documentFacts).map((other) => other[askedField]),
-        ...varyValue(entry[askedField]),
-      ],
-      explanation: describeEntry(entry),
-      bonus: 0,
-    };
-  });
+  return listEntries(fact)
+    .filter(isAskable)
+    .map((entry) => {
+      const askedField =
+        countWords(listItems(entry.value)[0] ?? '') <= MAX_OPTION_WORD_COUNT ? 'value' : 'rowName';
+      const [correctOption = ''] = listItems(entry[askedField]);
+      return {
+        technique: 'tableCell',
+        fact,
+        conceptName: capitalizeSentence(`${entry.rowName}: ${entry.header}`),
+        prompt: describeEntry({ ...entry, [askedField]: entry[askedField].replace(correctOption, BLANK) }),
+        correctOption,
+        listAlternatives: () => [
+          ...listContrastingEntries(entry, fact, documentFacts).map((other) => other[askedField]),
+          ...varyValue(correctOption),
+        ],
+        explanation: describeEntry(entry),
+        bonus: BARE_FIGURE.test(entry.value) ? BARE_FIGURE_BONUS : 0,
+      };
+    });
+}
+
+/** A list of roles is complete. Any other list may leave out an item of another row that is true too. */
+function isAskable({ rowName, header, value }: Entry): boolean {
+  const items = listItems(value);
+  const isComplete = items.length === 1 || (items.length <= MAX_ROLE_COUNT && items.every(isPerson));
+  return isComplete && isTerm(rowName) && NAME.test(rowName) && NAME.test(header);
+}
+
+function listItems(cell: string): string[] {
+  return cell.split('; ');
 }
 
 function listEntries({ cells: [nameCell, ...valueCells] }: TableRowFact): Entry[] {
@@ -59,6 +74,7 @@ function listContrastingEntries(entry: Entry, fact: Fact, documentFacts: Fact[])
   return rankBy(rows, (row) => scoreProximity(fact, row))
     .flatMap(listEntries)
     .filter(({ rowName, header }) => header === entry.header && rowName !== entry.rowName)
+    .flatMap((other) => listItems(other.value).map((value) => ({ ...other, value })))
     .filter(({ value }) => !isRestatedBy(entry.value, value) && !isRestatedBy(value, entry.value));
 }
 

@@ -22,7 +22,7 @@ export interface GlossaryEntry {
 const TERM_DECORATION = /^(?:an?|the) | ?\([^()]*\)|["“”]/gi;
 /** Labels such as "Step 2" and "Note" give a text structure and name nothing. */
 const NON_TERM_LABEL =
-  /^(?:task|domain|step|chapter|part|section|table|figure|question|option|week|day) (?:\S*\d|one|two|three|four|five)|^(?:all|both|note|other|what|how|(?:general|special) rules?)\b| [–-] /i;
+  /^(?:task|domain|step|chapter|part|section|table|figure|question|option|week|day) (?:\S*\d|one|two|three|four|five)|^(?:all|both|note|other|what|how|(?:general|special) rules?)\b| (?:[–-]|vs\.?) /i;
 const CAPITALIZED_HEADING = /\p{Lu}{5,} \p{Lu}{2}|\p{Lu}{2} \p{Lu}{5}/u;
 const PARTICIPLE_END = /s \w+ed$/;
 const SECOND_CLAUSE = /(?:, (?:although|so|(?:and|but) (?:is|are|it))| and (?:is|are|must)) .*/;

@@ -2,11 +2,10 @@ import type { Span } from './nounPhrases.ts';
 
 const OPEN_PARENTHESIS = /\([^)]*$/;
 const EXAMPLE_INTRODUCTION = /\b(?:such as|includ(?:es?|ing)|e\.g\.|for (?:example|instance)|like)[ ,:]/i;
-const CONJUNCTION_BEFORE = /(?:\b(?:and|or|nor|versus|vs\.?) |[/&] ?)(?:an? |the )?$/i;
+const CONJUNCTION_BEFORE = /(?:\b(?:and|or|nor|versus|vs\.?) |[/&] ?|;.*; )(?:an? |the )?$/i;
 const CONJUNCTION_AFTER = /^(?: \([^)]*\))?(?:(?:,(?: [\w'’-]+){1,4})*,? (?:and|or|nor|versus|vs)\b| ?[/&])/i;
 const NAMING_PHRASE =
   /(?<!\b(?:not|also) )\b(?:called|known as|termed|referred to as|named) (?:an? |the )?["“]?$/i;
-const CLAUSE_END = /^(?: \([^)]*\))?["”]?[.;]/;
 
 export function isInParentheses(sentence: string, { start }: Span): boolean {
   return OPEN_PARENTHESIS.test(sentence.slice(0, start));
@@ -23,8 +22,4 @@ export function isCoordinated(sentence: string, { start, end }: Span): boolean {
 
 export function isIntroducedByName(sentence: string, { start }: Span): boolean {
   return NAMING_PHRASE.test(sentence.slice(0, start));
-}
-
-export function isAtClauseEnd(sentence: string, { end }: Span): boolean {
-  return CLAUSE_END.test(sentence.slice(end));
 }

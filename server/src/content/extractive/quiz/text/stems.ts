@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { stemmer } from 'stemmer';
 import { extractTerms, splitWords } from '../../../retrieval/extractTerms.ts';
 import { cacheByText } from './cacheByText.ts';
@@ -5,6 +6,9 @@ import { cacheByText } from './cacheByText.ts';
 /** "Semi-critical" is one word, and does not mention "critical". */
 const PREFIX_HYPHEN = /(?<=\b(?:non|semi|multi|anti|pre|post))-/gi;
 const LATIN_PLURAL = /(?<=matr|append)ices$/;
+/** The stemmer leaves "assessor" and "assess" apart, so stems that start alike count as one root. */
+const ROOT_LENGTH = 5;
+const LETTER = /\p{L}/u;
 const LEADING_ARTICLE = /^(?:an?|the) /i;
 
 /**
@@ -20,6 +24,12 @@ export const createPhraseKey = cacheByText(
 
 /** Returns the stems of the content words and numbers. */
 export const listStems = cacheByText(extractTerms);
+
+/** Returns the distinct roots of the content words. Leaves out numbers, since "5 GB" says nothing about "5 TB". */
+export function listRoots(text: string): string[] {
+  const stems = listStems(text).filter((stem) => LETTER.test(stem));
+  return uniq(stems.map((stem) => stem.slice(0, ROOT_LENGTH)));
+}
 
 /** The share, from 0 to 1, of the distinct `stems` that `otherStems` holds too. */
 export function calculateCoverage(stems: readonly string[], otherStems: readonly string[]): number {

@@ -1,10 +1,11 @@
-import { isPluralNoun } from '../../language/vocabulary.ts';
-import { findKindBySuffix, isAcronym, isEverydayWord, isPerson } from '../lexicon/nounKinds.ts';
+import { partition, sortBy } from 'es-toolkit';
+import { createWordSet, isPluralNoun } from '../../language/vocabulary.ts';
+import { findKindBySuffix, isAcronym, isEverydayWord, isPerson, listKinds } from '../lexicon/nounKinds.ts';
 import { isTerm } from './glossary.ts';
-import { findNounPhrases, isVagueNoun, type NounPhrase } from './nounPhrases.ts';
-import { isIntroducedByName } from './positions.ts';
+import { isVagueNoun, type NounPhrase } from './nounPhrases.ts';
 import type { Sentence } from './sentences.ts';
 import { createPhraseKey } from './stems.ts';
+import { findTermPhrases, isAgent, isDefined } from './termPhrases.ts';
 
 type LetterCase = 'acronym' | 'name' | 'lowerCase';
 
@@ -14,11 +15,17 @@ export interface Term {
   text: string;
   headLemma: string;
   letterCase: LetterCase;
-  isPlural: boolean;
+  /** The forms that the document uses. */
+  singular: string | undefined;
+  plural: string | undefined;
   /** Most mentions follow "a", "an" or "the". */
   takesArticle: boolean;
   /** The document defines the term, introduces it by name or has it as a heading. */
   isKeyTerm: boolean;
+  /** It is the subject of a sentence, or the agent of a passive. */
+  isAgent: boolean;
+  /** Two terms of one family, such as two drugs, exclude each other. */
+  family: string | undefined;
   mentionCount: number;
 }
 
@@ -31,13 +38,15 @@ const KEY_TERM_SCORE = 6;
 const PASSING_MENTION_SCORE = -10;
 const EVERYDAY_WORD_SCORE = -18;
 const VAGUE_TERM_SCORE = -30;
+/** A frequent term that ends in one of these, such as "electrical devices", covers many of the other terms. */
+const UMBRELLA_NOUNS = createWordSet(
+  'action care data device equipment material operation policy practice procedure requirement service setting system',
+);
+const MIN_UMBRELLA_MENTION_COUNT = 5;
+const CONCRETE_KINDS = createWordSet('bodyPart condition organism substance');
 const INITIAL_CAPITAL = /^\p{Lu}/u;
 const SENTENCE_CASE = /^\p{Lu}\p{Ll}[\p{Ll}-]*(?: \P{Lu}.*| \p{Lu}(?!\p{Ll}).* \p{Ll}+)?$/u;
 const ARTICLE_BEFORE = /\b(?:an?|the) $/i;
-
-export function followsArticle(sentence: string, start: number): boolean {
-  return ARTICLE_BEFORE.test(sentence.slice(0, start));
-}
 
 /** Positive for a term that the document teaches, and negative for a phrase that it only uses. */
 export function scoreProminence(term: Term | undefined): number {
@@ -49,14 +58,15 @@ export function scoreProminence(term: Term | undefined): number {
 
 export function isVagueTerm(term: Term): boolean {
   const isSetPhrase = term.text.includes(' ') && (term.isKeyTerm || term.mentionCount > 1);
-  return !isTerm(term.text) || (isVagueNoun(term.headLemma) && !isSetPhrase);
+  const isUmbrella = UMBRELLA_NOUNS.has(term.headLemma) && term.mentionCount >= MIN_UMBRELLA_MENTION_COUNT;
+  return isUmbrella || !isTerm(term.text) || (isVagueNoun(term.headLemma) && !isSetPhrase);
 }
 
 /** Returns the noun phrases of `sentences` by phrase key, so that "T cell" and "T cells" are one term. */
 export function indexTerms(sentences: Sentence[], labelKeys: Set<string>): Map<string, Term> {
   const mentionsByKey = new Map<string, [Mention, ...Mention[]]>();
   for (const { text: sentence } of sentences) {
-    for (const phrase of findNounPhrases(sentence)) {
+    for (const phrase of findTermPhrases(sentence)) {
       const key = createPhraseKey(phrase.text);
       mentionsByKey.set(key, [{ phrase, sentence }, ...(mentionsByKey.get(key) ?? [])]);
     }
@@ -65,25 +75,37 @@ export function indexTerms(sentences: Sentence[], labelKeys: Set<string>): Map<s
 }
 
 function createTerm(key: string, mentions: [Mention, ...Mention[]], labelKeys: Set<string>): Term {
-  const innerMentions = mentions.filter(({ phrase }) => phrase.start > 0);
-  const { phrase } =
-    innerMentions.find((mention) => !INITIAL_CAPITAL.test(mention.phrase.text)) ??
-    innerMentions[0] ??
-    mentions[0];
+  // A mention inside a sentence and in lower case shows best how the term is written.
+  const phrases = sortBy(
+    mentions.map(({ phrase }) => phrase),
+    [({ start }) => Number(start === 0), ({ text }) => Number(INITIAL_CAPITAL.test(text))],
+  );
+  const [phrase = mentions[0].phrase] = phrases;
+  const [plurals, singulars] = partition(phrases, ({ head }) => isPluralNoun(head.text));
+  const textsBefore = mentions.map((mention) => mention.sentence.slice(0, mention.phrase.start));
   const text = removePositionalCapital(phrase);
-  const articleCount = mentions.filter((mention) =>
-    followsArticle(mention.sentence, mention.phrase.start),
-  ).length;
+  const headLemma = phrase.head.lemma.toLowerCase();
+  const isKeyTerm =
+    labelKeys.has(key) || mentions.some((mention) => isDefined(mention.sentence, mention.phrase));
   return {
     text,
-    headLemma: phrase.head.lemma.toLowerCase(),
+    headLemma,
     letterCase: classifyLetterCase(text),
-    isPlural: isPluralNoun(phrase.head.text),
-    takesArticle: articleCount * 2 >= mentions.length,
-    isKeyTerm:
-      labelKeys.has(key) || mentions.some((mention) => isIntroducedByName(mention.sentence, mention.phrase)),
+    singular: singulars.map(removePositionalCapital)[0],
+    plural: plurals.map(removePositionalCapital)[0],
+    takesArticle: textsBefore.filter((before) => ARTICLE_BEFORE.test(before)).length * 2 >= singulars.length,
+    isKeyTerm,
+    isAgent: mentions.some((mention) => isAgent(mention.sentence, mention.phrase)),
+    family: findFamily(text, headLemma, isKeyTerm),
     mentionCount: mentions.length,
   };
+}
+
+function findFamily(text: string, headLemma: string, isKeyTerm: boolean): string | undefined {
+  const isName = isKeyTerm || classifyLetterCase(text) === 'name';
+  if (text.includes(' ')) return isName ? `ending in ${headLemma}` : undefined;
+  const [kind = ''] = listKinds(text);
+  return findKindBySuffix(text) || (isKeyTerm && CONCRETE_KINDS.has(kind)) ? kind : undefined;
 }
 
 function removePositionalCapital({ text, start }: NounPhrase): string {
@@ -91,7 +113,7 @@ function removePositionalCapital({ text, start }: NounPhrase): string {
   return text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase());
 }
 
-export function classifyLetterCase(text: string): LetterCase {
+function classifyLetterCase(text: string): LetterCase {
   if (isAcronym(text)) return 'acronym';
   return text.split(' ').every((word) => INITIAL_CAPITAL.test(word)) ? 'name' : 'lowerCase';
 }

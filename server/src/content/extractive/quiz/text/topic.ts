@@ -2,6 +2,7 @@ import type { SourceBlock } from '../../../../extraction/types.ts';
 import { isAspectTitle, isGenericTitle } from '../../../partition/titleText.ts';
 import type { Fact } from '../../facts/types.ts';
 import { mentionsTopic } from '../../language/mentionsTopic.ts';
+import { decapitalizeSentence } from '../../language/tagTokens.ts';
 import { capitalizeSentence, countWords, removeParentheticals } from '../../language/words.ts';
 import { hasSupportedQuantities } from '../guards/grounding.ts';
 import { rankBy } from '../rankBy.ts';
@@ -9,10 +10,15 @@ import { findNamedSubject } from './subjects.ts';
 
 const MAX_TOPIC_WORD_COUNT = 9;
 const NON_TOPIC_HEADING =
-  /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|notes)$|^other |[?=]/i;
+  /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|information|notes)$|^(?:other|option) |[?=]/i;
 /** Without such a heading, a dose for children would read as the dose for everyone. */
 const LIMITING_HEADING =
   /\b(?:pa?ediatric|children|infants?|adults?|geriatric|elderly|pregnan\w+|(?:category|class|type) [\dA-GIV]+)\b/i;
+/** "Giving Insulin" and "Signs and Treatment" describe a section, whereas "Insulin" names what it is about. */
+const SECTION_TITLE =
+  /^\w+ing |^(?:The|How|Why|When) |[:–] |(?: \S+){4}| (?:and|for|of|in|to|an?|the|with|before|after|-) /i;
+const SHORT_LABEL = /^(\p{L}+(?: \p{L}+)?): /u;
+const LEVEL_LABEL = /^(?:Normal|Low|High)$/;
 const TOPIC_SEPARATOR = /,? and |, (?=\p{Lu})/u;
 
 /** Returns the headings that could give `fact` its scope: one that limits it first, then from the innermost out. */
@@ -31,10 +37,18 @@ export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {
   return rankBy(topics.reverse(), (topic) => Number(LIMITING_HEADING.test(topic)));
 }
 
+export function isScopeHeading(heading: string): boolean {
+  return LIMITING_HEADING.test(heading) || !SECTION_TITLE.test(heading);
+}
+
 /** Puts `topic` before `text`, unless `text` names it already. */
 export function addTopic(text: string, topic: string | undefined): string {
   if (!topic || [topic, ...topic.split(TOPIC_SEPARATOR)].some((part) => mentionsTopic(text, part)))
     return text;
+  const label = SHORT_LABEL.exec(text)?.[1] ?? '';
+  if (isScopeHeading(topic) && isAspectTitle(label))
+    return text.replace(label, () => `${label} for ${decapitalizeSentence(topic)}`);
+  if (LEVEL_LABEL.test(label)) return text.replace(label, () => `${label} ${decapitalizeSentence(topic)}`);
   const separator = `${topic} ${text}`.includes(': ') ? '.' : ':';
   return `${capitalizeSentence(topic)}${separator} ${text}`;
 }

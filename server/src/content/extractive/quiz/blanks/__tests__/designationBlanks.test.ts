@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createTestSentence } from '../../__tests__/fixtures.ts';
-import { findDesignationBlanks } from '../designationBlanks.ts';
+import { createTestSentence, indexTexts, listHiddenTexts } from '../../__tests__/fixtures.ts';
+import { findAgencyBlanks, findDesignationBlanks } from '../designationBlanks.ts';
 
 const documentSentences = ['Partnerships file Form 1065.', 'Rule 144 covers resales.'].map(
   createTestSentence,
@@ -15,5 +15,16 @@ describe('findDesignationBlanks', () => {
     const blanks = findDesignationBlanks(sentence, documentSentences);
 
     expect(blanks.flatMap((blank) => blank.listAlternatives())).toEqual(expected);
+  });
+});
+
+describe('findAgencyBlanks', () => {
+  it.each([
+    ['Report the theft to the FBI.', ['FBI']],
+    ['Use an FBI-approved lock.', ['FBI']],
+    ['Report the theft to the FBI or the police.', []],
+    ['Read the FBI Handbook.', []],
+  ])('finds the agencies in "%s"', (sentence, expected) => {
+    expect(listHiddenTexts(sentence, findAgencyBlanks(sentence, indexTexts([sentence])))).toEqual(expected);
   });
 });

@@ -41,7 +41,8 @@ describe('findQuantityBlanks', () => {
   it.each([
     ['a threshold', 'Stay below 400 feet.', 10],
     ['a plain measure', 'The tower stands 400 feet tall.', 0],
-    ['a statistic', 'Oil makes up 31.7% of exports.', -14],
+    ['a statistic', 'Oil makes up 31.7% of trade.', -14],
+    ['a share of a group', 'About 40% of voters agree.', -25],
   ])('scores %s', (_, sentence, expected) => {
     expect(findQuantityBlanks(sentence)[0]?.bonus).toBe(expected);
   });

@@ -1,14 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { areOpposites } from '../opposites.ts';
+import { areOpposedTerms } from '../opposites.ts';
 
-describe('areOpposites', () => {
+describe('areOpposedTerms', () => {
   it.each([
-    ['secured', 'unsecured', true],
-    ['air-cooled', 'water-cooled', true],
-    ['acute', 'chronic', true],
-    ['non-sterile', 'nonsterile', false],
-    ['secured', 'personal', false],
-  ])('compares "%s" with "%s"', (word, otherWord, expected) => {
-    expect(areOpposites(word, otherWord)).toBe(expected);
+    ['secured loan', 'unsecured loan', true],
+    ['air-cooled engine', 'water-cooled engine', true],
+    ['acute pain', 'chronic pain', true],
+    ['acute pain', 'chronic cough', false],
+    ['non-sterile gauze', 'nonsterile gauze', false],
+    ['secured loan', 'personal loan', false],
+  ])('compares "%s" with "%s"', (term, otherTerm, expected) => {
+    expect(areOpposedTerms(term, otherTerm)).toBe(expected);
   });
 });

@@ -5,7 +5,7 @@ import { indexDocument } from '../../indexDocument.ts';
 import { proposeDefinition } from '../definitionQuestions.ts';
 
 function proposeAmong(fact: DefinitionFact, otherFacts: DefinitionFact[] = []) {
-  return proposeDefinition(fact, indexDocument([fact, ...otherFacts]))[0];
+  return proposeDefinition(fact, indexDocument([fact, ...otherFacts], []))[0];
 }
 
 describe('proposeDefinition', () => {

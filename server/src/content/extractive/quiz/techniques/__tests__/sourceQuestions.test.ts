@@ -39,6 +39,17 @@ describe('proposeSourceQuestion', () => {
     expect(proposeSourceQuestion(fact, documentFacts)[0]?.listAlternatives()).toEqual(expected);
   });
 
+  it('hides the number in a long answer', () => {
+    const fact = createKeyedQuestion(
+      'When is a hull inspected?',
+      'Every 5 years and after each serious grounding',
+    );
+
+    expect(proposeSourceQuestion(fact, documentFacts)).toMatchObject([
+      { prompt: 'When is a hull inspected? Every ____ and after each serious grounding.' },
+    ]);
+  });
+
   it.each([
     ['Which statement about a keel is true?', 'It is heavy'],
     ['What does a keel do?', 'Adds weight; resists drift'],

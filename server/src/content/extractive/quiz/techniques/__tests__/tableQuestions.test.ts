@@ -19,6 +19,7 @@ describe('proposeTableCells', () => {
   it.each([
     ['barrels', 'Use for Oak: ____.', 'barrels'],
     ['barrels that hold wine for many years', 'Use for ____: barrels that hold wine for many years.', 'Oak'],
+    ['carpenter; site manager', 'Use for Oak: ____; site manager.', 'carpenter'],
   ])('asks about the cell "%s"', (value, prompt, correctOption) => {
     expect(proposeTableCells(createRow('Oak', value), [])).toMatchObject([{ prompt, correctOption }]);
   });

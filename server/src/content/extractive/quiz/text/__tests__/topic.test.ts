@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createStatement } from '../../__tests__/fixtures.ts';
-import { addTopic, listTopics } from '../topic.ts';
+import { addTopic, isScopeHeading, listTopics } from '../topic.ts';
 
 describe('listTopics', () => {
   it.each([
@@ -17,9 +17,22 @@ describe('listTopics', () => {
 describe('addTopic', () => {
   it.each([
     ['Check breathing.', 'Morphine', 'Morphine: Check breathing.'],
-    ['Antidote: naloxone.', 'Morphine', 'Morphine. Antidote: naloxone.'],
+    ['Antidote: naloxone.', 'Morphine', 'Antidote for morphine: naloxone.'],
+    ['Normal: 98 to 106.', 'Chloride', 'Normal chloride: 98 to 106.'],
+    ['Remember: check breathing.', 'Morphine', 'Morphine. Remember: check breathing.'],
     ['Morphine slows breathing.', 'Morphine and Codeine', 'Morphine slows breathing.'],
   ])('scopes "%s" by "%s"', (text, topic, expected) => {
     expect(addTopic(text, topic)).toBe(expected);
+  });
+});
+
+describe('isScopeHeading', () => {
+  it.each([
+    ['Morphine', true],
+    ['Dosing for Children', true],
+    ['Giving Morphine', false],
+    ['Signs and Treatment', false],
+  ])('judges "%s"', (heading, expected) => {
+    expect(isScopeHeading(heading)).toBe(expected);
   });
 });

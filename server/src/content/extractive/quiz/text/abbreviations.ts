@@ -1,0 +1,23 @@
+import { uniq } from 'es-toolkit';
+import { listKinds } from '../lexicon/nounKinds.ts';
+
+/** The lookbehind comes last, so that it runs only where an abbreviation stands. */
+const INTRODUCTION = /\(([A-Z]{3,6})s?[);](?<=((?:[\w-]+ ){2,8})\(\w+.)/g;
+const WORD_REST = String.raw`\w+[ -](?:(?:of|for|and|in|on|the) )*`;
+const CAPITALS = /\b[A-Z]{3,6}\b/g;
+
+/** Returns the abbreviations in `text` that name an organization, by their full name or else by WordNet. */
+export function findAgencies(text: string): string[] {
+  const fullNames = new Map(findFullNames(text));
+  const abbreviations = uniq(text.match(CAPITALS) ?? []);
+  return abbreviations.filter((name) => listKinds(fullNames.get(name) ?? name).includes('organization'));
+}
+
+/** Returns the abbreviations that `text` spells out, as in "Food and Drug Administration (FDA)". */
+export function findFullNames(text: string): [abbreviation: string, fullName: string][] {
+  return [...text.matchAll(INTRODUCTION)].flatMap(([, letters = '', wordsBefore = '']) => {
+    const namePattern = new RegExp(String.raw`\b${[...letters].join(WORD_REST)}\S*(?: and \S+)?(?= $)`, 'i');
+    const fullName = namePattern.exec(wordsBefore)?.[0];
+    return fullName === undefined ? [] : [[letters, fullName]];
+  });
+}
