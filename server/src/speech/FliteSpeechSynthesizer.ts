@@ -12,6 +12,8 @@ import type { SpeechSynthesizer, SpeechTurn, SynthesisOptions, SynthesizedAudio 
 const MAX_THREAD_COUNT = 4;
 // A small young generation is collected often, which frees each turn's sample buffers promptly.
 const YOUNG_GENERATION_SIZE_MB = 2;
+// Speech yields the cores to the API and the database. Only Linux sets a priority for a single thread.
+const NICE_INCREMENT = process.platform === 'linux' ? 10 : 0;
 const WARM_UP_TURN: SpeechTurn = { speaker: 'hostA', text: 'Welcome to lesson 1.', pauseAfterSec: 0 };
 
 /** Speaks English offline. Each turn is normalized, spoken and encoded on a worker thread. */
@@ -21,6 +23,7 @@ export class FliteSpeechSynthesizer implements SpeechSynthesizer {
     {
       name: 'synthesizeTurn',
       maxThreads: Math.min(availableParallelism(), MAX_THREAD_COUNT),
+      niceIncrement: NICE_INCREMENT,
       resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
     },
   );

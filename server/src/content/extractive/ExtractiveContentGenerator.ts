@@ -39,8 +39,9 @@ export class ExtractiveContentGenerator implements ContentGenerator {
     return this.answerer.answerQuestion(request);
   }
 
-  warmUp(): Promise<void> {
-    return startThreads(this.pool, 1);
+  async warmUp(): Promise<void> {
+    await startThreads(this.pool, 1);
+    await this.pool.run(null, { name: 'warmUpThread' });
   }
 
   close(): Promise<void> {
