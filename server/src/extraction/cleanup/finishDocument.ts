@@ -14,7 +14,13 @@ import { removeContents } from './removeContents.ts';
 import { removeEmptySections, removeFragments } from './removeFragments.ts';
 import { removeOverlays } from './removeOverlays.ts';
 import { removeFrontMatter, removeReferences } from './removeSections.ts';
-import { convertFragmentsToList, promoteHeadings, resolveLabels, resolveListMarkers } from './structure.ts';
+import {
+  convertFragmentsToList,
+  joinWrappedItems,
+  promoteHeadings,
+  resolveLabels,
+  resolveListMarkers,
+} from './structure.ts';
 
 interface CleanupStep {
   apply(blocks: DraftBlock[]): DraftBlock[];
@@ -32,6 +38,7 @@ const CLEANUP_STEPS: CleanupStep[] = [
   { apply: removeFrontMatter, skipReason: 'frontMatter' },
   { apply: removeReferences, skipReason: 'references' },
   { apply: resolveListMarkers },
+  { apply: joinWrappedItems },
   { apply: removeSectionReferences },
   { apply: markInterruptedSentences },
   { apply: cleanBlocks },

@@ -1,7 +1,7 @@
 import { groupConsecutive } from '../collections.ts';
 import type { DraftBlock } from '../draftBlock.ts';
 import { parseListMarker, parseSectionNumber, stripListMarker } from '../prose/markers.ts';
-import { countWords, hasOpenEnding, hasSentenceEnd } from '../prose/sentences.ts';
+import { countWords, hasOpenEnding, hasSentenceEnd, startsInLowercase } from '../prose/sentences.ts';
 
 const MAX_HEADING_WORD_COUNT = 16;
 const MAX_FRAGMENT_WORD_COUNT = 16;
@@ -11,6 +11,8 @@ const MAX_LABEL_WORD_COUNT = 10;
 const PLAIN_LABEL = /^((?:[^\s:.,;]{1,30} ){0,4}[^\s:.,;]{1,30})(?::| [-–—]) \S/;
 const CLAUSE_WORD =
   /\b(?:is|are|was|were|has|have|includes?|following|follows|example|you|we|it|they|there|must|should|can|may)\b/i;
+/** A shorter item would not have been wrapped. */
+const UNFINISHED_LINE = /^.{50,} \p{Ll}+$/u;
 const CHECKBOX = /^\[[ xX]\] /;
 
 /** Makes headings of bold lines, and of section numbers that notes write as top-level list items. */
@@ -76,6 +78,26 @@ export function resolveListMarkers(blocks: DraftBlock[]): DraftBlock[] {
     childDepth = block.kind === 'listItem' ? block.depth + 1 : 0;
     return block.kind === 'listItem' ? { ...block, text, isOrdered } : block;
   });
+}
+
+/** Joins a PDF's list item and its last line, which is a paragraph of its own when a slide spaces it widely. */
+export function joinWrappedItems(blocks: DraftBlock[]): DraftBlock[] {
+  const groups = groupConsecutive(
+    blocks,
+    (block, group) => group.length === 1 && completesItem(block, group[0]),
+  );
+  return groups.map(([first, last]) => (last ? { ...first, text: `${first.text} ${last.text}` } : first));
+}
+
+function completesItem({ kind, pageNumber, text }: DraftBlock, item: DraftBlock): boolean {
+  if (
+    kind !== 'paragraph' ||
+    item.kind !== 'listItem' ||
+    pageNumber === null ||
+    pageNumber !== item.pageNumber
+  )
+    return false;
+  return UNFINISHED_LINE.test(item.text) && startsInLowercase(text);
 }
 
 /** Keeps a label only if it is a short term that starts the text, and finds the "Term: …" labels of plain text. */

@@ -21,6 +21,8 @@ const MAX_PLAIN_HEADING_WORD_COUNT = 7;
 const MIN_LARGE_SIZE_RATIO = 1.08;
 const MIN_HEADING_SIZE_RATIO = 0.8;
 const RUN_IN_TITLE = /^(.{3,140}?[^A-Z.]|.{3,140}?[A-Z]{2})([.?])(?: |$)/;
+/** The remark in "IV.a. Valves (left heart only)" is often in the body font, which hides the title's own. */
+const REMARKED_SECTION_TITLE = /^[IVX]{1,4}\.[a-z]\. [^().]{3,60} \([^()]{1,120}\)$/;
 const MIN_OTHER_FAMILY_SIZE_RATIO = 0.98;
 
 export function parseHeading(
@@ -55,7 +57,7 @@ function isHeading(
   const isBold = lines.every(isBoldLine);
   if (!hasHeadingShape(text) || sizeRatio < MIN_HEADING_SIZE_RATIO) return false;
   if (startsInLowercase(stripNumbering(text))) return isLarge && isBold;
-  if (isLarge || isBold) return true;
+  if (isLarge || isBold || REMARKED_SECTION_TITLE.test(text)) return true;
   if (firstLine.hasMath || firstLine.fontStyle === 'monospace' || text.includes(':')) return false;
   if (!next || startsInLowercase(stripNumbering(next.text))) return false;
   const hasOwnFamily = ![bodyFont, next.firstLine].some(

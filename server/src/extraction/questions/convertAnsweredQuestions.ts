@@ -13,7 +13,7 @@ interface Pair {
   isLabelled: boolean;
 }
 
-const ANSWER_PREFIX = /^(?:A|Ans|Answer) ?\d{0,4} ?[:.–-] /i;
+const ANSWER_PREFIX = /^(?:A|Ans|Answer|Back(?=:)) ?\d{0,4} ?[:.–-] /i;
 const INLINE_ANSWER_START = /(?<=\?) (?:[-–—] )?| (?=(?:A|Ans|Answer): )/;
 const MAX_ANSWER_WORD_COUNT = 60;
 const MAX_ANSWER_BLOCK_COUNT = 4;

@@ -1,7 +1,7 @@
 import { getPageSpan, type DraftBlock } from '../draftBlock.ts';
 import { stripListMarker } from '../prose/markers.ts';
 
-export const QUESTION_PREFIX = /^(?:Q|Question) ?#?(\d{0,4}) ?[:.)–-] /i;
+export const QUESTION_PREFIX = /^(?:Q|Question|Front(?=:)) ?#?(\d{0,4}) ?[:.)–-] /i;
 
 const ALL_OPTIONS = /^all (?:of )?(?:the above|these)\b/i;
 const OTHER_OPTIONS =

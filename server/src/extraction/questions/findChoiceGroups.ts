@@ -26,6 +26,12 @@ const QUESTION_WORDING = /\?|___/;
 const OPTION_REFERENCE = /\bwhich (?:one )?of (?:the following|the below|these)\b|\bselect all\b/i;
 const BEST_OPTION_WORDING =
   /\b(?:which|what)\b[^.?]{0,150}\b(?:best|most (?:likely|appropriate)|first|priority)\b[^.?]{0,150}\?$/i;
+const SINGLE_ANSWER_ENDING = /\b(?:(?:is|was)(?: called| known as| an?| the| to)?|except):?$/i;
+const NUMBERED_UNFINISHED_CLAUSE =
+  /^\d{1,3}[.)] .{0,300}\b(?:is|are|should|must|will|would|can)\b[^.]{0,150}$/;
+const LIST_WORDING = /\b(?:includ\w+|following|follows|these|there are|all of|steps|if|when|unless)\b/i;
+const SERIES_ENDING = /(?:[;,]| and| or)$/;
+const COMPLETION_OPTION_COUNTS = [3, 4, 5];
 const MIN_OPTION_COUNT = 2;
 const MAX_OPTION_COUNT = 8;
 const MIN_INLINE_OPTION_COUNT = 3;
@@ -63,7 +69,18 @@ export function findChoiceGroups(blocks: DraftBlock[]): ChoiceGroup[] {
 export function isMultipleChoice({ stem, options, isLettered }: ChoiceGroup): boolean {
   if (OPTION_REFERENCE.test(stem) || BEST_OPTION_WORDING.test(stem)) return true;
   const hasMarkedOption = options.some((option) => option.isMarked);
-  return QUESTION_WORDING.test(stem) ? isLettered || hasMarkedOption : isLettered && hasMarkedOption;
+  return QUESTION_WORDING.test(stem)
+    ? isLettered || hasMarkedOption
+    : isLettered && (hasMarkedOption || isCompletionItem(stem, options));
+}
+
+/** "The antidote is:" takes one of its options, whereas "Signs include:" and items joined by "and" take all. */
+function isCompletionItem(stem: string, options: Option[]): boolean {
+  if (!COMPLETION_OPTION_COUNTS.includes(options.length)) return false;
+  if (options.some(({ text }) => SERIES_ENDING.test(text))) return false;
+  return (
+    SINGLE_ANSWER_ENDING.test(stem) || (NUMBERED_UNFINISHED_CLAUSE.test(stem) && !LIST_WORDING.test(stem))
+  );
 }
 
 /** Gives each option of "Which…? A) one B) two C) three" a block of its own. */

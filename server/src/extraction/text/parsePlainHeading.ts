@@ -1,6 +1,17 @@
 import { isDivisionTitle, parseListMarker, parseSectionNumber, stripNumbering } from '../prose/markers.ts';
-import { countWords, hasOpenEnding, hasSentenceEnd, isUppercase } from '../prose/sentences.ts';
+import {
+  countWords,
+  hasOpenEnding,
+  hasSentenceEnd,
+  isUppercase,
+  startsInLowercase,
+} from '../prose/sentences.ts';
 import type { TextLine } from './readTextLines.ts';
+
+interface PlainHeading {
+  title: string;
+  level: number;
+}
 
 const MAX_MARKED_HEADING_WORD_COUNT = 14;
 const MAX_HEADING_WORD_COUNT = 8;
@@ -9,6 +20,12 @@ const MIN_PROSE_WORD_COUNT = 12;
 const STATEMENT_PUNCTUATION = /[=<>→|;]|: | [-–] /;
 const STATEMENT_WORD = /\b(?:is|are|was|were|has|have|must|should|can|may|do not|don['’]t|never|always)\b/i;
 const INTERROGATIVE_START = /^(?:what|why|how|when|who|where)\b/i;
+const CARD_TITLE =
+  /^(?:drug(?: name)?|generic name|medication|disease|disorder|condition|topic|case|term): (.{2,60})$/i;
+const CARD_FIELD = /^(?:- )?[^:]{2,30}:/;
+const ROMAN_ITEM = /^[IVX]{1,4}\. /;
+const LETTERED_ITEM = /^[A-H]\. /;
+const FIRST_SUBITEM = /^[1a][.)] /;
 const TRAILING_NOTE = / (?:[-–] )?\[[^[\]]{1,60}\]$/;
 
 /** Recognizes a heading that has no markup, from its wording and the lines around it. */
@@ -16,13 +33,34 @@ export function parsePlainHeading(
   line: TextLine,
   previous: TextLine | undefined,
   next: TextLine | undefined,
-): { title: string; level: number } | null {
+): PlainHeading | null {
   const title = line.text.replace(TRAILING_NOTE, '');
+  const declaredHeading = next && (parseCardHeading(line, next) ?? parseOutlineHeading(line, next));
+  if (declaredHeading) return declaredHeading;
   const startsSection =
     line.followsBlankLine || !previous || hasSentenceEnd(previous.text) || previous.text.startsWith('- ');
   if (!next || !startsSection || !hasHeadingShape(title) || previous?.text.endsWith('?')) return null;
   const level = findLevel(title, next);
   return level === null ? null : { title, level };
+}
+
+/** "Drug: Digoxin" names the subject of the fields under it. */
+function parseCardHeading({ text, followsBlankLine }: TextLine, next: TextLine): PlainHeading | null {
+  const title = CARD_TITLE.exec(text)?.[1];
+  return title && followsBlankLine && CARD_FIELD.test(next.text) ? { title, level: 2 } : null;
+}
+
+/** An outline loses its indents when it is pasted, which leaves "I.", "A." and "1." to show its levels. */
+function parseOutlineHeading({ text, followsBlankLine }: TextLine, next: TextLine): PlainHeading | null {
+  if (next.followsBlankLine || !hasHeadingShape(text) || isStatement(text)) return null;
+  if (
+    ROMAN_ITEM.test(text) &&
+    !ROMAN_ITEM.test(next.text) &&
+    (followsBlankLine || next.text.startsWith('A. '))
+  ) {
+    return { title: text, level: 2 };
+  }
+  return LETTERED_ITEM.test(text) && FIRST_SUBITEM.test(next.text) ? { title: text, level: 3 } : null;
 }
 
 function hasHeadingShape(title: string): boolean {
@@ -59,11 +97,16 @@ function isProse({ text }: TextLine): boolean {
 }
 
 function isStructured({ text, cells }: TextLine): boolean {
-  return parseListMarker(text) !== null || cells.length > 1 || text.endsWith(':');
+  return parseListMarker(text) !== null || cells.length > 1 || text.endsWith(':') || text.startsWith('|');
 }
 
 /** In notes of one fact a line, a heading differs from the line under it only in saying less. */
 function isFullerLine({ text, followsBlankLine }: TextLine, title: string): boolean {
   if (followsBlankLine || /\d/.test(title) || countWords(title) > MAX_TOPIC_WORD_COUNT) return false;
-  return isStatement(text) || /\d/.test(text) || countWords(text) > 2 * countWords(title);
+  return (
+    isStatement(text) ||
+    startsInLowercase(text) ||
+    /\d/.test(text) ||
+    countWords(text) > 2 * countWords(title)
+  );
 }

@@ -9,7 +9,13 @@ import { removeContents } from '../removeContents.ts';
 import { removeEmptySections, removeFragments } from '../removeFragments.ts';
 import { removeOverlays } from '../removeOverlays.ts';
 import { removeFrontMatter, removeReferences } from '../removeSections.ts';
-import { convertFragmentsToList, promoteHeadings, resolveLabels, resolveListMarkers } from '../structure.ts';
+import {
+  convertFragmentsToList,
+  joinWrappedItems,
+  promoteHeadings,
+  resolveLabels,
+  resolveListMarkers,
+} from '../structure.ts';
 
 const SECTIONS = ['# Heart', 'It pumps.', '# Liver', 'It filters.', '# Skin', 'It protects.'];
 const ORGAN_LIST = ['- Heart', '- Liver', '- Skin'];
@@ -218,5 +224,16 @@ describe('finishDocument', () => {
     const { skippedPages } = finishDocument({ title: null, pageCount: 2, blocks, skipReasons: new Map() });
 
     expect(skippedPages).toEqual([{ pageNumber: 2, reason }]);
+  });
+});
+
+describe('joinWrappedItems', () => {
+  const item = '- The left ventricle pumps the blood that it receives out into';
+
+  it.each([
+    ['joins a line in lower case to an unfinished item', [item, 'the aorta.'], [`${item} the aorta.`]],
+    ['keeps a new sentence apart', [item, 'Veins have valves.'], [item, 'Veins have valves.']],
+  ])('%s', (_, lines, expected) => {
+    expect(formatBlocks(joinWrappedItems(createBlocks(lines, 1)))).toEqual(expected);
   });
 });

@@ -80,6 +80,16 @@ describe('parseHeading', () => {
       FULL_LINE,
     ]);
   });
+
+  it('reads a bold section title with a remark in the regular weight', () => {
+    const runs = [
+      createRun('IV.a. Valves ', 70, 170, BOLD),
+      createRun('(of the left heart only)', 135, 170),
+      createRun(FULL_LINE, 70, 200),
+    ];
+
+    expect(parseToLines(runs)).toEqual(['# IV.a. Valves (of the left heart only)', FULL_LINE]);
+  });
 });
 
 describe('assignHeadingLevels', () => {

@@ -85,3 +85,16 @@ describe('convertAnsweredQuestions', () => {
     expect(formatBlocks(convertAnsweredQuestions(createBlocks(lines)))).toEqual(expected);
   });
 });
+
+describe('a lone unfinished sentence with lettered items', () => {
+  it.each(['The organ that stores bile is:', '7. A surgeon should remove the'])(
+    'is removed as an unkeyed question: %j',
+    (stem) => {
+      expect(convertMultipleChoice(createBlocks([stem, ...OPTIONS]))).toEqual([]);
+    },
+  );
+
+  it.each(['Abdominal organs include:', '7. Abdominal organs'])('is kept as a list: %j', (stem) => {
+    expect(formatBlocks(convertMultipleChoice(createBlocks([stem, ...OPTIONS])))).toEqual([stem, ...OPTIONS]);
+  });
+});

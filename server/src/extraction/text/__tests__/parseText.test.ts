@@ -128,3 +128,26 @@ describe('findTitle', () => {
     expect(parseText(text).title).toBe(expected);
   });
 });
+
+describe('typed notes', () => {
+  it.each([
+    ['a card', 'Drug: Digoxin\nRoute: oral', ['## Digoxin', 'Route: oral']],
+    [
+      'an outline without indents',
+      'I. Torts\nA. Battery\n1. Intent',
+      ['## I. Torts', '### A. Battery', '- 1. Intent'],
+    ],
+    ['a title line', 'Fluids - exam 3\n\nVeins have valves.', ['Veins have valves.']],
+    [
+      'a first entry that ends like a title',
+      'Audit - a review\n\nLien - a claim',
+      ['Audit - a review', 'Lien - a claim'],
+    ],
+  ])('reads %s', (_, text, expected) => {
+    expect(parseToLines(text)).toEqual(expected);
+  });
+
+  it('takes the title from a title line', () => {
+    expect(parseText('Accounting vocab\n\nLien - a claim').title).toBe('Accounting vocab');
+  });
+});
