@@ -12,8 +12,43 @@ const REQUEST_WORDS = `according call called define describe describes example e
 const STOP_WORDS = new Set(`${FUNCTION_WORDS} ${REQUEST_WORDS}`.split(/\s+/));
 
 // Pairs that the stemmer keeps apart.
+const NOUN_VARIANTS = { maximum: 'max', dose: 'dosage', child: 'children', foot: 'feet' };
+// A form that is also another common word, such as "left", "rose" or "ground", is not listed.
+const IRREGULAR_VERBS = {
+  begin: 'began begun',
+  break: 'broke broken',
+  bring: 'brought',
+  build: 'built',
+  buy: 'bought',
+  choose: 'chose chosen',
+  draw: 'drew drawn',
+  drive: 'drove driven',
+  eat: 'ate eaten',
+  fly: 'flew flown flies',
+  freeze: 'froze frozen',
+  give: 'gave given',
+  grow: 'grew grown',
+  hear: 'heard',
+  hold: 'held',
+  keep: 'kept',
+  lose: 'lost',
+  make: 'made',
+  pay: 'paid',
+  see: 'seen',
+  sell: 'sold',
+  send: 'sent',
+  shake: 'shook shaken',
+  take: 'took taken',
+  teach: 'taught',
+  wear: 'wore worn',
+  withdraw: 'withdrew withdrawn',
+  withhold: 'withheld',
+  write: 'wrote written',
+};
 const WORD_VARIANTS = new Map(
-  Object.entries({ max: 'maximum', dosage: 'dose', children: 'child', feet: 'foot' }),
+  Object.entries({ ...NOUN_VARIANTS, ...IRREGULAR_VERBS }).flatMap(([word, variants]) =>
+    variants.split(' ').map((variant) => [variant, word]),
+  ),
 );
 
 const DIACRITICS = /[\u0300-\u036F]/g;
