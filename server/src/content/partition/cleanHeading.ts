@@ -2,7 +2,7 @@ import { stripNumbering } from '../../extraction/prose/markers.ts';
 import { isUppercase } from '../../extraction/prose/sentences.ts';
 import { removeParentheticals } from '../extractive/language/words.ts';
 
-const LETTERED_NUMERAL = /^[IVX]{1,4}\.[a-z]\. /;
+const LETTERED_NUMERAL = /^[IVX]{1,4}\.?[a-h]\. /;
 const TRAILING_REFERENCE =
   / ?\((?:cont(?:inued|'d|\.)?|\d+(?:\/\d+)?|[^()]{0,30}\b(?:chpts?|chapters?|ch|pages?|pp?|sections?)\.? \d[^()]{0,30})\)/i;
 const EDGE_DECORATION = /^[^\p{L}\p{N}"“(]{1,10}|[\s.:;,–—\-\p{Extended_Pictographic}]{1,10}$/gu;

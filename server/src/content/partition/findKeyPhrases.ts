@@ -1,5 +1,7 @@
 import { groupBy, orderBy, sumBy, uniq } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
+import { isAttributeLabel } from '../extractive/facts/isAttributeLabel.ts';
+import { parseClause } from '../extractive/language/parseClause.ts';
 import { splitSentences } from '../extractive/language/splitSentences.ts';
 import {
   decapitalizeSentence,
@@ -17,6 +19,8 @@ const MIN_PHRASE_LENGTH = 3;
 const MAX_SENTENCE_LENGTH = 900;
 const COMMON_WORD_SCORE = 0.25;
 const RARE_WORD_SCORE = 0.7;
+const SUBJECT_SCORE = 0.8;
+const RELATIVE_PRONOUN = /^(?:that|which|who)$/;
 const PHRASE_WORD = /^\p{L}[\p{L}\d]*$/u;
 // The tokenizer splits a word at some accented letters, and "mEq/L" at its slash.
 const ATTACHED_CHARACTER = /[\p{L}\d/]/u;
@@ -25,11 +29,16 @@ interface NounPhrase {
   text: string;
   lemmas: string[];
   isSentenceStart: boolean;
+  isSubject: boolean;
 }
 
 /** Returns the first terms of a glossary, or else the most repeated noun phrases, no two with a word in common. */
 export function findKeyPhrases(blocks: SourceBlock[]): string[] {
-  const labels = uniq(blocks.flatMap((block) => ('label' in block && block.label ? [block.label] : [])));
+  const labels = uniq(
+    blocks.flatMap((block) =>
+      'label' in block && block.label && !isAttributeLabel(block.label) ? [block.label] : [],
+    ),
+  );
   if (labels.length > blocks.length * GLOSSARY_LABEL_SHARE)
     return labels.slice(0, MAX_PHRASE_COUNT).map(removeParentheticals);
   const occurrences = blocks
@@ -39,13 +48,19 @@ export function findKeyPhrases(blocks: SourceBlock[]): string[] {
     .flatMap(findNounPhrases);
   const groups = Object.values(groupBy(occurrences, ({ lemmas }) => JSON.stringify(lemmas)));
   const selected: NounPhrase[] = [];
-  for (const group of orderBy(groups, [(phrases) => sumBy(phrases, scoreOccurrence)], ['desc'])) {
+  for (const group of orderBy(groups, [scorePhrase], ['desc'])) {
     if (selected.length === MAX_PHRASE_COUNT) break;
     const phrase = group.find(({ isSentenceStart }) => !isSentenceStart) ?? group[0];
     const usedLemmas = selected.flatMap(({ lemmas }) => lemmas);
     if (phrase?.lemmas.every((lemma) => !usedLemmas.includes(lemma))) selected.push(phrase);
   }
   return selected.map(({ text, isSentenceStart }) => (isSentenceStart ? decapitalizeSentence(text) : text));
+}
+
+/** In a short text, where nothing is repeated, the subjects of the sentences come first. */
+function scorePhrase(occurrences: NounPhrase[]): number {
+  const isSubject = occurrences.some((occurrence) => occurrence.isSubject);
+  return sumBy(occurrences, scoreOccurrence) + (isSubject ? SUBJECT_SCORE : 0);
 }
 
 function scoreOccurrence({ text }: NounPhrase): number {
@@ -55,8 +70,12 @@ function scoreOccurrence({ text }: NounPhrase): number {
 
 function findNounPhrases(sentence: string): NounPhrase[] {
   const runs: Token[][] = [[]];
-  for (const token of tagTokens(sentence)) {
-    const isInPhrase = isPhraseToken(token, sentence);
+  const tokens = tagTokens(sentence);
+  const verbStart = parseClause(sentence)?.verb.start ?? -1;
+  for (const [index, token] of tokens.entries()) {
+    // The tagger reads the verbs of "the liver stores iron" and "cells that digest waste" as nouns.
+    const isVerb = token.start === verbStart || RELATIVE_PRONOUN.test(tokens[index - 1]?.text ?? '');
+    const isInPhrase = !isVerb && isPhraseToken(token, sentence);
     if (isInPhrase) runs.at(-1)?.push(token);
     // Only the last word of a noun phrase is plural. What follows one is often a mistagged verb.
     if (!isInPhrase || isPluralNoun(token.text)) runs.push([]);
@@ -69,7 +88,7 @@ function findNounPhrases(sentence: string): NounPhrase[] {
     if (followsNumber || countWords(text) > MAX_PHRASE_WORD_COUNT || text.length < MIN_PHRASE_LENGTH)
       return [];
     const lemmas = run.map(({ lemma }) => lemma).filter((lemma) => lemma !== '-');
-    return [{ text, lemmas, isSentenceStart: first.start === 0 }];
+    return [{ text, lemmas, isSentenceStart: first.start === 0, isSubject: last.end + 1 === verbStart }];
   });
 }
 

@@ -4,7 +4,7 @@ import { removeParentheticals, trimPunctuation } from '../extractive/language/wo
 export const MAX_TITLE_LENGTH = 64;
 
 const GENERIC_TITLE =
-  /^(?:introduction|overview|summary|general|background|discussion|practice|recap|review|notes?|remarks?|conclusions?|description|outline|key (?:points|takeaways)|miscellaneous|facts?|truth|reality|other|(?:exam )?tips?)$/i;
+  /^(?:introduction|overview|summary|general|background|discussion|practice|recap|review|notes?|remarks?|conclusions?|result|description|outline|key (?:points|takeaways)|miscellaneous|facts?|truth|reality|other|(?:exam )?tips?)$/i;
 const ASPECT_TITLE =
   /^(?:(?:key|common|main|nursing|patient|clinical|adverse|side|expected|potential|primary|supporting|starting|initial|usual|maximum|normal|therapeutic|toxic) )?(?:purposes?|scope|applicability|objectives|examples?|definitions?|exceptions?|cautions?|warnings?|uses?|use cases?|features|benefits|advantages|disadvantages|pros|cons|limitations|causes|signs|symptoms|signs and symptoms|treatment|diagnosis|prevention|effects|indications|contraindications|interactions|considerations|interventions?|teaching|monitoring|mechanism(?: of action)?|actions?|dose|dosage|level|range|onset|peak|duration|route|applications|antidote|toxicity|challenges|complications|risk factors|impact|recommendations|requirements|types|steps|properties|inputs|outputs|responsibility|roles|pricing)$/i;
 const SUBTITLE_SEPARATOR = /[:;]\s|\s[–-]\s|—/g;

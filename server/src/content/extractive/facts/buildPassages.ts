@@ -26,7 +26,7 @@ export type Passage = PassageContent & BlockRange & { headingPath: string[]; ope
 const DEPENDENT_OPENING = /^(?:It|Its|They|Their|This|These|He|She|However|But|For example)\b/;
 /** Notes often have one sentence to a line. In longer paragraphs a pronoun's antecedent is too uncertain. */
 const MAX_LINE_LENGTH = 250;
-const LIST_INTRODUCTION = /(?:[^.!?"”)]|\.{3})$|\b(?:the following|as follows)\b[^.]{0,120}\.$/i;
+const LIST_INTRODUCTION = /(?:[^.!"”)]|\.{3})$|\b(?:the following|as follows)\b[^.]{0,120}\.$/i;
 
 export function buildPassages(blocks: SourceBlock[]): Passage[] {
   const sectionByHeading = new Map(findSections(blocks).map((section) => [section.firstBlockIndex, section]));

@@ -1,7 +1,7 @@
 import { takeWhile } from 'es-toolkit';
 import { hasSentenceEnd, startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import { parseClause } from '../language/parseClause.ts';
-import { isFragment, isPredicate, isSentence } from '../language/phraseShape.ts';
+import { isFragment, isMostlyNames, isPredicate, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
@@ -16,6 +16,8 @@ const LIST_ANNOUNCEMENT =
   /(?::|…|\.{3})$|\b(?:the following|as follows)\b|^there (?:are|may be) (?:two|three|four|five|several) |\b(?:includes?|including|such as|are|to|by|of|for|with|if|when|that|you|must|should|may)$/i;
 
 const EXCEPTION_OPENING = /^(?:however|but|except|unless|otherwise|this does not)\b/i;
+const SINGLE_QUESTION = /^(?:what|which|why|how|when|where|who) [^.?!]{3,100}\?$/i;
+const DIGIT = /\d/;
 const CONDITION_OPENING = /^(?:if|when|to|for) /i;
 
 export function announcesList(sentence: string): boolean {
@@ -32,6 +34,27 @@ export function isSubheading(text: string): boolean {
     !CONDITION_OPENING.test(phrase) &&
     !dependsOnContext(phrase) &&
     !isSentence(phrase)
+  );
+}
+
+/** True for a question that the items under it answer. */
+export function isListQuestion(text: string): boolean {
+  return (
+    SINGLE_QUESTION.test(text) &&
+    !announcesList(text) &&
+    !dependsOnContext(text) &&
+    isSpeakable(text.slice(0, -1))
+  );
+}
+
+/** True for a lone name among sentences, such as a credit or a lost heading, which says nothing of the heading. */
+export function isStrayName(run: TextNode[], siblings: TextNode[]): boolean {
+  return (
+    run.length === 1 &&
+    run[0] !== siblings[0] &&
+    run.every(
+      ({ block, children }) => children.length === 0 && isMostlyNames(block.text) && !DIGIT.test(block.text),
+    )
   );
 }
 

@@ -1,10 +1,12 @@
 import { sumBy, takeWhile, uniq } from 'es-toolkit';
-import { isSentence } from '../language/phraseShape.ts';
+import { isNounPhrase, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
-import { countWords, formatSentence, trimPunctuation } from '../language/words.ts';
+import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { countWords, formatSentence, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
 import { isDependent } from './classifyNodes.ts';
 import { isSpeakable, isTruncated } from './findRejectionReason.ts';
+import { isAttributeLabel } from './isAttributeLabel.ts';
 import { joinListItems, trimConjunction, type ListItem } from './joinListItems.ts';
 import { removeReferences } from './removeReferences.ts';
 import type { FactScope, ListFact } from './types.ts';
@@ -48,7 +50,10 @@ export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactSc
     const soundsComplete = !isWhole && leadIn !== scope.headingPath.at(-1);
     return {
       kind: 'list',
-      text: joinLeadIn(soundsComplete ? `${leadIn}, among other things` : leadIn, spokenItems),
+      text: joinLeadIn(
+        soundsComplete ? `${leadIn}, among other things` : addSubject(leadIn, scope),
+        spokenItems,
+      ),
       blockIndexes: uniq([...chunk.flatMap((item) => item.blockIndexes), ...scope.blockIndexes]),
       headingPath: scope.headingPath,
       leadIn,
@@ -68,6 +73,16 @@ function readListItems(nodes: TextNode[]): ListItem[] {
     items.push(lacksAntecedent ? undefined : readListItem(node));
   }
   return items.filter((item) => item !== undefined);
+}
+
+/** A line such as "Side effects:" is spoken with the heading or term that it belongs to. */
+function addSubject(leadIn: string, { headingPath, blockIndexes }: FactScope): string {
+  const subject = removeParentheticals(headingPath.at(-2) ?? '');
+  const isAttributeLine =
+    blockIndexes.length > 0 && leadIn === headingPath.at(-1) && isAttributeLabel(leadIn);
+  return isAttributeLine && subject !== '' && isNounPhrase(subject)
+    ? `${leadIn} for ${decapitalizeSentence(subject)}`
+    : leadIn;
 }
 
 function joinLeadIn(leadIn: string, spokenItems: string): string {

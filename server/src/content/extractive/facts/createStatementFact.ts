@@ -21,7 +21,7 @@ const KIND_CUES: [StatementKind, RegExp][] = [
 ];
 
 const DEFINING_VERB =
-  /^(?:(?:is|are) defined as|refers? to|means(?! that)|(?:is|are)(?= (?:an?|any|the) (?!(?:\S+ )?(?:same|only|most|best|main|first|good|great|key|common|major|important|critical|essential|result)\b))) /;
+  /^(?:(?:is|are) defined as|refers? to|means(?! that)|(?:is|are)(?= (?:an?|any|the) (?!(?:\S+ )?(?:same|only|most|best|main|first|good|great|key|common|major|important|critical|essential|result|member)\b))) /;
 const TERM_TAGS = createWordSet('NOUN PROPN ADJ VERB PUNCT NUM');
 /** "Shock is an emergency and must be treated" and "X is a Y if…" state a rule and define nothing. */
 const SECOND_CLAUSE = /^(?:(?!that|which|who)\S+ )+(?:if|when|and (?:must|should|can|is|are|has)) /;

@@ -9,6 +9,7 @@ import {
   trimPunctuation,
 } from '../language/words.ts';
 import { isSpeakable } from './findRejectionReason.ts';
+import { isAttributeLabel } from './isAttributeLabel.ts';
 import { lowerCapitalizedPhrase } from './lowerCapitalizedPhrase.ts';
 import { removeReferences } from './removeReferences.ts';
 import type { FactScope, TableRowFact } from './types.ts';
@@ -16,9 +17,12 @@ import type { FactScope, TableRowFact } from './types.ts';
 type Cell = TableRowFact['cells'][number];
 
 const ATTRIBUTE_HEADER =
-  /\b(?:name|onset|peak|duration|dose|dosage|range|level|antidote|agent|route|rate|size|limit|value|cost|price|capacity|frequency|speed|unit|symbol|suffix|class|type|example|sign|symptom|effect|port|time|test|target|availability|durability|fee|population|definition|meaning|use|case|indication|contraindication|input|output|role|feature|advantage|disadvantage|benefit|cause|treatment)s?$/i;
+  /\b(?:name|onset|peak|duration|dose|dosage|range|level|antidote|agent|route|rate|size|limit|value|cost|price|capacity|frequency|speed|unit|symbol|suffix|class|type|example|sign|symptom|effect|port|time|test|target|availability|durability|fee|population|definition|meaning|use|case|indication|contraindication|input|output|role|feature|advantage|disadvantage|benefit|cause|treatment|element|defense|function|location|formula|description|outcome)s?$/i;
+const SUBJECT_HEADER =
+  /\b(?:term|word|concept|item|drug|medication|condition|disease|disorder|hormone|vitamin|electrolyte|lab|organ|nerve|structure|stage|phase|step|task|category|layer|protocol|command|service|tool|method|law|country|state|year|date)s?$/i;
 /** Such a first column names attributes, and the other columns name the things compared. */
-const COMPARISON_HEADER = /^(?:features?|characteristics?|attributes?|criteri(?:a|on)|aspects?)?$/i;
+const COMPARISON_HEADER =
+  /^(?:features?|characteristics?|attributes?|propert(?:y|ies)|criteri(?:a|on)|aspects?)?$/i;
 /** A longer first cell is running text, which cannot be the subject of a spoken row. */
 const MAX_SUBJECT_WORD_COUNT = 12;
 const SIDE_HEADER = /^(?:pros|advantages|benefits|strengths|do['’]?s?)$/;
@@ -62,6 +66,16 @@ export function hasIndependentColumns(cells: Cell[]): boolean {
   return areSiblings || SIDE_HEADER.test(first) || others.includes('you');
 }
 
+/** True when the headers or figures show that the first cell is the subject of the others. */
+export function hasSubjectColumn([rowCell, ...valueCells]: Cell[]): boolean {
+  if (!rowCell || COMPARISON_HEADER.test(rowCell.header) || SUBJECT_HEADER.test(rowCell.header)) return true;
+  const headers = [rowCell, ...valueCells].map(({ header }) => removeParentheticals(header));
+  return (
+    headers.some((header) => ATTRIBUTE_HEADER.test(header) || isAttributeLabel(header)) ||
+    (valueCells.length > 1 && valueCells.every(({ value }) => NUMERIC_VALUE.test(value)))
+  );
+}
+
 /** True when the columns are attributes of the row, so that a cell can be spoken as "the onset is 15 minutes". */
 export function areAttributeCells(cells: Cell[]): boolean {
   return (
@@ -95,7 +109,8 @@ function describeRow(subject: string, cells: Cell[], isComparison: boolean): str
   const entries = cells.map(
     ({ header, value }) => `${decapitalizeSentence(header)}: ${decapitalizeSentence(value)}`,
   );
-  if (isSentence(subject)) return [subject, ...entries].map(formatSentence).join(' ');
+  if (isSentence(subject) || !isNounPhrase(subject))
+    return [subject, ...entries].map(formatSentence).join(' ');
   return `For ${decapitalizeSentence(subject)}, ${entries.join('; ')}.`;
 }
 

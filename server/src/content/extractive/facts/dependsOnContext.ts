@@ -16,10 +16,12 @@ const DEPENDENT_OPENINGS = [
   /^(?:in|by) (?:contrast|comparison|turn|particular|other words)\b/i,
   /^(?:for example|for instance|e\.g|i\.e|(?:more )?specifically|(?:\w+ )?examples? (?:is|are|includes?|would))\b/i,
   /^(?:first|second|third|if not|yes|no|there),/i,
-  /^(?:that|those|others|here|both(?! \S+(?: \S+){0,4} and )|another(?! (?:\S+ ){1,2}of ))\b/i,
+  /^(?:that|those|others|here|all(?= (?:are|can|have|must) )|both(?! \S+(?: \S+){0,4} and )|another(?! (?:\S+ ){1,2}of ))\b/i,
   /^the (?:same|others?|rest|second|third|last)\b(?! (?:\S+ )?of )/i,
   /^the (?:result is|reason is|difference is|two are)\b/i,
   /^(?:[^,]{1,60}, )?(?:he|she|his|her)\b/i,
+  // The legend of a formula: "Where m is the mass, v is…".
+  /^where \S+ (?:is|=) .*\b[b-z] (?:is|=) /i,
   // A variable that an earlier sentence introduced: "If B is square…".
   /^(?:(?:If|When|Since) )?[B-HJ-Z](?: (?:is|has)\b|\()/,
 ];
@@ -27,6 +29,7 @@ const BACK_REFERENCES = [
   /\b(?:this(?! context)|these|such(?! as\b| that\b)|the former|the latter|do(?:es|ing)? so)\b/i,
   /\bthose\b(?! (?:\w+ ){0,2}(?:who|whose|that|which|where|\w+ed)\b| (?:with|without|in|of|for|at|on|\w+ing)\b)/i,
   /\b(?:in|at|for|of|after|by|from|on) that \w/i,
+  /, that \w+ (?:is|was) also\b/,
   /^.{0,40}\b(?:therefore|however|thus|(?<!include, )for (?:example|instance),)/,
   /^(?:\S+ ){1,6}(?<!(?:,|and) )then\b/,
 ];

@@ -4,10 +4,12 @@ import { formatSentence, trimPunctuation } from '../language/words.ts';
 import { buildPassages, type Passage } from './buildPassages.ts';
 import { createKeyedQuestionFacts } from './createKeyedQuestionFacts.ts';
 import { createStatementFact } from './createStatementFact.ts';
-import { createTableRowFacts, hasIndependentColumns } from './createTableRowFacts.ts';
+import { createTableRowFacts, hasIndependentColumns, hasSubjectColumn } from './createTableRowFacts.ts';
+import { expandShorthand } from './expandShorthand.ts';
 import { extractProseFacts } from './extractProseFacts.ts';
 import { extractNodeFacts, extractSiblingFacts } from './extractTreeFacts.ts';
 import { isSpeakable } from './findRejectionReason.ts';
+import { nestAttributeLines } from './nestAttributeLines.ts';
 import { removeReferences } from './removeReferences.ts';
 import { supplyHeadingAsSubject } from './supplyHeadingAsSubject.ts';
 import type { Fact, FactScope } from './types.ts';
@@ -17,7 +19,10 @@ const DEFINITION_HEADER = /^(?:definition|meaning|description)$/i;
 
 /** Returns the facts of every passage that overlaps `range`, in document order. `blocks` is the whole document. */
 export function extractFacts(blocks: SourceBlock[], range: BlockRange = WHOLE_DOCUMENT): Fact[] {
-  return buildPassages(blocks)
+  const expandedBlocks = blocks.map((block) =>
+    block.kind === 'heading' ? block : { ...block, text: expandShorthand(block.text) },
+  );
+  return buildPassages(nestAttributeLines(expandedBlocks))
     .filter((passage) => passage.lastBlockIndex >= range.firstBlockIndex)
     .filter((passage) => passage.firstBlockIndex <= range.lastBlockIndex)
     .flatMap(extractPassageFacts);
@@ -42,10 +47,13 @@ function extractPassageFacts(passage: Passage): Fact[] {
 }
 
 function extractTableRowFacts({ cells }: TableRowBlock, scope: FactScope): Fact[] {
-  if (hasIndependentColumns(cells)) {
-    const statements = cells
+  const areColumnsIndependent = hasIndependentColumns(cells);
+  if (areColumnsIndependent || !hasSubjectColumn(cells)) {
+    const entries = cells
       .filter(({ value }) => value !== '')
       .map(({ header, value }) => `${trimPunctuation(header)}: ${value}`);
+    // "TCP: reliable; UDP: fast" is true whether the row or the column holds the cells together.
+    const statements = areColumnsIndependent ? entries : [entries.map(trimPunctuation).join('; ')];
     return statements.filter(isSpeakable).map((text) => createStatementFact(formatSentence(text), scope));
   }
   const [termCell, definitionCell] = cells;

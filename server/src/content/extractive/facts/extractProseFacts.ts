@@ -12,11 +12,14 @@ import { createStatementFact } from './createStatementFact.ts';
 import { createTableRowFacts } from './createTableRowFacts.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
 import { groupSentences } from './groupSentences.ts';
+import { isAttributeLabel } from './isAttributeLabel.ts';
 import { joinLabel } from './joinLabel.ts';
 import type { LabeledText } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
 const MIN_STATEMENT_WORD_COUNT = 3;
+const MAX_VALUE_WORD_COUNT = 25;
+const DEFINITION_LABEL = /^definition$/i;
 const FALSEHOOD_LABEL = /^(?:myth|misconception|false|wrong|incorrect)(?: #?\d+)?$/i;
 const METADATA_LABEL = /^(?:revised|(?:last )?updated|authors?|instructor)$/i;
 const OPEN_QUESTION = /^(?:what|why|how|when|where|who) (?:\S+ )+\S+\?$/i;
@@ -30,7 +33,9 @@ export function extractProseFacts({ label, body }: LabeledText, scope: FactScope
   if (label === '') return extractAnsweredQuestion(sentences, scope) ?? extractStatements(sentences, scope);
   if (isRunInHeading(label, sentences)) return extractStatements(sentences, extendScope(scope, label));
   const heading = scope.headingPath.at(-1);
-  if (isAspectTitle(label) && heading && isNounPhrase(heading) && sentences.length === 1) {
+  const isValue = sentences.length === 1 || countWords(body) <= MAX_VALUE_WORD_COUNT;
+  if (isAttributeLabel(label) && heading && isNounPhrase(heading) && isValue) {
+    if (DEFINITION_LABEL.test(label)) return extractLabeledFacts(heading, sentences, scope);
     // "Antidote: naloxone" under "Morphine" is a table row in all but layout.
     const rowCell = { header: '', value: removeParentheticals(heading) };
     return createTableRowFacts([rowCell, { header: label, value: body }], scope);

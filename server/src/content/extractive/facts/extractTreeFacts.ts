@@ -6,17 +6,21 @@ import {
   announcesList,
   hasLabel,
   isDependent,
+  isListQuestion,
   isSelfContained,
+  isStrayName,
   isSubheading,
   splitIntoRuns,
   splitOffRemarks,
 } from './classifyNodes.ts';
 import { createListFacts, readListItem } from './createListFacts.ts';
+import { createStatementFact } from './createStatementFact.ts';
 import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
 import { extendScope, extractProseFacts } from './extractProseFacts.ts';
 import { isSpeakable } from './findRejectionReason.ts';
 import { MAX_STATEMENT_WORD_COUNT } from './groupSentences.ts';
 import { isDisclaimer } from './joinListItems.ts';
+import { CONTINUATION_PREFIX } from './nestAttributeLines.ts';
 import { splitLabel } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
@@ -38,8 +42,10 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
   if (children.length === 0) {
     return extractProseFacts({ label, body: body.endsWith(':') ? bodyWithoutLeadIn : body }, scope);
   }
-  if (label === '' && isSubheading(body)) {
-    return extractSiblingFacts(children, extendScope(scope, trimPunctuation(body)));
+  if (label === '' && (isSubheading(body) || isListQuestion(body))) {
+    return children[0]?.block.text.startsWith(CONTINUATION_PREFIX)
+      ? extractSiblingFacts(children, scope, [createStatementFact(formatSentence(body), scope)])
+      : extractSiblingFacts(children, extendScope(scope, trimPunctuation(body)));
   }
   const childScope = extendScope(scope, label);
   if (!announcesList(lastSentence)) {
@@ -75,7 +81,7 @@ export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentF
     const continued = index === 0 || needsPrevious ? continueFact(previousFacts.at(-1), run) : undefined;
     if (continued) {
       previousFacts.splice(-1, 1, continued);
-    } else {
+    } else if (!isStrayName(run, nodes)) {
       const phrases = run.filter(
         (node) => !isDependent(node) || (index === 0 && PRONOUN_OPENING.test(node.block.text)),
       );

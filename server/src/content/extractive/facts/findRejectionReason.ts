@@ -3,20 +3,28 @@ import { countWords, matchesAny } from '../language/words.ts';
 const MAX_SENTENCE_WORD_COUNT = 70;
 const MIN_LETTER_SHARE = 0.4;
 
-const MARKUP = [/[{}[\]\\|`_\uFFFD\p{Co}]/u, /#(?!\d)/, /(?<! )\*|\*(?! )/, /<\/?[a-z]+>/, /\S{45}/];
+const MARKUP = [
+  /[{}[\]\\|`_\uFFFD\p{Co}]/u,
+  /#(?!\d)/,
+  /(?<! )\*|\*(?! )/,
+  /<\/?[a-z]+>/,
+  /\S{45}/,
+  /^→/,
+  /\b(?:\d{1,6}[A-Z]{1,3}){3}/,
+];
 const ADDRESSES = [
   /:\/\/|\bwww\b|\w@\w/i,
   /\w\.(?:com|org|gov|edu|net|html?|pdf)\b/i,
   /\b\d{3}-\w{3}-\d{4}\b|\b\d{4,}-\d{3,}-\d/,
 ];
 const CROSS_REFERENCES = [
-  /(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit) (?!an? |your )|\bskip to\b/i,
+  /(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit) (?!an? |your )|\b(?:skip to|take a look at|all that apply)\b/i,
   /\bfor (?:more|further|additional) (?:information|details|guidance)/i,
-  /\b(?:table|figure|fig\.|exhibit|chapter|paragraph|page|slide)s? (?:[a-z]-?)?\d|\bappendix [a-z\d]\b/i,
+  /\b(?:table|figure|fig\.|exhibit|chapter|ch\.?|paragraph|page|slide)s? (?:[a-z]-?)?\d|\bappendix [a-z\d]\b/i,
   /\b(?:table|figure|graph|diagram) (?:provides|shows|lists|illustrates)\b/i,
   /\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula)s? (?:above|below)\b/i,
-  /\b(?:shown|listed|described|discussed|mentioned|noted|outlined|presented|provided) (?:above|below|earlier|later|here|elsewhere)\b/i,
-  /\bthe (?:above|below|(?:following|next|previous) (?:table|figure|section|chapter|slide|page|paragraph|example))/i,
+  /\b(?:shown|listed|detailed|described|discussed|mentioned|noted|outlined|presented|provided) (?:above|below|earlier|later|here|elsewhere)\b/i,
+  /\bthe (?:above|below|previous step|(?:following|next|previous|preceding) (?:table|figure|section|chapter|slide|page|paragraph|example|document))/i,
   /\b(?:be found|(?:is|are) (?:discussed|described|listed|presented)) (?:in|at|on) .{0,80}?(?:guid|section|website|manual|publication)/i,
   /\b(?:guidance|information|materials|steps|examples)\b.{0,120} (?:is|are) (?:provided in|also available|available (?:at|from|in|on))\b/i,
 ];
@@ -24,11 +32,14 @@ const SELF_REFERENCES = [
   /\b(?:this|these|the following) (?:document|publication|guide|guidance|guideline|circular|article|book|paper|notes|handout|leaflet|checklist)/i,
   /\b(?:this|these) (?:chapter|section|subsection|appendix|page|slide|table|figure)s?\b/i,
   /\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader)\b|\bare (?:also )?provided\.$/i,
+  /\b(?:will be|won['’]t be|this is) on the (?:exam|test|quiz|midterm|final)\W*$|\bno need to know\b/i,
   /©|\ball rights reserved\b/i,
 ];
 const QUESTION_END = /\?["”)]?$/;
 const TRUNCATED_ENDING =
   /(?:\b(?:a|an|the|than|including|following|follows)\.?|\b(?:of|by|that|is|are|should|must)|[=,(] ?\.)$/;
+const LABELED_VALUE =
+  /^\p{L}[\p{L}\p{N}+ ]{0,30}: [<>≤≥~]? ?\d{1,4}(?:[.,]\d+)?(?: ?(?:[-–/]|to) ?\d[\d.,]*)?(?: ?[\p{L}%°.]\S*)?$/u;
 const LETTER = /\p{L}/gu;
 
 const REJECTION_TESTS: Record<string, (sentence: string) => boolean> = {
@@ -55,7 +66,7 @@ export function isTruncated(text: string): boolean {
   return TRUNCATED_ENDING.test(text);
 }
 
-/** False for a row of figures or a formula. */
+/** False for a row of figures or a formula, but not for one labeled value such as "pH: 7.35-7.45". */
 export function isMostlyWords(text: string): boolean {
-  return (text.match(LETTER)?.length ?? 0) >= MIN_LETTER_SHARE * text.length;
+  return LABELED_VALUE.test(text) || (text.match(LETTER)?.length ?? 0) >= MIN_LETTER_SHARE * text.length;
 }

@@ -1,12 +1,14 @@
 import { isTitleCase } from '../../../extraction/prose/sentences.ts';
 import { isFragment } from '../language/phraseShape.ts';
 import { countWords, formatSentence } from '../language/words.ts';
+import { continuesSentence } from './continuesSentence.ts';
 import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
 import { isMostlyWords, isSpeakable, isTruncated } from './findRejectionReason.ts';
 
 const ENCLOSING_PARENTHESES = /^\(([^()]+\.["”]?)\)$/;
 
 const MAX_AFTERTHOUGHT_WORD_COUNT = 8;
+const MAX_CONTINUED_WORD_COUNT = 80;
 
 export const MAX_STATEMENT_WORD_COUNT = 110;
 
@@ -21,7 +23,7 @@ export function groupSentences(sentences: string[]): string[] {
     const bareSentence = removeAdditiveConnective(sentence);
     if (!isSpeakable(bareSentence) || !isMostlyWords(sentence) || isTruncated(sentence)) {
       openGroup = undefined;
-    } else if (!dependsOnContext(bareSentence) && !(openGroup && isAfterthought(bareSentence))) {
+    } else if (!dependsOnContext(bareSentence) && !(openGroup && extendsGroup(bareSentence, openGroup))) {
       openGroup = [bareSentence];
       groups.push(openGroup);
     } else if (openGroup && countWords([...openGroup, sentence].join(' ')) <= MAX_STATEMENT_WORD_COUNT) {
@@ -31,6 +33,16 @@ export function groupSentences(sentences: string[]): string[] {
     }
   }
   return groups.map((group) => group.map(formatSentence).join(' '));
+}
+
+/** Such a sentence is clearer with `group`, but still worth hearing alone. */
+function extendsGroup(sentence: string, group: string[]): boolean {
+  if (isAfterthought(sentence)) return true;
+  const groupText = group.join(' ');
+  return (
+    countWords(`${groupText} ${sentence}`) <= MAX_CONTINUED_WORD_COUNT &&
+    continuesSentence(sentence, groupText)
+  );
 }
 
 /** Notes follow a sentence with phrases that share its subject: "Requires consent." "Illegal in some states." */

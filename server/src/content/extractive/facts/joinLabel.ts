@@ -11,6 +11,8 @@ const ACRONYM = /^\p{Lu}\p{Ll}?\p{Lu}{1,7}$/u;
 const WORD_INITIAL = /\b\p{L}/gu;
 // A role needs an article of its own, which "Scribe is the person who…" would lack.
 const DEFINITE_ARTICLE = /^the (?!person|individual|official|entity)/i;
+/** The tagger reads "the FDA addresses safety" as one compound noun. */
+const NAMED_AGENT = /^[Tt]he \p{Lu}+ \p{Ll}+s (?!of|for|that|in)/u;
 
 /** Words a label and its phrase as a sentence where that is safe, and otherwise keeps the colon. */
 export function joinLabel(label: string, phrase: string): string {
@@ -28,6 +30,7 @@ function isDefiniteDescription(phrase: string): boolean {
   const mainTokens = takeWhile([...tagTokens(phrase)], ({ lemma }) => !SUBORDINATORS.has(lemma));
   return (
     DEFINITE_ARTICLE.test(phrase) &&
+    !NAMED_AGENT.test(phrase) &&
     !isSentence(phrase) &&
     !mainTokens.some((token, index) => isPastForm(token) && mainTokens[index - 1]?.pos !== 'DET')
   );

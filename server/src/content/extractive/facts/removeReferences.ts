@@ -5,10 +5,10 @@ const LOCATION_PARENTHETICAL =
 const TRAILING_POINTER =
   /(?:[;,]| [–—-]{1,2}) (?:see|refer to) (?:also |the )?(?:section|chapter|page|table|figure|appendix|above|below|§|\d)[^;]{0,80}$/i;
 const LOCATION_CLAUSE = /(?:,|,? as) (?:discussed|described|outlined) in this \w+(?=\.?$)/;
-const NOTE_PREFIX = /^(?:note|nb|tip|hint|important|reminder)\s?[:–—-]\s*/i;
+const NOTE_PREFIX = /^(?:note(?: \d)?|nb|tip|hint|important|reminder)\s?[:–—-]\s*/i;
 // A number with one period is left alone, since it may be a quantity: "2.4 GHz".
 const LEADING_ENUMERATOR =
-  /^(?:(?:(?:\d{1,2}\.\d{1,2}|[A-Z])(?:\.\d{1,2})+\.?|[A-Z]{4,} [A-Z]-\d{1,2})(?= \p{Lu})|\(?(?:\d{1,2}|[a-z])[.)])\s+/u;
+  /^(?:(?:(?:\d{1,2}\.\d{1,2}|[A-Z])(?:\.\d{1,2})+\.?|[A-Z][A-Za-z]{3,} [A-Z]-\d{1,2})(?= \p{Lu})|\(?(?:\d{1,2}|[a-z])[.)])\s+/u;
 
 /** Removes pointers to other places, which a listener cannot follow. */
 export function removeReferences(text: string): string {

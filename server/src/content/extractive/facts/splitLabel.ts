@@ -4,6 +4,7 @@ import { countWords, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
 import { isSpeakable } from './findRejectionReason.ts';
+import { isAttributeLabel } from './isAttributeLabel.ts';
 import { lowerCapitalizedPhrase } from './lowerCapitalizedPhrase.ts';
 import { removeReferences } from './removeReferences.ts';
 
@@ -15,7 +16,7 @@ export interface LabeledText {
 
 const MAX_UNMARKED_LABEL_WORD_COUNT = 6;
 const SEPARATOR = /^(?: \([^()]{1,60}\))?\s?(?:[:.](?=\s|$)|[–—=]|-{1,2}(?=\s))\s*/;
-const ARITHMETIC = /^[\d$]| [x×*/÷+−-] /;
+const ARITHMETIC = /^[\d$]| [x×*/÷+−=-] /;
 const DASH = /[–—-]/;
 const UNMARKED_LABEL = /^(?:[^:;,.()–—=]|\([^()]{1,30}\)){2,70}?(?=: | [–—=-] |—[A-Z])/;
 const UNFINISHED_PHRASE =
@@ -48,5 +49,6 @@ function findMarkedLabel(text: string, markedLabel = ''): string | undefined {
 function findUnmarkedLabel(text: string): string | undefined {
   const label = UNMARKED_LABEL.exec(text)?.[0].trimEnd();
   if (!label || countWords(label) > MAX_UNMARKED_LABEL_WORD_COUNT) return undefined;
+  if (isAttributeLabel(label)) return label;
   return UNFINISHED_PHRASE.test(label) || dependsOnContext(label) || parseClause(label) ? undefined : label;
 }

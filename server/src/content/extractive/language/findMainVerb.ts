@@ -16,6 +16,7 @@ const WORDS_AFTER_NOUN = createWordSet('of - ; case cases');
 const OBJECT_START_TAGS = createWordSet('DET PRON NOUN PROPN ADJ NUM SCONJ');
 const CLAUSE_SUBJECT_WORDS = createWordSet('a an the it you we they');
 const ARTICLES = createWordSet('a an the these');
+const COMMAND_ADVERBS = createWordSet('always never');
 const UNMARKED_PLURAL = /^(?:[A-Z]{2,}|\w+(?:ia|a|i)|staff|men|both|many|some|most)$/;
 const NON_FINITE_FORM = /^(?:be|been|\w{2,}ing|given|taken|known|shown|written|chosen|driven|done|seen)$/i;
 const YEAR = /^(?:1\d|20)\d\ds?$/;
@@ -26,6 +27,7 @@ export function findImperativeVerb(tokens: Token[]): number | undefined {
   const [verb, next] = [tokens[index], tokens[index + 1]];
   if (!verb || !next || !IMPERATIVE_VERBS.has(verb.text.toLowerCase())) return undefined;
   if (WORDS_AFTER_NOUN.has(next.text.toLowerCase())) return undefined;
+  if (COMMAND_ADVERBS.has(tokens[0]?.lemma ?? '')) return index;
   // In "Test results are confidential" and "Use cases: backups" the first word is part of a noun phrase.
   const afterNouns = tokens.slice(index + 1).find(({ pos }) => !NOUN_TAGS.has(pos));
   const isNounPhrase =
@@ -111,8 +113,10 @@ function isVerbForm({ pos, text }: Token): boolean {
 /** "Warfarin blocks vitamin K": a word that can be a verb, agrees with the noun before it and has no rival. */
 function isMistaggedVerb(previous: Token, token: Token, following: Token[]): boolean {
   const [next] = following;
-  if (!next || !NOUN_TAGS.has(previous.pos) || next.lemma === 'of' || TAGS_AFTER_NOUN.has(next.pos))
-    return false;
+  if (!next || next.lemma === 'of' || TAGS_AFTER_NOUN.has(next.pos)) return false;
+  // A subject can end in an adjective: "An estate in common passes a share…".
+  const endsSubject = NOUN_TAGS.has(previous.pos) || (previous.pos === 'ADJ' && ARTICLES.has(next.text));
+  if (!endsSubject) return false;
   const agreesWithSubject = isPluralNoun(previous.text) !== token.text.endsWith('s');
   return agreesWithSubject && !hasVerbInSameClause(following);
 }

@@ -17,6 +17,7 @@ export interface Token {
 const MAX_CACHED_TOKEN_COUNT = 200_000;
 const SECOND_WORD_ENDS_IN_S = /^\w+(?<!s|ing) \w+s /;
 const CAPITALIZED_FIRST_WORD = /^(?:A(?= )|[A-Z][a-z]+(?![\p{L}\d]))/u;
+const EMPHASIZED_WORD = /\b(?:NEVER|ALWAYS|(?:DO )?NOT|MUST|ONLY)\b/g;
 const TECHNICAL_WORD =
   /^(?:non|anti|hyper|hypo|pre|post|after|sub|back)[a-z]{3}|(?:ol|ine|ide|one|ase|ibe|mab|ril|grel|arin|statin|sartan|mycin|cillin|azole|atran|xaban|sis|emia|itis|tics?|tions?|ives?|opes?|isms?)$/;
 // "New Zealand" and "Class B" are names although their first word is a common one.
@@ -65,7 +66,9 @@ export function isCommonWord(word: string): boolean {
 function runTagger(source: string): Token[] {
   const pipeline = getPipeline();
   // The model tags most capitalized words as proper nouns, even at the start of a sentence.
-  const input = decapitalizeSentence(source).replaceAll('’', "'");
+  const input = decapitalizeSentence(source)
+    .replaceAll('’', "'")
+    .replace(EMPHASIZED_WORD, (word) => word.toLowerCase());
   const tokens = pipeline.readDoc(input).tokens();
   const tags: string[] = tokens.out(pipeline.its.pos);
   // In "Lift depends on speed" the first word is the subject, although it can be a verb.

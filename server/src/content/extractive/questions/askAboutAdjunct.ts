@@ -21,7 +21,7 @@ const ADJUNCT_CUES: [string, string][] = [
   ['How fast', '(?:no )?faster than \\d'],
   [
     'When',
-    `(?:only |immediately |soon |${DURATION} )?(?:if|when|whenever|before|after|in \\d{4})\\b(?! (?:possible|necessary|needed|appropriate|applicable))`,
+    `(?:only |immediately |soon |${DURATION} )?(?:if|when|whenever|before|after|in \\d{4})\\b(?! (?:that|possible|necessary|needed|appropriate|applicable))`,
   ],
   ['How', String.raw`by (?:\w+ly )?(?!\w*thing)\w{2,}ing `],
   [
@@ -35,7 +35,7 @@ const ADJUNCT_PATTERNS = ADJUNCT_CUES.map(([questionWord, cue]) => ({
 }));
 
 const SECOND_CLAUSE =
-  /[,;:–—"“]|\b(?:that|which|who|whether|how|what|if|when|where|but|than|unless|until|because|even|except|as|to tell|to know)\b|\b(?:and|or) (?:\w+s (?:the|an?)|must|should|can|may|is|are)\b/;
+  /[,;:–—"“]|\b(?:that|which|who|whether|how|what|if|when|where|but|than|unless|until|because|even|except|as|to tell|to know)\b|\b(?:and|or) (?:\w+s (?:the|an?)|must|should|can|may|is|are)\b|^\w+ed .* and \w+s$/;
 const COPULA_COMPLEMENT = /^(?:\w+ly |always |not )?(?:an?|the|to|\w+ing)\b/;
 const UNFINISHED_TAGS = createWordSet('AUX ADP DET CCONJ PART SCONJ');
 const UNFINISHED_WORDS = createWordSet(

@@ -1,6 +1,6 @@
 import { isPastForm } from '../language/findMainVerb.ts';
 import { parseClause, type Clause } from '../language/parseClause.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { decapitalizeSentence, isCommonWord } from '../language/tagTokens.ts';
 import { capitalizeSentence, countWords, removeParentheticals } from '../language/words.ts';
 import { askAboutAction, askAboutOpener } from './askAboutAction.ts';
 import { askAboutAdjunct, askAboutConsequence } from './askAboutAdjunct.ts';
@@ -9,6 +9,9 @@ import { askAboutObject } from './askAboutObject.ts';
 import type { HostQuestion } from './types.ts';
 
 const MAX_QUESTION_WORD_COUNT = 22;
+
+const LIGHT_QUESTION =
+  /^What \w+ (?:the |each )?(\p{Ll}+) (?:address|define|describe|determine|establish|identify|involve|need|provide|represent|require|use)$/u;
 
 const TECHNIQUES: [HostQuestion['technique'], (clause: Clause) => string | undefined][] = [
   ['opener', askAboutOpener],
@@ -32,10 +35,16 @@ export function askAboutClause(sentence: string): HostQuestion[] {
     const text = removeParentheticals(
       needsOpener ? `${clause.opener}, ${decapitalizeSentence(question)}` : question,
     );
-    return countWords(text) <= MAX_QUESTION_WORD_COUNT
+    return countWords(text) <= MAX_QUESTION_WORD_COUNT && !isVague(text)
       ? [{ technique, text: `${capitalizeSentence(text)}?` }]
       : [];
   });
+}
+
+/** In "What do organizations determine?" neither the subject nor the verb names a topic. */
+function isVague(question: string): boolean {
+  const subject = LIGHT_QUESTION.exec(question)?.[1];
+  return subject !== undefined && isCommonWord(subject);
 }
 
 /** A note such as "Scale based on measured usage" can be misread as a clause. These are the usual signs. */

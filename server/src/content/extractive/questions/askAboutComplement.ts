@@ -12,6 +12,7 @@ const NUMERIC_COMPLEMENT = /^(?:(?:about|approximately|usually|between|less than
 const IDENTIFYING_COMPLEMENT = /^(?:to|that|the|an?) /;
 const CATEGORY =
   /^(?:(?:common|typical|early|later?|absolute|risk) |(?:[\w-]+ )?(?:examples|signs|symptoms|effects|causes|types|foods|drugs)\b)/;
+const RELATIVE_AMOUNT = /^\S+ (?:\w+ ){1,2}(?:away|above|below|\w+er than)\b/;
 const MEASURED_ATTRIBUTE = /^an? ((?:[\w-]+ ){1,3})of (?:about |approximately )?\d/;
 
 /** "Naloxone is the antidote for opioids." gives "What is the antidote for opioids". */
@@ -36,5 +37,15 @@ export function askAboutComplement(clause: Clause): string | undefined {
     NOUN_TAGS.has(predicateTokens.find(({ pos }) => pos !== 'ADJ')?.pos ?? '') ||
     IDENTIFYING_COMPLEMENT.test(predicate);
   const isAskable = NUMERIC_COMPLEMENT.test(predicate) || (isDescription && isIdentified);
-  return verb.lemma === 'be' && isAskable ? `What ${verb.text} ${subject}` : undefined;
+  return verb.lemma === 'be' && isAskable && !describesSubject(clause)
+    ? `What ${verb.text} ${subject}`
+    : undefined;
+}
+
+/** "The sum of two even numbers is even" and "The limit is 2 miles away" do not say what their subject is. */
+function describesSubject({ subjectTokens, predicate, predicateTokens: [first, second] }: Clause): boolean {
+  const isLoneWord = first?.pos !== 'DET' && first?.pos !== 'PART' && !NOUN_TAGS.has(second?.pos ?? '');
+  return (
+    RELATIVE_AMOUNT.test(predicate) || (isLoneWord && subjectTokens.some(({ text }) => text === first?.text))
+  );
 }

@@ -1,4 +1,5 @@
 import { areAttributeCells } from '../facts/createTableRowFacts.ts';
+import { isAttributeLabel } from '../facts/isAttributeLabel.ts';
 import type { DefinitionFact, Fact, ListFact, TableRowFact } from '../facts/types.ts';
 import { parseClause } from '../language/parseClause.ts';
 import { isNounPhrase, isSentence } from '../language/phraseShape.ts';
@@ -11,7 +12,7 @@ import { getSimpleSubject, invertClause } from './clauseText.ts';
 import type { HostQuestion } from './types.ts';
 
 const DESCRIPTION =
-  /^(?:an?|the \w+ (?:who|that|of|responsible)|any\w*|\w{3,}ing|(?:[a-z-]+ ){1,3}(?:that|of)) /i;
+  /^(?:an?|the \w+ (?:who|that|of|responsible)|any\w*|\w{3,}ing|(?!several|some|many|most|all )(?:[a-z-]+ ){1,3}(?:that|of)) /i;
 const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 const COUNT = String.raw`(?:${COUNT_WORDS.join('|')}|\d+)`;
 const NAMED_ITEMS = new RegExp(
@@ -21,6 +22,7 @@ const NAMED_ITEMS = new RegExp(
 const ANNOUNCED_ITEMS = new RegExp(
   `^([^,:;.]{0,70}?) ?(?:these|the following|(?<=\\b(?:has|have|into) )${COUNT})(?: ${COUNT})? ((?:[\\w-]+ ){0,2}\\w+s)$`,
 );
+const GERUND = /^\w+ing$/;
 const STEP_COUNT = new RegExp(`^([^,:;.]{1,70}) in (?:${COUNT} steps|this order)$`);
 
 /** Lists the specific questions that `fact` answers, the best first. Many facts have none. */
@@ -85,7 +87,11 @@ function askAboutList({ leadIn, items }: ListFact): string | undefined {
 }
 
 function askAboutTableRow({ cells: [rowCell, ...valueCells] }: TableRowFact): HostQuestion[] {
-  if (!rowCell || !areAttributeCells(valueCells)) return [];
+  const hasAttributeHeaders = valueCells.every(
+    ({ header }) => isAttributeLabel(header) && !GERUND.test(header),
+  );
+  if (!rowCell || !isNounPhrase(rowCell.value)) return [];
+  if (!hasAttributeHeaders && !areAttributeCells(valueCells)) return [];
   const headers = valueCells.map(({ header }) => decapitalizeSentence(header));
   const verb = headers.length > 1 || headers.some(isPluralNoun) ? 'are' : 'is';
   const subject = decapitalizeSentence(removeParentheticals(rowCell.value));

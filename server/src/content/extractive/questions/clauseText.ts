@@ -6,7 +6,7 @@ import { countWords, removeParentheticals } from '../language/words.ts';
 
 const MAX_SUBJECT_WORD_COUNT = 10;
 const UNASKABLE_SUBJECT_WORDS = createWordSet(
-  ', ; : " “ = no none neither not only few there we i it they this these which what whether if when some many other following additional %',
+  ', ; : " “ = no none neither not only few there elsewhere we i it they this these which what whether if when some many other following additional %',
 );
 const PERFECT_PREDICATE = /^(?:not |\w+ly |also )?(?:been|become|\w+(?:ed|wn))\b/;
 const CONTRACTION = /^n?['’]/;

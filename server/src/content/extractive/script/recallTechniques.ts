@@ -39,6 +39,9 @@ const YEAR = /\b(in) (1\d{3}|20\d\d)(?=[ ,.])/i;
 const LEADING_YEAR_QUESTION = /^In which year,? (.*)/;
 const TRAILING_REASON = /, (?:because|so) .*/;
 const EXCEPTION = /\. (?:However|But|Otherwise)\b|\b(?:except|unless)\b/;
+/** Many things are "a sign of shock". Neither a name nor a second clause fits after "What do we call". */
+const NON_DEFINING =
+  /^an? (?:part|element|example|sign|symptom|\w+ly) |^the \p{Lu}|, (?:and|but) \w+s (?:in|to|on|with|an?|the) |: /u;
 const DIGIT = /\d/;
 const PAUSE_TAGS = createWordSet('VERB AUX ADP');
 const PAUSE_TAG_SCORE = 0.25;
@@ -89,7 +92,8 @@ function repeatHostQuestion({ fact, sentence, hostQuestions }: RecallSubject): W
   const question = hostQuestions.find(
     ({ text, technique }) => technique === 'keyed' || !text.endsWith(' do?'),
   );
-  const needsWholeFact = fact.kind === 'keyedQuestion' || fact.kind === 'list' || EXCEPTION.test(fact.text);
+  const needsWholeFact =
+    ['keyedQuestion', 'list', 'tableRow'].includes(fact.kind) || EXCEPTION.test(fact.text);
   return question && { cue: question.text, answer: needsWholeFact ? wordAnswer(fact) : sentence };
 }
 
@@ -101,8 +105,13 @@ function askForLabel({ fact }: RecallSubject): Wording | undefined {
 }
 
 function askOpenQuestion({ fact }: RecallSubject): Wording | undefined {
-  const isListUnderHeading = fact.kind === 'list' && fact.leadIn === fact.headingPath.at(-1);
-  const name = isListUnderHeading ? fact.leadIn : getFactName(fact);
+  const isListUnderHeading =
+    fact.kind === 'list' &&
+    fact.leadIn === fact.headingPath.at(-1) &&
+    fact.text.includes(':', fact.leadIn.length);
+  const name = isListUnderHeading
+    ? fact.text.slice(0, fact.text.indexOf(':', fact.leadIn.length))
+    : getFactName(fact);
   if (!name || !isNounPhrase(name)) return undefined;
   return {
     cue: decapitalizeSentence(removeParentheticals(name)),
@@ -126,11 +135,13 @@ function askForEnding({ fact, sentence }: RecallSubject): Wording | undefined {
   };
 }
 
-/** Returns the first clause of a definition, unless it gives its own term away. */
+/** Returns the first clause of a definition, unless it gives its own term away or does not single it out. */
 function describeWithoutTerm(fact: Fact): string | undefined {
   if (fact.kind !== 'definition') return undefined;
   const [description = ''] = fact.definition.split('; ');
-  return hasCueLength(description) && !mentionsTopic(description, fact.term)
+  return hasCueLength(description) &&
+    !mentionsTopic(description, fact.term) &&
+    !NON_DEFINING.test(description)
     ? decapitalizeSentence(description)
     : undefined;
 }

@@ -1,4 +1,5 @@
 import { difference, maxBy, uniqBy } from 'es-toolkit';
+import { findBareDefiniteSubject } from '../facts/continuesSentence.ts';
 import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { isSentence } from '../language/phraseShape.ts';
@@ -53,6 +54,7 @@ function scoreTakeaway(fact: Fact): number {
     fact.kind === 'example' || fact.text.split(': ').length > 2,
     wordCount > MAX_TAKEAWAY_WORD_COUNT,
     wordCount > MAX_TAKEAWAY_WORD_COUNT || (fact.kind !== 'definition' && !isSentence(fact.text)),
+    fact.kind !== 'definition' && fact.kind !== 'rule' && findBareDefiniteSubject(fact.text) !== undefined,
     CONTINUATION.test(fact.text) || (fact.kind === 'list' && fact.leadIn.endsWith('?')),
   ];
   // A list or table row names its heading by construction.

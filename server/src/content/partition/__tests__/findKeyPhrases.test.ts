@@ -13,6 +13,11 @@ it.each([
     'The oil filter is new. An oil filter is under the oil pump.',
     ['oil filter'],
   ],
+  [
+    'ends a phrase before a verb that looks like a noun',
+    'The nucleus stores the genome.',
+    ['nucleus', 'genome'],
+  ],
   ['skips units', 'The oil filter is changed after 50 hours.', ['oil filter']],
   ['skips vague nouns', 'In this case, the oil filter is an example.', ['oil filter']],
 ])('%s', (_description, text, expected) => {

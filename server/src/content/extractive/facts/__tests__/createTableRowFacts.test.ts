@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createTableRowFacts, hasIndependentColumns } from '../createTableRowFacts.ts';
+import { createTableRowFacts, hasIndependentColumns, hasSubjectColumn } from '../createTableRowFacts.ts';
 
 function speakRow(row: Record<string, string>) {
   const cells = Object.entries(row).map(([header, value]) => ({ header, value }));
@@ -32,4 +32,13 @@ it.each([
   [['Generic name', 'Brand name'], false],
 ])('finds whether the columns %j are independent: %s', (headers, expected) => {
   expect(hasIndependentColumns(headers.map((header) => ({ header, value: 'text' })))).toBe(expected);
+});
+
+it.each([
+  [['Drug', 'Notes'], true],
+  [['Poison', 'Antidote'], true],
+  [['', 'Mitosis', 'Meiosis'], true],
+  [['Mitosis', 'Meiosis'], false],
+])('finds whether the first of the columns %j is the subject: %s', (headers, expected) => {
+  expect(hasSubjectColumn(headers.map((header) => ({ header, value: 'text' })))).toBe(expected);
 });

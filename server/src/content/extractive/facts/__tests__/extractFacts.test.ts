@@ -169,3 +169,47 @@ describe('scope', () => {
     expect(selectFactsInRange(extractFacts(blocks), { firstBlockIndex: 0, lastBlockIndex: 3 })).toEqual([]);
   });
 });
+
+describe('typed notes', () => {
+  it.each([
+    {
+      idea: 'keeps the capitals of a heading that is an acronym',
+      lines: ['# DKA', 'tx: insulin'],
+      expected: ['For DKA, the treatment is insulin.'],
+    },
+    { idea: 'keeps a labeled value', lines: ['pH: 7.35-7.45'], expected: ['pH: 7.35-7.45.'] },
+    {
+      idea: 'keeps a sentence whose subject ends in an adjective',
+      lines: ['An easement in gross benefits a person.'],
+      expected: ['An easement in gross benefits a person.'],
+    },
+    {
+      idea: 'gives a list to the question above it, not to the heading',
+      lines: ['# Warfarin', 'What should a client avoid?', '- spinach', '- aspirin'],
+      expected: ['What should a client avoid? Spinach; aspirin.'],
+    },
+    {
+      idea: 'drops a lone name between sentences',
+      lines: ['# Veins', '- Veins have valves.', '- William Harvey'],
+      expected: ['Veins have valves.'],
+    },
+    {
+      idea: 'drops reminders to the learner',
+      lines: ['Valves will be on the exam', 'Read ch 8 for Thursday.'],
+      expected: [],
+    },
+  ])('$idea', ({ lines, expected }) => {
+    expect(extractTexts(lines)).toEqual(expected);
+  });
+
+  it('speaks every header of a row that may have no subject', () => {
+    const cells = [
+      { header: 'TCP', value: 'reliable' },
+      { header: 'UDP', value: 'fast' },
+    ];
+
+    const facts = extractFacts([{ kind: 'tableRow', index: 0, pageNumber: null, text: '', cells }]);
+
+    expect(facts).toMatchObject([{ kind: 'statement', text: 'TCP: reliable; UDP: fast.' }]);
+  });
+});

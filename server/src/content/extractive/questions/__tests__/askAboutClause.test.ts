@@ -38,6 +38,10 @@ it.each([
   'The rule does not impose a limit when flying at night.',
   'The difference is that veins have valves.',
   'Use a soft toothbrush.',
+  'NEVER give IV push potassium.',
+  'Companies determine the length of a contract.',
+  'The sum of two Gaussian variables is Gaussian.',
+  'The board decided in 1990 that the law was void.',
   'Scale based on actual measured usage.',
 ])('asks nothing about %j', (sentence) => {
   expect(askAboutClause(sentence)).toEqual([]);

@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import { expandShorthand } from '../expandShorthand.ts';
+
+it.each([
+  ['low sodium -> confusion', 'low sodium: confusion'],
+  ['3 stages: encode => store --> retrieve', '3 stages: encode, then store, then retrieve'],
+  ['atrium → ventricle → aorta', 'atrium, then ventricle, then aorta'],
+  ['never crush!! swallow whole', 'never crush; swallow whole'],
+  ['never crush!!!', 'never crush.'],
+  ['take w/ food, w/o milk', 'take with food, without milk'],
+  ['S/S: thirst', 'signs and symptoms: thirst'],
+  ['tx - fluids', 'treatment - fluids'],
+  ['MOA: blocks calcium', 'mechanism of action: blocks calcium'],
+  ['normal: 135-145', 'normal value: 135-145'],
+])('writes %j as %j', (text, expected) => {
+  expect(expandShorthand(text)).toBe(expected);
+});
+
+it.each(['SE = s/n', 'TX: Austin', 'normal: bell-shaped', 'water <-> ice', 'pulse >= 60'])(
+  'keeps %j',
+  (text) => {
+    expect(expandShorthand(text)).toBe(text);
+  },
+);

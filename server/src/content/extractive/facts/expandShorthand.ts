@@ -1,0 +1,26 @@
+const ARROW = String.raw` ?(?:(?<![<-])-{1,2}>|(?<![<=])={1,2}>|[→⇒]) ?`;
+const LABEL_END = '(?=:| [-–—=] )';
+
+const REPLACEMENTS: [RegExp, string][] = [
+  // A lone arrow can mean "causes", "means" or "does", and a colon claims none of them.
+  [new RegExp(String.raw`^(\p{L}[^:.=+>→⇒]{1,30}?)${ARROW}(?!.*${ARROW})`, 'u'), '$1: '],
+  [new RegExp(String.raw`(?<=[\p{L}\d)%])${ARROW}(?=\S)`, 'gu'), ', then '],
+  [/!{2,20}(?= \p{Ll})/gu, ';'],
+  [/!{2,20}/g, '.'],
+  [/\bw\/o(?= )/g, 'without'],
+  [/\bw\/(?= )/g, 'with'],
+  [new RegExp(`^s[/&]s${LABEL_END}`, 'i'), 'signs and symptoms'],
+  [new RegExp(`^[Ss]x${LABEL_END}`), 'symptoms'],
+  [new RegExp(`^[Tt]x${LABEL_END}`), 'treatment'],
+  [new RegExp(`^[Ee]x${LABEL_END}`), 'example'],
+  [/^MOA(?=: \p{Ll})/u, 'mechanism of action'],
+  [/^pt(?= (?:teaching|education))/i, 'patient'],
+  [/^normal(?=: [<>≤≥~]? ?\d)/i, '$& value'],
+];
+
+/** Writes the shorthand of typed notes as words. An ambiguous abbreviation, such as "SE" or "CI", is kept. */
+export function expandShorthand(text: string): string {
+  let expanded = text;
+  for (const [pattern, replacement] of REPLACEMENTS) expanded = expanded.replace(pattern, replacement);
+  return expanded;
+}
