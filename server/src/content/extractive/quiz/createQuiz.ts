@@ -27,7 +27,7 @@ interface QuizRequest {
 }
 
 /** Enough for four questions that go together; guarding more would only take time. */
-const MAX_CANDIDATE_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 30;
 const UNGUARDED_SCORE = -200;
 
 /** Returns four questions with distinct concept names if canCreateQuiz(lessonFacts), and otherwise maybe fewer. */
@@ -71,11 +71,8 @@ function listUnguardedCandidates(facts: Fact[]): Candidate[] {
     createPhraseKey(correctOption),
   );
   return proposals.slice(0, MAX_CANDIDATE_COUNT).map((proposal) => {
-    const [, ...otherWords] = uniqBy(
-      [proposal.correctOption, ...proposal.listAlternatives()],
-      createPhraseKey,
-    );
-    const question = composeQuestion(proposal, otherWords.slice(0, DISTRACTOR_COUNT), []);
+    const words = uniqBy([proposal.correctOption, ...proposal.listAlternatives()], createPhraseKey);
+    const question = composeQuestion(proposal, words.slice(1, DISTRACTOR_COUNT + 1), []);
     return { question, score: UNGUARDED_SCORE + proposal.bonus };
   });
 }

@@ -8,7 +8,7 @@ const DESIGNATION =
   /\b([Pp]art|Form|Title|Article|Rule|ISO|IEEE|RFC|FIPS|SP) (\d+(?:[.-]\d+)*[A-Za-z]?(?:-[A-Z]+)?)\b(?!, \d)/g;
 /** Next to a number or a capitalized word an abbreviation is a part of a name, and after "a" it is one of many. */
 const STANDALONE_ABBREVIATION =
-  /(?<![\w-]|\S \p{Lu}\S* |\ban? (?!\w+-))\p{Lu}{2,}(?![\w'’]|[ -][\d\p{Lu}])/gu;
+  /(?<![\w-]|\d |\S \p{Lu}\S* |\ban? (?!\w+-))\p{Lu}{2,}(?![\w'’]|[ -][\d\p{Lu}])/gu;
 
 /** Finds the numbers of regulations, forms and standards, with the document's other ones as alternatives. */
 export function findDesignationBlanks(sentence: string, documentSentences: Sentence[]): Blank[] {

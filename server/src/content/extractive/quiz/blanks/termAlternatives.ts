@@ -13,15 +13,13 @@ type HiddenTerm = { term: Term; phrase: NounPhrase; document: DocumentIndex };
 const AGREEMENT_WEIGHT = 2;
 const GENERIC_ROLE = /^(?:member|participant|stakeholder|team|user)s?$/i;
 
-/** "Charge nurse", "nurse" and "charge RN" may all be one person, so a role must not start or end like `term`. */
+/** "Charge nurse", "nurse" and "charge RN" may all be one person, so only clearly different roles are offered. */
 export function listOtherRoles({ term, phrase, document }: HiddenTerm): string[] {
-  const roles = document.distractorTerms
-    .filter(
-      ({ text, isAgent }) => isPerson(text) && (text.includes(' ') || (isAgent && !GENERIC_ROLE.test(text))),
-    )
-    .filter(
-      ({ text, headLemma }) => headLemma !== term.headLemma && listStems(text)[0] !== listStems(term.text)[0],
-    );
+  const people = document.distractorTerms.filter(({ text }) => isPerson(text));
+  const aliases = people.filter(({ text }) => listStems(text)[0] === listStems(term.text)[0]);
+  const roles = people
+    .filter((role) => ![term, ...aliases].some(({ headLemma }) => headLemma === role.headLemma))
+    .filter((role) => (role.isAgent ? !GENERIC_ROLE.test(role.text) : role.text.includes(' ')));
   return rankAlternatives(term, phrase, roles);
 }
 

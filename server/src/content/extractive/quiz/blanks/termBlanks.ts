@@ -20,7 +20,7 @@ const EXCLUSIVE_KIND_BONUS = 8;
 /** Several roles can review or consider a thing, but only one approves it or answers for it. */
 const EXCLUSIVE_DUTY =
   /\b(?:responsib|accountab|only|must|(?:approv|designat|determin|issu|prepar|decid|verifi|certifi)e[sd]?\b|(?:sign|assign|appoint|submit)(?:s|ed)?\b)/;
-const SHARED_DUTY_BONUS = -14;
+const SHARED_DUTY_BONUS = -22;
 
 /** Finds the document's own terms and roles in `sentence`, with its other ones as alternatives. */
 export function findTermBlanks(sentence: string, document: DocumentIndex): Blank[] {

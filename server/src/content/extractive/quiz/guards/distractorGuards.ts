@@ -29,9 +29,10 @@ export function mayBeVariant(distractor: string, correctOption: string, labelKey
 
 /** True when a sentence says that one of the two is, or includes, the other: "every square is a rectangle". */
 export function isKindOrPartOf(distractor: string, correctOption: string, mentions: Sentence[]): boolean {
-  const option = `(?:${[distractor, correctOption].map((text) => escapeRegExp(createPhraseKey(text))).join('|')})`;
-  const relation = new RegExp(`${option}${RELATING_STEMS}${option}`);
-  return mentions.some(({ phraseKey }) => relation.test(phraseKey));
+  const keys = [distractor, correctOption].map(createPhraseKey);
+  const option = `(?:${keys.map(escapeRegExp).join('|')})`;
+  const jointMentions = mentions.filter(({ phraseKey }) => keys.every((key) => phraseKey.includes(key)));
+  return jointMentions.some(({ phraseKey }) => new RegExp(option + RELATING_STEMS + option).test(phraseKey));
 }
 
 export function createAcronym(phrase: string): string {

@@ -13,6 +13,7 @@ const listOpposites = cacheByText((word) => getContrastMatcher()(word).flatMap((
 
 /** True for "controlled" and "uncontrolled", "time-driven" and "event-driven", or "innate" and "adaptive", before one noun. */
 export function areOpposedTerms(term: string, otherTerm: string): boolean {
+  if (term.at(-1) !== otherTerm.at(-1)) return false;
   const [word = '', ...nouns] = term.toLowerCase().split(' ');
   const [otherWord = '', ...otherNouns] = otherTerm.toLowerCase().split(' ');
   if (nouns.length === 0 || nouns.at(-1) !== otherNouns.at(-1)) return false;

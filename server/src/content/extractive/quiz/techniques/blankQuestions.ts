@@ -39,7 +39,6 @@ export function proposeBlank(sentence: Sentence, blank: Blank): Proposal {
   const { technique, listAlternatives, bonus } = blank;
   const correctOption = sentence.text.slice(blank.start, blank.end);
   const prompt = addPrecedingText(sentence, hideSpan(sentence.text, blank));
-
   return {
     technique,
     fact: sentence.fact,

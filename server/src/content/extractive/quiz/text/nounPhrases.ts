@@ -25,7 +25,7 @@ const DESCRIPTIVE_WORDS = createWordSet(`
   acceptable accurate actual additional adequate applicable appropriate associated available bad best better certain
   clear complete comprehensive considerable consistent corresponding current designated desired detailed different
   easy effective efficient enough entire essential excellent existing few fewer following further given good great
-  greater important intended key least less likely main many more most much multiple necessary new next numerous other
+  greater important intended interesting key least less likely main many more most much multiple necessary new next numerous other
   overall own particular possible potential previous proper reasonable recent related relevant required respective
   resulting same selected several significant similar simple single specific such sufficient suitable timely typical
   useful usual various whole term one correct organizational primary proposed responsible safe

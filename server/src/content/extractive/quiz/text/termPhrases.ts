@@ -30,10 +30,11 @@ export function isDefined(sentence: string, phrase: NounPhrase): boolean {
   return isIntroducedByName(sentence, phrase) || (subject?.name === phrase.text && subject.isCharacterized);
 }
 
-/** False when words that belong to `phrase` lie outside it, as in "a very ____" and "the ____ of care". */
+/** False when words that belong to `phrase` lie outside it, as in "a very ____" and "a pair of ____". */
 export function isWholePhrase(sentence: string, { start, end }: NounPhrase): boolean {
   const previousToken = tagTokens(sentence).findLast((token) => token.end <= start);
-  return !['ADJ', 'ADV'].includes(previousToken?.pos ?? '') && !sentence.startsWith(' of ', end);
+  if (['ADJ', 'ADV'].includes(previousToken?.pos ?? '')) return false;
+  return previousToken?.text !== 'of' && !sentence.startsWith(' of ', end);
 }
 
 function includeComplement(sentence: string, phrase: NounPhrase): NounPhrase {

@@ -42,7 +42,7 @@ const VAGUE_TERM_SCORE = -30;
 const UMBRELLA_NOUNS = createWordSet(
   'action care data device equipment material operation policy practice procedure requirement service setting system',
 );
-const MIN_UMBRELLA_MENTION_COUNT = 5;
+const MIN_UMBRELLA_MENTION_COUNT = 4;
 const CONCRETE_KINDS = createWordSet('bodyPart condition organism substance');
 const INITIAL_CAPITAL = /^\p{Lu}/u;
 const SENTENCE_CASE = /^\p{Lu}\p{Ll}[\p{Ll}-]*(?: \P{Lu}.*| \p{Lu}(?!\p{Ll}).* \p{Ll}+)?$/u;

@@ -19,7 +19,7 @@ const SECTION_TITLE =
   /^\w+ing |^(?:The|How|Why|When) |[:–] |(?: \S+){4}| (?:and|for|of|in|to|an?|the|with|before|after|-) /i;
 const SHORT_LABEL = /^(\p{L}+(?: \p{L}+)?): /u;
 const LEVEL_LABEL = /^(?:Normal|Low|High)$/;
-const TOPIC_SEPARATOR = /,? and |, (?=\p{Lu})/u;
+const TOPIC_SEPARATOR = /,? and |, (?=\p{Lu})|(?<=^\w+ing) /u;
 
 /** Returns the headings that could give `fact` its scope: one that limits it first, then from the innermost out. */
 export function listTopics(fact: Fact, blocks: SourceBlock[]): string[] {

@@ -29,7 +29,8 @@ describe('isDefined', () => {
 
 describe('isWholePhrase', () => {
   it.each([
-    ['It is in the hold of the ship.', ['ship']],
+    ['It is in the ship.', ['ship']],
+    ['It is a pair of gloves.', []],
     ['It is a fairly large ship.', []],
   ])('selects the whole phrases of "%s"', (sentence, expected) => {
     expect(listTexts(sentence, isWholePhrase)).toEqual(expected);

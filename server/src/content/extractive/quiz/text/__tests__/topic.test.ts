@@ -21,6 +21,7 @@ describe('addTopic', () => {
     ['Normal: 98 to 106.', 'Chloride', 'Normal chloride: 98 to 106.'],
     ['Remember: check breathing.', 'Morphine', 'Morphine. Remember: check breathing.'],
     ['Morphine slows breathing.', 'Morphine and Codeine', 'Morphine slows breathing.'],
+    ['Inject morphine slowly.', 'Giving Morphine', 'Inject morphine slowly.'],
   ])('scopes "%s" by "%s"', (text, topic, expected) => {
     expect(addTopic(text, topic)).toBe(expected);
   });
