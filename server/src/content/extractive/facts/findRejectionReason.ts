@@ -20,7 +20,7 @@ const ADDRESSES = [
 const CROSS_REFERENCES = [
   /(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit) (?!an? |your )|\b(?:skip to|take a look at|all that apply)\b/i,
   /\bfor (?:more|further|additional) (?:information|details|guidance)/i,
-  /\b(?:table|figure|fig\.|exhibit|chapter|ch\.?|paragraph|page|slide)s? (?:[a-z]-?)?\d|\bappendix [a-z\d]\b/i,
+  /\b(?:table|figure|fig\.|exhibit|chapter|ch\.?|paragraph|page|slide)s? (?:[a-z][.-]?)?\d|\bappendix [a-z\d]\b/i,
   /\b(?:table|figure|graph|diagram) (?:provides|shows|lists|illustrates)\b/i,
   /\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula)s? (?:above|below)\b/i,
   /\b(?:shown|listed|detailed|described|discussed|mentioned|noted|outlined|presented|provided) (?:above|below|earlier|later|here|elsewhere)\b/i,

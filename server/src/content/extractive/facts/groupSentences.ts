@@ -1,3 +1,4 @@
+import { dropRightWhile } from 'es-toolkit';
 import { isTitleCase } from '../../../extraction/prose/sentences.ts';
 import { isFragment } from '../language/phraseShape.ts';
 import { countWords, formatSentence } from '../language/words.ts';
@@ -6,6 +7,8 @@ import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.t
 import { isMostlyWords, isSpeakable, isTruncated } from './findRejectionReason.ts';
 
 const ENCLOSING_PARENTHESES = /^\(([^()]+\.["”]?)\)$/;
+/** At the end of a statement, this sets up an example that never follows. */
+const OPEN_EXAMPLE = /^For (?:example|instance), (?:suppose|imagine|consider)\b/;
 
 const MAX_AFTERTHOUGHT_WORD_COUNT = 8;
 const MAX_CONTINUED_WORD_COUNT = 80;
@@ -32,7 +35,11 @@ export function groupSentences(sentences: string[]): string[] {
       openGroup = undefined;
     }
   }
-  return groups.map((group) => group.map(formatSentence).join(' '));
+  return groups.map((group) =>
+    dropRightWhile(group, (sentence) => OPEN_EXAMPLE.test(sentence))
+      .map(formatSentence)
+      .join(' '),
+  );
 }
 
 /** Such a sentence is clearer with `group`, but still worth hearing alone. */

@@ -19,6 +19,8 @@ const PASSIVE_WITH_PREPOSITION =
 const PASSIVE_OF_PURPOSE = /^(?:be )?(?:also |\w+ly )?(?:used|designed|intended|required) to(?= (?!be ))/;
 /** "What should you use?" says nothing, so an instruction is asked about only with one of these verbs. */
 const INSTRUCTION_VERBS = createWordSet('monitor avoid report watch');
+/** "The law treats gifts as income" does not answer "What does the law treat?". */
+const TREATS_IN_A_MANNER = /^treat [^,.]{1,40} (?:(?<!such )as|equally|differently|alike)\b/;
 const NEGATION = /\b(?:not|never|no|rarely|seldom|only)\b/;
 const SHORT_OBJECT_TAGS = /^(?:DET )?(?:(?:ADJ|NOUN|PROPN) ){0,2}(?:NOUN|PROPN) PUNCT$/;
 const VAGUE_VERBS = createWordSet('have do take get become remain seem');
@@ -43,7 +45,7 @@ function findPassiveStem({ verb, predicate }: Clause): string | undefined {
 function findActiveStem({ verb, predicate, predicateTokens }: Clause): string | undefined {
   const prefix = MODAL_VERBS.has(verb.text) ? '' : `${getBaseForm(verb)} `;
   const stem = ACTIVE_VERB.exec(prefix + predicate)?.[0].slice(prefix.length);
-  if (stem === undefined) return undefined;
+  if (stem === undefined || TREATS_IN_A_MANNER.test(prefix + predicate)) return undefined;
   return NON_OBJECT_TAGS.has(predicateTokens[countWords(stem)]?.pos ?? '') ? undefined : stem;
 }
 

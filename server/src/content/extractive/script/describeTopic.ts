@@ -4,6 +4,7 @@ import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { isNounPhrase } from '../language/phraseShape.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords, removeParentheticals } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
 import type { PhraseBook } from './PhraseBook.ts';
@@ -47,6 +48,14 @@ export function addTopic(text: string, fact: Fact, phraseBook: PhraseBook): stri
   if (isMentioned && !restriction) return text;
   const scope = isNounPhrase(topic) ? `On ${phraseBook.matchCase(topic)}` : `Under "${topic}"`;
   return `${scope}: ${decapitalizeSentence(text)}`;
+}
+
+/** True when `fact` has a quantity that holds for one group only, and `heardText` does not name that group. */
+export function lacksRestriction(fact: Fact, heardText: string): boolean {
+  return (
+    QUANTITY.test(fact.text) &&
+    fact.headingPath.some((heading) => omitsRestriction(`${heardText} ${fact.text}`, heading))
+  );
 }
 
 /** True when `heading` limits its section to one group, such as "Pediatric use", and `text` does not say so. */

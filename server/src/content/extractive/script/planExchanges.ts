@@ -1,6 +1,7 @@
 import { formatAnswer } from '../facts/createKeyedQuestionFacts.ts';
 import type { Fact, ListFact } from '../facts/types.ts';
 import { countWords, formatSentence } from '../language/words.ts';
+import { addTopic, lacksRestriction } from './describeTopic.ts';
 import { findFirstTopic, findTopicChange } from './findTopicChange.ts';
 import { Interviewer } from './Interviewer.ts';
 import type { PhraseBook } from './PhraseBook.ts';
@@ -25,12 +26,15 @@ export function planExchanges(facts: Fact[], lessonTitle: string, phraseBook: Ph
     const prompt = previous
       ? choosePrompt(fact, previous, interviewer)
       : chooseFirstPrompt(fact, lessonTitle, interviewer);
+    const restrictReply = (reply: string, heardText: string): string =>
+      lacksRestriction(fact, heardText) ? addTopic(reply, fact, phraseBook) : reply;
     if (previous && prompt === undefined && fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT)) {
-      previous.reply += ` ${wordReply(fact, previous.facts)}`;
+      const heardText = `${previous.prompt ?? ''} ${previous.reply}`;
+      previous.reply += ` ${restrictReply(wordReply(fact, previous.facts), heardText)}`;
       previous.facts.push(fact);
     } else {
       const reply = prompt === undefined ? fact.text : wordReply(fact, previous?.facts.slice(-1) ?? []);
-      exchanges.push({ prompt, reply, facts: [fact] });
+      exchanges.push({ prompt, reply: restrictReply(reply, prompt ?? ''), facts: [fact] });
     }
   }
   return exchanges;

@@ -55,7 +55,8 @@ function scoreTakeaway(fact: Fact): number {
     wordCount > MAX_TAKEAWAY_WORD_COUNT,
     wordCount > MAX_TAKEAWAY_WORD_COUNT || (fact.kind !== 'definition' && !isSentence(fact.text)),
     fact.kind !== 'definition' && fact.kind !== 'rule' && findBareDefiniteSubject(fact.text) !== undefined,
-    CONTINUATION.test(fact.text) || (fact.kind === 'list' && fact.leadIn.endsWith('?')),
+    CONTINUATION.test(fact.text) ||
+      (fact.kind === 'list' && (fact.leadIn.endsWith('?') || fact.items.length === 1)),
   ];
   // A list or table row names its heading by construction.
   const isOnTopic =

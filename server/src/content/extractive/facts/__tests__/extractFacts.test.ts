@@ -15,6 +15,11 @@ describe('paragraphs', () => {
       expected: ['Veins have valves.', 'Arteries have thick walls.'],
     },
     {
+      idea: 'drops an example that is only set up',
+      lines: ['Veins have valves. For example, suppose that a patient stands.'],
+      expected: ['Veins have valves.'],
+    },
+    {
       idea: 'keeps an exception with its rule',
       lines: ['Pilots must carry a radio. However, gliders are exempt.'],
       expected: ['Pilots must carry a radio. However, gliders are exempt.'],

@@ -38,6 +38,7 @@ it.each([
   'The rule does not impose a limit when flying at night.',
   'The difference is that veins have valves.',
   'Use a soft toothbrush.',
+  'The law treats large gifts as income.',
   'NEVER give IV push potassium.',
   'Companies determine the length of a contract.',
   'The sum of two Gaussian variables is Gaussian.',

@@ -63,3 +63,11 @@ it('announces a new chapter together with its first section', () => {
 
   expect(exchange?.prompt).toBe('Next up: balloons. To begin: landing. What must the pilot release?');
 });
+
+it('names the group that a dose is for when the question does not', () => {
+  const facts = createFacts(['# Pediatric use', 'The syrup contains sugar.', 'The maximum dose is 20 mg.']);
+
+  const exchanges = planExchanges(facts, 'Dosage', new PhraseBook(0, facts));
+
+  expect(exchanges.at(-1)?.reply).toBe('On pediatric use: the maximum dose is 20 mg.');
+});
