@@ -26,9 +26,13 @@ export function OutlineHero({ course }: { course: Course }): ReactElement {
         {joinDetails([
           formatCount(lessons.length, 'lesson'),
           `about ${formatMinutes(sumLessonMinutes(lessons))}`,
-          pageRange && `covers ${pageRange}`,
         ])}
       </Text>
+      {pageRange !== null && (
+        <Text variant="caption" centered>
+          Covers {pageRange}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -10,7 +10,8 @@ const ACCOUNT_WITHOUT_FREE_LESSON = buildAccount({ user: { freeLessonUsed: true 
 it('summarizes the course', async () => {
   await renderOutline();
 
-  expect(screen.getByText('3 lessons · about 18 min · covers pages 1–3')).toBeOnTheScreen();
+  expect(screen.getByText('3 lessons · about 18 min')).toBeOnTheScreen();
+  expect(screen.getByText('Covers pages 1–3')).toBeOnTheScreen();
 });
 
 it.each(['Count the pulse first.', 'A pulse of 54.', 'From pages 1–3'])(
