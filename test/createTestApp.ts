@@ -16,10 +16,15 @@ export function createTestApp({ isSignedIn = true, isOnboarded = true } = {}) {
   dependencies.api.setResponse('GET /courses', { courses: [] });
   dependencies.api.setResponse('POST /study/sync', buildStudyChanges());
 
-  const app = { ...dependencies, services: createAppServices(dependencies), start, restart };
+  const app = {
+    ...dependencies,
+    services: createAppServices(dependencies),
+    start: startApp,
+    restart: restartApp,
+  };
 
   /** Does nothing when the app has already started. */
-  async function start() {
+  async function startApp() {
     const { session } = app.services;
     if (session.store.getState().status !== 'restoring') {
       return;
@@ -31,7 +36,7 @@ export function createTestApp({ isSignedIn = true, isOnboarded = true } = {}) {
   }
 
   /** A cold start: the timers of the previous services end, and new services read the same device storage. */
-  async function restart() {
+  async function restartApp() {
     jest.clearAllTimers();
     app.networkMonitor.removeAllListeners();
     resetTrackPlayerModule();

@@ -72,7 +72,7 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
 
   const listeningServices = createListeningServices({ ...options, session, study, studySync });
 
-  async function start(): Promise<void> {
+  async function startServices(): Promise<void> {
     await connectivity.start().catch(captureError);
     await session.restoreSession();
   }
@@ -89,6 +89,6 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     session,
     study,
     studySync,
-    start,
+    start: startServices,
   };
 }

@@ -22,7 +22,7 @@ const PUNCTUATION: Replacement[] = [
 
 const STEPS = [
   expandNotation,
-  transliterate,
+  transliterateToAscii,
   breakOverlongTokens,
   spellAcronyms,
   spellNumbers,
@@ -34,7 +34,7 @@ export function normalizeForFlite(text: string): string {
   return applySteps(text, STEPS);
 }
 
-function transliterate(text: string): string {
+function transliterateToAscii(text: string): string {
   return anyAscii(text.replace(CLAUSE_DASH, ', ').replace(UNNAMED_SYMBOL, ' '));
 }
 
