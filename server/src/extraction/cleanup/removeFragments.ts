@@ -18,12 +18,12 @@ export function removeFragments(blocks: DraftBlock[]): DraftBlock[] {
 
 /** Removes headings with nothing under them. */
 export function removeEmptySections(blocks: DraftBlock[]): DraftBlock[] {
-  const kept: DraftBlock[] = [];
+  const remainingBlocks: DraftBlock[] = [];
   for (const block of blocks.toReversed()) {
-    const next = kept.at(-1);
+    const next = remainingBlocks.at(-1);
     const isEmpty =
       block.kind === 'heading' && (!next || (next.kind === 'heading' && next.level <= block.level));
-    if (!isEmpty) kept.push(block);
+    if (!isEmpty) remainingBlocks.push(block);
   }
-  return kept.reverse();
+  return remainingBlocks.reverse();
 }

@@ -31,7 +31,7 @@ export function repairParagraphs(
 /** A figure's labels are fragments in small print, or fragments away from the margin that lead up to a caption. */
 function removeFigureLabels(paragraphs: Paragraph[], bodyFont: BodyFont): Paragraph[] {
   let captionPageNumber: number | null = null;
-  const kept = paragraphs.toReversed().filter(({ text, firstLine }) => {
+  const retainedParagraphs = paragraphs.toReversed().filter(({ text, firstLine }) => {
     const { pageNumber, left, columnLeft, fontSize, hasMath } = firstLine;
     const isFragment = countWords(text) <= MAX_FRAGMENT_WORD_COUNT && !parseListMarker(text) && !hasMath;
     const isSmall = fontSize < bodyFont.fontSize * MAX_FIGURE_LABEL_SIZE_RATIO;
@@ -40,7 +40,7 @@ function removeFigureLabels(paragraphs: Paragraph[], bodyFont: BodyFont): Paragr
     else if (!isFragment && !isSmall) captionPageNumber = null;
     return !isFragment || !(isSmall || isInFigure);
   });
-  return kept.reverse();
+  return retainedParagraphs.reverse();
 }
 
 /** Removes the notes under a table. An asterisk is a bullet only if a neighbor has one too. */

@@ -12,7 +12,7 @@ const ABBREVIATED_GENUS =
 const SECTION_NUMBER =
   /^((?:\d{1,2}|[A-Z])(?:\.\d{1,2}){1,5})\.? (?=["“(]?\p{Lu})(?!(?:[KMGT](?:B|Hz|bps|W)|IU|[LVWFC])\b)/u;
 const DIVISION_TITLE =
-  /^(?:chapter|appendix|annex|part|unit|module|lesson|lecture|section|domain|subelement|topic|week) (?:[A-Z]?\d{1,2}|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)(?=$|[.:]? |[.:]$)/i;
+  /^(?:chapter|appendix|annex|part|unit|module|lesson|lecture|section|domain|subelement|topic|week)(?: |-(?=\d))(?:[A-Z]?\d{1,2}|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)(?=$|[.:]? |[.:]$)/i;
 
 export function parseListMarker(text: string): ListMarker | null {
   const bullet = BULLET.exec(text);

@@ -6,7 +6,7 @@ import { createOutline } from '../createOutline.ts';
 import { createLessonRequests, SHORT_NOTES } from './fixtures.ts';
 
 const MARKERS = ['', '', '# ', '## ', '- ', '  - ', '1. '];
-const AWKWARD_PIECES = [
+const AWKWARD_SEGMENTS = [
   'It is heavy.',
   'Dose:',
   '0.5 mg',
@@ -19,14 +19,14 @@ const AWKWARD_PIECES = [
   '$&',
 ];
 
-const piece = fc.oneof(
+const segment = fc.oneof(
   fc.constantFrom(...SHORT_NOTES),
-  fc.constantFrom(...AWKWARD_PIECES),
+  fc.constantFrom(...AWKWARD_SEGMENTS),
   fc.string({ unit: 'binary' }),
 );
 const line = fc
-  .tuple(fc.constantFrom(...MARKERS), fc.array(piece, { minLength: 1, maxLength: 3 }))
-  .map(([marker, pieces]) => marker + pieces.join(' '));
+  .tuple(fc.constantFrom(...MARKERS), fc.array(segment, { minLength: 1, maxLength: 3 }))
+  .map(([marker, segments]) => marker + segments.join(' '));
 
 it('gives four questions for every lesson that it outlines, whatever the text', () => {
   const property = fc.property(fc.array(line, { minLength: 4, maxLength: 12 }), (lines) => {

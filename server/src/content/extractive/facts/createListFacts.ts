@@ -14,6 +14,7 @@ import type { FactScope, ListFact } from './types.ts';
 const MAX_WHOLE_LIST_WORD_COUNT = 100;
 const MAX_CHUNK_WORD_COUNT = 65;
 const DEMONSTRATIVE_OPENING = /^(?:this|these)\b/i;
+const PLURAL_ANNOUNCEMENT = /\b(?:of the following|the following \w+s)\b/i;
 const STRONG_SEPARATOR = /[;.] /;
 const CONTINUING_LEAD_IN = /\b(?:includes?|including|such as|are|is|to|by|of|for|with|must|should)$/i;
 
@@ -42,7 +43,8 @@ export function readListItem({ block, children }: TextNode): ListItem | undefine
 export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactScope): ListFact[] {
   const items = readListItems(nodes).filter(({ text }) => text !== leadIn);
   return splitIntoChunks(items).map((chunk) => {
-    const isWhole = chunk.length === nodes.length;
+    const isWhole =
+      chunk.length === nodes.length && !(chunk.length === 1 && PLURAL_ANNOUNCEMENT.test(leadIn));
     const spokenItems = joinListItems(
       leadIn,
       isWhole ? chunk : chunk.map((item) => ({ ...item, isOrdered: false })),

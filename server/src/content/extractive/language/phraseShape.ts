@@ -9,7 +9,7 @@ const PREDICATE_OPENING = /^(?:\w+ly )?(?:\w+[^s\W]s|can|cannot|may|must|should|
 const LOWER_CASE_WORD = /(?:^| )(?!(?:stands|for|of|and) )\p{Ll}/gu;
 const MIN_LOWER_CASE_SHARE = 0.25;
 const QUESTION = /^(?:what|why|how|when|where|who|which)\b|(?:\?| when)$/i;
-const PRONOUN_OPENING = /^(?:I['’]|(?:[Ww]e|[Yy]ou|[Tt]hey)\b)/;
+const PRONOUN_SUBJECT = /^(?:I['’]|(?:[Ww]e|[Yy]ou|[Tt]hey)\b)| (?:while|if) (?:it|we|you|they)\b/;
 const LONE_PARTICIPLE = /^\p{L}{3,}[^e]ed$/u;
 const VERB_OPENING = /^(?:go|get|become|improve|understand|manage|benefit from|focus on) /i;
 const PREPOSITION_OPENING = /^(?:prior to|before|after|during|in|on|at|for|as|if) /i;
@@ -49,7 +49,7 @@ export function isFragment(text: string): boolean {
 /** True for a heading that fits after "What should we know about…". */
 export function isNounPhrase(heading: string): boolean {
   if (QUESTION.test(heading) || PREPOSITION_OPENING.test(heading)) return false;
-  if (PRONOUN_OPENING.test(heading) || LONE_PARTICIPLE.test(heading)) return false;
+  if (PRONOUN_SUBJECT.test(heading) || LONE_PARTICIPLE.test(heading)) return false;
   // Two words, such as "Test statistic", are a compound noun more often than an instruction.
   return countWords(heading) <= 2 || !(parseClause(heading)?.predicate || VERB_OPENING.test(heading));
 }

@@ -11,18 +11,19 @@ const FALSE_ENDINGS = [FINAL_ABBREVIATION, FINAL_INITIAL, BARE_ENUMERATOR, UNCLO
 const CAPITALIZED_START = /^["“‘([]?\p{Lu}/u;
 const FINAL_WHOLE_WORD =
   /(?:\b(?!(?:etc|min|max|incl|esp|avg|hrs|lbs|yrs|pts|tsp|tbsp|config|govt|spp|sec|ref|vol|temp)\.)\p{L}{3,}|\d%?)\.$/u;
-const TAIL_PIECE_COUNT = 3;
+const TAIL_SEGMENT_COUNT = 3;
 const TAIL_LENGTH = 120;
 
 /** Splits at sentence ends, but not after an abbreviation or initial, nor inside parentheses. */
 export function splitSentences(text: string): string[] {
   const sentences: string[][] = [];
-  for (const piece of text.trim().split(POSSIBLE_BOUNDARY)) {
-    const pieces = sentences.at(-1);
-    if (pieces && !isBoundary(pieces.slice(-TAIL_PIECE_COUNT).join(' '), piece)) pieces.push(piece);
-    else if (piece !== '') sentences.push([piece]);
+  for (const segment of text.trim().split(POSSIBLE_BOUNDARY)) {
+    const segments = sentences.at(-1);
+    if (segments && !isBoundary(segments.slice(-TAIL_SEGMENT_COUNT).join(' '), segment))
+      segments.push(segment);
+    else if (segment !== '') sentences.push([segment]);
   }
-  return sentences.map((pieces) => pieces.join(' '));
+  return sentences.map((segments) => segments.join(' '));
 }
 
 /** Notes are often typed without capitals, so a period after a whole word ends a sentence whatever follows. */

@@ -1,6 +1,7 @@
 import { isAspectTitle } from '../../partition/titleText.ts';
 import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
+import { parseClause } from '../language/parseClause.ts';
 import { isNounPhrase } from '../language/phraseShape.ts';
 import { countWords, formatSentence, removeParentheticals } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
@@ -11,6 +12,7 @@ import type { PhraseBook } from './PhraseBook.ts';
 import * as phrases from './phrases.ts';
 
 const MAX_REPEATED_TOPIC_WORD_COUNT = 5;
+const OPENING_WHAT = /^What /;
 
 /** Words the asking host's turns for one lesson, and never repeats a question. */
 export class Interviewer {
@@ -28,6 +30,9 @@ export class Interviewer {
     );
     if (question?.term && previous?.kind === 'definition') {
       return this.fillTemplate(phrases.DEFINITION_QUESTIONS, question.term) ?? question.text;
+    }
+    if (question?.technique === 'action' && this.hasEarlierFactOnSubject(fact)) {
+      return question.text.replace(OPENING_WHAT, 'What else ');
     }
     const name = getFactName(fact);
     if (question || name === undefined || !isNounPhrase(name) || !this.claim(name)) return question?.text;
@@ -81,6 +86,17 @@ export class Interviewer {
     return this.fillTemplate(
       kind === 'resumed' && !isNew ? phrases.FOLLOW_UP_QUESTIONS : phrases.TOPIC_QUESTIONS,
       topic,
+    );
+  }
+
+  private hasEarlierFactOnSubject(fact: Fact): boolean {
+    const subject = parseClause(fact.text)?.subject;
+    const earlierFacts = this.facts.slice(0, this.facts.indexOf(fact));
+    return (
+      subject !== undefined &&
+      earlierFacts.some(
+        ({ text }) => text.startsWith(`${subject} `) && parseClause(text)?.verb.lemma !== 'be',
+      )
     );
   }
 

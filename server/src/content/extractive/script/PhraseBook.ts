@@ -20,7 +20,7 @@ export class PhraseBook {
     facts: Fact[],
   ) {
     this.lessonText = facts.map((fact) => fact.text).join('\n');
-    for (const [word] of this.lessonText.matchAll(MID_SENTENCE_WORD)) increment(this.wordCounts, word);
+    for (const [word] of this.lessonText.matchAll(MID_SENTENCE_WORD)) incrementCount(this.wordCounts, word);
   }
 
   /** Fills the least used of `templates` with `value`. Returns undefined when all are used up. */
@@ -31,7 +31,7 @@ export class PhraseBook {
     );
     const template = minBy(available, (candidate) => this.useCounts.get(candidate) ?? 0);
     if (template === undefined) return undefined;
-    increment(this.useCounts, template);
+    incrementCount(this.useCounts, template);
     return template.split(PLACEHOLDER).join(value);
   }
 
@@ -46,6 +46,6 @@ export class PhraseBook {
   }
 }
 
-function increment(counts: Map<string, number>, key: string): void {
+function incrementCount(counts: Map<string, number>, key: string): void {
   counts.set(key, (counts.get(key) ?? 0) + 1);
 }

@@ -178,6 +178,11 @@ describe('scope', () => {
 describe('typed notes', () => {
   it.each([
     {
+      idea: 'says that one item is not all of an announced list',
+      lines: ['Report any of the following:', '- fever'],
+      expected: ['Report any of the following, among other things: fever.'],
+    },
+    {
       idea: 'keeps the capitals of a heading that is an acronym',
       lines: ['# DKA', 'tx: insulin'],
       expected: ['For DKA, the treatment is insulin.'],

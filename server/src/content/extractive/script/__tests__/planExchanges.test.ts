@@ -71,3 +71,14 @@ it('names the group that a dose is for when the question does not', () => {
 
   expect(exchanges.at(-1)?.reply).toBe('On pediatric use: the maximum dose is 20 mg.');
 });
+
+it('asks what else a subject does after a fact about it', () => {
+  const facts = createFacts([
+    'Thiazide diuretics block sodium uptake.',
+    'Thiazide diuretics reduce the loss of calcium.',
+  ]);
+
+  const exchanges = planExchanges(facts, 'Diuretics', new PhraseBook(0, facts));
+
+  expect(exchanges.at(-1)?.prompt).toBe('What else do thiazide diuretics do?');
+});
