@@ -42,10 +42,8 @@ export function createQuiz({ lessonFacts, documentFacts, blocks }: QuizRequest):
     );
   }
   const rankedCandidates = rankBy(candidates, ({ score }) => score);
-  return selectQuestions(
-    uniqBy(rankedCandidates, ({ question }) => createPhraseKey(question.conceptName)),
-    lessonFacts,
-  );
+  const bestByConcept = uniqBy(rankedCandidates, ({ question }) => createPhraseKey(question.conceptName));
+  return selectQuestions(bestByConcept, lessonFacts);
 }
 
 function listFairCandidates(

@@ -1,4 +1,4 @@
-import { sumBy, takeWhile } from 'es-toolkit';
+import { meanBy, sumBy, takeWhile } from 'es-toolkit';
 import type { DocumentIndex } from './indexDocument.ts';
 import { scoreNameSimilarity } from './text/similarity.ts';
 import { calculateCoverage, createPhraseKey, listStems, removeArticle } from './text/stems.ts';
@@ -6,11 +6,15 @@ import { scoreProminence } from './text/terms.ts';
 import { TERM_TECHNIQUES, type FactQuestion, type Technique } from './types.ts';
 
 const NAMING_TECHNIQUES: Technique[] = [...TERM_TECHNIQUES, 'category', 'designation', 'agency'];
+const FIGURE_TECHNIQUES: Technique[] = ['quantity', 'category'];
+const YEAR = /\b(?:in|by|between|since) (?:\w+ )?(?:19|20)\d\d\b/i;
+const MIN_RULE_SHARE = 0.2;
+const BACKGROUND_BONUS = -50;
 const REPEAT_COVERAGE = 0.5;
 const REPEAT_BONUS = -30;
 const MIN_FAMILIAR_MENTION_COUNT = 4;
 const DOUBLED_MENTIONS_BONUS = -12;
-const OPENING_ANSWER_BONUS = -22;
+const OPENING_BONUS = -22;
 /** The similarity of two single words of the same kind. */
 const TYPICAL_SIMILARITY = 5;
 const SIMILARITY_WEIGHT = 5;
@@ -23,6 +27,7 @@ export function scoreOptions(question: FactQuestion, document: DocumentIndex): n
   const terms = TERM_TECHNIQUES.includes(technique) ? distractors.map(removeArticle) : [];
   return (
     scoreNovelty(question, document) +
+    scoreRelevance(question, document) +
     (NAMING_TECHNIQUES.includes(technique) ? scoreDominance(question, document) : 0) +
     sumBy(terms, (term) => scoreDistractor(term, removeArticle(correctOption), document))
   );
@@ -35,17 +40,19 @@ function scoreNovelty({ fact, prompt, correctOption }: FactQuestion, document: D
   return Math.max(...coverages) >= REPEAT_COVERAGE ? REPEAT_BONUS : 0;
 }
 
+/** In a document of rules, dates and the figures of examples are only background. */
+function scoreRelevance({ technique, fact }: FactQuestion, { facts }: DocumentIndex): number {
+  const isBackground = fact.kind === 'example' ? FIGURE_TECHNIQUES.includes(technique) : YEAR.test(fact.text);
+  const ruleShare = meanBy(facts, ({ kind }) => Number(kind === 'rule'));
+  return isBackground && fact.kind !== 'rule' && ruleShare >= MIN_RULE_SHARE ? BACKGROUND_BONUS : 0;
+}
+
 /** A listener who knows nothing picks the option that the document opens with or keeps repeating. */
-function scoreDominance(
-  { correctOption, distractors }: FactQuestion,
-  { sentences, findMentions }: DocumentIndex,
-): number {
-  if (sentences[0]?.phraseKey.startsWith(createPhraseKey(correctOption))) return OPENING_ANSWER_BONUS;
-  const [answerCount = 0, ...distractorCounts] = [correctOption, ...distractors].map(
-    (option) => findMentions(option).length,
-  );
-  const ratio = answerCount / Math.max(MIN_FAMILIAR_MENTION_COUNT, ...distractorCounts);
-  return DOUBLED_MENTIONS_BONUS * Math.max(0, Math.log2(ratio));
+function scoreDominance({ correctOption, distractors }: FactQuestion, document: DocumentIndex): number {
+  if (document.sentences[0]?.phraseKey.startsWith(createPhraseKey(correctOption))) return OPENING_BONUS;
+  const countMentions = (option: string): number => document.findMentions(option).length;
+  const distractorCount = Math.max(MIN_FAMILIAR_MENTION_COUNT, ...distractors.map(countMentions));
+  return DOUBLED_MENTIONS_BONUS * Math.max(0, Math.log2(countMentions(correctOption) / distractorCount));
 }
 
 /** A phrase that is unlike the answer, or that the document uses only in passing, is either absurd or true too. */

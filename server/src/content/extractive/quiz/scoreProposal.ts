@@ -15,7 +15,7 @@ const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
 const HYPOTHETICAL_CASE = /\b(?:suppose|imagine|if you (?:have|had|run|store)|you might|such as ["“])|^["“]/i;
 const EXAMPLE = /\bfor (?:example|instance)|\bexample:/i;
 const STUDY_DETAIL = /\b(?:study|studies|trials?|survey|poll|respondents|rats|mice)\b/i;
-const DATED_STATEMENT = /\b(?:In|Between|[Aa]s of|[Ss]ince) (?:\w+ )?(?:19|20)\d\d\b/;
+const DATED_STATEMENT = /\b(?:In|By|Between|[Aa]s of|[Ss]ince) (?:\w+ )?(?:19|20)\d\d\b/;
 const CALCULATION = /[=±]/;
 const RUN_OF_FIGURES = /(?:\b\d[\d.,]*\b\D+){4}/;
 const AUTHOR_VOICE = /\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/;

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
+import { indexDocument } from '../indexDocument.ts';
 import { scoreOptions } from '../scoreOptions.ts';
-import { createQuestion, indexTexts } from './fixtures.ts';
+import { createQuestion, createStatement, indexTexts } from './fixtures.ts';
 
 const question = createQuestion({
   prompt: 'What drives wooden pegs without denting?',
@@ -19,6 +20,16 @@ describe('scoreOptions', () => {
     ['a document that lists the answer with a distractor', ['Buy a mallet or a chisel.'], 3],
   ])('scores the options in %s', (_, texts, expected) => {
     expect(scoreOptions(question, indexTexts([...texts, ...DISTRACTOR_TEXTS]))).toBeCloseTo(expected);
+  });
+
+  it.each([
+    ['rule', -50],
+    ['statement', 0],
+  ] as const)('scores a dated figure among facts of kind %s', (kind, expected) => {
+    const fact = createStatement('By 2010, the yard had built 40 boats.');
+    const document = indexDocument([{ ...createStatement('Hulls are sealed.'), kind }], []);
+
+    expect(scoreOptions(createQuestion({ technique: 'quantity', fact }), document)).toBe(expected);
   });
 
   it('penalizes distractors of another kind that the document does not teach', () => {

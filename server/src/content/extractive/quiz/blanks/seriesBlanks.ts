@@ -30,18 +30,10 @@ export function findSeriesBlanks(sentence: string): Blank[] {
     const scale = LABEL_SCALES.find((labels) => labels.includes(label));
     if (!scale || isInParentheses(sentence, span) || isInEnumeration(sentence, span)) return [];
     const index = scale.indexOf(label);
-    const seriesLength = Math.max(
-      index + 1,
-      LENGTH_BY_SERIES.get(name.toLowerCase()) ?? DISTRACTOR_COUNT + 1,
-    );
-    const labels = pickNeighbors(scale.slice(0, seriesLength), index, sentence);
-    return [
-      {
-        ...span,
-        technique: 'series',
-        listAlternatives: () => labels.map((other) => `${name} ${other}`),
-        bonus: name.toLowerCase() === 'type' && index < 2 ? SHORT_SERIES_BONUS : 0,
-      },
-    ];
+    const usualLength = LENGTH_BY_SERIES.get(name.toLowerCase()) ?? DISTRACTOR_COUNT + 1;
+    const labels = pickNeighbors(scale.slice(0, Math.max(index + 1, usualLength)), index, sentence);
+    const listAlternatives = (): string[] => labels.map((other) => `${name} ${other}`);
+    const bonus = name.toLowerCase() === 'type' && index < 2 ? SHORT_SERIES_BONUS : 0;
+    return [{ ...span, technique: 'series', listAlternatives, bonus }];
   });
 }

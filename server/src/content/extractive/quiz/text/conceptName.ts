@@ -9,6 +9,7 @@ import { findNamedSubject } from './subjects.ts';
 
 const MAX_NAME_WORD_COUNT = 7;
 const AMOUNT_START = /^\W?\d/;
+const FRACTION = /\b(?:one|two|three)-(?:third|quarter)s? /;
 const PREPOSITION_LINK = /^ (?:of|for|in|on|to) (?:an? |the )?$/;
 const SUBJECT_OR_COMPLEMENT_BEFORE = /(?:^|\b(?:of|for|after|in|on) )(?:an? |the )?$/i;
 /** The words between a measure and its value: "pulse is below 60", "dose of 5". */
@@ -22,7 +23,8 @@ export function nameLongestPhrase(text: string): string {
 
 /** Names what `sentence` is about and the `aspect` of it that is asked: "Digoxin: apical pulse". */
 export function nameAspect(sentence: string, aspect: string): string {
-  const names = [findNamedSubject(sentence)?.name ?? [], ...listPhraseNames(sentence)].flat();
+  const text = sentence.replace(FRACTION, '');
+  const names = [findNamedSubject(text)?.name ?? [], ...listPhraseNames(text)].flat();
   const subject = formatName(names.find((name) => !isEverydayWord(name)) ?? names[0] ?? sentence);
   if (calculateCoverage(listStems(aspect), listStems(subject)) === 1) return subject;
   if (calculateCoverage(listStems(subject), listStems(aspect)) === 1) return capitalizeSentence(aspect);
