@@ -10,6 +10,7 @@ import {
   overlapsOption,
 } from './guards/distractorGuards.ts';
 import type { DocumentIndex } from './indexDocument.ts';
+import { areOpposedTerms } from './lexicon/opposites.ts';
 import { DISTRACTOR_COUNT, TERM_TECHNIQUES, type Proposal, type Technique } from './types.ts';
 
 /** Alternatives further down the list are too unlike the answer. */
@@ -38,7 +39,8 @@ export function chooseDistractors(proposal: Proposal, document: DocumentIndex): 
 
 function isPlausible(alternative: string, { technique, prompt, correctOption }: Proposal): boolean {
   if (TERM_TECHNIQUES.includes(technique) && isOtherKind(alternative, correctOption)) return false;
-  if (countEchoes(prompt, alternative) < countEchoes(prompt, correctOption)) return false;
+  const extraEchoCount = countEchoes(prompt, alternative) - countEchoes(prompt, correctOption);
+  if (extraEchoCount < 0 || (extraEchoCount > 0 && areOpposedTerms(alternative, correctOption))) return false;
   return hasSimilarLength(alternative, correctOption) && !isNamedIn(prompt, alternative);
 }
 

@@ -19,6 +19,8 @@ const DATED_STATEMENT = /\b(?:In|By|Between|[Aa]s of|[Ss]ince) (?:\w+ )?(?:19|20
 const CALCULATION = /[=±]/;
 const RUN_OF_FIGURES = /(?:\b\d[\d.,]*\b\D+){4}/;
 const AUTHOR_VOICE = /\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/;
+/** What one thing does not do, most others do not do either. */
+const NEGATED_BLANK = /_ (?:does|do|is|are) not\b/;
 const HEDGE = /\b(?:may|might|could|would|also)\b(?! not)/;
 const CROSS_REFERENCE = /\b(?:following|preceding|here|earlier|can be found)\b(?!.*:)|§/;
 /** A sentence that is cut off, or that has run into a heading. */
@@ -32,6 +34,7 @@ const WORDING_BONUSES: PatternBonus[] = [
   [BROKEN_SENTENCE, -40],
   [CALCULATION, -40],
   [EXAMPLE, -30],
+  [NEGATED_BLANK, -25],
   [DATED_STATEMENT, -25],
   [STUDY_DETAIL, -20],
   [CROSS_REFERENCE, -15],

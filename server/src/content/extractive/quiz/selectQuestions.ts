@@ -60,10 +60,8 @@ function givesAwayAnswer(question: FactQuestion, other: FactQuestion): boolean {
 }
 
 function repeatsStatement(question: FactQuestion, other: FactQuestion): boolean {
-  if (question.fact === other.fact) return false;
-  return (
-    calculateCoverage(listStems(question.fact.text), listStems(other.fact.text)) >= SAME_STATEMENT_COVERAGE
-  );
+  const coverage = calculateCoverage(listStems(question.fact.text), listStems(other.fact.text));
+  return question.fact !== other.fact && coverage >= SAME_STATEMENT_COVERAGE;
 }
 
 /** Small amounts have few lower values, so without a penalty the lowest option could win a whole quiz. */

@@ -16,10 +16,10 @@ const AMOUNT = new RegExp(
 const ANY_NUMBER = String.raw`(?:\d|\b(?:one|${NUMBER_WORD})\b)`;
 /** A series, a range or a conversion in parentheses narrows down the number that follows. */
 const REVEALING_BEFORE = new RegExp(
-  String.raw`${ANY_NUMBER}(?:%, |%?,? (?:to|and|or) |\S*(?: \S+)? \()$|\b(?:out of(?: every)?|per) $`,
+  String.raw`${ANY_NUMBER}(?:%, |%?,? (?:to|and|or) | [a-z]+ to |\S*(?: \S+)? \()$|\b(?:out of(?: every)?|per) $`,
   'i',
 );
-const REVEALING_AFTER = new RegExp(`^(?:,|,? (?:to|and|or)) ${ANY_NUMBER}`, 'i');
+const REVEALING_AFTER = new RegExp(`^(?:,|,? (?:to|and|or)| [a-z]+ to) ${ANY_NUMBER}`, 'i');
 /** A singular unit gives 1 away, and the wording usually gives away 0 and 100%. */
 const OBVIOUS_AMOUNT = /^(?:0%?|1|\S+ to 1|100%)$/;
 /** A figure this precise is a measurement, which nobody is expected to memorize. */

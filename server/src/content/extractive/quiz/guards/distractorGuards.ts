@@ -1,7 +1,7 @@
-import { escapeRegExp, intersection, isSubset } from 'es-toolkit';
+import { escapeRegExp, isSubset } from 'es-toolkit';
 import { listKinds } from '../lexicon/nounKinds.ts';
 import type { Sentence } from '../text/sentences.ts';
-import { calculateCoverage, createPhraseKey, listRoots, listStems } from '../text/stems.ts';
+import { calculateCoverage, createPhraseKey, listRoots, listStems, ROOT_LENGTH } from '../text/stems.ts';
 import { BLANK } from '../types.ts';
 
 /** A sentence that has this share of a prompt's words says much the same thing. */
@@ -10,6 +10,7 @@ const RELATING_STEMS = String.raw`(?:is|ar|who|includ|contain)(?! that| differ| 
 const NEIGHBOR_WORD_COUNT = 3;
 const MAX_LENGTH_RATIO = 2;
 const TOLERATED_LENGTH_DIFFERENCE = 8;
+const WORD_PREFIX = /\bsub-?(?=\w{5})/gi;
 const WORD_INITIAL = /(?<![\p{L}\d])(?!(?:of|and|the|for)\b)\p{L}/giu;
 
 /** "Controls" and "common controls" would both be right, as would "DC" and "direct current". */
@@ -44,9 +45,11 @@ export function isNamedIn(text: string, option: string): boolean {
   return createPhraseKey(text).includes(createPhraseKey(option));
 }
 
-/** A learner picks the option that repeats the most words of the prompt. */
+/** A learner picks the option that repeats the most words of the prompt, even inside longer words. */
 export function countEchoes(prompt: string, option: string): number {
-  return intersection(listRoots(option), listRoots(prompt)).length;
+  const isEchoed = (root: string): boolean =>
+    listRoots(prompt).includes(root) || (root.length === ROOT_LENGTH && prompt.toLowerCase().includes(root));
+  return listRoots(option.replace(WORD_PREFIX, '')).filter(isEchoed).length;
 }
 
 /** Other kinds blur into each other, but nobody mistakes a person or a drug for anything else. */
@@ -57,11 +60,8 @@ export function isOtherKind(distractor: string, correctOption: string): boolean 
 }
 
 export function hasSimilarLength(distractor: string, correctOption: string): boolean {
-  const shorterLength = Math.min(distractor.length, correctOption.length);
-  const longerLength = Math.max(distractor.length, correctOption.length);
-  return (
-    longerLength <= Math.max(shorterLength * MAX_LENGTH_RATIO, shorterLength + TOLERATED_LENGTH_DIFFERENCE)
-  );
+  const [shorter = 0, longer = 0] = [distractor.length, correctOption.length].sort((a, b) => a - b);
+  return longer <= Math.max(shorter * MAX_LENGTH_RATIO, shorter + TOLERATED_LENGTH_DIFFERENCE);
 }
 
 /** True when one of the `mentions` of `distractor` says of it what the prompt says of the answer. */

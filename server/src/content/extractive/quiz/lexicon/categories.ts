@@ -88,7 +88,7 @@ const SCIENCE = String.raw`
   nominal, ordinal, interval, ratio @ # (scale|data|variable)
   dependent, independent, constant, categorical @ # (random )?variable
   linear, exponential, logarithmic, quadratic @ # (model|function|growth|time|relationship|regression)
-  parallel, orthogonal, identical, opposite @ # (\w*vectors|basis|lines|planes)
+  parallel, orthogonal, identical, opposite @ # (\w*vectors|lines|planes)
   physical, chemical, biological, electrical @ # (change|indicator|weathering|hazard)
   normally, uniformly, exponentially, binomially @ # distributed
   real, imaginary, rational, integers @ (?=.*(complex|value|root|number)).*\b(are|always|be) #[.,;]

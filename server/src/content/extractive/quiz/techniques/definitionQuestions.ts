@@ -7,7 +7,7 @@ import { isEverydayWord, listKinds } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
 import type { GlossaryEntry } from '../text/glossary.ts';
 import { scoreNameSimilarity, scoreProximity } from '../text/similarity.ts';
-import { calculateCoverage } from '../text/stems.ts';
+import { calculateCoverage, listRoots } from '../text/stems.ts';
 import type { Proposal } from '../types.ts';
 
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any) /i;
@@ -42,9 +42,9 @@ export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex)
 }
 
 /** An instruction or a brief description fits several terms, and everyone knows what an everyday word means. */
-function scoreEntry({ term, description, descriptionStems }: GlossaryEntry): number {
+function scoreEntry({ term, description }: GlossaryEntry): number {
   if (parseClause(description)?.subject === '') return INSTRUCTION_BONUS;
-  const missingStemCount = Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - descriptionStems.length);
+  const missingStemCount = Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - listRoots(description).length);
   return MISSING_STEM_BONUS * missingStemCount + (isEverydayWord(term) ? EVERYDAY_WORD_BONUS : 0);
 }
 

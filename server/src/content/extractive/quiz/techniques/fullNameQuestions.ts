@@ -11,6 +11,7 @@ import type { Proposal } from '../types.ts';
 
 /** Leaves out short words, plurals, adverbs and compounds, which no substitute would resemble. */
 const PLAIN_WORD = /^[A-Za-z][a-z]{3,}(?<![^si]s|ly)$/;
+const ORGANIZATION_BONUS = -25;
 const AFTER_HEAD = /^(?:of|for|in|on|)$/;
 
 /** Asks what an abbreviation stands for, among names that all fit its letters. */
@@ -23,7 +24,7 @@ export function proposeFullNames(sentence: Sentence): Proposal[] {
     correctOption: fullName,
     listAlternatives: () => varyName(fullName.split(' ')).map((words) => words.join(' ')),
     explanation: `${abbreviation} stands for ${fullName}.`,
-    bonus: 0,
+    bonus: listKinds(fullName).includes('organization') ? ORGANIZATION_BONUS : 0,
   }));
 }
 

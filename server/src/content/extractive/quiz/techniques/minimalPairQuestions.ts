@@ -46,8 +46,6 @@ function isOpenChoice(text: string, blank: Blank): boolean {
 }
 
 function areIndependent(text: string, first: Blank, second: Blank): boolean {
-  return (
-    INDEPENDENT_LINK.test(text.slice(first.end, second.start)) &&
-    !DEPENDENCE.test(text.slice(0, second.start))
-  );
+  if (DEPENDENCE.test(text.slice(0, second.start))) return false;
+  return INDEPENDENT_LINK.test(text.slice(first.end, second.start));
 }

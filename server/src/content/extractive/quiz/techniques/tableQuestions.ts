@@ -27,6 +27,8 @@ const SAME_VALUE_COVERAGE = 0.7;
 
 /** Asks for a short cell by its row and column, and for the row by a long cell. */
 export function proposeTableCells(fact: TableRowFact, documentFacts: Fact[]): Proposal[] {
+  const tableRows = documentFacts.filter((other) => other.kind === 'tableRow');
+  const rows = rankBy(tableRows, (row) => scoreProximity(fact, row));
   return listEntries(fact)
     .filter(isAskable)
     .map((entry) => {
@@ -39,10 +41,7 @@ export function proposeTableCells(fact: TableRowFact, documentFacts: Fact[]): Pr
         conceptName: capitalizeSentence(`${entry.rowName}: ${entry.header}`),
         prompt: describeEntry({ ...entry, [askedField]: entry[askedField].replace(correctOption, BLANK) }),
         correctOption,
-        listAlternatives: () => [
-          ...listContrastingEntries(entry, fact, documentFacts).map((other) => other[askedField]),
-          ...varyValue(correctOption),
-        ],
+        listAlternatives: () => [...listOtherTexts(entry, askedField, rows), ...varyValue(correctOption)],
         explanation: describeEntry(entry),
         bonus: BARE_FIGURE.test(entry.value) ? BARE_FIGURE_BONUS : 0,
       };
@@ -68,14 +67,16 @@ function listEntries({ cells: [nameCell, ...valueCells] }: TableRowFact): Entry[
   }));
 }
 
-/** Returns the entries of the same column that differ in both row and value, the nearest first. */
-function listContrastingEntries(entry: Entry, fact: Fact, documentFacts: Fact[]): Entry[] {
-  const rows = documentFacts.filter((other) => other.kind === 'tableRow');
-  return rankBy(rows, (row) => scoreProximity(fact, row))
+/** Returns `askedField` of the entries of the same column that differ in both row and value. */
+function listOtherTexts(entry: Entry, askedField: keyof Entry, rows: TableRowFact[]): string[] {
+  return rows
     .flatMap(listEntries)
     .filter(({ rowName, header }) => header === entry.header && rowName !== entry.rowName)
-    .flatMap((other) => listItems(other.value).map((value) => ({ ...other, value })))
-    .filter(({ value }) => !isRestatedBy(entry.value, value) && !isRestatedBy(value, entry.value));
+    .flatMap((other) =>
+      askedField === 'value' ? listItems(other.value).map((value) => ({ ...other, value })) : other,
+    )
+    .filter(({ value }) => !isRestatedBy(entry.value, value) && !isRestatedBy(value, entry.value))
+    .map((other) => other[askedField]);
 }
 
 function isRestatedBy(value: string, otherValue: string): boolean {

@@ -7,7 +7,7 @@ import { cacheByText } from './cacheByText.ts';
 const PREFIX_HYPHEN = /(?<=\b(?:non|semi|multi|anti|pre|post))-/gi;
 const LATIN_PLURAL = /(?<=matr|append)ices$/;
 /** The stemmer leaves "assessor" and "assess" apart, so stems that start alike count as one root. */
-const ROOT_LENGTH = 5;
+export const ROOT_LENGTH = 5;
 const LETTER = /\p{L}/u;
 const LEADING_ARTICLE = /^(?:an?|the) /i;
 

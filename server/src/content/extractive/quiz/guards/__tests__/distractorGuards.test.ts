@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestSentence } from '../../__tests__/fixtures.ts';
 import { createPhraseKey } from '../../text/stems.ts';
 import {
+  countEchoes,
   hasSimilarLength,
   isKindOrPartOf,
   isNamedIn,
@@ -85,5 +86,15 @@ describe('isKindOrPartOf', () => {
     ['Draw a square and a rectangle.', false],
   ])('relates "rectangle" and "square" by "%s"', (sentence, expected) => {
     expect(isKindOrPartOf('rectangle', 'square', [createTestSentence(sentence)])).toBe(expected);
+  });
+});
+
+describe('countEchoes', () => {
+  it.each([
+    ['What is a watertight wall?', 'tight seal', 1],
+    ['Who works for the contractor?', 'subcontractor', 1],
+    ['What is a watertight wall?', 'bulkhead', 0],
+  ])('counts the words of "%s" in "%s"', (prompt, option, expected) => {
+    expect(countEchoes(prompt, option)).toBe(expected);
   });
 });

@@ -36,6 +36,18 @@ describe('proposeTableCells', () => {
     expect(proposal?.listAlternatives()).toEqual(['handles']);
   });
 
+  it('offers no row whose list holds the described value', () => {
+    const value = 'barrels that hold wine for many years';
+    const row = createRow('Oak', value);
+
+    const [proposal] = proposeTableCells(row, [
+      createRow('Chestnut', `${value}; fences`),
+      createRow('Ash', 'handles'),
+    ]);
+
+    expect(proposal?.listAlternatives()).toEqual(['Ash']);
+  });
+
   it.each([
     ['a row named by a number', createRow('12', 'barrels')],
     ['a cell that is a list', createRow('Oak', 'barrels; floors')],
