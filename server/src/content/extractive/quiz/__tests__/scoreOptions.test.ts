@@ -23,7 +23,7 @@ describe('scoreOptions', () => {
   });
 
   it.each([
-    ['rule', -50],
+    ['rule', -80],
     ['statement', 0],
   ] as const)('scores a dated figure among facts of kind %s', (kind, expected) => {
     const fact = createStatement('By 2010, the yard had built 40 boats.');

@@ -13,7 +13,7 @@ import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
 import { proposeBlank } from './blankQuestions.ts';
 
 const NEEDS_OPTIONS =
-  /\bthe following\b|\bof these\b|\b[Ww]h(?:ich|at) statements?\b|\bis true\b|\bNOT\b|\bEXCEPT\b|\b[Ff]igure\b/;
+  /\bthe following\b|\bof these\b|\b[Ww]h(?:ich|at) statements?\b|\bis true\b|^Which .* has the \w+est\b|\bNOT\b|\bEXCEPT\b|\b[Ff]igure\b/;
 const REFERS_TO_OPTIONS =
   /\b(?:[Aa]ll|[Nn]one|[Bb]oth|[Aa]ny|[Ee]ither)(?: of)? (?:these|the above)\b|\b[A-D] and [A-D]\b/;
 const MAX_TERM_WORD_COUNT = 3;

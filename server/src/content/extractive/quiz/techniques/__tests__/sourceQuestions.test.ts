@@ -52,6 +52,7 @@ describe('proposeSourceQuestion', () => {
 
   it.each([
     ['Which statement about a keel is true?', 'It is heavy'],
+    ['Which speed has the lowest drag?', '5 knots'],
     ['What does a keel do?', 'Adds weight; resists drift'],
   ])('skips "%s" with the answer "%s"', (prompt, answer) => {
     expect(proposeSourceQuestion(createKeyedQuestion(prompt, answer), documentFacts)).toEqual([]);
