@@ -9,6 +9,8 @@ const DESIGNATION =
 /** Next to a number or a capitalized word an abbreviation is a part of a name, and after "a" it is one of many. */
 const STANDALONE_ABBREVIATION =
   /(?<![\w-]|\d |\S \p{Lu}\S* |\ban? (?!\w+-))\p{Lu}{2,}(?![\w'’]|[ -][\d\p{Lu}])/gu;
+/** An agency that is mentioned more often wrote the document, and is every learner's first guess. */
+const MAX_AGENCY_MENTION_COUNT = 12;
 
 /** Finds the numbers of regulations, forms and standards, with the document's other ones as alternatives. */
 export function findDesignationBlanks(sentence: string, documentSentences: Sentence[]): Blank[] {
@@ -33,6 +35,7 @@ export function findAgencyBlanks(sentence: string, { agencies, findMentions }: D
     const span = { start: index, end: index + text.length };
     if (!agencies.includes(text) || isCoordinated(sentence, span) || isInParentheses(sentence, span))
       return [];
+    if (findMentions(text).length > MAX_AGENCY_MENTION_COUNT) return [];
     const listAlternatives = (): string[] => rankBy(agencies, (other) => findMentions(other).length);
     return [{ ...span, technique: 'agency', listAlternatives, bonus: 0 }];
   });

@@ -15,7 +15,9 @@ const GENERIC_ROLE = /^(?:member|participant|stakeholder|team|user)s?$/i;
 
 /** "Charge nurse", "nurse" and "charge RN" may all be one person, so only clearly different roles are offered. */
 export function listOtherRoles({ term, phrase, document }: HiddenTerm): string[] {
-  const people = document.distractorTerms.filter(({ text }) => isPerson(text));
+  const people = document.distractorTerms.filter(
+    ({ text, letterCase }) => isPerson(text) && letterCase !== 'name',
+  );
   const aliases = people.filter(({ text }) => listStems(text)[0] === listStems(term.text)[0]);
   const roles = people
     .filter((role) => ![term, ...aliases].some(({ headLemma }) => headLemma === role.headLemma))

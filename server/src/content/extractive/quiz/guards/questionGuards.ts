@@ -11,6 +11,7 @@ const STANDOUT_LENGTH_RATIO = 1.3;
 const STANDOUT_LENGTH_DIFFERENCE = 6;
 const LETTER = /\p{L}/u;
 const LONG_ACRONYM = /^\p{Lu}{3,}$/u;
+const FINAL_NUMBER = /(?<=\p{L} )\d+$/u;
 const ACRONYM = /\b\p{Lu}{2,}(?=s?\b)/gu;
 
 export function isFair(wording: Wording): boolean {
@@ -31,7 +32,12 @@ export function narrowsOptions(wording: Wording): boolean {
 
 function revealsAnswer(wording: Wording): boolean {
   const { prompt, correctOption } = wording;
-  return namesOption(prompt, correctOption) || echoesAnswer(wording) || abbreviatesAnswer(wording);
+  return (
+    namesOption(prompt, correctOption) ||
+    echoesAnswer(wording) ||
+    abbreviatesAnswer(wording) ||
+    repeatsDesignation(wording)
+  );
 }
 
 function namesOption(prompt: string, option: string): boolean {
@@ -47,6 +53,12 @@ function abbreviatesAnswer({ prompt, correctOption, distractors }: Wording): boo
     (LONG_ACRONYM.test(option) && createAcronym(prompt).includes(option)) ||
     (prompt.match(ACRONYM)?.includes(createAcronym(option)) ?? false);
   return isAbbreviated(correctOption) && !distractors.every(isAbbreviated);
+}
+
+/** "Level 2 care" in the prompt points to "Ward 2". */
+function repeatsDesignation({ prompt, correctOption }: Wording): boolean {
+  const designation = FINAL_NUMBER.exec(correctOption)?.[0];
+  return designation !== undefined && listStems(prompt).includes(designation);
 }
 
 function hasStandoutAnswer({ correctOption, distractors }: Wording): boolean {

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { listKinds } from '../lexicon/nounKinds.ts';
 
 /** The lookbehind comes last, so that it runs only where an abbreviation stands. */
-const INTRODUCTION = /\(([A-Z]{3,6})s?[);](?<=((?:[\w-]+ ){2,8})\(\w+.)/g;
+const INTRODUCTION = /\(([A-Z]{2,6})s?[);](?<=((?:[\w-]+ ){2,8})\(\w+.)/g;
 const WORD_REST = String.raw`\w+[ -](?:(?:of|for|and|in|on|the) )*`;
 const CAPITALS = /\b[A-Z]{3,6}\b/g;
 

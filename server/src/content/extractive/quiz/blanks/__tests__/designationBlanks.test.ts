@@ -27,4 +27,10 @@ describe('findAgencyBlanks', () => {
   ])('finds the agencies in "%s"', (sentence, expected) => {
     expect(listHiddenTexts(sentence, findAgencyBlanks(sentence, indexTexts([sentence])))).toEqual(expected);
   });
+
+  it('skips an agency that the document keeps mentioning', () => {
+    const sentence = 'Report the theft to the FBI.';
+
+    expect(findAgencyBlanks(sentence, indexTexts(Array(13).fill(sentence)))).toEqual([]);
+  });
 });

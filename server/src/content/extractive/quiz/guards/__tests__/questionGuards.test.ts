@@ -22,6 +22,10 @@ describe('isFair', () => {
       'a prompt that spells out the answer',
       { prompt: 'What is a light emitting diode?', correctOption: 'LED' },
     ],
+    [
+      'a prompt with the number of the answer',
+      { prompt: 'Which unit gives level 2 care?', correctOption: 'Ward 2' },
+    ],
     ['a prompt without content', { prompt: 'It is ____.' }],
     ['an answer much longer than the others', { correctOption: 'Steady and smooth direct current' }],
     ['two distractors', { distractors: ['Eddy current', 'Ripple current'] }],

@@ -14,6 +14,7 @@ describe('proposeFullNames', () => {
       'annual percentage rate (APR)',
       ['advanced percentage rate', 'annual performance rate', 'advanced performance rate'],
     ],
+    ['stroke volume (SV)', ['system volume', 'stroke value', 'system value']],
     ['red tag sale (RTS)', []],
   ])('varies two words of "%s" and keeps their initials', (name, expected) => {
     const [proposal] = proposeFullNames(createTestSentence(`Compare each ${name}.`));
