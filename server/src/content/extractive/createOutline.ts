@@ -22,9 +22,10 @@ export function createOutline({ document, fallbackTitle }: OutlineRequest): Cour
     blockWeights: weighBlocks(document.blocks, facts),
     isViableLesson: (range) => canFillLesson(selectFactsInRange(facts, range)),
   });
-  const courseTitle = chooseCourseTitle(document, fallbackTitle);
+  const onlyLesson = lessons.length === 1 ? lessons[0] : undefined;
+  const courseTitle = chooseCourseTitle(document, fallbackTitle ?? onlyLesson?.title ?? null);
   // No heading describes a lesson that is the whole document as well as the document's own title does.
-  const sharedTitle = lessons.length === 1 && document.title !== null ? shortenTitle(courseTitle) : undefined;
+  const sharedTitle = onlyLesson && document.title !== null ? shortenTitle(courseTitle) : undefined;
   return {
     title: courseTitle,
     lessons: lessons.map((lesson, index) =>

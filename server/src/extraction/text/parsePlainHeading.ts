@@ -102,7 +102,9 @@ function isStructured({ text, cells }: TextLine): boolean {
 
 /** In notes of one fact a line, a heading differs from the line under it only in saying less. */
 function isFullerLine({ text, followsBlankLine }: TextLine, title: string): boolean {
-  if (followsBlankLine || /\d/.test(title) || countWords(title) > MAX_TOPIC_WORD_COUNT) return false;
+  if (/\d/.test(title)) return false;
+  if (CARD_FIELD.test(text)) return true;
+  if (followsBlankLine || countWords(title) > MAX_TOPIC_WORD_COUNT) return false;
   return (
     isStatement(text) ||
     startsInLowercase(text) ||

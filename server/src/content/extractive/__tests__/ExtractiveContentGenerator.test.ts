@@ -23,6 +23,18 @@ it('outlines 200 characters of notes as one lesson', async () => {
   });
 });
 
+it('names an untitled course after its only lesson', async () => {
+  const untitled = createDocument(['# Aerodynamics', ...SHORT_NOTES]);
+
+  const outline = await generator.generateOutline({
+    document: untitled,
+    fallbackTitle: null,
+    examName: null,
+  });
+
+  expect(outline.title).toBe('Aerodynamics');
+});
+
 it('points each of four questions to a turn that cites its block', async () => {
   const { turns, questions } = await generateFirstLesson();
 

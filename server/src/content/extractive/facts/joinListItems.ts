@@ -17,6 +17,7 @@ const CONDITIONAL_LEAD_IN =
   /\b(?:if|when|unless|either|any of|one of|one or more|not|never|may be|can be)\b/i;
 const DISCLAIMER =
   /\b(?:myths?|misconceptions?|mistakes|pitfalls|explanations|don['’]ts|do not|not to|avoid|prohibited)\b|^never$/i;
+const FINAL_NEGATION = /\b(?:(?:do|must|shall|should|may) not|don['’]t|never)$/i;
 const SEQUENCE_LEAD_IN =
   /^(?:the )?(?:\w+ )?(?:steps|phases|stages)\b|\b(?:steps|process|procedure|order|sequence|phases|stages)$/i;
 
@@ -28,6 +29,9 @@ export function joinListItems(leadIn: string, items: ListItem[]): string {
       texts.map((text, index) => `${nameStep(index, texts.length)}, ${trimConjunction(text)}`),
     );
   }
+  const negation = FINAL_NEGATION.exec(leadIn)?.[0];
+  // A listener would otherwise hear each later item as an instruction.
+  if (negation) return texts.map(trimConjunction).join(`; ${negation.toLowerCase()} `);
   if (CONDITIONAL_LEAD_IN.test(leadIn) || isDisclaimer(leadIn)) return joinWithSemicolons(texts);
   if (items.every((item) => item.isSentence)) return joinSentences(texts);
   const isSeries = texts.every(

@@ -48,6 +48,13 @@ describe('unwrapLines', () => {
 });
 
 describe('parsePlainHeading', () => {
+  it.each(['\n', '\n\n'])('reads the subject of a field that follows after %j', (separator) => {
+    expect(parseToLines(`Sodium in older adults${separator}normal: 135-145`)).toEqual([
+      '## Sodium in older adults',
+      'normal: 135-145',
+    ]);
+  });
+
   it.each([
     ['HEART VALVES', '# HEART VALVES'],
     ['Chapter 2: Valves', '# Chapter 2: Valves'],

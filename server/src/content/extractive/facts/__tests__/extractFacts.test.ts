@@ -136,6 +136,12 @@ describe('lists', () => {
     expect(extractTexts(lines)).toEqual(expected);
   });
 
+  it('repeats the negation of a lead-in before each item', () => {
+    expect(extractTexts(['Do not:', '- shake the vial', '- freeze the pen'])).toEqual([
+      'Do not: shake the vial; do not freeze the pen.',
+    ]);
+  });
+
   it('repeats a binding lead-in in each part of a long list', () => {
     const item = `- fly over ${'very '.repeat(35)}large crowds`;
 
