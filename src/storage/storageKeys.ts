@@ -1,4 +1,4 @@
-/** Increase this only when no stored value can be read any more: it discards unsent writes too. */
+/** A new version must migrate the values of the previous one, which can hold unsent writes. */
 const STORAGE_VERSION = 1;
 
 export function getStorageKey(name: string): string {
