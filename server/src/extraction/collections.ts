@@ -12,11 +12,11 @@ export function groupConsecutive<Item>(
   isContinuation: (item: Item, group: NonEmptyArray<Item>, index: number) => boolean,
 ): NonEmptyArray<Item>[] {
   const groups: NonEmptyArray<Item>[] = [];
-  for (const [index, item] of items.entries()) {
+  items.forEach((item, index) => {
     const group = groups.at(-1);
     if (group && isContinuation(item, group, index)) group.push(item);
     else groups.push([item]);
-  }
+  });
   return groups;
 }
 
@@ -25,6 +25,7 @@ export function findDominantValue<Item extends { text: string }, Value>(
   items: readonly Item[],
   getValue: (item: Item) => Value,
 ): Value | undefined {
+  if (items.length <= 1) return items.map(getValue)[0];
   const characterCounts = new Map<Value, number>();
   for (const item of items) {
     const value = getValue(item);

@@ -1,5 +1,6 @@
 import { splitSentences } from '../prose/sentences.ts';
 
+const SUPERSCRIPT_DIGIT = /[⁰¹²³⁴-⁹]/;
 const SUPERSCRIPT_NUMBER = /(?<![⁰¹²³⁴-⁹⁺⁻⁽ⁿ])[⁰¹²³⁴-⁹]{1,9}(?![⁰¹²³⁴-⁹⁺⁻⁾ⁿ/⁄]|\p{Lu}\p{Ll}?\b)/gu;
 const EXPONENT_BASE =
   /(?:(?<!\p{L})(?:\p{L}|[cdkmnµμ]m|ft|in|yd|mi|sec|sin|cos|tan|chi|mc|πr|[a-d][xyz])|\/\p{L}+|[-+−/][ \w.]{1,8}\))$/u;
@@ -8,9 +9,9 @@ const COMMON_NUMERIC_BASE = /(?<![\d.-])(?:2|10|16)$/;
 const NUMERIC_BASE = /(?<!\d|\w-)\d{1,3}$/;
 const BASE_CONTEXT_LENGTH = 16;
 
-// An index such as a[1] and an interval such as "in [0, 1]" are not citations.
+// An index such as a[1] and an interval such as "in [0, 1]" are not citations. The lookahead is for speed.
 const NUMERIC_CITATION =
-  /(?<=[.,;:"”)\]]|\p{L}{4})(?<!\b(?:interval|range|array|list|vector)) ?\[(?:[1-9]\d{0,2}(?:[,–-] ?\d{1,3}){0,9}|(?:note|n|nb) \d{1,2}|citation needed|edit)\]|\[\^\w{1,20}\]/gu;
+  /(?= ?\[)(?<=[.,;:"”)\]]|\p{L}{4})(?<!\b(?:interval|range|array|list|vector)) ?\[(?:[1-9]\d{0,2}(?:[,–-] ?\d{1,3}){0,9}|(?:note|n|nb) \d{1,2}|citation needed|edit)\]|\[\^\w{1,20}\]/gu;
 const CROSS_REFERENCE =
   / ?(?:\[ ?see [^[\]]{1,250}\]|\((?:see|refer to) (?:[^()]|\([^()]{1,20}\)){1,200}\))/gi;
 const SOURCE_LOCATION =
@@ -38,11 +39,15 @@ const KEY_AS_NOUN_CONTEXT =
 
 /** Removes footnote markers, citation markers and cross-references, none of which can be followed by ear. */
 export function removeCitations(text: string): string {
+  const remainingText = CITATION_DELIMITER.test(text) ? removeDelimitedCitations(text) : text;
+  if (!SUPERSCRIPT_DIGIT.test(remainingText)) return remainingText;
+  return splitSentences(remainingText).map(removeFootnoteMarkers).join(' ');
+}
+
+function removeDelimitedCitations(text: string): string {
   let remainingText = text;
-  if (CITATION_DELIMITER.test(text)) {
-    for (const pattern of CITATION_PATTERNS) remainingText = remainingText.replace(pattern, '');
-  }
-  return splitSentences(resolveDocumentKeys(remainingText)).map(removeFootnoteMarkers).join(' ');
+  for (const pattern of CITATION_PATTERNS) remainingText = remainingText.replace(pattern, '');
+  return resolveDocumentKeys(remainingText);
 }
 
 function getTextBefore(text: string, offset: number): string {

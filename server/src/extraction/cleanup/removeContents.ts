@@ -9,13 +9,16 @@ const CONTENTS_TITLE =
 const DOT_LEADER_ENTRY = /(?:\. ?){5}\d{1,3}$/;
 const TRAILING_PAGE_NUMBER = /[ .:]\d{1,3}$/;
 const MAX_ENTRY_WORD_COUNT = 20;
+const MAX_ENTRY_LENGTH = 250;
 const ENTRY_COUNT_THRESHOLD = { min: 3, max: 10 };
 const MAX_UNMATCHED_ENTRY_COUNT = 2;
 
 /** Removes tables of contents: entries with dot leaders, entries under a title, and lists of later headings. */
 export function removeContents(blocks: DraftBlock[]): DraftBlock[] {
   const keys = blocks.map((block) =>
-    getComparisonKey(stripNumbering(block.text).replace(TRAILING_PAGE_NUMBER, '')),
+    block.text.length <= MAX_ENTRY_LENGTH
+      ? getComparisonKey(stripNumbering(block.text).replace(TRAILING_PAGE_NUMBER, ''))
+      : '',
   );
   const entries = new Set([...findTitledEntries(blocks, keys), ...findHeadingLists(blocks, keys)]);
   return blocks.filter((block) => !entries.has(block) && !DOT_LEADER_ENTRY.test(block.text));

@@ -20,12 +20,13 @@ export function buildLines(segments: Segment[], pageNumber: number): Line[] {
   return rows.flatMap((row) => {
     const [first, ...rest] = attachMarkers(sortBy(row, ['left']));
     if (!first || HORIZONTAL_RULE.test(first.text)) return [];
+    // The spread comes last for speed, as in buildSegments.
     return {
-      ...mergeSegments([first, ...rest]),
       segments: [first, ...rest],
       pageNumber,
       columnLeft,
       columnRight,
+      ...mergeSegments([first, ...rest]),
     };
   });
 }
@@ -40,6 +41,7 @@ function attachMarkers(row: Segment[]): Segment[] {
     return isSectionNumber || NOTE_SYMBOL.test(marker.text) || stripListMarker(`${marker.text} `) === '';
   });
   return groups.map((group) => {
+    if (group.length === 1) return group[0];
     const { fontStyle, emphasizedPrefix } = getLast(group);
     return { ...mergeSegments(group), fontStyle, emphasizedPrefix };
   });

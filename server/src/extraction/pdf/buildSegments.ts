@@ -1,4 +1,4 @@
-import { minBy, takeWhile } from 'es-toolkit';
+import { minBy, round, takeWhile } from 'es-toolkit';
 import { findDominantValue, getLast, type NonEmptyArray } from '../collections.ts';
 import { stripListMarker } from '../prose/markers.ts';
 import { isScriptSize, joinRuns } from './joinRuns.ts';
@@ -83,7 +83,7 @@ function createSegment({ runs, base, right }: RunChain): Segment {
     left: runs[0].left,
     right,
     baseline: base.baseline,
-    fontSize: findDominantValue(runs, (run) => Number(run.fontSize.toFixed(1))) ?? base.fontSize,
+    fontSize: findDominantValue(runs, (run) => round(run.fontSize, 1)) ?? base.fontSize,
     fontFamily: findDominantValue(runs, (run) => run.fontFamily) ?? base.fontFamily,
     fontStyle: wordRuns.every((run) => run.fontStyle === firstStyle) ? firstStyle : 'regular',
     streamIndex: base.streamIndex,

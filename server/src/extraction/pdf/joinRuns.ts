@@ -20,6 +20,7 @@ export function isScriptSize(run: TextRun, base: TextRun): boolean {
 
 /** Joins runs that are sorted from left to right. `base` sets the baseline against which scripts are measured. */
 export function joinRuns(runs: TextRun[], base: TextRun): string {
+  if (runs.length === 1 && runs[0] === base) return formatRuns([base], undefined, base).trim();
   const groups = groupConsecutive(splitRunsAtScripts(runs, base), (run, [first]) => {
     const position = getScriptPosition(run, base);
     return position !== 'baseline' && position === getScriptPosition(first, base);

@@ -6,9 +6,12 @@ const UNDECODED_CHARACTERS = /[\p{Cc}\p{Cs}\p{Co}]/gu;
 const LIGATURES = /[\uFB00-\uFB06]/g;
 // Unicode normalization is quadratic in the length of a run of combining marks.
 const EXCESS_COMBINING_MARKS = /\p{M}{10,}/gu;
+/** Most text is printable ASCII with single spaces and a few typographic marks, which no step changes. */
+const UNUSUAL_CHARACTER = /[^ -~‘’“”–—•]| {2}/;
 
 /** The result is one trimmed line with no NUL or lone surrogate, so PostgreSQL can store it in jsonb. */
 export function normalizeCharacters(text: string): string {
+  if (!UNUSUAL_CHARACTER.test(text)) return text.trim();
   return text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/\s+/g, ' ')

@@ -18,7 +18,7 @@ export function buildVocabulary(lines: string[]): Vocabulary {
   const vocabulary = new Set<string>();
   let startsWithFragment = false;
   for (const line of lines) {
-    const endsWithFragment = LINE_END_HYPHEN.test(line);
+    const endsWithFragment = LINE_END_HYPHEN.test(line.slice(-2));
     const words = line.toLowerCase().match(WORD_OR_COMPOUND) ?? [];
     for (const word of words.slice(startsWithFragment ? 1 : 0, endsWithFragment ? -1 : undefined)) {
       vocabulary.add(word);

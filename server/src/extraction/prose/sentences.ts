@@ -5,6 +5,7 @@ const OPEN_ENDING =
   /(?:[,(/&=<>≤≥]|\p{L}[-‐\u00AD]|(?:^| )(?:a|an|the|and|or|of|to|in|for|with|by|from|at|as|that|than|is|are|be|not))$/u;
 const MINOR_WORD =
   /^(?:an?|the|and|or|but|of|to|in|into|on|at|by|as|for|from|with|over|per|than|that|is|vs?\.?)$/;
+const SPACE_CODE = 32;
 
 export function splitSentences(text: string): string[] {
   return text.split(SENTENCE_BOUNDARY);
@@ -24,8 +25,16 @@ export function startsInLowercase(text: string): boolean {
   return /^[("“]?\p{Ll}(?!\p{Lu})/u.test(text);
 }
 
+/** Runs on every line, block and fact, so it allocates no array of matches. */
 export function countWords(text: string): number {
-  return text.match(/\S+/g)?.length ?? 0;
+  let wordCount = 0;
+  let isInWord = false;
+  for (let index = 0; index < text.length; index++) {
+    const isWordCharacter = text.charCodeAt(index) > SPACE_CODE;
+    if (isWordCharacter && !isInWord) wordCount++;
+    isInWord = isWordCharacter;
+  }
+  return wordCount;
 }
 
 export function isUppercase(text: string): boolean {
@@ -39,5 +48,5 @@ export function isTitleCase(text: string): boolean {
 
 /** Returns a key under which texts that differ only in case, spacing and punctuation are equal. */
 export function getComparisonKey(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return text.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '');
 }
