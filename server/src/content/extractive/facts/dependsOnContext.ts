@@ -6,9 +6,11 @@ import { capitalizeSentence, matchesAny } from '../language/words.ts';
 const ADDITIVE_CONNECTIVES = [
   /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly),\s+/i,
   /^(?:in fact|indeed|of course|in short|in summary|notably|ultimately|importantly),\s+/i,
-  /^(?:note|recall) that\s+/i,
+  /^(?:please )?(?:note|recall) that\s+|^note: /i,
   /^as (?:discussed|noted|mentioned|shown)(?: above| below| earlier| in (?:the previous|table|figure) [^,]{1,20})?,\s+/i,
 ];
+/** A sentence is still true without these, although it loses the link to the one before. */
+const LOGICAL_CONNECTIVE = /^(?:however|therefore|thus|hence|consequently|accordingly|as a result),\s+/i;
 const DEPENDENT_OPENINGS = [
   /^(?:however|but|and|or|so|yet|still|then|next|also|thus|hence|therefore|consequently|accordingly)(?![\w-])/i,
   /^(?:otherwise|conversely|alternatively|nevertheless|nonetheless|meanwhile|again|afterwards?|subsequently)\b/i,
@@ -20,6 +22,7 @@ const DEPENDENT_OPENINGS = [
   /^the (?:same|others?|rest|second|third|last)\b(?! (?:\S+ )?of )/i,
   /^the (?:result is|reason is|difference is|two are)\b/i,
   /^(?:[^,]{1,60}, )?(?:he|she|his|her)\b/i,
+  /^(?:neither (?:is|are)|meaning that|ex\.)(?= |$)/i,
   // The legend of a formula: "Where m is the mass, v is…".
   /^where \S+ (?:is|=) .*\b[b-z] (?:is|=) /i,
   // A variable that an earlier sentence introduced: "If B is square…".
@@ -37,17 +40,32 @@ const BACK_REFERENCES = [
 const LATER_CLAUSE_START =
   /; |,? (?:and,|because|that (?=this|these))|, (?:and|but|so|as|since|although|yet) /;
 const EXPLETIVE_IT =
-  /\bit(?:['’]s| is| was| \w+ be| becomes)(?: \w+){0,2} (?:important|necessary|(?:im)?possible|essential|critical|crucial|vital|recommended|best|better|useful|helpful|easy|easier|difficult|hard|common|(?:un)?likely|illegal|(?:un)?safe|unclear|responsibility|known|\w+ed(?= that\b))\b(?=.{0,60}\b(?:to|that|if|how|whether)\b)/gi;
+  /\bit(?:['’]s| is| was| \w+ be| becomes)(?: [\w'’]+){0,3} (?:important|advisable|tempting|necessary|(?:im)?possible|essential|critical|crucial|vital|recommended|best|better|useful|helpful|easy|easier|difficult|hard|common|(?:un)?likely|illegal|(?:un)?safe|unclear|responsibility|known|\w+ed(?= that\b))\b(?=.{0,60}\b(?:to|that|if|how|whether)\b)/gi;
 const PRONOUNS = createWordSet('it its they their them');
+const ANY_PRONOUN = /\b(?:its?|they|their|them)\b/i;
+const DEMONSTRATIVE_PHRASE = /\b(?:this|these|such(?! as\b| that\b)(?: an?)?) (\p{L}{4,})/giu;
 
 export function removeAdditiveConnective(sentence: string): string {
   const connective = ADDITIVE_CONNECTIVES.find((pattern) => pattern.test(sentence));
   return connective ? capitalizeSentence(sentence.replace(connective, '')) : sentence;
 }
 
+export function removeLogicalConnective(sentence: string): string {
+  return LOGICAL_CONNECTIVE.test(sentence)
+    ? capitalizeSentence(sentence.replace(LOGICAL_CONNECTIVE, ''))
+    : sentence;
+}
+
+/** In "Find the rules and follow these rules" the demonstrative points into its own sentence. */
+export function removeResolvedDemonstratives(sentence: string): string {
+  return sentence.replace(DEMONSTRATIVE_PHRASE, (phrase, noun: string, index: number) =>
+    sentence.slice(0, index).includes(noun) ? `the ${noun}` : phrase,
+  );
+}
+
 /** True when `sentence` is only understood after the sentence before it. */
 export function dependsOnContext(sentence: string): boolean {
-  const [firstClause = ''] = sentence.split(LATER_CLAUSE_START);
+  const [firstClause = ''] = removeResolvedDemonstratives(sentence).split(LATER_CLAUSE_START);
   return (
     matchesAny(DEPENDENT_OPENINGS, sentence) ||
     matchesAny(BACK_REFERENCES, firstClause) ||
@@ -56,6 +74,7 @@ export function dependsOnContext(sentence: string): boolean {
 }
 
 function hasPronounWithoutAntecedent(sentence: string): boolean {
+  if (!ANY_PRONOUN.test(sentence)) return false;
   const expletiveStarts = [...sentence.matchAll(EXPLETIVE_IT)].map(({ index }) => index);
   const tokens = tagTokens(sentence);
   const pronounIndex = tokens.findIndex(

@@ -13,12 +13,16 @@ const REPLACEMENTS: [RegExp, string][] = [
   [new RegExp(`^[Ss]x${LABEL_END}`), 'symptoms'],
   [new RegExp(`^[Tt]x${LABEL_END}`), 'treatment'],
   [new RegExp(`^[Ee]x${LABEL_END}`), 'example'],
+  // A list of words follows "SE" for side effects, and a formula follows it for the standard error.
+  [/^SEs?(?=: [^,\d=]{1,40}, )/, 'side effects'],
+  // After a verb the dash may be punctuation ("the limit is - 4 g"), unless another number has a sign too.
+  [/(?<=\b(?:about|approximately) )- (?=\d)|(?<=\b(?:is|was|from) )- (?=\d.{0,40} -\d)/g, '-'],
   [/^MOA(?=: \p{Ll})/u, 'mechanism of action'],
   [/^pt(?= (?:teaching|education))/i, 'patient'],
   [/^normal(?=: [<>≤≥~]? ?\d)/i, '$& value'],
 ];
 
-/** Writes the shorthand of typed notes as words. An ambiguous abbreviation, such as "SE" or "CI", is kept. */
+/** Writes the shorthand of typed notes as words. An ambiguous abbreviation, such as "CI", is kept. */
 export function expandShorthand(text: string): string {
   let expanded = text;
   for (const [pattern, replacement] of REPLACEMENTS) expanded = expanded.replace(pattern, replacement);

@@ -10,6 +10,7 @@ import { extractProseFacts } from './extractProseFacts.ts';
 import { extractNodeFacts, extractSiblingFacts } from './extractTreeFacts.ts';
 import { isSpeakable } from './findRejectionReason.ts';
 import { nestAttributeLines } from './nestAttributeLines.ts';
+import { isExerciseHeading, omitExercises } from './omitExercises.ts';
 import { removeReferences } from './removeReferences.ts';
 import { supplyHeadingAsSubject } from './supplyHeadingAsSubject.ts';
 import type { Fact, FactScope } from './types.ts';
@@ -22,10 +23,16 @@ export function extractFacts(blocks: SourceBlock[], range: BlockRange = WHOLE_DO
   const expandedBlocks = blocks.map((block) =>
     block.kind === 'heading' ? block : { ...block, text: expandShorthand(block.text) },
   );
-  return buildPassages(nestAttributeLines(expandedBlocks))
+  const passages = omitExercises(buildPassages(nestAttributeLines(expandedBlocks)));
+  return passages
     .filter((passage) => passage.lastBlockIndex >= range.firstBlockIndex)
     .filter((passage) => passage.firstBlockIndex <= range.lastBlockIndex)
-    .flatMap(extractPassageFacts);
+    .flatMap(extractPassageFacts)
+    .filter((fact) => isAnsweredQuestion(fact) || !fact.headingPath.some(isExerciseHeading));
+}
+
+function isAnsweredQuestion(fact: Fact): boolean {
+  return fact.kind === 'keyedQuestion' || (fact.headingPath.at(-1) ?? '').endsWith('?');
 }
 
 function extractPassageFacts(passage: Passage): Fact[] {

@@ -9,7 +9,7 @@ const MARKUP = [
   /(?<! )\*|\*(?! )/,
   /<\/?[a-z]+>/,
   /\S{45}/,
-  /^→/,
+  /^[→:]/,
   /\b(?:\d{1,6}[A-Z]{1,3}){3}/,
 ];
 const ADDRESSES = [
@@ -23,24 +23,42 @@ const CROSS_REFERENCES = [
   /\b(?:table|figure|fig\.|exhibit|chapter|ch\.?|paragraph|page|slide)s? (?:[a-z][.-]?)?\d|\bappendix [a-z\d]\b/i,
   /\b(?:table|figure|graph|diagram) (?:provides|shows|lists|illustrates)\b/i,
   /\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula)s? (?:above|below)\b/i,
-  /\b(?:shown|listed|detailed|described|discussed|mentioned|noted|outlined|presented|provided) (?:above|below|earlier|later|here|elsewhere)\b/i,
+  /\b(?:shown|listed|detailed|described|discussed|defined|mentioned|noted|outlined|presented|provided) (?:above|below|earlier|later|here|elsewhere)\b/i,
   /\bthe (?:above|below|previous step|(?:following|next|previous|preceding) (?:table|figure|section|chapter|slide|page|paragraph|example|document))/i,
-  /\b(?:be found|(?:is|are) (?:discussed|described|listed|presented)) (?:in|at|on) .{0,80}?(?:guid|section|website|manual|publication)/i,
+  /\b(?:be found|(?:is|are) (?:discussed|described|listed|presented|specified)) (?:in|at|on) .{0,80}?(?:guid|section|website|manual|publication|§)/i,
+  /^(?:full details|(?:additional|further) resources)\b|\b(?:header|first|last) (?:row|column)\b(?= (?:lists|shows))|^(?:row|column) \d|^the (?:rows|columns) /i,
   /\b(?:guidance|information|materials|steps|examples)\b.{0,120} (?:is|are) (?:provided in|also available|available (?:at|from|in|on))\b/i,
 ];
 const SELF_REFERENCES = [
-  /\b(?:this|these|the following) (?:document|publication|guide|guidance|guideline|circular|article|book|paper|notes|handout|leaflet|checklist)/i,
+  /\b(?:this|these) (?:document|publication|guide|guidance|guideline|circular|article|book|paper|notes|handout|leaflet|checklist|highlights)/i,
+  /\bthe following (?:document|guide|checklist)\b|\bthe listed questions\b|\bwalks you through\b|\btrademarks of their\b/i,
+  /^(?:the|certain) (?:checklist|sections|publication|guidelines have been)\b|\b(?:below and|\)) check\.$/i,
   /\b(?:this|these) (?:chapter|section|subsection|appendix|page|slide|table|figure)s?\b/i,
-  /\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader)\b|\bare (?:also )?provided\.$/i,
-  /\b(?:will be|won['’]t be|this is) on the (?:exam|test|quiz|midterm|final)\W*$|\bno need to know\b/i,
+  /\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader)\b|\bwe will (?:soon )?(?:learn|see)\b|\bare (?:also )?provided\.$/i,
   /©|\ball rights reserved\b/i,
 ];
+const COURSE_REMARKS = [
+  /\b(?:be|this is) on the (?:exam|test|quiz|midterm|final)\W*$|\bno need to know\b/i,
+  /^(?:know|study|memorize|remember|focus)\b.* (?:for|on) the (?:exam|test|quiz|midterm|final)\W*$/i,
+  /^(?:todo|homework|HW ?\d|office hours|(?:quiz|exam|midterm) (?:next|on \w+day)|prof(?:essor)? (?:said|says))\b/i,
+  /\bdue (?:today|tomorrow|(?:on )?(?:mon|tues|wednes|thurs|fri)day)\b/i,
+];
+/** The figures and conclusions of one example say nothing to a listener who has not heard it. */
+const EXAMPLE_RESULTS = [
+  /\b(?:we (?:decided to reject|calculated|computed|sampled)|we are \d+% confident|members of the class|which case we are in)\b/i,
+  /\b(?:our sample|observed sample \w+ of|the sample \w+ is \d|of the respondents said)|^the data provide\b/i,
+  /^we (?:test the claim|start with the assumption) that .*\d|^H[₀₁01aA] ?:/i,
+  // An amount of money that is the result of a sum: "4 pens × $2 = $8".
+  /[\d)] ?[×+–−/] ?[\d($].{0,40} = \$?\d[\d,.]* = |^\d.{0,50} = \$\d/,
+];
+const MISSING_LIST =
+  /\b[Tt]he following(?:\.|(?: [\w-]+){0,5} (?!days|weeks|months|years|decades)(?:\w+[^s\W]s|information|process|list|criteria)\b)[^:—]*$/;
 const QUESTION_END = /\?["”)]?$/;
 const TRUNCATED_ENDING =
   /(?:\b(?:a|an|the|than|including|following|follows)\.?|\b(?:of|by|that|is|are|should|must)|[=,(] ?\.)$/;
 const LABELED_VALUE =
   /^\p{L}[\p{L}\p{N}+ ]{0,30}: [<>≤≥~]? ?\d{1,4}(?:[.,]\d+)?(?: ?(?:[-–/]|to) ?\d[\d.,]*)?(?: ?[\p{L}%°.]\S*)?$/u;
-const LETTER = /\p{L}/gu;
+const NON_LETTERS = /\P{L}+/gu;
 
 const REJECTION_TESTS: Record<string, (sentence: string) => boolean> = {
   tooLong: (sentence) => countWords(sentence) > MAX_SENTENCE_WORD_COUNT,
@@ -48,6 +66,8 @@ const REJECTION_TESTS: Record<string, (sentence: string) => boolean> = {
   address: (sentence) => matchesAny(ADDRESSES, sentence),
   crossReference: (sentence) => matchesAny(CROSS_REFERENCES, sentence),
   selfReference: (sentence) => matchesAny(SELF_REFERENCES, sentence),
+  courseRemark: (sentence) => matchesAny(COURSE_REMARKS, sentence),
+  exampleResult: isExampleResult,
   question: (sentence) => QUESTION_END.test(sentence),
   unclosedParenthesis: (sentence) => sentence.split('(').length > sentence.split(')').length,
 };
@@ -61,12 +81,21 @@ export function isSpeakable(sentence: string): boolean {
   return findRejectionReason(sentence) === undefined;
 }
 
+export function isExampleResult(text: string): boolean {
+  return matchesAny(EXAMPLE_RESULTS, text);
+}
+
 /** True for text that stops where no sentence can. */
 export function isTruncated(text: string): boolean {
   return TRUNCATED_ENDING.test(text);
 }
 
+/** True for "Take the following steps." Only a lead-in may say that. */
+export function announcesMissingList(sentence: string): boolean {
+  return MISSING_LIST.test(sentence);
+}
+
 /** False for a row of figures or a formula, but not for one labeled value such as "pH: 7.35-7.45". */
 export function isMostlyWords(text: string): boolean {
-  return LABELED_VALUE.test(text) || (text.match(LETTER)?.length ?? 0) >= MIN_LETTER_SHARE * text.length;
+  return LABELED_VALUE.test(text) || text.replace(NON_LETTERS, '').length >= MIN_LETTER_SHARE * text.length;
 }

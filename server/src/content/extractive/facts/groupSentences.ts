@@ -2,9 +2,9 @@ import { dropRightWhile } from 'es-toolkit';
 import { isTitleCase } from '../../../extraction/prose/sentences.ts';
 import { isFragment } from '../language/phraseShape.ts';
 import { countWords, formatSentence } from '../language/words.ts';
-import { continuesSentence } from './continuesSentence.ts';
-import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
-import { isMostlyWords, isSpeakable, isTruncated } from './findRejectionReason.ts';
+import { continuesSentence, needsDroppedText } from './continuesSentence.ts';
+import { dependsOnContext, removeAdditiveConnective, removeLogicalConnective } from './dependsOnContext.ts';
+import { announcesMissingList, isMostlyWords, isSpeakable, isTruncated } from './findRejectionReason.ts';
 
 const ENCLOSING_PARENTHESES = /^\(([^()]+\.["”]?)\)$/;
 /** At the end of a statement, this sets up an example that never follows. */
@@ -12,6 +12,8 @@ const OPEN_EXAMPLE = /^For (?:example|instance), (?:suppose|imagine|consider)\b/
 
 const MAX_AFTERTHOUGHT_WORD_COUNT = 8;
 const MAX_CONTINUED_WORD_COUNT = 80;
+/** A shorter sentence after "However", such as "Gliders are exempt", needs the one before it. */
+const MIN_DETACHED_WORD_COUNT = 16;
 
 export const MAX_STATEMENT_WORD_COUNT = 110;
 
@@ -21,19 +23,18 @@ export const MAX_STATEMENT_WORD_COUNT = 110;
  */
 export function groupSentences(sentences: string[]): string[] {
   const groups: string[][] = [];
-  let openGroup: string[] | undefined;
-  for (const sentence of sentences.map((text) => text.replace(ENCLOSING_PARENTHESES, '$1'))) {
-    const bareSentence = removeAdditiveConnective(sentence);
-    if (!isSpeakable(bareSentence) || !isMostlyWords(sentence) || isTruncated(sentence)) {
-      openGroup = undefined;
-    } else if (!dependsOnContext(bareSentence) && !(openGroup && extendsGroup(bareSentence, openGroup))) {
-      openGroup = [bareSentence];
-      groups.push(openGroup);
-    } else if (openGroup && countWords([...openGroup, sentence].join(' ')) <= MAX_STATEMENT_WORD_COUNT) {
-      openGroup.push(bareSentence);
-    } else {
-      openGroup = undefined;
+  let droppedText: string | undefined;
+  for (const source of sentences) {
+    const sentence = removeAdditiveConnective(source.replace(ENCLOSING_PARENTHESES, '$1'));
+    const openGroup = droppedText === undefined ? groups.at(-1) : undefined;
+    const isUsable = canSpeakWhole(sentence);
+    if (isUsable && openGroup && joinsGroup(sentence, openGroup.join(' '))) {
+      openGroup.push(sentence);
+      continue;
     }
+    const opening = isUsable ? detachSentence(sentence, droppedText) : undefined;
+    if (opening !== undefined) groups.push([opening]);
+    droppedText = opening === undefined ? sentence : undefined;
   }
   return groups.map((group) =>
     dropRightWhile(group, (sentence) => OPEN_EXAMPLE.test(sentence))
@@ -42,14 +43,30 @@ export function groupSentences(sentences: string[]): string[] {
   );
 }
 
-/** Such a sentence is clearer with `group`, but still worth hearing alone. */
-function extendsGroup(sentence: string, group: string[]): boolean {
-  if (isAfterthought(sentence)) return true;
-  const groupText = group.join(' ');
+function canSpeakWhole(sentence: string): boolean {
   return (
-    countWords(`${groupText} ${sentence}`) <= MAX_CONTINUED_WORD_COUNT &&
-    continuesSentence(sentence, groupText)
+    isSpeakable(sentence) &&
+    isMostlyWords(sentence) &&
+    !isTruncated(sentence) &&
+    !announcesMissingList(sentence)
   );
+}
+
+/** A sentence that is only clearer with `groupText` joins it up to a lower length than one that needs it. */
+function joinsGroup(sentence: string, groupText: string): boolean {
+  const wordCount = countWords(groupText) + countWords(sentence);
+  if (wordCount > MAX_STATEMENT_WORD_COUNT) return false;
+  if (dependsOnContext(sentence) || isAfterthought(sentence)) return true;
+  return wordCount <= MAX_CONTINUED_WORD_COUNT && continuesSentence(sentence, groupText);
+}
+
+/** Returns `sentence` as the opening of a statement, or undefined when it cannot be one. */
+function detachSentence(sentence: string, droppedText: string | undefined): string | undefined {
+  const opening =
+    countWords(sentence) < MIN_DETACHED_WORD_COUNT ? sentence : removeLogicalConnective(sentence);
+  const lacksContext =
+    dependsOnContext(opening) || (droppedText !== undefined && needsDroppedText(opening, droppedText));
+  return lacksContext ? undefined : opening;
 }
 
 /** Notes follow a sentence with phrases that share its subject: "Requires consent." "Illegal in some states." */

@@ -1,11 +1,15 @@
 const POINTER_PARENTHETICAL =
   / ?[([](?:also |please |for more [^()[\]]{0,60})?(?:see|refer to|available at|coming up|more on this|cf\.|as (?:shown|described|discussed)|discussed) (?:[^()[\]]|\([^()]{0,40}\)){1,200}[)\]]/gi;
 const LOCATION_PARENTHETICAL =
-  / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|above|below|(?:part \d+, )?§{1,2} ?[\d.]+(?:\(\w+\))*)\)/gi;
+  / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|above|below|(?:part \d+, )?§{1,2} ?\d(?:[\d., ]|and|\(\w+\))*|[\w ]{0,30}column (?:\(\d\) )?above)\)/gi;
 const TRAILING_POINTER =
   /(?:[;,]| [–—-]{1,2}) (?:see|refer to) (?:also |the )?(?:section|chapter|page|table|figure|appendix|above|below|§|\d)[^;]{0,80}$/i;
-const LOCATION_CLAUSE = /(?:,|,? as) (?:discussed|described|outlined) in this \w+(?=\.?$)/;
-const NOTE_PREFIX = /^(?:note(?: \d)?|nb|tip|hint|important|reminder)\s?[:–—-]\s*/i;
+const INNER_POINTER = /(?<=\([^()]{1,60}); see [^()]{1,100}(?=\))/g;
+const LOCATION_CLAUSE =
+  /(?:,|,? as) (?:discussed|described|outlined|shown) (?:in (?:this \w+|(?:paragraph|section|chapter|table|figure) \d[\d.-]*?(?: above| below)?)|above|below)(?=\.?$)/i;
+/** The list that such a lead-in points to is spoken right after it. */
+const LIST_LOCATION = / (?:listed|shown|described) below(?=:$)/;
+const NOTE_PREFIX = /^(?:note(?: \d)?|nb|(?:exam |essay )?tip|hint|important|reminder)\s?[:–—-]\s*/i;
 // A number with one period is left alone, since it may be a quantity: "2.4 GHz".
 const LEADING_ENUMERATOR =
   /^(?:(?:(?:\d{1,2}\.\d{1,2}|[A-Z])(?:\.\d{1,2})+\.?|[A-Z][A-Za-z]{3,} [A-Z]-\d{1,2})(?= \p{Lu})|\(?(?:\d{1,2}|[a-z])[.)])\s+/u;
@@ -17,7 +21,9 @@ export function removeReferences(text: string): string {
     .replace(NOTE_PREFIX, '')
     .replace(POINTER_PARENTHETICAL, '')
     .replace(LOCATION_PARENTHETICAL, '')
+    .replace(INNER_POINTER, '')
     .replace(TRAILING_POINTER, '')
+    .replace(LIST_LOCATION, '')
     .replace(LOCATION_CLAUSE, '')
     .trim();
 }

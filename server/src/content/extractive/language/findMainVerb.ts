@@ -18,7 +18,9 @@ const CLAUSE_SUBJECT_WORDS = createWordSet('a an the it you we they');
 const ARTICLES = createWordSet('a an the these');
 const COMMAND_ADVERBS = createWordSet('always never');
 const UNMARKED_PLURAL = /^(?:[A-Z]{2,}|\w+(?:ia|a|i)|staff|men|both|many|some|most)$/;
-const NON_FINITE_FORM = /^(?:be|been|\w{2,}ing|given|taken|known|shown|written|chosen|driven|done|seen)$/i;
+const NON_FINITE_FORM =
+  /^(?:be|been|\w{2,}ing|given|taken|known|shown|written|chosen|driven|done|seen|based)$/i;
+const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}/u;
 const YEAR = /^(?:1\d|20)\d\ds?$/;
 const PERSONAL_SUBJECT = /^(?:\p{Lu}\p{Ll}+|we|he|she|they)$/u;
 
@@ -80,6 +82,7 @@ function isFiniteVerb(tokens: Token[], index: number): boolean {
   if (!isVerbForm(token)) return isMistaggedVerb(previous, token, tokens.slice(index + 1));
   if (TAGS_BEFORE_NON_FINITE_VERB.has(previous.pos)) return false;
   if (token.pos === 'AUX') return true;
+  if (endsCompoundNoun(tokens, index)) return false;
   if (index > 1 && (TAGS_BEFORE_MODIFIER.has(previous.pos) || previous.text === 'for')) return false;
   if (token.text === token.lemma && !tokens.slice(0, index).some(isPluralMarker)) return false;
   // In "training needs vary…" the first of two verb forms is a noun.
@@ -90,6 +93,14 @@ function isFiniteVerb(tokens: Token[], index: number): boolean {
       AMBIGUOUS_VERBS.has(token.text) &&
       token.lemma !== 'help');
   return !isFollowedByVerb && !(isPastForm(token) && isParticiple(tokens, index));
+}
+
+/** The tagger reads the last word of "Object Lock" and "data transfer" as a verb. */
+function endsCompoundNoun(tokens: Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (!token || OBJECT_START_TAGS.has(next?.pos ?? '')) return false;
+  if (!next && CAPITALIZED_WORD.test(token.text)) return true;
+  return previous?.text.toLowerCase() === 'data' && token.text === token.lemma && tokens[0]?.pos !== 'DET';
 }
 
 /** A noun or adjective never directly precedes an article, so in "the sponsor signs the charter" it is a verb. */
@@ -127,7 +138,8 @@ function isParticiple(tokens: Token[], index: number): boolean {
   if (previous?.pos === 'DET' || hasVerbInSameClause(tokens.slice(index + 1))) return true;
   const hasPersonalSubject = previous?.pos !== 'NOUN' && PERSONAL_SUBJECT.test(previous?.text ?? '');
   const isNarrative = hasPersonalSubject || tokens.some(({ text }) => YEAR.test(text));
-  return next?.text === 'by' || !(isNarrative || OBJECT_START_TAGS.has(next?.pos ?? ''));
+  const hasObject = OBJECT_START_TAGS.has(next?.pos ?? '') && next?.text !== 'for';
+  return next?.text === 'by' || !(isNarrative || hasObject);
 }
 
 function hasVerbInSameClause(tokens: Token[]): boolean {

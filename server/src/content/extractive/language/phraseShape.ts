@@ -5,7 +5,12 @@ import { tagTokens } from './tagTokens.ts';
 import { AMBIGUOUS_VERBS } from './vocabulary.ts';
 import { countWords, removeParentheticals } from './words.ts';
 
-const PREDICATE_OPENING = /^(?:\w+ly )?(?:\w+[^s\W]s|can|cannot|may|must|should|is|are) /i;
+const PREDICATE_OPENING =
+  /^(?:(?:\w+ly|also|always|often|sometimes) )?(?!always|sometimes)(?:\w+[^s\W]s|can|cannot|may|must|should|is|are) /i;
+// Only a participle that states a lasting property is listed: "elected in Ohio" would need "was".
+const PASSIVE_OPENING =
+  /^(?:(?:\w+ly|also|often|not|never) )?(?:(?:used|found|known|applied|placed|located|stored|measured|composed|covered|caused|characterized|relieved|treated|transmitted|produced|secreted|designed|based|required|indicated|contraindicated|associated|responsible|useful|similar) (?:\w+ly )?(?:to|for|by|in|on|of|with|as|when)|given(?= (?:IV|IM|PO|\w+ly|by|with|for)\b)) /i;
+const PAST_DATE = /\b(?:1\d|20)\d\ds?\b|\bcentury\b/;
 const LOWER_CASE_WORD = /(?:^| )(?!(?:stands|for|of|and) )\p{Ll}/gu;
 const MIN_LOWER_CASE_SHARE = 0.25;
 const QUESTION = /^(?:what|why|how|when|where|who|which)\b|(?:\?| when)$/i;
@@ -27,6 +32,11 @@ export function isPredicate(phrase: string): boolean {
     second.pos !== 'AUX' &&
     !(second.pos === 'VERB' && second.text === second.lemma)
   );
+}
+
+/** True for a phrase that lacks its subject and "is", such as "used for cooling". */
+export function isPassivePredicate(phrase: string): boolean {
+  return PASSIVE_OPENING.test(phrase) && !PAST_DATE.test(phrase);
 }
 
 export function isSentence(text: string): boolean {
@@ -52,6 +62,11 @@ export function isNounPhrase(heading: string): boolean {
   if (PRONOUN_SUBJECT.test(heading) || LONE_PARTICIPLE.test(heading)) return false;
   // Two words, such as "Test statistic", are a compound noun more often than an instruction.
   return countWords(heading) <= 2 || !(parseClause(heading)?.predicate || VERB_OPENING.test(heading));
+}
+
+/** True for "do this", with or without a condition before it. */
+export function isInstruction(text: string): boolean {
+  return parseClause(text)?.subject === '';
 }
 
 /** True for a title, address or citation, in which few words are in lower case. */

@@ -26,6 +26,8 @@ describe('dependsOnContext', () => {
     'Both arteries and veins dilate.',
     'Because insulin acts fast, meals must be ready.',
     'The second stage of labor ends with birth.',
+    'List the rules and then learn these rules.',
+    'It is the night nurse’s responsibility to count the pills.',
     'IT staff rotate the keys.',
     'Keys expire; this limits the damage of a leak.',
   ])('is false for %j', (sentence) => {

@@ -11,14 +11,21 @@ it.each([
   ['S/S: thirst', 'signs and symptoms: thirst'],
   ['tx - fluids', 'treatment - fluids'],
   ['MOA: blocks calcium', 'mechanism of action: blocks calcium'],
+  ['SE: cough, rash', 'side effects: cough, rash'],
+  ['It rests at about - 70 mV', 'It rests at about -70 mV'],
+  ['The change was - 2 kg and -3 kg', 'The change was -2 kg and -3 kg'],
   ['normal: 135-145', 'normal value: 135-145'],
 ])('writes %j as %j', (text, expected) => {
   expect(expandShorthand(text)).toBe(expected);
 });
 
-it.each(['SE = s/n', 'TX: Austin', 'normal: bell-shaped', 'water <-> ice', 'pulse >= 60'])(
-  'keeps %j',
-  (text) => {
-    expect(expandShorthand(text)).toBe(text);
-  },
-);
+it.each([
+  'SE = s/n',
+  'the limit is - 4 g',
+  'TX: Austin',
+  'normal: bell-shaped',
+  'water <-> ice',
+  'pulse >= 60',
+])('keeps %j', (text) => {
+  expect(expandShorthand(text)).toBe(text);
+});

@@ -54,6 +54,13 @@ describe('paragraphs', () => {
       lines: ['What is escrow? Money that a third party holds.'],
       expected: ['What is escrow? Money that a third party holds.'],
     },
+    {
+      idea: 'keeps a long sentence without the connective that led to a dropped one',
+      lines: [
+        'See Table 2. However, a pilot who flies at night must carry a working light on each wing of the aircraft.',
+      ],
+      expected: ['A pilot who flies at night must carry a working light on each wing of the aircraft.'],
+    },
     { idea: 'drops a lead-in that has no list', lines: ['The causes of fever are:'], expected: [] },
     { idea: 'drops a bare supposition', lines: ['Suppose we sample 100 adults.'], expected: [] },
     {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findRejectionReason, isTruncated } from '../findRejectionReason.ts';
+import { announcesMissingList, findRejectionReason, isTruncated } from '../findRejectionReason.ts';
 
 describe('findRejectionReason', () => {
   it.each([
@@ -9,6 +9,11 @@ describe('findRejectionReason', () => {
     ['The limits are in Table 4.', 'crossReference'],
     ['Use the method described above.', 'crossReference'],
     ['This chapter explains lift.', 'selfReference'],
+    ['The header row lists the years.', 'crossReference'],
+    ['Know the valves for the exam.', 'courseRemark'],
+    ['The essay is due Friday.', 'courseRemark'],
+    ['We are 90% confident that the coin is fair.', 'exampleResult'],
+    ['4 pens × $2 each = $8 in total.', 'exampleResult'],
     ['Set {timeout} to 5.', 'markup'],
     ['Why does it matter?', 'question'],
     ['The dose (in adults is 5 mg.', 'unclosedParenthesis'],
@@ -22,6 +27,8 @@ describe('findRejectionReason', () => {
     'Pilots must see and avoid other aircraft.',
     'Stay 500 feet below the clouds.',
     'If the rash spreads, see a doctor.',
+    'Wear gloves for the exam.',
+    'Keep the following guidelines in mind:',
     'Cranial nerve #7 moves the face.',
   ])('accepts %j', (sentence) => {
     expect(findRejectionReason(sentence)).toBeUndefined();
@@ -36,5 +43,15 @@ describe('isTruncated', () => {
     ['Give vitamin A.', false],
   ])('%j gives %s', (text, expected) => {
     expect(isTruncated(text)).toBe(expected);
+  });
+});
+
+describe('announcesMissingList', () => {
+  it.each([
+    ['Take the following steps for each patient.', true],
+    ['Take the following drugs: aspirin and heparin.', false],
+    ['The king died the following year.', false],
+  ])('%j gives %s', (sentence, expected) => {
+    expect(announcesMissingList(sentence)).toBe(expected);
   });
 });

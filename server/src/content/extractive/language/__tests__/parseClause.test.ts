@@ -24,6 +24,10 @@ it.each([
   'The time it takes to answer',
   'Use cases: backups',
   'If the pulse is slow',
+  'Role based access',
+  'Password Reset',
+  'Data transfer between regions',
+  'Cheap storage meant for archives',
 ])('finds no main clause in %j', (fragment) => {
   expect(parseClause(fragment)).toBeUndefined();
 });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { isFragment, isNounPhrase, isPredicate } from '../phraseShape.ts';
+import { isFragment, isNounPhrase, isPassivePredicate, isPredicate } from '../phraseShape.ts';
 
 describe('isPredicate', () => {
   it.each([
@@ -8,8 +8,22 @@ describe('isPredicate', () => {
     ['can be rescinded', true],
     ['causes of fever', false],
     ['assess renal function', false],
+    ['always check the label', false],
   ])('%j gives %s', (phrase, expected) => {
     expect(isPredicate(phrase)).toBe(expected);
+  });
+});
+
+describe('isPassivePredicate', () => {
+  it.each([
+    ['used for cooling', true],
+    ['often caused by a virus', true],
+    ['given IV', true],
+    ['used calculus', false],
+    ['elected in Ohio', false],
+    ['found in 1922', false],
+  ])('%j gives %s', (phrase, expected) => {
+    expect(isPassivePredicate(phrase)).toBe(expected);
   });
 });
 

@@ -1,0 +1,40 @@
+import { expect, it } from 'vitest';
+import { createBlocks } from '../../../partition/__tests__/fixtures.ts';
+import { extractFacts } from '../extractFacts.ts';
+
+it.each([
+  {
+    idea: 'an exercise and its solution',
+    lines: ['A coin lands heads 9 times. Is this result unusual?', 'The chance is about 1 in 500.'],
+  },
+  {
+    idea: 'the tasks that follow a supposition',
+    lines: [
+      'Suppose that you own a shop.',
+      '- Count the customers who come in during one ordinary working day of the week.',
+    ],
+  },
+  {
+    idea: 'a list that is mostly the results of an example',
+    lines: ['- Our sample has 40 coins.', '- The gap is small.', '- The sample mean is 3 grams.'],
+  },
+  {
+    idea: 'the statements under a heading of exercises',
+    lines: ['# Practice problems', 'Ann owns three shops.'],
+  },
+])('leaves out $idea', ({ lines }) => {
+  expect(extractFacts(createBlocks(lines))).toEqual([]);
+});
+
+it.each([
+  {
+    idea: 'the statement before a rhetorical question',
+    lines: ['Flu kills 30,000 people a year. Why is it ignored?'],
+  },
+  {
+    idea: 'an answered question under a heading of exercises',
+    lines: ['# Review questions', 'What is escrow? Money that a third party holds.'],
+  },
+])('keeps $idea', ({ lines }) => {
+  expect(extractFacts(createBlocks(lines))).toHaveLength(1);
+});

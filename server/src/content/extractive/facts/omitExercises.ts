@@ -1,0 +1,43 @@
+import type { Passage, TextNode } from './buildPassages.ts';
+import { isExampleResult } from './findRejectionReason.ts';
+
+const SUPPOSITION = /^(?:Suppose|Imagine|Say that|Consider the)\b/;
+const QUESTION_ABOUT_DATA = /(?:^|[.?] )(?:(?:Is|Are|Do|Does|Would) |Based on )(?:this|these) [^.?]{1,200}\?/;
+const EXERCISE_HEADING =
+  /^(?:(?:self-check|review|discussion|critical thinking|practice|study) (?:questions?|problems|exercises)|announcements|(?:some|course) logistics|homework|change log|revision history|update information)$/i;
+/** A longer paragraph after an exercise has moved on from its solution. */
+const MAX_SOLUTION_LENGTH = 300;
+/** With this share of an example's results, the other items of a list are steps of the same example. */
+const MIN_RESULT_SHARE = 0.4;
+
+/** Leaves out exercises and their solutions, whose figures hold for one example only. */
+export function omitExercises(passages: Passage[]): Passage[] {
+  return passages.filter((passage, index) => {
+    if (passage.kind === 'question' || passage.kind === 'tableRow') return true;
+    if (passage.kind === 'list' && isWorkedExample(passage.children)) return false;
+    return !isExercise(passage) && !isSolution(passage, passages[index - 1]);
+  });
+}
+
+/** Under such a heading, only a question with its answer teaches something. */
+export function isExerciseHeading(heading: string): boolean {
+  return EXERCISE_HEADING.test(heading);
+}
+
+function isExercise(passage: Passage): boolean {
+  if (passage.kind !== 'paragraph' || !passage.block.text.endsWith('?')) return false;
+  return SUPPOSITION.test(passage.block.text) || QUESTION_ABOUT_DATA.test(passage.block.text);
+}
+
+function isSolution(passage: Passage, previous: Passage | undefined): boolean {
+  if (previous?.kind !== 'paragraph' || previous.lastBlockIndex !== passage.firstBlockIndex - 1) return false;
+  if (passage.kind === 'list') return SUPPOSITION.test(previous.block.text);
+  return (
+    passage.kind === 'paragraph' && passage.block.text.length <= MAX_SOLUTION_LENGTH && isExercise(previous)
+  );
+}
+
+function isWorkedExample(nodes: TextNode[]): boolean {
+  const results = nodes.filter(({ block }) => isExampleResult(block.text));
+  return results.length > 1 && results.length >= MIN_RESULT_SHARE * nodes.length;
+}
