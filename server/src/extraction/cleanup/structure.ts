@@ -103,7 +103,7 @@ function completesItem({ kind, pageNumber, text }: DraftBlock, item: DraftBlock)
 /** Keeps a label only if it is a short term that starts the text, and finds the "Term: …" labels of plain text. */
 export function resolveLabels(blocks: DraftBlock[]): DraftBlock[] {
   return blocks.map((block) => {
-    if (block.kind === 'heading') return { ...block, text: block.text.replace(/ ?[:¶]$/, '') };
+    if (block.kind === 'heading') return { ...block, text: block.text.replace(/ ?[:,¶]$/, '') };
     if (block.kind !== 'paragraph' && block.kind !== 'listItem') return block;
     const emphasized = stripListMarker(block.label ?? '').replace(/ ?[:.–—-]$/, '');
     const plain = PLAIN_LABEL.exec(block.text)?.[1] ?? '';

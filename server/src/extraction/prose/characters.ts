@@ -3,6 +3,8 @@ export const UNREADABLE = '\uFFFD';
 
 const INVISIBLE_CHARACTERS = /[\p{Cf}\p{Variation_Selector}\0]/gu;
 const UNDECODED_CHARACTERS = /[\p{Cc}\p{Cs}\p{Co}]/gu;
+/** Word replaces a typed "-->" with a Wingdings arrow, which pastes as one of these. */
+const WORD_ARROW = /[\u{1F86A}\u{1F87A}\uF0E0\uF0E8]/gu;
 const LIGATURES = /[\uFB00-\uFB06]/g;
 // Unicode normalization is quadratic in the length of a run of combining marks.
 const EXCESS_COMBINING_MARKS = /\p{M}{10,}/gu;
@@ -15,6 +17,7 @@ export function normalizeCharacters(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/\s+/g, ' ')
+    .replace(WORD_ARROW, '→')
     .replace(UNDECODED_CHARACTERS, UNREADABLE)
     .replace(EXCESS_COMBINING_MARKS, UNREADABLE)
     .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))

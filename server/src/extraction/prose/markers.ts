@@ -5,14 +5,14 @@ interface ListMarker {
   content: string;
 }
 
-const BULLET = /^(?:[•●○◦▪▫■□❑☐‣⁃∙·➢➤►▶❖◆♦] ?|[-–*+✓✔] )/;
+const BULLET = /^(?:[•●○◦▪▫■□❑☐‣⁃∙·➢➤►▶❖◆♦] ?|[-–－*+✓✔] )/;
 const ORDINAL = /^(?:\((\d{1,3}|[a-zA-Z]|[ivx]{2,4})\)|(\d{1,3}|[a-zA-Z]|[ivx]{2,4}|[IVX]{2,4})[.)]) /;
 const ABBREVIATED_GENUS =
   /^[A-Z]\. (?:coli|diff|difficile|aureus|pylori|albicans|[a-z]{3,}(?:ae|osa|idis|osis|genes|inum|alis))\b/;
 const SECTION_NUMBER =
   /^((?:\d{1,2}|[A-Z])(?:\.\d{1,2}){1,5})\.? (?=["“(]?\p{Lu})(?!(?:[KMGT](?:B|Hz|bps|W)|IU|[LVWFC])\b)/u;
 const DIVISION_TITLE =
-  /^(?:chapter|appendix|annex|part|unit|module|lesson|lecture|section|domain|subelement|topic|week)(?: |-(?=\d))(?:[A-Z]?\d{1,2}|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)(?=$|[.:]? |[.:]$)/i;
+  /^(?:chapter|appendix|annex|part|unit|module|lesson|lecture|section|domain|subelement|topic|week)(?: |-(?=\d))(?:[A-Z]?\d{1,2}|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)(?=$|[.:]? |[.:]$|—)/i;
 
 export function parseListMarker(text: string): ListMarker | null {
   const bullet = BULLET.exec(text);

@@ -8,6 +8,7 @@ const OTHER_OPTIONS =
   /^(?:all|none|both|neither) (?:of )?(?:the above|these)\b|^(?:[Bb]oth )?[A-E](?:,| and| &) [A-E]\b/i;
 const MISSING_FIGURE =
   /\b(?:figure|exhibit|diagram|table) [A-Z]?-?\d|\bshown (?:above|below)|^\(?refer to\b/i;
+const SELECTION_INSTRUCTION = / ?\((?:select|choose|pick) [\w ]{1,20}\.?\)/i;
 const HIGHLIGHT_BRACES = /\{(?!\w{1,3}(?:, \w{1,3})+\})([^{}]{1,300})\}/g;
 
 interface QuestionParts {
@@ -18,7 +19,9 @@ interface QuestionParts {
 
 /** Returns no block for a question that makes no sense without a figure or without its other options. */
 export function createQuestion(parts: QuestionParts, sourceBlocks: DraftBlock[]): DraftBlock[] {
-  const prompt = removeHighlights(stripListMarker(parts.prompt).replace(QUESTION_PREFIX, ''));
+  const prompt = removeHighlights(
+    stripListMarker(parts.prompt).replace(QUESTION_PREFIX, '').replace(SELECTION_INSTRUCTION, ''),
+  );
   const keyedOptions = parts.answers.map(removeHighlights);
   const otherOptions = parts.distractors
     .map(removeHighlights)
@@ -33,7 +36,7 @@ export function createQuestion(parts: QuestionParts, sourceBlocks: DraftBlock[])
     return [];
   }
 
-  const answer = answers.join('; ');
+  const answer = answers.map((text) => (answers.length > 1 ? text.replace(/\.$/, '') : text)).join('; ');
   const distractors = isAllCorrect ? [] : otherOptions;
   return [
     {

@@ -9,6 +9,7 @@ const MARKDOWN_HEADING = /^#{1,6} /;
 const MARKDOWN_LIST_ITEM = /^(?:-|\d{1,3}[.)]) /;
 const YEAR_AS_LIST_MARKER = /^(\d{4,9})([.)])/;
 const DELIMITER_ROW = /^[|: -]+$/;
+const CELL_SEPARATOR = /(?<!\\)\|/;
 const OTHER_BLOCK_SYNTAX = /^#|\||:$/;
 const MAX_FRAGMENT_WORD_COUNT = 8;
 const LIST_INDENT = '    ';
@@ -68,7 +69,11 @@ function isPipeRow({ text }: TextLine): boolean {
 
 /** Two tab-separated columns are terms and definitions, as flashcard apps export them, with no header row. */
 function formatTable(rows: NonEmptyArray<TextLine>): string {
-  if (DELIMITER_ROW.test(rows[1]?.text ?? '')) return rows.map((row) => row.text).join('\n');
+  if (DELIMITER_ROW.test(rows[1]?.text ?? '')) {
+    // Markdown needs a delimiter for each column, which typed tables often lack.
+    const delimiterRow = '|---'.repeat(rows[0].text.replace(/^\||\|$/g, '').split(CELL_SEPARATOR).length);
+    return rows.map((row, index) => (index === 1 ? delimiterRow : row.text)).join('\n');
+  }
   if (rows.every((row) => row.cells.length === 2)) return rows.map(formatDefinition).join('\n\n');
   const [header = [], ...body] = rows.map((row) =>
     row.cells.length > 1 ? row.cells : row.text.replace(/^\||\|$/g, '').split('|'),

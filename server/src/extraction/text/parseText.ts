@@ -3,7 +3,7 @@ import { parseDocument } from '../html/parseDocument.ts';
 import { readHtmlBlocks } from '../html/readHtmlBlocks.ts';
 import { countWords, hasSentenceEnd } from '../prose/sentences.ts';
 import { convertToMarkdown } from './convertToMarkdown.ts';
-import { readTextLines } from './readTextLines.ts';
+import { readFrontMatterTitle, readTextLines } from './readTextLines.ts';
 import { renderMarkdown } from './renderMarkdown.ts';
 import { unwrapLines } from './unwrapLines.ts';
 
@@ -22,7 +22,7 @@ export function parseText(text: string): DraftDocument {
   const content =
     first && isTitleOnly(first, rest[0])
       ? { title: first.text, blocks: rest }
-      : { title: findTitle(blocks), blocks };
+      : { title: readFrontMatterTitle(text) ?? findTitle(blocks), blocks };
   return { ...content, pageCount: null, skipReasons: new Map() };
 }
 

@@ -3,6 +3,7 @@ import { normalizeCharacters, UNREADABLE } from '../prose/characters.ts';
 import { isPageNumber } from '../prose/isPageNumber.ts';
 import { parseListMarker } from '../prose/markers.ts';
 import { hasSentenceEnd } from '../prose/sentences.ts';
+import { convertDialects } from './convertDialects.ts';
 
 export interface TextLine {
   /** Trimmed and never empty. Any bullet is written as "- ". */
@@ -15,6 +16,7 @@ export interface TextLine {
 
 const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const YAML_FRONT_MATTER = /^---\n(?:[a-z_-]+:.*\n(?:[ -].*\n){0,20}){1,30}---\n/;
+const YAML_TITLE = /^title: ["']?(.{1,200}?)["']?$/m;
 const CODE_FENCE = /^(?:```+|~~~)[\w+#-]*$/;
 const SEPARATOR = /^[-=~_*#•·][-=~_*#•· ]*$/;
 const UNDERLINE = /^(?:={3,}|-{3,})$/;
@@ -26,11 +28,7 @@ const WORD_BULLETS = [/^[\uF0B7\uF0D8\uF0FC\uF076]\s/, /^o(?:\t| {2})/, /^(?:\uF
 
 /** Splits pasted text into lines, without code listings, separators and page numbers. */
 export function readTextLines(text: string): TextLine[] {
-  const rawLines = stripVTControlCharacters(text)
-    .replace(LINE_BREAK, '\n')
-    .trim()
-    .replace(YAML_FRONT_MATTER, '')
-    .split('\n');
+  const rawLines = convertDialects(unifyLineBreaks(text).replace(YAML_FRONT_MATTER, '')).split('\n');
   const lines: TextLine[] = [];
   let followsBlankLine = true;
   for (const rawLine of replaceCodeListings(rawLines)) {
@@ -43,6 +41,15 @@ export function readTextLines(text: string): TextLine[] {
     if (!followsBlankLine) lines.push(line);
   }
   return lines;
+}
+
+export function readFrontMatterTitle(text: string): string | null {
+  const frontMatter = YAML_FRONT_MATTER.exec(unifyLineBreaks(text))?.[0] ?? '';
+  return YAML_TITLE.exec(frontMatter)?.[1] ?? null;
+}
+
+function unifyLineBreaks(text: string): string {
+  return stripVTControlCharacters(text).replace(LINE_BREAK, '\n').trim();
 }
 
 /** A fence that is never closed opens no listing. */

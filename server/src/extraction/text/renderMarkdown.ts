@@ -3,7 +3,7 @@ import { UNREADABLE } from '../prose/characters.ts';
 import { convertTex } from '../prose/convertTex.ts';
 
 const HTML_TAG_NAMES =
-  'a|b|i|u|p|br|hr|em|strong|sub|sup|span|div|img|font|mark|kbd|code|center|details|summary|table|thead|tbody|tr|th|td|ul|ol|li|h[1-6]';
+  'a|b|i|u|p|br|hr|em|strong|sub|sup|span|div|img|font|mark|kbd|code|center|small|blockquote|figure|figcaption|table|caption|colgroup|col|thead|tbody|tfoot|tr|th|td|ul|ol|li|h[1-6]';
 const HTML_TAG_REST = String.raw`\/?(?:${HTML_TAG_NAMES})(?: [\w-]{1,20}=[^<>]{1,300})? ?\/?>|https?:`;
 const CODE_SPAN = /(`[^`\n]{1,200}`)/;
 

@@ -13,6 +13,7 @@ describe('normalizeCharacters', () => {
     ['cafe\u0301', 'café'],
     ['ﬁbril\u00ADlation', 'fibrillation'],
     ['a\0b', 'ab'],
+    ['fever \uF0E0 fluids', 'fever → fluids'],
     ['a\uD800', `a${UNREADABLE}`],
     ['10⁶ and ½', '10⁶ and ½'],
   ])('%j becomes %j', (text, expected) => {
@@ -94,6 +95,7 @@ describe('parseListMarker', () => {
 describe('stripNumbering', () => {
   it.each([
     ['Chapter 3: Shock', 'Shock'],
+    ['Appendix B—Shock', 'Shock'],
     ['5.2.1 Shock', 'Shock'],
     ['IV. Shock', 'Shock'],
     ['2.4 GHz band', '2.4 GHz band'],

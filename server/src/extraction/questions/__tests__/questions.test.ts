@@ -40,6 +40,20 @@ describe('convertMultipleChoice', () => {
     expect(blocks).toMatchObject([{ answer: 'Liver; Gallbladder; Spleen', distractors: [] }]);
   });
 
+  it('joins the answers of a question with several, without its instruction', () => {
+    const lines = [
+      'Which are glands? (Select TWO)',
+      'A. The liver.',
+      'B. The femur.',
+      'C. The thyroid.',
+      'Answer: A, C',
+    ];
+
+    expect(formatBlocks(convertMultipleChoice(createBlocks(lines)))).toEqual([
+      'Which are glands? => The liver; The thyroid',
+    ]);
+  });
+
   it("makes a heading of a pool's group line", () => {
     const blocks = convertMultipleChoice(createBlocks(['N1A - Digestion', 'N1A01 (B)', STEM, ...OPTIONS]));
 

@@ -23,6 +23,43 @@ describe('readTextLines', () => {
   });
 });
 
+describe('convertDialects', () => {
+  it.each([
+    ['nested Pandoc spans', 'It is [[never]{.underline} still]{.mark}.', ['It is never still.']],
+    ['a kramdown attribute list', 'The **aorta**{: .term} is wide.', ['The aorta is wide.']],
+    ['a container', '::: tip\nIt pumps.\n:::', ['It pumps.']],
+    ['wiki links', 'The [[Aorta|aorta]] leaves the [[heart]].![[a.png]]', ['The aorta leaves the heart.']],
+    ['a highlight', 'It ==never== rests.', ['It never rests.']],
+    ['a superscript', 'Listen at the 5^th^ rib.', ['Listen at the 5th rib.']],
+    ['a definition list', 'Aorta\n: the largest artery', ['Aorta: the largest artery']],
+    [
+      'an HTML table of several lines',
+      '<table>\n<tr>\n<th>Valve</th>\n<th>Cusps</th>\n</tr>\n\n<tr>\n<td>Mitral</td>\n<td>2</td>\n</tr>\n</table>',
+      ['| Valve: Mitral; Cusps: 2'],
+    ],
+    [
+      'a folded answer',
+      'What pumps?\n<details><summary>Show answer</summary>\nThe heart\n</details>',
+      ['What pumps?', 'Answer: The heart'],
+    ],
+  ])('reads %s', (_, text, expected) => {
+    expect(parseToLines(text)).toEqual(expected);
+  });
+
+  it.each(['The set is {a, b}.', 'It holds if a == b or b == c.', 'The matrix is [[1, 2]].'])(
+    'keeps %j',
+    (text) => {
+      expect(parseToLines(text)).toEqual([text]);
+    },
+  );
+});
+
+describe('readFrontMatterTitle', () => {
+  it('names the document', () => {
+    expect(parseText('---\ntitle: "The heart"\n---\nIt pumps.').title).toBe('The heart');
+  });
+});
+
 describe('unwrapLines', () => {
   it.each([
     [
