@@ -1,12 +1,13 @@
 import { normalizeCharacters, UNREADABLE } from '../prose/characters.ts';
-import { splitSentences } from '../prose/sentences.ts';
+import { splitSentences, startsWithBackReference } from '../prose/sentences.ts';
 import { removeCitations } from './removeCitations.ts';
+import { removeUnreadableRestatement } from './removeUnreadableRestatement.ts';
 
 const ADDRESS = /\w:\/\/\S|\bwww\.\w|\w@[\w-]{1,60}\.[a-z]|\w\.(?:com|net|io)\/\w|\w\.(?:org|gov|edu)\b/i;
 const PARENTHETICAL = / ?\([^()]{1,400}\)/g;
 const DECORATIVE_EMOJI = /(?![✅❌❎➕➖➗])\p{Emoji_Presentation}/gu;
 /** The space or second period that a removed citation leaves behind. */
-const STRAY_PUNCTUATION = / (?=[.,;](?: |$))|(?<=[^.]\.) ?\.(?= |$)/g;
+const STRAY_PUNCTUATION = / (?=[.,;](?: |$))|(?<=[\p{L}₀-₉]) (?=: )|(?<=[^.]\.) ?\.(?= |$)/gu;
 
 const BROKEN_FORMULA_PATTERNS = [
   // Accents that have come off their letters, and operators whose operands are laid out in two dimensions.
@@ -15,6 +16,8 @@ const BROKEN_FORMULA_PATTERNS = [
   /\\(?:frac|sum|int|sqrt|begin|left|math[a-z]{2,4}|[([])/,
   // An operator that has lost an operand.
   / [=×±] ?(?:[.,](?: |$)|$)| = = |^= /,
+  // An equation with too many indexes to follow by ear.
+  /[ᵢⱼₖₙᵀᴴ]\S{0,3} ?= ?\S{1,4}[ᵢⱼₖₙᵀᴴ]/,
 ];
 
 /** Returns `text` without citations and without the sentences that cannot be spoken faithfully. */
@@ -23,7 +26,17 @@ export function cleanText(text: string): string {
     .replace(PARENTHETICAL, (parenthetical) => (hasAddress(parenthetical) ? '' : parenthetical))
     .replace(DECORATIVE_EMOJI, '');
   const sentences = splitSentences(normalizeCharacters(withoutAsides).replace(STRAY_PUNCTUATION, ''));
-  return sentences.filter((sentence) => !hasAddress(sentence) && !isUnreadable(sentence)).join(' ');
+  return removeUnspeakableSentences(sentences.map(removeUnreadableRestatement)).join(' ');
+}
+
+/** A "This" or "Thus" goes with the sentence that it refers to, or it would seem to refer to an earlier one. */
+function removeUnspeakableSentences(sentences: string[]): string[] {
+  let isRemoved = false;
+  return sentences.filter((sentence) => {
+    isRemoved =
+      hasAddress(sentence) || isUnreadable(sentence) || (isRemoved && startsWithBackReference(sentence));
+    return !isRemoved;
+  });
 }
 
 /** Whether `text` holds a URL or an email address. */

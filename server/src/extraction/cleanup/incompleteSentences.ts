@@ -1,6 +1,12 @@
 import type { DraftBlock } from '../draftBlock.ts';
 import { UNREADABLE } from '../prose/characters.ts';
-import { hasOpenEnding, hasSentenceEnd, splitSentences, startsInLowercase } from '../prose/sentences.ts';
+import {
+  hasOpenEnding,
+  hasSentenceEnd,
+  splitSentences,
+  startsInLowercase,
+  startsWithBackReference,
+} from '../prose/sentences.ts';
 import { hasAddress } from './cleanText.ts';
 
 const TERM_OR_QUOTATION_START = /^(?:[^.,:]{1,80}: |[("“])/;
@@ -25,10 +31,15 @@ export function markInterruptedSentences(blocks: DraftBlock[]): DraftBlock[] {
 /** In a PDF, a paragraph of full sentences that starts in lowercase has been cut off from its beginning. */
 function hasLostStart(block: DraftBlock, previous: DraftBlock | undefined): boolean {
   if (block.kind !== 'paragraph' || !previous || previous.kind === 'heading') return false;
+  if (startsWithBackReference(block.text)) return endsInUnreadableSentence(previous);
   if (!startsInLowercase(block.text) || TERM_OR_QUOTATION_START.test(block.text)) return false;
   const isCutOffByLayout =
     block.pageNumber !== null && hasSentenceEnd(block.text) && !previous.text.endsWith(':');
-  return isCutOffByLayout || (splitSentences(previous.text).at(-1) ?? '').includes(UNREADABLE);
+  return isCutOffByLayout || endsInUnreadableSentence(previous);
+}
+
+function endsInUnreadableSentence({ text }: DraftBlock): boolean {
+  return text.includes(UNREADABLE) && (splitSentences(text).at(-1) ?? '').includes(UNREADABLE);
 }
 
 function isGap(text: string): boolean {

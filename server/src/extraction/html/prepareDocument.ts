@@ -2,7 +2,7 @@ import { readInlineText } from './readInlineText.ts';
 
 const CLUTTER_SELECTOR = [
   '[role="navigation"], [role="doc-noteref"], [role="doc-endnotes"], [role="doc-toc"], #toc, .toc',
-  '[data-type="footnotes"], [data-type="noteref"], .footnotes, .footnote, .references, .reflist',
+  '[data-type="footnotes"], [data-type="noteref"], .footnotes, .footnote, .references, .reflist, sup.reference',
   'figure:has(img):not(:has(table)), .headerlink, .sr-only, .visually-hidden, .noprint, .caption, .wp-caption-text',
   // MediaWiki
   '.mw-editsection, .infobox, .navbox, table.sidebar, .hatnote, .thumb, .ambox, ul.gallery, #coordinates',

@@ -8,7 +8,10 @@ const FONT_NAME_PATTERNS: [FontStyle, RegExp][] = [
   ['dingbat', /dingbat|wingding|webding|awesome|emoji/i],
   ['math', /math|^CM(MI|SY|EX|BSY)|^MS[AB]M|^r?[tp]x(mi|sy|ex)|MT-?Extra/i],
   ['bold', /bold|black|heavy|demi|-(bd|blk|hv|medi(?!um))|^(CM|SF)(SS)?BX/i],
-  ['monospace', /mono(?!type)|courier|consolas|menlo|NimbusMon|^(CM|SF)TT/i],
+  [
+    'monospace',
+    /mono(?!type)|courier|consolas|menlo|inconsolata|(source|fira|cascadia) ?code|NimbusMon|^(CM|SF|[tp]x|t1x)TT/i,
+  ],
   ['italic', /ital|oblique|[-a-z]It$|^(CM|SF)(TI|SL|SSI)/i],
 ];
 

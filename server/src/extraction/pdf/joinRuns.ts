@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { groupConsecutive, type NonEmptyArray } from '../collections.ts';
 import { UNREADABLE } from '../prose/characters.ts';
-import { formatSubscript, formatSuperscript } from '../prose/scripts.ts';
+import { formatIndex, formatSubscript, formatSuperscript } from '../prose/scripts.ts';
 import type { TextRun } from './types.ts';
 
 type ScriptPosition = 'baseline' | 'superscript' | 'subscript';
@@ -12,6 +12,11 @@ const MIN_SUBSCRIPT_DROP_EM = 0.06;
 const SCRIPT_SIZE_RATIO_RANGE = { min: 0.45, max: 0.88 };
 const SCRIPT_SEARCH_CHARACTER_COUNT = 8;
 const NOTE_SYMBOL = /^[*∗†‡§¶]/;
+/** TeX's star has the code of "?". */
+const STAR = /^[∗⋆?]$/;
+const VARIABLE_END = /(?<!\p{L})\p{L}$/u;
+const WORD_START = /^\p{L}\p{Ll}{2}/u;
+const CLAUSE_END = /[\p{L})][.,:]["”]?$/u;
 
 export function isScriptSize(run: TextRun, base: TextRun): boolean {
   const ratio = run.fontSize / base.fontSize;
@@ -73,8 +78,7 @@ function formatRuns(runs: NonEmptyArray<TextRun>, previous: TextRun | undefined,
   const text = runs.map((run) => run.text).join('');
   const position = getScriptPosition(runs[0], base);
   if (position === 'baseline') {
-    const hasSpace =
-      previous !== undefined && runs[0].left - previous.right > base.fontSize * MIN_SPACE_WIDTH_EM;
+    const hasSpace = previous !== undefined && isSeparated(previous, runs[0], base);
     return (hasSpace ? ' ' : '') + (isUnmappedGlyph(runs[0], hasSpace) ? UNREADABLE : text);
   }
   if (!previous && NOTE_SYMBOL.test(text)) return '†';
@@ -82,13 +86,26 @@ function formatRuns(runs: NonEmptyArray<TextRun>, previous: TextRun | undefined,
   if (previous && getScriptPosition(previous, base) !== 'baseline' && runs[0].left < previous.right - 1) {
     return UNREADABLE;
   }
-  if (position === 'superscript') return formatSuperscript(text);
-  const isVariableIndex = previous?.fontStyle === 'math' && /\D/.test(text);
-  return isVariableIndex ? UNREADABLE : formatSubscript(text);
+  if (position === 'subscript')
+    return previous?.fontStyle === 'math' ? formatIndex(text) : formatSubscript(text);
+  const isStarredVariable =
+    runs[0].fontStyle === 'math' && STAR.test(text) && VARIABLE_END.test(previous?.text ?? '');
+  return isStarredVariable ? '⋆' : formatSuperscript(text);
+}
+
+/** Some producers drop the space where the font changes: after a bold sentence, or after a subscript. */
+function isSeparated(previous: TextRun, run: TextRun, base: TextRun): boolean {
+  if (run.left - previous.right > base.fontSize * MIN_SPACE_WIDTH_EM) return true;
+  if (!WORD_START.test(run.text)) return false;
+  return (
+    getScriptPosition(previous, base) === 'subscript' ||
+    (previous.fontStyle === 'bold' && run.fontStyle === 'regular' && CLAUSE_END.test(previous.text))
+  );
 }
 
 /** A symbol with no Unicode mapping arrives as the ASCII character of its code, such as "," for ≠. */
-function isUnmappedGlyph({ text, fontStyle }: TextRun, followsSpace: boolean): boolean {
-  if (fontStyle === 'dingbat') return /[!-~]/.test(text);
+function isUnmappedGlyph({ text, fontStyle, fontFamily }: TextRun, followsSpace: boolean): boolean {
+  // In the AMS symbol font, "⩾" has the code of ">".
+  if (fontStyle === 'dingbat' || fontFamily === 'MSAM') return /[!-~]/.test(text);
   return fontStyle === 'math' && followsSpace && /^[,;!?6]$/.test(text);
 }

@@ -20,12 +20,16 @@ const MIN_INDENT_EM = 0.7;
 const MAX_UNBREAKABLE_WIDTH_EM = 6;
 const RAGGED_MARGIN_EM = 1.5;
 const INLINE_MARKER_START = /^[\w(–+-]/;
+const OPEN_BRACKET = /[([][^()[\]]*$/;
+const CLOSING_BRACKET_FIRST = /^[^()[\]]{3,}[)\]]/;
+const EQUATION_START = /^\S{1,4} = /;
 const LIST_ITEM_END = /[:;]$|[,;] (?:and|or)$/;
 
 const PARAGRAPH_BREAK_RULES = [
   hasSizeChange,
   hasVerticalGap,
   startsWithMarker,
+  startsEquation,
   hasStyleChange,
   hasIndentChange,
   followsShortLine,
@@ -40,7 +44,12 @@ export function isSameColumn(previous: Line, line: Line): boolean {
 }
 
 export function isMidSentence({ previous, line }: Pick<LineBreak, 'previous' | 'line'>): boolean {
-  return hasOpenEnding(previous.text) || (startsInLowercase(line.text) && !parseListMarker(line.text));
+  return isUnfinished({ previous, line }) || (startsInLowercase(line.text) && !parseListMarker(line.text));
+}
+
+function isUnfinished({ previous, line }: Pick<LineBreak, 'previous' | 'line'>): boolean {
+  const isInBrackets = CLOSING_BRACKET_FIRST.test(line.text) && OPEN_BRACKET.test(previous.text);
+  return isInBrackets || hasOpenEnding(previous.text);
 }
 
 function hasMarker(line: Line): boolean {
@@ -79,6 +88,17 @@ function startsWithMarker(lineBreak: LineBreak): boolean {
   );
 }
 
+/** An equation under another formula starts in lowercase without continuing a sentence. */
+function startsEquation(lineBreak: LineBreak): boolean {
+  const { previous, line } = lineBreak;
+  return (
+    previous.hasMath &&
+    EQUATION_START.test(line.text) &&
+    !isUnfinished(lineBreak) &&
+    hasRoomForNextWord(lineBreak)
+  );
+}
+
 function hasStyleChange(lineBreak: LineBreak): boolean {
   const { paragraphLines, previous, line } = lineBreak;
   if (isMidSentence(lineBreak) || isCentered(lineBreak)) return false;
@@ -107,7 +127,7 @@ function isCentered({ previous, line }: LineBreak): boolean {
 
 function followsShortLine(lineBreak: LineBreak): boolean {
   const { paragraphLines, previous, line } = lineBreak;
-  if (hasOpenEnding(previous.text) || isCentered(lineBreak) || !hasRoomForNextWord(lineBreak)) return false;
+  if (isUnfinished(lineBreak) || isCentered(lineBreak) || !hasRoomForNextWord(lineBreak)) return false;
   // Notes typed in lowercase start every line as if it continued a sentence.
   return (
     !startsInLowercase(line.text) ||

@@ -80,7 +80,7 @@ function hasHeadingShape(text: string): boolean {
   if (countWords(text) > MAX_HEADING_WORD_COUNT || !/\p{L}{3}/u.test(text)) return false;
   const isBullet = parseListMarker(text)?.ordinal === null;
   const isLeadIn = text.endsWith(':') && !isTitleCase(text);
-  return !isBullet && !isLeadIn && !/(?:[^.]\.|;)$/.test(text) && !hasOpenEnding(text);
+  return !isBullet && !isLeadIn && !/(?:[^.]\.|;)$|^\[.*\]$/.test(text) && !hasOpenEnding(text);
 }
 
 /** A heading in the body font, as when it is only underlined, is known by its capitals and the prose after it. */

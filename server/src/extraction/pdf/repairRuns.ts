@@ -8,11 +8,16 @@ const MAX_BAR_THICKNESS_PT = 1;
 const BAR_RISE_RANGE_EM = { min: 0.45, max: 1 };
 const BAR_OVERHANG_PT = 1.5;
 const MIN_DROP_CAP_SIZE_RATIO = 2;
+const COMBINING_ACCENTS = new Map([
+  ['ˆ', '\u0302'],
+  ['¯', '\u0304'],
+]);
 
 /** Corrects the runs whose meaning depends on a drawn shape or on an unusual position. */
 export function repairRuns({ runs, shapes }: Pick<RunPage, 'runs' | 'shapes'>): TextRun[] {
   const textRuns = runs.filter((run) => run.text.trim());
-  return insertDrawnBullets(markRunsUnderBars(alignCellLabels(attachDropCaps(textRuns)), shapes), shapes);
+  const alignedRuns = alignCellLabels(attachAccents(attachDropCaps(textRuns)));
+  return insertDrawnBullets(markRunsUnderBars(alignedRuns, shapes), shapes);
 }
 
 /** Moves a large initial letter to the start of the first line beside it. */
@@ -32,6 +37,21 @@ function isBesideDropCap(run: TextRun, letter: TextRun): boolean {
   const isBeside =
     Math.abs(run.left - letter.right) < run.fontSize && rise > -run.fontSize && rise < letter.fontSize;
   return isBeside && letter.fontSize >= run.fontSize * MIN_DROP_CAP_SIZE_RATIO;
+}
+
+/** TeX draws an accent as a run of its own, just before the letter that it stands over. */
+function attachAccents(runs: TextRun[]): TextRun[] {
+  return runs.flatMap((run, index) => {
+    if (isAccentOver(run, runs[index + 1])) return [];
+    const accent = runs[index - 1];
+    if (!accent || !isAccentOver(accent, run)) return run;
+    return { ...run, text: `${run.text}${COMBINING_ACCENTS.get(accent.text)}` };
+  });
+}
+
+function isAccentOver(accent: TextRun, letter: TextRun | undefined): boolean {
+  if (!letter || !COMBINING_ACCENTS.has(accent.text) || !/^\p{L}$/u.test(letter.text)) return false;
+  return accent.left < letter.right && accent.right > letter.left;
 }
 
 /** Moves a label such as "Dose:", centered beside a cell of several lines, up to the cell's first line. */

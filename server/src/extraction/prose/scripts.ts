@@ -1,9 +1,9 @@
 import { zip } from 'es-toolkit';
 import { UNREADABLE } from './characters.ts';
 
-const SUPERSCRIPTS = new Map(zip([...'0123456789+-−–()n'], [...'⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁽⁾ⁿ']));
+const SUPERSCRIPTS = new Map(zip([...'0123456789+-−–()nTH'], [...'⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁽⁾ⁿᵀᴴ']));
 const SUBSCRIPTS = new Map(zip([...'0123456789ijkn'], [...'₀₁₂₃₄₅₆₇₈₉ᵢⱼₖₙ']));
-const BASELINE_SUPERSCRIPT = /^(?:st|nd|rd|th|[°®™.,’”]?)$/;
+const BASELINE_SUPERSCRIPT = /^(?:st|nd|rd|th|[°®™.,’”]?)$/i;
 const NOTE_MARKER = /^(?:[*∗†‡§¶#]+|TM|SM|\[.*\]|\d+(?:[,–-]\d+)+,?)$/;
 const WORD_SUBSCRIPT = /^[\p{L}\d]+$/u;
 
@@ -18,6 +18,11 @@ export function formatSuperscript(text: string): string {
 export function formatSubscript(text: string): string {
   const script = text.replace(/\s/g, '');
   return mapCharacters(script, SUBSCRIPTS) ?? (WORD_SUBSCRIPT.test(script) ? script : UNREADABLE);
+}
+
+/** The subscript of a variable. On the baseline it would read as a factor. */
+export function formatIndex(text: string): string {
+  return mapCharacters(text.replace(/\s/g, ''), SUBSCRIPTS) ?? UNREADABLE;
 }
 
 function mapCharacters(text: string, replacements: Map<string, string>): string | null {

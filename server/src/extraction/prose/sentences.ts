@@ -5,6 +5,8 @@ const OPEN_ENDING =
   /(?:[,(/&=<>≤≥]|\p{L}[-‐\u00AD]|(?:^| )(?:a|an|the|and|or|of|to|in|for|with|by|from|at|as|that|than|is|are|be|not))$/u;
 const MINOR_WORD =
   /^(?:an?|the|and|or|but|of|to|in|into|on|at|by|as|for|from|with|over|per|than|that|is|vs?\.?)$/;
+const BACK_REFERENCE_START =
+  /^\(?(?:This|These|That|Those|It|Its|They|Their|Such|Then|Thus|Hence|Therefore|So|However|Otherwise|Furthermore|Here)\b/;
 const SPACE_CODE = 32;
 
 export function splitSentences(text: string): string[] {
@@ -18,6 +20,11 @@ export function hasSentenceEnd(text: string): boolean {
 /** Whether `text` stops where no sentence, heading or list item can: at a comma, an article or a hyphen. */
 export function hasOpenEnding(text: string): boolean {
   return OPEN_ENDING.test(text);
+}
+
+/** Whether `text` opens with a word that only the sentence before it explains. */
+export function startsWithBackReference(text: string): boolean {
+  return BACK_REFERENCE_START.test(text);
 }
 
 /** A name such as "pH" or "eGFR" does not count, since it can start a sentence. */

@@ -18,8 +18,10 @@ const MINUS_IN_EQUATION = /(=(?: \w{1,20}){1,3}) [-–] /g;
 const SLASH_IN_EQUATION = /(= ?[\w(][\w ()+−]{0,12}|[α-ω])\/(?= ?[\w(])/g;
 const HYPHEN_IN_CODE = /(?<=\d)-(?=\d)/g;
 const SLASH_BEFORE_NUMBER = /(?<=^|[\d ])\/(?=\d)/g;
-const BARRED_VARIABLE = /\b([xX])\u0304/g;
-const HATTED_VARIABLE = /\b([pP])\u0302/g;
+const BARRED_VARIABLE = /(?<!\p{L})(\p{L})\u0304(?!\p{L})/gu;
+const HATTED_VARIABLE = /(?<!\p{L})(\p{L})\u0302/gu;
+const FUNCTION_APPLICATION = /\b([PEfg])(?=\((?!s\))|\[)/g;
+const IMPLICIT_PRODUCT = /\b([a-z])(?=\(\w ?[−+] ?\w\))/g;
 const DOT_IN_NAME = /\.(?=(?:com|org|gov|edu|net|io|js)\b)/g;
 
 const CONTEXTUAL_READINGS: Replacement[] = [
@@ -33,7 +35,9 @@ const CONTEXTUAL_READINGS: Replacement[] = [
   [HYPHEN_IN_CODE, ' dash '],
   [SLASH_BEFORE_NUMBER, ' slash '],
   [BARRED_VARIABLE, '$1 bar'],
-  [HATTED_VARIABLE, '$1 hat'],
+  [HATTED_VARIABLE, '$1 hat '],
+  [FUNCTION_APPLICATION, '$1 of '],
+  [IMPLICIT_PRODUCT, '$1 times '],
   [DOT_IN_NAME, ' dot '],
 ];
 
@@ -52,6 +56,9 @@ const SYMBOL_NAMES: Record<string, string> = {
   '×': 'times',
   '⋅': 'times',
   '∗': 'times',
+  '⋆': 'star',
+  ᵀ: 'transpose',
+  ᴴ: 'superscript H',
   '÷': 'divided by',
   '√': 'the square root of',
   '∑': 'the sum of',

@@ -10,11 +10,15 @@ const TYPOGRAPHIC_VARIANTS: Replacement[] = [
   [/[“”„«»]/g, '"'],
   [/[\u2010\u2011]/g, '-'],
   [/\u2012/g, '–'],
+  [/, ?(?:…|\.{3}), ?/g, ' through '],
   [/…|\.{2,}/g, '. '],
   [/[®™©†‡]/g, ''],
 ];
 // Ligatures, subscripts, full-width forms and Roman-numeral characters. NFKC on everything would turn 10⁶ into 106.
 const COMPATIBILITY_CHARACTER = /[\uFB00-\uFB06\u2080-\u209C\uFF01-\uFF5E\u2160-\u217F]/g;
+const LETTER_INDEX = /[ᵢⱼₖₙ]+/g;
+/** NFC composes these variables, which expandSymbols reads as a letter and an accent. */
+const COMPOSED_ACCENT = /(?<!\p{L})[ŷŶȳȲ](?!\p{L})/gu;
 const NUMBER_BASE = /(?<=\b\d{1,32})[₀-₉]{1,2}/g;
 
 /** No later pattern repeats across a space without a bound, so short tokens keep every step linear. */
@@ -24,6 +28,8 @@ export function breakOverlongTokens(text: string): string {
 
 export function unifyTypography(text: string): string {
   return applyReplacements(text.normalize('NFC'), TYPOGRAPHIC_VARIANTS)
+    .replace(LETTER_INDEX, (index) => ` sub ${[...index.normalize('NFKC')].join(' ')} `)
+    .replace(COMPOSED_ACCENT, (letter) => letter.normalize('NFD'))
     .replace(NUMBER_BASE, ' base $&')
     .replace(COMPATIBILITY_CHARACTER, (character) => character.normalize('NFKC'));
 }

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { UNREADABLE } from '../../prose/characters.ts';
 import { cleanText } from '../cleanText.ts';
 import { removeCitations } from '../removeCitations.ts';
+import { removeUnreadableRestatement } from '../removeUnreadableRestatement.ts';
 
 describe('removeCitations', () => {
   it.each([
@@ -36,12 +37,31 @@ describe('removeCitations', () => {
   });
 });
 
+describe('removeUnreadableRestatement', () => {
+  it.each([
+    ['Speed is the distance covered per second, i.e.:@', 'Speed is the distance covered per second.'],
+    ['If the forces cancel, that is, @, the body rests.', 'If the forces cancel, the body rests.'],
+    ['Density is the mass of one unit of volume:@', 'Density is the mass of one unit of volume.'],
+  ])('%j becomes %j', (text, expected) => {
+    expect(removeUnreadableRestatement(text.replace('@', UNREADABLE))).toBe(expected);
+  });
+
+  it.each([
+    'Density is the mass of a body divided by:@',
+    'Density is the value that the following rule yields for a body:@',
+    'When the body is at rest on a slope, that is, @ holds, friction acts.',
+  ])('leaves %j to be removed', (text) => {
+    expect(removeUnreadableRestatement(text.replace('@', UNREADABLE))).toContain(UNREADABLE);
+  });
+});
+
 describe('cleanText', () => {
   it.each([
     ['Wash first. Read more at https://example.com/a. Dry well.', 'Wash first. Dry well.'],
     ['The guide (at www.example.com) is free.', 'The guide is free.'],
     ['Write to help@example.com today.', ''],
-    [`The mean is ${UNREADABLE} here. It is unbiased.`, 'It is unbiased.'],
+    [`The mean is ${UNREADABLE} here. The median is 4.`, 'The median is 4.'],
+    [`Add the values. The mean is ${UNREADABLE}. It is unbiased.`, 'Add the values.'],
     ['The estimate ˆp varies.', ''],
     ['The area is A = .', ''],
     ['🔥 Stop the drug.', 'Stop the drug.'],

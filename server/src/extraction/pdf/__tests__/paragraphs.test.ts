@@ -14,12 +14,24 @@ describe('buildParagraphs', () => {
     ],
     ['a short line', createColumn(['It rests.', FULL_LINE]), ['It rests.', FULL_LINE]],
     ['an indent', [createRun(FULL_LINE, 70, 200), createRun('It rests.', 85, 212)], [FULL_LINE, 'It rests.']],
+    [
+      'an equation under a formula',
+      [
+        createRun(FULL_LINE, 70, 170),
+        ...createColumn(['flow × resistance', 'flow = five liters'], 70, 200, { fontStyle: 'math' }),
+      ],
+      [FULL_LINE, 'flow × resistance', 'flow = five liters'],
+    ],
     ['a bullet', createColumn([FULL_LINE, '• Rest']), [FULL_LINE, '- • Rest']],
   ])('breaks at %s', (_, runs, expected) => {
     expect(parseToLines(runs)).toEqual(expected);
   });
 
-  it.each([[[FULL_LINE, 'It rests.']], [[OPEN_LINE, '2) body.']]])('joins %j', (texts) => {
+  it.each([
+    [[FULL_LINE, 'It rests.']],
+    [[OPEN_LINE, '2) body.']],
+    [['A fever (over', `38 °C) is common. ${FULL_LINE}`]],
+  ])('joins %j', (texts) => {
     expect(parseToLines(createColumn(texts))).toEqual([texts.join(' ')]);
   });
 

@@ -6,6 +6,7 @@ import { repairRuns } from '../repairRuns.ts';
 import { createColumn, createRun } from './runs.ts';
 
 const SMALL = { fontSize: 7 };
+const MATH = { fontStyle: 'math' } as const;
 
 describe('classifyFont', () => {
   it.each([
@@ -38,6 +39,21 @@ describe('buildSegments', () => {
       [createRun('x', 70, 200), createRun('1', 75, 196, SMALL), createRun('2', 75, 203, SMALL)],
       [`x¹${UNREADABLE}`],
     ],
+    [
+      'an index and a star',
+      [
+        createRun('x', 70, 200, MATH),
+        createRun('i', 75, 202, SMALL),
+        createRun('t', 82, 200, MATH),
+        createRun('∗', 87, 196, { ...SMALL, ...MATH }),
+      ],
+      ['xᵢ t⋆'],
+    ],
+    [
+      'a lost space after a bold sentence',
+      [createRun('Rest.', 70, 200, { fontStyle: 'bold' }), createRun('Then eat.', 95, 200)],
+      ['Rest. Then eat.'],
+    ],
     ['text drawn twice', [createRun('Bold', 70, 200), createRun('Bold', 70.3, 200)], ['Bold']],
     [
       'a dingbat bullet',
@@ -68,6 +84,7 @@ describe('repairRuns', () => {
       [{ left: 70, top: 195, right: 73, bottom: 198 }],
       ['•', 'Rest'],
     ],
+    ['an accent', [createRun('ˆ', 71, 198), createRun('μ', 70, 200, MATH)], [], ['μ̂']],
     [
       'an overline',
       [createRun('X', 70, 200, { fontStyle: 'math' })],

@@ -51,7 +51,16 @@ describe('convertTex', () => {
     ['{\\displaystyle A}', 'A'],
     ['E = mc^2', 'E = mc²'],
     ['\\alpha \\le 10^{-3}', 'α ≤ 10⁻³'],
-    ['\\frac{a}{b}', UNREADABLE],
+    ['{\\hat {\\mu }}', 'μ̂'],
+    ['\\mathbf{v}_{i}^{T}', 'vᵢᵀ'],
+    ['v = \\frac{d}{t}', 'v = d ÷ t'],
+    ['\\frac{a}{b} c', UNREADABLE],
+    ['\\frac{a + b}{c}', UNREADABLE],
+    ['\\overline{a + b}', UNREADABLE],
+    ['1-p', '1 − p'],
+    ['a_{ij} = b_{ji}', UNREADABLE],
+    ['x_{t}', UNREADABLE],
+    ['e^{ix}', UNREADABLE],
     ['A^{*}', UNREADABLE],
   ])('%j becomes %j', (tex, expected) => {
     expect(convertTex(tex)).toBe(expected);

@@ -61,6 +61,10 @@ describe('expandNotation', () => {
     ['I = E/R', 'I equals E over R'],
     ['~7 ± 2', 'approximately 7 plus or minus 2'],
     ['x̄ and p̂', 'x bar and p hat'],
+    ['μ̂, ŷ and t⋆', 'mu hat, y hat and t star'],
+    ['y₁, ..., yₖ', 'y1 through y sub k'],
+    ['f(x) = k(2 + x)', 'f of (x) equals k times (2 plus x)'],
+    ['Mᵀ', 'M transpose'],
     ['λ/2', 'lambda over 2'],
     ['β-blocker', 'beta-blocker'],
   ])('expands a comparison or sign: %j', (text, expected) => {
