@@ -26,14 +26,16 @@ export type Passage = PassageContent & BlockRange & { headingPath: string[]; ope
 const DEPENDENT_OPENING = /^(?:It|Its|They|Their|This|These|He|She|However|But|For example)\b/;
 /** Notes often have one sentence to a line. In longer paragraphs a pronoun's antecedent is too uncertain. */
 const MAX_LINE_LENGTH = 250;
-const LIST_INTRODUCTION = /(?:[^.!"”)]|\.{3})$|\b(?:the following|as follows)\b[^.]{0,120}\.$/i;
+const LIST_INTRODUCTION = /(?:[^.!"”)]|[^.]\)|\.{3})$|\b(?:the following|as follows)\b[^.]{0,120}\.$/i;
+
+const ASIDE = /^(?:\S+ ){0,2}(?:Example|Note): .*\.$/;
 
 export function buildPassages(blocks: SourceBlock[]): Passage[] {
   const sectionByHeading = new Map(findSections(blocks).map((section) => [section.firstBlockIndex, section]));
   const passages: Passage[] = [];
   let openSections: Section[] = [];
-  for (const block of blocks) {
-    const previous = passages.at(-1);
+  let previous: Passage | undefined;
+  for (const [position, block] of blocks.entries()) {
     if (block.kind === 'heading') {
       const section = sectionByHeading.get(block.index);
       openSections = openSections.filter(({ lastBlockIndex }) => lastBlockIndex >= block.index);
@@ -45,10 +47,24 @@ export function buildPassages(blocks: SourceBlock[]): Passage[] {
       const headingPath = openSections.map(({ title }) => title);
       const range = { firstBlockIndex: block.index, lastBlockIndex: block.index };
       const opensSection = openSections.at(-1)?.firstBlockIndex === block.index - 1;
-      passages.push({ ...createContent(block), ...range, headingPath, opensSection });
+      const passage = { ...createContent(block), ...range, headingPath, opensSection };
+      passages.push(passage);
+      if (previous && interruptsList(blocks, position)) previous.lastBlockIndex = block.index;
+      else previous = passage;
     }
   }
   return passages;
+}
+
+/** The list goes on after an example or note that stands between two of its items. */
+function interruptsList(blocks: SourceBlock[], position: number): boolean {
+  const [before, block, after] = [blocks[position - 1], blocks[position], blocks[position + 1]];
+  return (
+    before?.kind === 'listItem' &&
+    after?.kind === 'listItem' &&
+    block?.kind === 'paragraph' &&
+    ASIDE.test(block.text)
+  );
 }
 
 function createContent(
@@ -78,7 +94,8 @@ function continuesPassage(
 
 function appendNode(siblings: TextNode[], block: TextNode['block']): void {
   const last = siblings.at(-1);
-  if (last && isParent(last.block, block)) appendNode(last.children, block);
+  if (last && isParent(last.block, block))
+    appendNode(last.children, block);
   else siblings.push({ block, children: [] });
 }
 

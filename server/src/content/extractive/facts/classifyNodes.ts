@@ -1,17 +1,31 @@
 import { takeWhile } from 'es-toolkit';
-import { hasSentenceEnd, startsInLowercase } from '../../../extraction/prose/sentences.ts';
-import { parseClause } from '../language/parseClause.ts';
-import { isFragment, isMostlyNames, isPredicate, isSentence } from '../language/phraseShape.ts';
+import { hasSentenceEnd, isTitleCase, startsInLowercase } from '../../../extraction/prose/sentences.ts';
+import {
+  isFragment,
+  isInstruction,
+  isMostlyNames,
+  isPredicate,
+  isSentence,
+} from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
+import { tagTokens } from '../language/tagTokens.ts';
+import { createWordSet } from '../language/vocabulary.ts';
 import { countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
 import { isSpeakable } from './findRejectionReason.ts';
+import { isModifierLabel } from './labelShape.ts';
 import { splitLabel } from './splitLabel.ts';
 
 const MAX_SUBHEADING_WORD_COUNT = 12;
 /** A shorter instruction in notes, such as "hold if HR < 60", leaves its object to the heading. */
 const MIN_INSTRUCTION_WORD_COUNT = 12;
+const MIN_SENTENCE_WORD_COUNT = 3;
+const MIN_UNPARSED_WORD_COUNT = 6;
+const MAX_VALUE_WORD_COUNT = 12;
+const MAX_SHORT_SENTENCE_WORD_COUNT = 6;
+const SUBJECT_OPENING_TAGS = createWordSet('NOUN DET SCONJ');
+const EQUATION = /^\p{L}[^=(]{2,40} = \S/u;
 const LIST_ANNOUNCEMENT =
   /(?::|…|\.{3})$|\b(?:the following|as follows)\b|^there (?:are|may be) (?:two|three|four|five|several) |\b(?:includes?|including|such as|are|to|by|of|for|with|if|when|that|you|must|should|may)$/i;
 
@@ -33,7 +47,7 @@ export function isSubheading(text: string): boolean {
     !announcesList(phrase) &&
     !CONDITION_OPENING.test(phrase) &&
     !dependsOnContext(phrase) &&
-    !isSentence(phrase)
+    (isTitleCase(phrase) || !isSentence(phrase))
   );
 }
 
@@ -66,6 +80,17 @@ export function isDependent({ block }: TextNode): boolean {
   return dependsOnContext(splitSentences(splitLabel(block).body)[0] ?? '');
 }
 
+/** True for an item such as "Mild: no symptoms", which says what is mild only together with its heading. */
+function isModifierEntry({ block, children }: TextNode): boolean {
+  const { label, body } = splitLabel(block);
+  return (
+    label !== '' &&
+    children.length === 0 &&
+    countWords(body) <= MAX_VALUE_WORD_COUNT &&
+    isModifierLabel(label)
+  );
+}
+
 /** True for a list item that needs neither its heading nor the item before it. */
 export function isSelfContained(node: TextNode): boolean {
   if (hasLabel(node)) return true;
@@ -74,20 +99,43 @@ export function isSelfContained(node: TextNode): boolean {
   if (node.children.length > 1 && node.children.every(hasLabel)) return true;
   if (isDependent(node) || isPredicate(sentence)) return false;
   if (node.children.length > 0) return isSubheading(body) || announcesList(body) || !isFragment(sentence);
-  const isLong = countWords(sentence) >= MIN_INSTRUCTION_WORD_COUNT;
-  if (hasSentenceEnd(sentence))
-    return isSentence(sentence) || (isLong && !startsInLowercase(sentence) && !isFragment(sentence));
-  return isSentence(sentence) && (isLong || parseClause(sentence)?.subject !== '');
+  const wordCount = countWords(sentence);
+  if (wordCount < MIN_SENTENCE_WORD_COUNT) return false;
+  if (hasSentenceEnd(sentence)) return isSentence(sentence) || isUnparsedSentence(sentence);
+  if (EQUATION.test(sentence)) return true;
+  return isSentence(sentence) && (wordCount >= MIN_INSTRUCTION_WORD_COUNT || !isInstruction(sentence));
+}
+
+/** The parser misses some main verbs, so punctuated text passes if it is long or opens like a subject. */
+function isUnparsedSentence(sentence: string): boolean {
+  if (startsInLowercase(sentence) || isFragment(sentence)) return false;
+  const opensWithSubject = SUBJECT_OPENING_TAGS.has(tagTokens(sentence)[0]?.pos ?? '');
+  return countWords(sentence) >= (opensWithSubject ? MIN_UNPARSED_WORD_COUNT : MIN_INSTRUCTION_WORD_COUNT);
 }
 
 /** Each self-contained item is a run of its own, and consecutive other items share one. */
 export function splitIntoRuns(nodes: TextNode[]): TextNode[][] {
+  const isEntry = nodes.map(isModifierEntry);
+  const isPhrase = nodes.map(
+    (node, index) => !isSelfContained(node) || (isEntry[index] && (isEntry[index - 1] || isEntry[index + 1])),
+  );
+  const isMostlyPhrases = isPhrase.filter(Boolean).length > nodes.length / 2;
   const runs: TextNode[][] = [[]];
-  for (const node of nodes) {
-    if (isSelfContained(node)) runs.push([node], []);
-    else runs.at(-1)?.push(node);
+  for (const [index, node] of nodes.entries()) {
+    const neighborCount = Number(isPhrase[index - 1] ?? false) + Number(isPhrase[index + 1] ?? false);
+    if (isPhrase[index] || (isMostlyPhrases && blendsIn(node, neighborCount))) runs.at(-1)?.push(node);
+    else runs.push([node], []);
   }
   return runs.filter((run) => run.length > 0);
+}
+
+/** A plain sentence among phrases is one more item of their list, and a step keeps its position. */
+function blendsIn(node: TextNode, phraseNeighborCount: number): boolean {
+  const { block, children } = node;
+  if (children.length > 0 || hasLabel(node)) return false;
+  if (block.kind === 'listItem' && block.isOrdered && !hasSentenceEnd(block.text)) return true;
+  const isShort = countWords(block.text) <= MAX_SHORT_SENTENCE_WORD_COUNT;
+  return !hasSentenceEnd(block.text) && phraseNeighborCount >= (isShort ? 1 : 2);
 }
 
 /**

@@ -4,7 +4,7 @@ import { splitSentences } from '../language/splitSentences.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { countWords, formatSentence, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
-import { isDependent } from './classifyNodes.ts';
+import { hasLabel, isDependent } from './classifyNodes.ts';
 import { isSpeakable, isTruncated } from './findRejectionReason.ts';
 import { isAttributeLabel } from './isAttributeLabel.ts';
 import { joinListItems, trimConjunction, type ListItem } from './joinListItems.ts';
@@ -16,23 +16,31 @@ const MAX_CHUNK_WORD_COUNT = 65;
 const DEMONSTRATIVE_OPENING = /^(?:this|these)\b/i;
 const PLURAL_ANNOUNCEMENT = /\b(?:of the following|the following \w+s)\b/i;
 const STRONG_SEPARATOR = /[;.] /;
-const CONTINUING_LEAD_IN = /\b(?:includes?|including|such as|are|is|to|by|of|for|with|must|should)$/i;
+/** The label ends the lead-in's clause: "sold as tablets: 5 mg. 10 mg". */
+const SOLE_LABEL = /^\p{L}+: [^:]+$/u;
+const CONTINUING_LEAD_IN = /\b(?:includes?|including|as|are|is|to|by|of|for|in|with|must|should)$/i;
 
 /** Returns undefined for an item that cannot be spoken, or is too long to be spoken as part of a list. */
-export function readListItem({ block, children }: TextNode): ListItem | undefined {
+export function readListItem(node: TextNode): ListItem | undefined {
+  const { block, children } = node;
   const sentences = takeWhile(splitSentences(removeReferences(block.text)), isSpeakable);
   const ownText = trimPunctuation(sentences.join(' '));
   const subitems = readListItems(children);
   const text = subitems.length > 0 ? `${ownText}: ${joinListItems(ownText, subitems)}` : ownText;
   const lacksSubitems = subitems.length === 0 && block.text.endsWith(':');
-  if (ownText === '' || lacksSubitems || isTruncated(text) || countWords(text) > MAX_WHOLE_LIST_WORD_COUNT) {
+  if (
+    ownText === '' ||
+    lacksSubitems ||
+    isTruncated(trimConjunction(text)) ||
+    countWords(text) > MAX_WHOLE_LIST_WORD_COUNT
+  ) {
     return undefined;
   }
   return {
     text,
     blockIndexes: [block.index, ...subitems.flatMap((item) => item.blockIndexes)],
     isOrdered: block.kind === 'listItem' && block.isOrdered,
-    isSentence: block.text.endsWith('.') && isSentence(sentences[0] ?? ''),
+    isSentence: hasLabel(node) || (block.text.endsWith('.') && isSentence(sentences[0] ?? '')),
   };
 }
 
@@ -52,10 +60,9 @@ export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactSc
     const soundsComplete = !isWhole && leadIn !== scope.headingPath.at(-1);
     return {
       kind: 'list',
-      text: joinLeadIn(
-        soundsComplete ? `${leadIn}, among other things` : addSubject(leadIn, scope),
-        spokenItems,
-      ),
+      text: soundsComplete
+        ? joinPartialList(leadIn, spokenItems)
+        : joinLeadIn(addSubject(leadIn, scope), spokenItems),
       blockIndexes: uniq([...chunk.flatMap((item) => item.blockIndexes), ...scope.blockIndexes]),
       headingPath: scope.headingPath,
       leadIn,
@@ -89,8 +96,19 @@ function addSubject(leadIn: string, { headingPath, blockIndexes }: FactScope): s
 
 function joinLeadIn(leadIn: string, spokenItems: string): string {
   if (leadIn.endsWith('?')) return `${leadIn} ${formatSentence(spokenItems)}`;
-  const isOneClause = CONTINUING_LEAD_IN.test(leadIn) && !STRONG_SEPARATOR.test(spokenItems);
-  return formatSentence(`${leadIn}${isOneClause ? '' : ':'} ${spokenItems}`);
+  return formatSentence(`${leadIn}${isOneClause(leadIn, spokenItems) ? '' : ':'} ${spokenItems}`);
+}
+
+function joinPartialList(leadIn: string, spokenItems: string): string {
+  return formatSentence(
+    `${leadIn}, among other things${isOneClause(leadIn, spokenItems) ? ',' : ':'} ${spokenItems}`,
+  );
+}
+
+function isOneClause(leadIn: string, spokenItems: string): boolean {
+  return (
+    CONTINUING_LEAD_IN.test(leadIn) && (!STRONG_SEPARATOR.test(spokenItems) || SOLE_LABEL.test(spokenItems))
+  );
 }
 
 function splitIntoChunks(items: ListItem[]): ListItem[][] {

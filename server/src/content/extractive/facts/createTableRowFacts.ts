@@ -1,33 +1,22 @@
-import { isNounPhrase, isPredicate, isSentence } from '../language/phraseShape.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
-import { isPluralNoun } from '../language/vocabulary.ts';
-import {
-  countWords,
-  formatSentence,
-  formatSeries,
-  removeParentheticals,
-  trimPunctuation,
-} from '../language/words.ts';
+import { countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
+import { ATTRIBUTE_HEADER, describeRow, NUMERIC_VALUE, type Cell } from './describeRow.ts';
 import { isSpeakable } from './findRejectionReason.ts';
 import { isAttributeLabel } from './isAttributeLabel.ts';
 import { lowerCapitalizedPhrase } from './lowerCapitalizedPhrase.ts';
 import { removeReferences } from './removeReferences.ts';
 import type { FactScope, TableRowFact } from './types.ts';
 
-type Cell = TableRowFact['cells'][number];
-
-const ATTRIBUTE_HEADER =
-  /\b(?:name|onset|peak|duration|dose|dosage|range|level|antidote|agent|route|rate|size|limit|value|cost|price|capacity|frequency|speed|unit|symbol|suffix|class|type|example|sign|symptom|effect|port|time|test|target|availability|durability|fee|population|definition|meaning|use|case|indication|contraindication|input|output|role|feature|advantage|disadvantage|benefit|cause|treatment|element|defense|function|location|formula|description|outcome)s?$/i;
 const SUBJECT_HEADER =
-  /\b(?:term|word|concept|item|drug|medication|condition|disease|disorder|hormone|vitamin|electrolyte|lab|organ|nerve|structure|stage|phase|step|task|category|layer|protocol|command|service|tool|method|law|country|state|year|date)s?$/i;
+  /\b(?:term|word|concept|item|drug|medication|condition|disease|disorder|hormone|vitamin|electrolyte|lab|organ|nerve|structure|stage|phase|step|task|category|layer|protocol|command|service|tool|method|law|country|state|year|date|degree|grade|strength)s?$/i;
 /** Such a first column names attributes, and the other columns name the things compared. */
 const COMPARISON_HEADER =
   /^(?:features?|characteristics?|attributes?|propert(?:y|ies)|criteri(?:a|on)|aspects?)?$/i;
 /** A longer first cell is running text, which cannot be the subject of a spoken row. */
 const MAX_SUBJECT_WORD_COUNT = 12;
 const SIDE_HEADER = /^(?:pros|advantages|benefits|strengths|do['’]?s?)$/;
-const CONTENT = /[\p{L}\p{N}]/u;
-const NUMERIC_VALUE = /^[<>≤≥~$−+-]?\s?\d/;
+export const CELL_CONTENT = /[\p{L}\p{N}]/u;
+const BARE_NUMBER = /^[\d.,]+$/;
+const ORDINAL = /^(?:first|second|third|fourth|fifth)$/i;
 
 /** Speaks a row with its first cell as the subject and each other value with its column header. */
 export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): TableRowFact[] {
@@ -40,14 +29,15 @@ export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): Tabl
   );
   if (!rowCell || !isSpeakableCell(rowCell) || valueCells.length === 0) return [];
   if (countWords(rowCell.value) > MAX_SUBJECT_WORD_COUNT) return [];
-  const subject = NUMERIC_VALUE.test(rowCell.value)
-    ? `${rowCell.header} ${rowCell.value}`.trim()
-    : rowCell.value;
+  // Only the caption says what the figures of a lookup table measure.
+  if ([rowCell, ...valueCells].every(({ value }) => BARE_NUMBER.test(value)) && valueCells.length > 1)
+    return [];
+  const isComparison = COMPARISON_HEADER.test(rowCell.header) || hasScoreColumns(valueCells);
   return [
     {
       ...scope,
       kind: 'tableRow',
-      text: describeRow(subject, valueCells, COMPARISON_HEADER.test(rowCell.header)),
+      text: describeRow(nameRow(rowCell), valueCells, isComparison),
       cells: [rowCell, ...valueCells],
     },
   ];
@@ -72,16 +62,20 @@ export function hasSubjectColumn([rowCell, ...valueCells]: Cell[]): boolean {
   const headers = [rowCell, ...valueCells].map(({ header }) => removeParentheticals(header));
   return (
     headers.some((header) => ATTRIBUTE_HEADER.test(header) || isAttributeLabel(header)) ||
+    hasScoreColumns(valueCells) ||
     (valueCells.length > 1 && valueCells.every(({ value }) => NUMERIC_VALUE.test(value)))
   );
 }
 
-/** True when the columns are attributes of the row, so that a cell can be spoken as "the onset is 15 minutes". */
-export function areAttributeCells(cells: Cell[]): boolean {
-  return (
-    cells.some(({ header }) => ATTRIBUTE_HEADER.test(header)) &&
-    cells.every(({ header, value }) => isNounPhrase(header) && !isSentence(value) && !isPredicate(value))
-  );
+/** True for the columns "0", "1" and "2" of a scoring table. */
+function hasScoreColumns(valueCells: Cell[]): boolean {
+  return valueCells.length > 1 && valueCells.every(({ header }) => BARE_NUMBER.test(header));
+}
+
+/** A figure or an ordinal needs its header: "stage 2", "first degree". */
+function nameRow({ header, value }: Cell): string {
+  if (ORDINAL.test(value)) return `${value} ${header.toLowerCase()}`.trim();
+  return NUMERIC_VALUE.test(value) ? `${header} ${value}`.trim() : value;
 }
 
 function cleanCellText(text: string): string {
@@ -89,32 +83,5 @@ function cleanCellText(text: string): string {
 }
 
 function isSpeakableCell({ header, value }: Cell): boolean {
-  return CONTENT.test(value) && isSpeakable(header) && isSpeakable(value);
-}
-
-function describeRow(subject: string, cells: Cell[], isComparison: boolean): string {
-  if (areAttributeCells(cells)) {
-    return `For ${decapitalizeSentence(subject)}, ${formatSeries(cells.map(describeAttribute))}.`;
-  }
-  if (cells.length > 1 && cells.every(({ value }) => NUMERIC_VALUE.test(value))) {
-    const values = cells.map(({ header, value }) => `${value} for ${header}`);
-    return formatSentence(`${subject}: ${formatSeries(values)}`);
-  }
-  if (cells.length > 1 && isComparison) {
-    const values = cells.map(
-      ({ header, value }) => `for ${decapitalizeSentence(header)}, ${decapitalizeSentence(value)}`,
-    );
-    return formatSentence(`${subject}: ${values.join('; ')}`);
-  }
-  const entries = cells.map(
-    ({ header, value }) => `${decapitalizeSentence(header)}: ${decapitalizeSentence(value)}`,
-  );
-  if (isSentence(subject) || !isNounPhrase(subject))
-    return [subject, ...entries].map(formatSentence).join(' ');
-  return `For ${decapitalizeSentence(subject)}, ${entries.join('; ')}.`;
-}
-
-function describeAttribute({ header, value }: Cell): string {
-  const verb = isPluralNoun(header) ? 'include' : 'is';
-  return `the ${decapitalizeSentence(header)} ${verb} ${decapitalizeSentence(value)}`;
+  return CELL_CONTENT.test(value) && isSpeakable(header) && isSpeakable(value);
 }

@@ -4,12 +4,19 @@ import { formatSentence, trimPunctuation } from '../language/words.ts';
 import { buildPassages, type Passage } from './buildPassages.ts';
 import { createKeyedQuestionFacts } from './createKeyedQuestionFacts.ts';
 import { createStatementFact } from './createStatementFact.ts';
-import { createTableRowFacts, hasIndependentColumns, hasSubjectColumn } from './createTableRowFacts.ts';
+import {
+  CELL_CONTENT,
+  createTableRowFacts,
+  hasIndependentColumns,
+  hasSubjectColumn,
+} from './createTableRowFacts.ts';
 import { expandShorthand } from './expandShorthand.ts';
 import { extractProseFacts } from './extractProseFacts.ts';
 import { extractNodeFacts, extractSiblingFacts } from './extractTreeFacts.ts';
 import { isSpeakable } from './findRejectionReason.ts';
+import { indentFieldValues } from './indentFieldValues.ts';
 import { nestAttributeLines } from './nestAttributeLines.ts';
+import { omitBoilerplate } from './omitBoilerplate.ts';
 import { isExerciseHeading, omitExercises } from './omitExercises.ts';
 import { removeReferences } from './removeReferences.ts';
 import { supplyHeadingAsSubject } from './supplyHeadingAsSubject.ts';
@@ -23,8 +30,8 @@ export function extractFacts(blocks: SourceBlock[], range: BlockRange = WHOLE_DO
   const expandedBlocks = blocks.map((block) =>
     block.kind === 'heading' ? block : { ...block, text: expandShorthand(block.text) },
   );
-  const passages = omitExercises(buildPassages(nestAttributeLines(expandedBlocks)));
-  return passages
+  const passages = buildPassages(nestAttributeLines(indentFieldValues(expandedBlocks)));
+  return omitExercises(omitBoilerplate(passages))
     .filter((passage) => passage.lastBlockIndex >= range.firstBlockIndex)
     .filter((passage) => passage.firstBlockIndex <= range.lastBlockIndex)
     .flatMap(extractPassageFacts)
@@ -57,8 +64,8 @@ function extractTableRowFacts({ cells }: TableRowBlock, scope: FactScope): Fact[
   const areColumnsIndependent = hasIndependentColumns(cells);
   if (areColumnsIndependent || !hasSubjectColumn(cells)) {
     const entries = cells
-      .filter(({ value }) => value !== '')
-      .map(({ header, value }) => `${trimPunctuation(header)}: ${value}`);
+      .filter(({ value }) => CELL_CONTENT.test(value))
+      .map(({ header, value }) => `${trimPunctuation(header).replace(/\?$/, '')}: ${value}`);
     // "TCP: reliable; UDP: fast" is true whether the row or the column holds the cells together.
     const statements = areColumnsIndependent ? entries : [entries.map(trimPunctuation).join('; ')];
     return statements.filter(isSpeakable).map((text) => createStatementFact(formatSentence(text), scope));

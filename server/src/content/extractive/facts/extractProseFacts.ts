@@ -1,29 +1,32 @@
 import { takeWhile } from 'es-toolkit';
 import { startsInLowercase } from '../../../extraction/prose/sentences.ts';
-import { isAspectTitle, isGenericTitle } from '../../partition/titleText.ts';
+import { isGenericTitle } from '../../partition/titleText.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { parseClause } from '../language/parseClause.ts';
-import { isFragment, isNounPhrase, isSentence } from '../language/phraseShape.ts';
+import { isFragment, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import { createKeyedQuestionFacts } from './createKeyedQuestionFacts.ts';
-import { createStatementFact } from './createStatementFact.ts';
+import { classifyStatement, createStatementFact } from './createStatementFact.ts';
 import { createTableRowFacts } from './createTableRowFacts.ts';
+import { definesTerm } from './definesTerm.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
 import { groupSentences } from './groupSentences.ts';
-import { isAttributeLabel } from './isAttributeLabel.ts';
+import { canOwnAttributes, isAttributeLabel, isGlossaryHeading } from './isAttributeLabel.ts';
 import { joinLabel } from './joinLabel.ts';
+import { isTermLabel } from './labelShape.ts';
 import type { LabeledText } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
 const MIN_STATEMENT_WORD_COUNT = 3;
-const MAX_VALUE_WORD_COUNT = 25;
+const MAX_VALUE_WORD_COUNT = 50;
 const DEFINITION_LABEL = /^definition$/i;
 const FALSEHOOD_LABEL = /^(?:myth|misconception|false|wrong|incorrect)(?: #?\d+)?$/i;
 const METADATA_LABEL = /^(?:revised|(?:last )?updated|authors?|instructor)$/i;
 const OPEN_QUESTION = /^(?:what|why|how|when|where|who) (?:\S+ )+\S+\?$/i;
 const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
+const ARTICLE_OPENING = /^(?:An?|The) /;
 const SUPPOSITION = /^(?:suppose|imagine|let \w be)\b/i;
 const EQUATION = /\S = \S/;
 
@@ -34,7 +37,7 @@ export function extractProseFacts({ label, body }: LabeledText, scope: FactScope
   if (isRunInHeading(label, sentences)) return extractStatements(sentences, extendScope(scope, label));
   const heading = scope.headingPath.at(-1);
   const isValue = sentences.length === 1 || countWords(body) <= MAX_VALUE_WORD_COUNT;
-  if (isAttributeLabel(label) && heading && isNounPhrase(heading) && isValue) {
+  if (isAttributeLabel(label) && heading && canOwnAttributes(heading) && isValue) {
     if (DEFINITION_LABEL.test(label)) return extractLabeledFacts(heading, sentences, scope);
     // "Antidote: naloxone" under "Morphine" is a table row in all but layout.
     const rowCell = { header: '', value: removeParentheticals(heading) };
@@ -66,9 +69,13 @@ function extractAnsweredQuestion(
 function extractLabeledFacts(label: string, [phrase = '', ...rest]: string[], scope: FactScope): Fact[] {
   return groupSentences([joinLabel(label, phrase), ...rest]).flatMap((text, index): Fact[] => {
     const hasLabel = index === 0 && text.startsWith(capitalizeSentence(label));
-    if (hasLabel && !isAspectTitle(label)) {
+    if (
+      hasLabel &&
+      (definesTerm(label, [phrase, ...rest]) || isGlossaryHeading(scope.headingPath.at(-1) ?? ''))
+    ) {
       return [{ ...scope, kind: 'definition', text, term: label, definition: trimPunctuation(phrase) }];
     }
+    if (hasLabel && !isAttributeLabel(label)) return [{ ...scope, kind: classifyStatement(text, scope), text, label }];
     return hasLabel || isCompleteStatement(text)
       ? [createStatementFact(text, extendScope(scope, label))]
       : [];
@@ -86,8 +93,12 @@ function isRunInHeading(label: string, [sentence, ...rest]: string[]): boolean {
   if (sentence === undefined || isGenericTitle(label) || SUPPOSITION.test(sentence)) return true;
   if (PRONOUN_OPENING.test(sentence) || !isSentence(sentence)) return false;
   if (mentionsTopic(parseClause(sentence)?.subject ?? '', label)) return true;
-  const isPunctuated = sentence.endsWith('.') && !startsInLowercase(sentence);
-  return isPunctuated && (rest.length > 0 || mentionsTopic(sentence, label));
+  if (!sentence.endsWith('.') || startsInLowercase(sentence)) return false;
+  // "Authority: The caller claims authority" has the word, but not as the name of what it describes.
+  const isNamed = label.includes(' ')
+    ? sentence.toLowerCase().includes(removeParentheticals(label).toLowerCase())
+    : mentionsTopic(sentence, label) && !ARTICLE_OPENING.test(sentence);
+  return isNamed || (rest.length > 0 && !isTermLabel(label) && !isAttributeLabel(label));
 }
 
 function isCompleteStatement(text: string): boolean {

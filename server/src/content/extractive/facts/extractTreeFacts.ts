@@ -1,9 +1,9 @@
-import { isSentence } from '../language/phraseShape.ts';
+import { uniqBy } from 'es-toolkit';
 import { splitSentences } from '../language/splitSentences.ts';
-import { countWords, formatSentence, trimPunctuation } from '../language/words.ts';
+import { formatSentence, trimPunctuation } from '../language/words.ts';
+import { attachPredicates } from './attachPredicates.ts';
 import type { TextNode } from './buildPassages.ts';
 import {
-  announcesList,
   hasLabel,
   isDependent,
   isListQuestion,
@@ -13,42 +13,43 @@ import {
   splitIntoRuns,
   splitOffRemarks,
 } from './classifyNodes.ts';
+import { continueFact, isSentenceTail } from './continueFact.ts';
 import { createListFacts, readListItem } from './createListFacts.ts';
 import { createStatementFact } from './createStatementFact.ts';
-import { dependsOnContext, removeAdditiveConnective } from './dependsOnContext.ts';
 import { extendScope, extractProseFacts } from './extractProseFacts.ts';
-import { isSpeakable } from './findRejectionReason.ts';
-import { MAX_STATEMENT_WORD_COUNT } from './groupSentences.ts';
 import { isDisclaimer } from './joinListItems.ts';
+import { findLeadInIndex, isBinding, resolveLeadIn } from './leadIns.ts';
 import { CONTINUATION_PREFIX } from './nestAttributeLines.ts';
 import { splitLabel } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
 
 const DEFAULT_LEAD_IN = 'From the notes';
-/** The items under such a lead-in are true only together with it. */
-const BINDING_LEAD_IN =
-  /\b(?:if|when|unless|must|shall|should|may|not|except|requires?|required|to|by|that|errors|unsafe)\b/i;
 const PRONOUN_OPENING = /^(?:it|they)\b/i;
-/** In a lead-in, "these steps" points forward to the list. */
-const FORWARD_REFERENCE = /\b(?:these|this)(?=(?: [\w-]+){1,3}$)/;
+const MAX_UNANNOUNCED_ITEM_COUNT = 2;
+const DEFINITION_QUESTION = /^What (?:is|are) (.+)\?$/;
+/** In "must bring a battery" the subject is the reader, and a semicolon would cut a series of predicates. */
+const DUTY_OR_CLAUSES = /^(?:must|should|can|may)\b|[;:.] /i;
+const CONDITIONAL_ANNOUNCEMENT =
+  /^([^,.]+), (?:the following \w+ should be taken|(?:do|take) the following(?: \w+)?)$/;
 
 /** Extracts the facts of a paragraph or list item and of the items nested in it. */
 export function extractNodeFacts({ block, children }: TextNode, parentScope: FactScope): Fact[] {
   const scope = { ...parentScope, blockIndexes: [block.index, ...parentScope.blockIndexes] };
   const { label, body } = splitLabel(block);
   const sentences = splitSentences(body);
-  const lastSentence = sentences.at(-1) ?? '';
-  const bodyWithoutLeadIn = sentences.slice(0, -1).join(' ');
   if (children.length === 0) {
+    const bodyWithoutLeadIn = sentences.slice(0, -1).join(' ');
     return extractProseFacts({ label, body: body.endsWith(':') ? bodyWithoutLeadIn : body }, scope);
   }
   if (label === '' && (isSubheading(body) || isListQuestion(body))) {
     return children[0]?.block.text.startsWith(CONTINUATION_PREFIX)
-      ? extractSiblingFacts(children, scope, [createStatementFact(formatSentence(body), scope)])
+      ? extractSiblingFacts(children, scope, createOwnerFacts(block, scope))
       : extractSiblingFacts(children, extendScope(scope, trimPunctuation(body)));
   }
   const childScope = extendScope(scope, label);
-  if (!announcesList(lastSentence)) {
+  const leadInIndex = findLeadInIndex(sentences);
+  const sourceLeadIn = sentences[leadInIndex];
+  if (sourceLeadIn === undefined) {
     const parentFacts = extractProseFacts({ label, body }, scope);
     return extractSiblingFacts(
       parentFacts.length > 0 ? children : children.filter(isSelfContained),
@@ -56,9 +57,13 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
       parentFacts,
     );
   }
-  const precedingFacts = extractProseFacts({ label, body: bodyWithoutLeadIn }, scope);
-  const leadIn = resolveLeadIn(lastSentence, label, precedingFacts.at(-1));
-  if (leadIn === undefined) return [...precedingFacts, ...extractEach(children.filter(hasLabel), childScope)];
+  const precedingSentences = sentences.slice(0, leadInIndex);
+  const precedingFacts = extractProseFacts({ label, body: precedingSentences.join(' ') }, scope);
+  const leadIn = resolveLeadIn(sourceLeadIn, label, precedingFacts.at(-1));
+  if (leadIn === undefined) {
+    const standsAlone = isBinding(sourceLeadIn) ? hasLabel : isSelfContained;
+    return [...precedingFacts, ...extractEach(children.filter(standsAlone), childScope)];
+  }
   const unusedFacts = precedingFacts.filter((fact) => !leadIn.startsWith(fact.text));
   return [...unusedFacts, ...extractIntroducedFacts(leadIn, children, childScope)];
 }
@@ -72,67 +77,86 @@ export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentF
   if (isDisclaimer(heading)) return [...parentFacts, ...createListFacts(heading, nodes, scope)];
   const factGroups = [parentFacts];
   for (const [index, run] of splitIntoRuns(nodes).entries()) {
-    const previousFacts = factGroups.at(-1) ?? [];
-    const needsPrevious = run.slice(0, 1).some(isDependent);
-    if (run.every(isSelfContained)) {
+    if (run.length === 1 && run.every(isSelfContained)) {
       factGroups.push(extractEach(run, scope));
       continue;
     }
-    const continued = index === 0 || needsPrevious ? continueFact(previousFacts.at(-1), run) : undefined;
+    const previousFacts = factGroups.at(-1) ?? [];
+    const needsPrevious =
+      index === 0 || run.slice(0, 1).some((node) => isDependent(node) || isSentenceTail(node));
+    const continued = needsPrevious ? continueFact(previousFacts.at(-1), run) : undefined;
     if (continued) {
       previousFacts.splice(-1, 1, continued);
     } else if (!isStrayName(run, nodes)) {
       const phrases = run.filter(
         (node) => !isDependent(node) || (index === 0 && PRONOUN_OPENING.test(node.block.text)),
       );
-      factGroups.push(createListFacts(heading, phrases, scope));
+      // A question that earlier items have answered is not asked again.
+      const subject = index === 0 ? heading : (DEFINITION_QUESTION.exec(heading)?.[1] ?? heading);
+      factGroups.push(createPhraseFacts(subject, phrases, scope));
     }
   }
   return factGroups.flat();
 }
 
+/** A phrase that attribute lines continue is spoken like any other phrase under its heading. */
+function createOwnerFacts(block: TextNode['block'], scope: FactScope): Fact[] {
+  const heading = scope.headingPath.at(-1);
+  return heading === undefined
+    ? [createStatementFact(formatSentence(block.text), scope)]
+    : createPhraseFacts(heading, [{ block, children: [] }], scope);
+}
+
+/** Makes one sentence of phrases that are all predicates of `subject`, and a list of any others. */
+function createPhraseFacts(subject: string, nodes: TextNode[], scope: FactScope): Fact[] {
+  const listFacts = createListFacts(subject, nodes, scope);
+  const [fact] = listFacts;
+  if (!fact || listFacts.length > 1 || fact.items.some((item) => DUTY_OR_CLAUSES.test(item)))
+    return listFacts;
+  const sentence = attachPredicates(subject, fact.items);
+  if (sentence === undefined) return listFacts;
+  return [createStatementFact(formatSentence(sentence), { ...scope, blockIndexes: fact.blockIndexes })];
+}
+
 function extractIntroducedFacts(leadIn: string, nodes: TextNode[], scope: FactScope): Fact[] {
-  if (nodes.length > 1 && nodes.every(hasLabel)) {
-    const labelNodes = nodes.map(({ block }) => ({
-      block: { ...block, text: splitLabel(block).label },
-      children: [],
-    }));
-    return [...createListFacts(leadIn, labelNodes, scope), ...extractEach(nodes, scope)];
-  }
-  const splitNodes = nodes.map(splitOffRemarks);
+  const names = listItemNames(nodes);
+  if (names) return [...createListFacts(leadIn, names, scope), ...extractEach(nodes, scope)];
+  const splitNodes = removeSharedLabel(nodes).map(splitOffRemarks);
   const items = splitNodes.map(({ item }) => item);
-  const listFacts = createListFacts(leadIn, items, scope);
-  const isBinding = BINDING_LEAD_IN.test(leadIn) || isDisclaimer(leadIn);
-  if (listFacts.length > 1 && !isBinding && nodes.every(isSelfContained)) {
-    return extractEach(nodes, scope);
-  }
+  const condition =
+    nodes.length <= MAX_UNANNOUNCED_ITEM_COUNT ? CONDITIONAL_ANNOUNCEMENT.exec(leadIn)?.[1] : undefined;
+  const listFacts = createListFacts(condition ?? leadIn, items, scope);
+  const isBrokenUp = listFacts.length > 1 || (nodes.length > 1 && listFacts[0]?.items.length === 1);
+  const needsLeadIn = isBinding(leadIn) || nodes.some((node) => readListItem(node) && !isSelfContained(node));
+  if (isBrokenUp && !needsLeadIn) return extractEach(nodes.filter(isSelfContained), scope);
   const longSublists = items.filter((node) => node.children.length > 0 && !readListItem(node));
   const remarks = splitNodes.flatMap(({ remark }) => remark ?? []);
   return [...listFacts, ...extractEach([...longSublists, ...remarks], scope)];
 }
 
+/** Reduces each item to its label, or returns undefined when the labels do not tell the items apart. */
+function listItemNames(nodes: TextNode[]): TextNode[] | undefined {
+  const isNamed = (node: TextNode): boolean =>
+    hasLabel(node) || (node.children.length > 0 && isSubheading(node.block.text));
+  if (nodes.length === 1 || !nodes.every(isNamed) || nodes.filter(hasLabel).length <= nodes.length / 2)
+    return undefined;
+  const names = nodes.map(({ block }) => ({
+    block: { ...block, text: splitLabel(block).label || trimPunctuation(block.text) },
+    children: [],
+  }));
+  return uniqBy(names, ({ block }) => block.text).length === names.length ? names : undefined;
+}
+
+/** Of "Tablets: 5 mg" and "Tablets: 10 mg", only the first needs the label. */
+function removeSharedLabel(nodes: TextNode[]): TextNode[] {
+  return nodes.map((node, index) => {
+    const { label, body } = splitLabel(node.block);
+    const previous = nodes[index - 1];
+    const isRepeated = label !== '' && previous && splitLabel(previous.block).label === label;
+    return isRepeated ? { ...node, block: { ...node.block, text: body } } : node;
+  });
+}
+
 function extractEach(nodes: TextNode[], scope: FactScope): Fact[] {
   return nodes.flatMap((node) => extractNodeFacts(node, scope));
-}
-
-/** Makes a list's lead-in self-contained, or returns undefined when that is impossible. */
-function resolveLeadIn(sentence: string, label: string, previous: Fact | undefined): string | undefined {
-  const leadIn = trimPunctuation(removeAdditiveConnective(sentence));
-  if (!isSpeakable(sentence)) return undefined;
-  if (label !== '' && !previous && !isSentence(leadIn)) return `${label}: ${leadIn}`;
-  if (!dependsOnContext(leadIn.replace(FORWARD_REFERENCE, 'the'))) return leadIn;
-  return previous && `${previous.text} ${leadIn}`;
-}
-
-/** Returns undefined when there is no fact to continue, or the result would be too long. */
-function continueFact(fact: Fact | undefined, nodes: TextNode[]): Fact | undefined {
-  if (!fact) return undefined;
-  const items = nodes.flatMap((node) => readListItem(node) ?? []);
-  const text = [fact.text, ...items.map((item) => formatSentence(item.text))].join(' ');
-  if (countWords(text) > MAX_STATEMENT_WORD_COUNT) return undefined;
-  return {
-    ...fact,
-    text,
-    blockIndexes: [...fact.blockIndexes, ...items.flatMap((item) => item.blockIndexes)],
-  };
 }

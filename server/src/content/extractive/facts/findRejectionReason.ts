@@ -35,6 +35,7 @@ const SELF_REFERENCES = [
   /^(?:the|certain) (?:checklist|sections|publication|guidelines have been)\b|\b(?:below and|\)) check\.$/i,
   /\b(?:this|these) (?:chapter|section|subsection|appendix|page|slide|table|figure)s?\b/i,
   /\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader)\b|\bwe will (?:soon )?(?:learn|see)\b|\bare (?:also )?provided\.$/i,
+  /^(?:section|part) \S+ (?:discusses|reviews|examines|introduces|summarizes|outlines)\b|^appendices /i,
   /©|\ball rights reserved\b/i,
 ];
 const COURSE_REMARKS = [

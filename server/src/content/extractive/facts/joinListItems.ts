@@ -1,3 +1,4 @@
+import { isPassivePredicate, isPredicate, isSentence } from '../language/phraseShape.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { countWords, formatSentence, formatSeries, trimPunctuation } from '../language/words.ts';
 
@@ -6,12 +7,13 @@ export interface ListItem {
   text: string;
   blockIndexes: number[];
   isOrdered: boolean;
+  /** Also true for an entry such as "Mild: no symptoms", which needs a sentence of its own. */
   isSentence: boolean;
 }
 
 const MAX_SERIES_ITEM_WORD_COUNT = 8;
 const OWN_SEPARATOR = /^(?:and|or|must|can|not)\b|\b(?:and|or)$|[:,;] | and .* /i;
-const TRAILING_CONJUNCTION = /[,;]? (and\/or|and|or)$/i;
+const TRAILING_CONJUNCTION = /[,;]? (and\/or|and|or|followed by)$/i;
 // After such a lead-in the items may be alternatives, so an added "and" could change the rule.
 const CONDITIONAL_LEAD_IN =
   /\b(?:if|when|unless|either|any of|one of|one or more|not|never|may be|can be)\b/i;
@@ -37,7 +39,7 @@ export function joinListItems(leadIn: string, items: ListItem[]): string {
   const isSeries = texts.every(
     (text) => countWords(text) <= MAX_SERIES_ITEM_WORD_COUNT && !OWN_SEPARATOR.test(text),
   );
-  return isSeries ? formatSeries(texts) : joinWithSemicolons(texts);
+  return isSeries && areParallel(texts) ? formatSeries(texts) : joinWithSemicolons(texts);
 }
 
 /** True for a heading without which its items would be heard as true statements or as advice. */
@@ -47,6 +49,14 @@ export function isDisclaimer(heading: string): boolean {
 
 export function trimConjunction(text: string): string {
   return text.replace(TRAILING_CONJUNCTION, '');
+}
+
+/** An "and" cannot join a name, a predicate and an instruction: "diuretic, lowers potassium, and give early". */
+function areParallel(texts: string[]): boolean {
+  const verbalCount = texts.filter(
+    (text) => isPredicate(text) || isPassivePredicate(text) || isSentence(text),
+  ).length;
+  return verbalCount === 0 || verbalCount === texts.length;
 }
 
 /** In a list that is mostly names, an item such as "Route 53" is a name too. */

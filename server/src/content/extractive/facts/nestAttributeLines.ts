@@ -1,7 +1,7 @@
 import { groupConsecutive, type NonEmptyArray } from '../../../extraction/collections.ts';
 import { hasSentenceEnd } from '../../../extraction/prose/sentences.ts';
 import type { ListItemBlock, ParagraphBlock, SourceBlock } from '../../../extraction/types.ts';
-import { isSentence } from '../language/phraseShape.ts';
+import { isInstruction, isPassivePredicate, isPredicate, isSentence } from '../language/phraseShape.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { isPluralNoun } from '../language/vocabulary.ts';
 import { isAttributeLabel } from './isAttributeLabel.ts';
@@ -22,6 +22,7 @@ export const CONTINUATION_PREFIX = 'And ';
 
 const LABEL = /^\p{L}[^\s:,.;]{0,30}(?: [^\s:,.;]{1,30}){0,4}?(?=: |:$| [-–—=] )/u;
 const BARE_NAME = /^\p{L}[\p{L}\d'’-]*(?: [\p{L}\d'’-]+){0,2}(?: \([^()]{1,40}\))?$/u;
+const PREPOSITION = / (?:in|with|for|to|by|on|at) /;
 /** These recur without being attributes of the line above. */
 const REMARK_LABEL = /^(?:note|nb|tip|hint|important|remember|myth|fact|true|false)$/;
 /** A longer line with a repeated label says more about a term. */
@@ -35,7 +36,7 @@ const FINAL_PERIOD = /\.$/;
  * Where that line is not certain to be the subject either, the attribute only continues it, as in the source.
  */
 export function nestAttributeLines(blocks: SourceBlock[]): SourceBlock[] {
-  const changedBlocks = findParents(blocks).flatMap(nestAmongSiblings);
+  const changedBlocks = findParents(blocks).map(omitOpeningList).flatMap(nestAmongSiblings);
   const changedBlockByIndex = new Map(changedBlocks.map((block) => [block.index, block]));
   return blocks.map((block) => changedBlockByIndex.get(block.index) ?? block);
 }
@@ -61,6 +62,14 @@ function findParents(blocks: SourceBlock[]): Parent[] {
   return parents.filter(({ lines }) => lines.length > 1);
 }
 
+/** A line that returns to the margin after a section's opening list belongs to the heading, not to the last item. */
+function omitOpeningList({ text, lines }: Parent): Parent {
+  const firstParagraphIndex = lines.findIndex(({ block }) => block.kind === 'paragraph');
+  const returnsToHeading =
+    text !== '' && !isPluralNoun(text) && isAttributeLabel(lines[firstParagraphIndex]?.label ?? '');
+  return { text, lines: returnsToHeading ? lines.slice(firstParagraphIndex) : lines };
+}
+
 function nestAmongSiblings({ text, lines }: Parent): SourceBlock[] {
   const repeatedLabels = findRepeatedLabels(lines);
   const isRepeated = (line: Line): boolean => repeatedLabels.has(line.label);
@@ -74,15 +83,25 @@ function nestAmongSiblings({ text, lines }: Parent): SourceBlock[] {
     // A name directly under a singular heading may only describe it: "Heparin", then "anticoagulant".
     const isName = isPhrase && (hasManySubjects || index > 0) && isBareName(owner.text);
     const hasRepeats = attributes.some(isRepeated);
-    hasRivalSubject ||= isTerm || hasRepeats || isName || (hasManySubjects && isPhrase);
-    if (!hasRivalSubject || attributes.length === 0) return [];
+    const mayBeSubject = isPhrase ? !isAboutSubject(owner.text) : isBareName(owner.text);
+    hasRivalSubject ||= isTerm || hasRepeats || isName || (hasManySubjects && mayBeSubject);
+    // An author who indents the lines of an item would have indented its attributes too.
+    const hasOwnLines =
+      owner.lines.length > 0 && (owner.block.kind === 'listItem' || owner.text.endsWith(':'));
+    if (!hasRivalSubject || attributes.length === 0 || (hasOwnLines && !hasRepeats)) return [];
     const namesSubject = isName || (isTerm && !isRepeated(owner) && !NAME_LABEL.test(owner.label));
     return nestUnderOwner(owner, attributes, hasRepeats ? namesSubject : isName && hasManySubjects);
   });
 }
 
 /** An unknown label is a field only if it recurs. A label that `group` already has starts the next group. */
-function isFieldOf({ label, text, lines }: Line, group: NonEmptyArray<Line>, isRepeated: boolean): boolean {
+function isFieldOf(
+  { block, label, text, lines }: Line,
+  group: NonEmptyArray<Line>,
+  isRepeated: boolean,
+): boolean {
+  if (block.kind === 'paragraph' && group[0].block.kind === 'listItem' && hasSentenceEnd(group[0].text))
+    return false;
   if (lines.length > 0 && !(isAttributeLabel(label) && text.endsWith(':'))) return false;
   if (label !== group.at(-1)?.label && group.some((line) => line.label === label)) return false;
   return (
@@ -125,6 +144,11 @@ function readLabel(text: string): string {
   return REMARK_LABEL.test(label) ? '' : label;
 }
 
+/** "used for pain" and "take with food" say something about a subject, and cannot be one. */
+function isAboutSubject(text: string): boolean {
+  return isPredicate(text) || isPassivePredicate(text) || isInstruction(text);
+}
+
 function isBareName(text: string): boolean {
-  return BARE_NAME.test(text) && !isAttributeLabel(text) && !isSentence(text);
+  return BARE_NAME.test(text) && !PREPOSITION.test(text) && !isAttributeLabel(text) && !isSentence(text);
 }

@@ -11,6 +11,8 @@ export type StatementKind = 'rule' | 'cause' | 'contrast' | 'example' | 'stateme
 
 export interface StatementFact extends FactBase {
   kind: StatementKind;
+  /** Set when `text` opens with a label that it does not define, as in "Calcium: 9 mg/dL". */
+  label?: string;
 }
 
 export interface DefinitionFact extends FactBase {

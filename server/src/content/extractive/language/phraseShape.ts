@@ -6,7 +6,7 @@ import { AMBIGUOUS_VERBS } from './vocabulary.ts';
 import { countWords, removeParentheticals } from './words.ts';
 
 const PREDICATE_OPENING =
-  /^(?:(?:\w+ly|also|always|often|sometimes) )?(?!always|sometimes)(?:\w+[^s\W]s|can|cannot|may|must|should|is|are) /i;
+  /^(?:(?:\w+ly|also|always|often|sometimes) )?(?!always|sometimes)(?:\w+[^su\W]s|can|cannot|may|must|should|is|are) /i;
 // Only a participle that states a lasting property is listed: "elected in Ohio" would need "was".
 const PASSIVE_OPENING =
   /^(?:(?:\w+ly|also|often|not|never) )?(?:(?:used|found|known|applied|placed|located|stored|measured|composed|covered|caused|characterized|relieved|treated|transmitted|produced|secreted|designed|based|required|indicated|contraindicated|associated|responsible|useful|similar) (?:\w+ly )?(?:to|for|by|in|on|of|with|as|when)|given(?= (?:IV|IM|PO|\w+ly|by|with|for)\b)) /i;

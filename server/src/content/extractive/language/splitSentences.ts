@@ -1,6 +1,6 @@
 const POSSIBLE_BOUNDARY = /(?<=[.!?]["”’)\]]{0,2})\s+/;
 const FINAL_ABBREVIATION =
-  /(?:\b(?:Dr|Mrs?|Ms|Prof|St|Mt|Jr|Sr|Nos?|Figs?|Sec|Ch|Vol|Rev|Pub|Inc|Corp|Dept|approx|vs?|cf|al|pp?|ca?)|\b\p{L}\.\p{L})\.$/u;
+  /(?:\b(?:Dr|Mrs?|Ms|Prof|St|Mt|Jr|Sr|Nos?|Figs?|Sec|Ch|Vol|Rev|Pub|Inc|Corp|Dept|approx|E[Xx]|vs?|cf|al|pp?|ca?)|\b\p{L}\.\p{L})\.$/u;
 // "John F. Kennedy" continues after the initial; "Give vitamin K." and "Avoid Class B." end there.
 const FINAL_INITIAL =
   /(?:^| (?<!\b(?:Vitamin|Class|Type|Part|Group|Hepatitis|Appendix|Schedule|Category) )(?<=\b\p{Lu}\p{L}{0,20}\.? ))\p{Lu}\.$/u;

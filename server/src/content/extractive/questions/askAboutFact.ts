@@ -1,4 +1,4 @@
-import { areAttributeCells } from '../facts/createTableRowFacts.ts';
+import { areAttributeCells } from '../facts/describeRow.ts';
 import { isAttributeLabel } from '../facts/isAttributeLabel.ts';
 import type { DefinitionFact, Fact, ListFact, TableRowFact } from '../facts/types.ts';
 import { parseClause } from '../language/parseClause.ts';

@@ -14,6 +14,10 @@ it.each([
   [{ Reaction: 'Rash', Aspirin: '9%', Placebo: '2%' }, 'Rash: 9% for Aspirin and 2% for Placebo.'],
   [{ Feature: 'Valves', Veins: 'Yes', Arteries: 'No' }, 'Valves: for veins, yes; for arteries, no.'],
   [{ Symptom: 'The engine is rough', Remedy: 'Apply heat' }, 'The engine is rough. Remedy: apply heat.'],
+  [{ Drug: 'Morphine', Signs: 'Nausea, itching' }, 'For morphine, the signs include nausea and itching.'],
+  [{ Drug: 'Morphine', Teaching: 'Avoid alcohol' }, 'Teaching for morphine: avoid alcohol.'],
+  [{ Drug: 'Alcohol', Impact: 'Alcohol adds to the sedation' }, 'Alcohol adds to the sedation.'],
+  [{ Degree: 'First', Sign: 'Redness' }, 'For first degree, the sign is redness.'],
   [{ Stage: '2', Sign: 'Pain' }, 'For stage 2, the sign is pain.'],
   [{ Drug: 'Morphine', Onset: '5 minutes', Peak: '—' }, 'For morphine, the onset is 5 minutes.'],
 ])('speaks %j with its headers', (row, expected) => {
@@ -22,6 +26,10 @@ it.each([
 
 it('leaves out values whose headers do not name them', () => {
   expect(speakRow({ Reaction: 'Rash', '(n=40)': '9%' })).toEqual([]);
+});
+
+it('leaves out a row of bare figures', () => {
+  expect(speakRow({ Weight: '2.0', Light: '13', Heavy: '19' })).toEqual([]);
 });
 
 it.each([
@@ -36,6 +44,7 @@ it.each([
 
 it.each([
   [['Drug', 'Notes'], true],
+  [['Reflex', '0', '1'], true],
   [['Poison', 'Antidote'], true],
   [['', 'Mitosis', 'Meiosis'], true],
   [['Mitosis', 'Meiosis'], false],

@@ -62,6 +62,17 @@ describe('paragraphs', () => {
       expected: ['A pilot who flies at night must carry a working light on each wing of the aircraft.'],
     },
     { idea: 'drops a lead-in that has no list', lines: ['The causes of fever are:'], expected: [] },
+    {
+      idea: 'drops a line that every section repeats',
+      lines: Array<string>(5).fill('Status: in use'),
+      expected: [],
+    },
+    { idea: 'drops a bare section title', lines: ['Section 2: Safe Storage'], expected: [] },
+    {
+      idea: 'keeps a term that its description only mentions',
+      lines: ['Authority: The caller claims to have authority.'],
+      expected: ['Authority: the caller claims to have authority.'],
+    },
     { idea: 'drops a bare supposition', lines: ['Suppose we sample 100 adults.'], expected: [] },
     {
       idea: 'drops a myth and keeps its correction',
@@ -138,6 +149,78 @@ describe('lists', () => {
       idea: 'moves a remark inside an item to after the list',
       lines: ['Tell the doctor if you:', '- are pregnant. The drug can harm a baby.', '- have asthma.'],
       expected: ['Tell the doctor if you: are pregnant; have asthma.', 'The drug can harm a baby.'],
+    },
+    {
+      idea: 'keeps the values of items that share one label',
+      lines: ['The drug is sold as:', '- tablets: 5 mg', '- tablets: 10 mg'],
+      expected: ['The drug is sold as tablets: 5 mg; 10 mg.'],
+    },
+    {
+      idea: 'makes a sentence of a heading and its predicates',
+      lines: ['# Heparin', '- given IV', '- prevents clots'],
+      expected: ['Heparin is given IV and prevents clots.'],
+    },
+    {
+      idea: 'puts no "and" between a name and an instruction',
+      lines: ['# Heparin', '- anticoagulant', '- check the platelets'],
+      expected: ['Heparin: anticoagulant; check the platelets.'],
+    },
+    {
+      idea: 'joins a bullet that ends the sentence above it',
+      lines: ['# Software', '- Tenants rent the software', '- Through a browser'],
+      expected: ['Tenants rent the software, through a browser.'],
+    },
+    {
+      idea: 'does not ask the question of a heading twice',
+      lines: ['# What is rust?', '- Rust is an oxide of iron', '- Brown and brittle'],
+      expected: ['Rust is an oxide of iron.', 'Rust: brown and brittle.'],
+    },
+    {
+      idea: 'keeps a sentence among the steps of a process',
+      lines: [
+        '# Refund process',
+        '1. Scan the receipt',
+        '2. Open the till',
+        '3. The clerk pays the customer',
+      ],
+      expected: [
+        'Refund process: first, scan the receipt. Next, open the till. Finally, the clerk pays the customer.',
+      ],
+    },
+    {
+      idea: 'gives items that are named by adjectives their heading',
+      lines: ['# Necessity', '- Public: a full defense', '- Private: a partial defense'],
+      expected: ['Necessity: public: a full defense. Private: a partial defense.'],
+    },
+    {
+      idea: 'gives "Pros:" the items at its own depth',
+      lines: ['# Tape', '- Pros:', '- low cost', '- Cons:', '- slow access'],
+      expected: ['Pros for tape: low cost.', 'Cons for tape: slow access.'],
+    },
+    {
+      idea: 'continues a list after a note',
+      lines: ['Report a crash that causes:', '- An injury', 'Note: A bruise is no injury.', '- A fire'],
+      expected: ['Report a crash that causes: an injury and a fire.', 'A bruise is no injury.'],
+    },
+    {
+      idea: 'keeps a list whose lead-in opens with a connective',
+      lines: ['However, the rule does not apply to:', '- Kites', '- Balloons'],
+      expected: ['The rule does not apply to: Kites; Balloons.'],
+    },
+    {
+      idea: 'keeps whole sentences whose lead-in cannot be spoken',
+      lines: ['This chapter has one message:', '- Every alert needs an owner.'],
+      expected: ['Every alert needs an owner.'],
+    },
+    {
+      idea: 'drops an empty lead-in when one sentence is left of its list',
+      lines: ['Further facts include:', '- Veins have valves.', '- Table 2 shows the rest.'],
+      expected: ['Veins have valves.'],
+    },
+    {
+      idea: 'announces no steps before a single one',
+      lines: ['After landing, the following steps should be taken:', '- Check the brakes.'],
+      expected: ['After landing: check the brakes.'],
     },
   ])('$idea', ({ lines, expected }) => {
     expect(extractTexts(lines)).toEqual(expected);

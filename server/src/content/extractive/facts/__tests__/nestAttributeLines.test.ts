@@ -42,17 +42,17 @@ it.each([
   {
     idea: 'names no subject when both the heading and a term could be it',
     lines: ['# Anemia', '- pernicious - lack of intrinsic factor', '- treatment: vitamin B12'],
-    expected: ['Pernicious: lack of intrinsic factor. And treatment: vitamin B12.'],
+    expected: ['Pernicious: lack of intrinsic factor. The treatment is vitamin B12.'],
   },
   {
     idea: 'does not give the fields of a second card to the first',
     lines: ['# Morphine', 'Antidote: naloxone', 'Drug: heparin', 'Antidote: protamine'],
-    expected: ['For morphine, the antidote is naloxone.', 'Drug: heparin. And antidote: protamine.'],
+    expected: ['For morphine, the antidote is naloxone.', 'Drug: heparin. The antidote is protamine.'],
   },
   {
     idea: 'keeps an unknown field that recurs with the line above it',
     lines: ['RAID 0: striping', 'min disks: 2', 'RAID 5: parity', 'min disks: 3'],
-    expected: ['RAID 0: striping. And min disks: 2.', 'RAID 5: parity. And min disks: 3.'],
+    expected: ['RAID 0: striping. Min disks: 2.', 'RAID 5: parity. Min disks: 3.'],
   },
   {
     idea: 'does not take an item of another field for the subject',
@@ -76,6 +76,21 @@ it.each([
       'Deficiency: too little hormone.',
       'Signs for deficiency: fatigue.',
     ],
+  },
+  {
+    idea: 'passes over a line that says something about a plural heading',
+    lines: ['# Narcotics', '- used for pain', '- antidote: naloxone'],
+    expected: ['Narcotics: used for pain.', 'For narcotics, the antidote is naloxone.'],
+  },
+  {
+    idea: 'gives a line at the margin to the heading, not to the last item of its list',
+    lines: ['# Shock', '- Septic: follows an infection', 'Treatment: fluids'],
+    expected: ['Septic: follows an infection.', 'For shock, the treatment is fluids.'],
+  },
+  {
+    idea: 'reads a label in a glossary as a term',
+    lines: ['# Definitions', 'Monitoring: watching a system over time'],
+    expected: ['Monitoring: watching a system over time.'],
   },
 ])('$idea', ({ lines, expected }) => {
   expect(extractFacts(createBlocks(lines)).map((fact) => fact.text)).toEqual(expected);
