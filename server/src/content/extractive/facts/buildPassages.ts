@@ -94,8 +94,7 @@ function continuesPassage(
 
 function appendNode(siblings: TextNode[], block: TextNode['block']): void {
   const last = siblings.at(-1);
-  if (last && isParent(last.block, block))
-    appendNode(last.children, block);
+  if (last && isParent(last.block, block)) appendNode(last.children, block);
   else siblings.push({ block, children: [] });
 }
 

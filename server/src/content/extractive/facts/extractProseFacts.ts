@@ -75,7 +75,8 @@ function extractLabeledFacts(label: string, [phrase = '', ...rest]: string[], sc
     ) {
       return [{ ...scope, kind: 'definition', text, term: label, definition: trimPunctuation(phrase) }];
     }
-    if (hasLabel && !isAttributeLabel(label)) return [{ ...scope, kind: classifyStatement(text, scope), text, label }];
+    if (hasLabel && !isAttributeLabel(label))
+      return [{ ...scope, kind: classifyStatement(text, scope), text, label }];
     return hasLabel || isCompleteStatement(text)
       ? [createStatementFact(text, extendScope(scope, label))]
       : [];

@@ -10,7 +10,8 @@ export function indentFieldValues(blocks: SourceBlock[]): SourceBlock[] {
     if (block.kind === 'listItem' && block.depth === fieldDepth && !NEW_FIELD.test(block.text)) {
       return { ...block, depth: block.depth + 1 };
     }
-    const isField = block.kind === 'listItem' && block.text.endsWith(':') && isAttributeLabel(block.text.slice(0, -1));
+    const isField =
+      block.kind === 'listItem' && block.text.endsWith(':') && isAttributeLabel(block.text.slice(0, -1));
     fieldDepth = isField ? block.depth : undefined;
     return block;
   });

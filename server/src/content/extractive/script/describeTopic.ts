@@ -30,10 +30,11 @@ export function isSpeakableHeading(heading: string): boolean {
   );
 }
 
-/** The term that a fact defines, or the subject of its table row. */
+/** The term that a fact defines, its label, or the subject of its table row. */
 export function getFactName(fact: Fact): string | undefined {
   if (fact.kind === 'definition') return fact.term;
-  return fact.kind === 'tableRow' ? fact.cells[0]?.value : undefined;
+  if (fact.kind === 'tableRow') return fact.cells[0]?.value;
+  return 'label' in fact ? fact.label : undefined;
 }
 
 /** Names the heading of `fact` before `text`, so that a rule heard outside its section does not sound universal. */

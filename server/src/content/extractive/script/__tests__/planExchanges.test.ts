@@ -39,7 +39,7 @@ it.each([
   },
   {
     idea: 'does not repeat a heading within one reply',
-    lines: ['# Tape', '- Low cost', '- Drives are rare', '- Long life'],
+    lines: ['# Tape', '- Low cost', '- Drives are rare.', '- Long life'],
     expected: [['What should we know about tape?', 'Tape: low cost. Drives are rare. Also: long life.']],
   },
 ])('$idea', ({ lines, expected }) => {
