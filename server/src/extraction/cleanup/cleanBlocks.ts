@@ -4,6 +4,7 @@ import { parseSectionNumber } from '../prose/markers.ts';
 import { cleanText } from './cleanText.ts';
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+const ROW_NUMBER = /^\d{1,2}\. (?=\p{Lu})(?!.* \d{1,2}\. )/u;
 const SECTION_REFERENCE =
   / ?\( ?(\d{1,2}(?:\.\d{1,2})?)(?: ?, \d{1,2}(?:\.\d{1,2})?){0,5} ?\)(?=\.?$|\.? \p{Lu})/gu;
 
@@ -29,7 +30,7 @@ export function removeSectionReferences(blocks: DraftBlock[]): DraftBlock[] {
 function cleanBlock(block: DraftBlock): DraftBlock[] {
   if (block.kind === 'tableRow') {
     const headers = block.cells.map((cell) => cleanText(cell.header));
-    const values = block.cells.map((cell) => cleanText(cell.value));
+    const values = block.cells.map((cell) => cleanText(cell.value.replace(ROW_NUMBER, '')));
     const hasLostHeader = block.cells.some((cell, index) => cell.header && !headers[index]);
     return hasLostHeader || values.includes('') ? [] : [createTableRow(headers, values, block.pageNumber)];
   }

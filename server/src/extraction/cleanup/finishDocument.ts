@@ -11,6 +11,8 @@ import { cleanText } from './cleanText.ts';
 import { markInterruptedSentences, removeDanglingSentences } from './incompleteSentences.ts';
 import { listSkippedPages, type StepResult } from './listSkippedPages.ts';
 import { removeContents } from './removeContents.ts';
+import { removeByline, removeImprints } from './removeCredits.ts';
+import { removeExercises, removeObjectives } from './removeExercises.ts';
 import { removeEmptySections, removeFragments } from './removeFragments.ts';
 import { removeOverlays } from './removeOverlays.ts';
 import { removeFrontMatter, removeReferences } from './removeSections.ts';
@@ -35,8 +37,12 @@ const CLEANUP_STEPS: CleanupStep[] = [
   { apply: convertAnsweredQuestions },
   { apply: promoteHeadings },
   { apply: removeContents, skipReason: 'contents' },
+  { apply: removeByline },
+  { apply: removeImprints },
+  { apply: removeObjectives },
   { apply: removeFrontMatter, skipReason: 'frontMatter' },
   { apply: removeReferences, skipReason: 'references' },
+  { apply: removeExercises, skipReason: 'unansweredQuestions' },
   { apply: resolveListMarkers },
   { apply: joinWrappedItems },
   { apply: removeSectionReferences },

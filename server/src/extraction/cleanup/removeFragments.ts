@@ -3,7 +3,6 @@ import type { DraftBlock } from '../draftBlock.ts';
 const CAPTION =
   /^(?:Figure|FIGURE|Fig\.|Table|TABLE|Exhibit) [A-Z]?[\d.-]{0,6}\d[a-zA-Z]?(?:[.:]? ?[-–—] ?|[.:] |\.?$| (?=\p{Lu}))/u;
 
-const DATELINE = /^(?:\w+day, )?(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]* \d{1,2}, 20\d\d$/;
 const CONTINUATION_HEADING = /\(cont(?:inued|['’]d|\.)?\)$/i;
 
 /** Removes captions, repeated "(continued)" headings, and stray numbers and symbols such as the axis labels of a chart. */
@@ -11,7 +10,6 @@ export function removeFragments(blocks: DraftBlock[]): DraftBlock[] {
   return blocks.filter((block) => {
     if (block.kind !== 'paragraph' && block.kind !== 'heading') return true;
     if (CAPTION.test(block.text) || CONTINUATION_HEADING.test(block.text)) return false;
-    if (block.pageNumber === 1 && DATELINE.test(block.text)) return false;
     return block.pageNumber === null || /\p{L}{3}/u.test(block.text);
   });
 }

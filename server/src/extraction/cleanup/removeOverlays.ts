@@ -36,13 +36,21 @@ function mergeOverlays(pages: KeyedBlock[][]): DraftBlock[] {
   const finalPage = pages.at(-1) ?? [];
   const seenKeys = new Set<string>();
   return pages.flatMap((page) => {
-    const additions = page.filter(({ key }, index) => {
-      const finalKey = finalPage[index]?.key;
-      const isCompletedLater = finalKey !== key && finalKey?.startsWith(key);
-      return key === '' || (!seenKeys.has(key) && !isCompletedLater);
-    });
+    const repeatsBody = page.slice(1).some(({ key }) => key !== '' && seenKeys.has(key));
+    const additions = page.filter(
+      ({ key }) => key === '' || (!seenKeys.has(key) && !isCompletedLater(key, page, finalPage)),
+    );
     for (const { key } of additions) seenKeys.add(key);
     const isRepeatOnly = additions.length < page.length && additions.every(({ key }) => key === '');
-    return isRepeatOnly ? [] : additions.map(({ block }) => block);
+    if (isRepeatOnly) return [];
+    const blocks = additions.map(({ block }) => block);
+    // A heading that appears within a slide is a label of its figure or table.
+    return repeatsBody ? blocks.filter(({ kind }) => kind !== 'heading') : blocks;
   });
+}
+
+function isCompletedLater(key: string, page: KeyedBlock[], finalPage: KeyedBlock[]): boolean {
+  const isNew = (final: KeyedBlock): boolean => !page.some((other) => other.key === final.key);
+  const isKept = finalPage.some((final) => final.key === key);
+  return !isKept && finalPage.some((final) => final.key.startsWith(key) && isNew(final));
 }

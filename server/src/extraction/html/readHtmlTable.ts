@@ -1,4 +1,5 @@
 import { createDefinition, createTableRow, type DraftBlock } from '../draftBlock.ts';
+import { createColumnList, hasParallelColumns } from '../parallelColumns.ts';
 import { readInlineText } from './readInlineText.ts';
 
 /** Every row repeats the headers, so a long one would multiply the size of the output. */
@@ -15,9 +16,11 @@ export function readHtmlTable(table: Element): DraftBlock[] {
   if (header.every(isHeaderCell)) {
     const headers = readCells(header);
     if (headers.some((text) => text.length > MAX_HEADER_LENGTH)) return [];
-    return body
-      .filter((cells) => cells.length === headers.length)
-      .map((cells) => createTableRow(headers, readCells(cells), null));
+    const values = body.filter((cells) => cells.length === headers.length).map(readCells);
+    const getColumn = (index: number): string[] => values.map((row) => row[index] ?? '');
+    return hasParallelColumns(headers, getColumn(0))
+      ? headers.flatMap((text, index) => createColumnList(text, getColumn(index), null))
+      : values.map((row) => createTableRow(headers, row, null));
   }
   return rows.flatMap((cells) => {
     const [term, definition] = readCells(cells);

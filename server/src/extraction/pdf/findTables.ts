@@ -19,6 +19,8 @@ const MIN_LONE_ROW_GAP_EM = 2.5;
 const MAX_ROW_GAP_EM = 3.6;
 const MAX_WRAPPED_LINE_GAP_EM = 1.45;
 const MAX_CELL_SIZE_RATIO = 1.25;
+/** Two columns can also be a line of prose and a note beside it. */
+const MIN_PADDED_COLUMN_COUNT = 3;
 
 /** Finds the runs of lines whose text stays within the same vertical strips. */
 export function findTables(lines: Line[]): Table[] {
@@ -80,9 +82,20 @@ function takeAlignedLines(seed: Line, neighbors: Line[], knownColumns: Span[]): 
     const isInFirstColumn = line.right <= (columns[0]?.right ?? 0);
     const isWrappedCell = confirmedCount === aligned.length && gapEm < MAX_WRAPPED_LINE_GAP_EM;
     aligned.push(line);
-    if (!isInFirstColumn || isWrappedCell || isListInColumns([seed, line])) confirmedCount = aligned.length;
+    const isCell = isWrappedCell || isPaddedCell(line, aligned);
+    if (!isInFirstColumn || isCell || isListInColumns([seed, line])) confirmedCount = aligned.length;
   }
   return aligned.slice(1, confirmedCount);
+}
+
+/** A table's padding sets its first column off from the margin, where a heading or paragraph would start. */
+function isPaddedCell(line: Line, tableLines: Line[]): boolean {
+  const isAligned = (other: Line): boolean =>
+    other.segments.length >= MIN_PADDED_COLUMN_COUNT &&
+    Math.abs(other.left - line.left) < 1 &&
+    other.fontSize === line.fontSize;
+  const isPlain = line.fontStyle === 'regular' && !parseListMarker(line.text);
+  return isPlain && line.left > line.columnLeft + 1 && tableLines.some(isAligned);
 }
 
 function hasMergedCells({ segments }: Line, columns: Span[]): boolean {

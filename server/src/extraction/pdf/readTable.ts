@@ -1,6 +1,7 @@
 import { sortBy, uniq } from 'es-toolkit';
 import { getLast, groupConsecutive } from '../collections.ts';
 import { createDefinition, createTableRow, type DraftBlock } from '../draftBlock.ts';
+import { createColumnList, hasParallelColumns } from '../parallelColumns.ts';
 import { joinLines, type Vocabulary } from '../prose/joinLines.ts';
 import { countWords, hasOpenEnding } from '../prose/sentences.ts';
 import { isListInColumns, type Table } from './findTables.ts';
@@ -38,6 +39,11 @@ export function readTable(table: Table, vocabulary: Vocabulary): DraftBlock[] {
     candidates.filter((row) => isCompleteRow(row, columnCount)).map(getTexts);
   if (isHeaderRow(header, body, columnCount)) {
     const headers = [...(header.length < columnCount ? [''] : []), ...getTexts(header)];
+    const getColumn = (index: number): string[] =>
+      getTexts(body.flat().filter((cell) => cell.columnIndex === index));
+    if (hasParallelColumns(headers, getColumn(0))) {
+      return header.flatMap((cell) => createColumnList(cell.text, getColumn(cell.columnIndex), pageNumber));
+    }
     return hasRowGroups(body)
       ? []
       : getCompleteRows(body).map((values) => createTableRow(headers, values, pageNumber));

@@ -6,6 +6,8 @@ import { cleanBlocks, removeSectionReferences } from '../cleanBlocks.ts';
 import { finishDocument } from '../finishDocument.ts';
 import { markInterruptedSentences, removeDanglingSentences } from '../incompleteSentences.ts';
 import { removeContents } from '../removeContents.ts';
+import { removeByline, removeImprints } from '../removeCredits.ts';
+import { removeExercises, removeObjectives } from '../removeExercises.ts';
 import { removeEmptySections, removeFragments } from '../removeFragments.ts';
 import { removeOverlays } from '../removeOverlays.ts';
 import { removeFrontMatter, removeReferences } from '../removeSections.ts';
@@ -46,6 +48,9 @@ describe('removeFrontMatter', () => {
   it.each([
     [['# Acknowledgements', 'We thank everyone.', '## Funding', 'A grant paid.']],
     [['© 2020 A publisher']],
+    [['# Appendix C—Change Log', 'We fixed a link.']],
+    [['# How to use this book', 'Read it in order.']],
+    [['# Announcements', '- The quiz is on Friday.']],
   ])('removes %j', (lines) => {
     expect(formatBlocks(removeFrontMatter(createBlocks([...lines, ...SECTIONS])))).toEqual(SECTIONS);
   });
@@ -85,6 +90,14 @@ describe('removeOverlays', () => {
         ['# Shock', 'The pulse is fast'],
       ],
       ['# Shock', 'The pulse is fast'],
+    ],
+    [
+      'a label that is set as a heading',
+      [
+        ['# Shock', '- Cold'],
+        ['# Shock', '- Cold', '## Pulse', '- Pale'],
+      ],
+      ['# Shock', '- Cold', '- Pale'],
     ],
     [
       'nothing under another title',
@@ -170,6 +183,27 @@ describe.each([
     ],
   },
   {
+    step: removeExercises,
+    cases: [
+      [
+        [...SECTIONS, '# Exercises', 'Find the pulse.'],
+        [...SECTIONS, '# Exercises'],
+      ],
+      [
+        [...SECTIONS, '# Problems', 'Valves leak.'],
+        [...SECTIONS, '# Problems', 'Valves leak.'],
+      ],
+      [
+        ['# Exercises', 'Find the pulse.'],
+        ['# Exercises', 'Find the pulse.'],
+      ],
+    ],
+  },
+  {
+    step: removeObjectives,
+    cases: [[['After this unit, you should be able to:', '- Name a valve', 'It pumps.'], ['It pumps.']]],
+  },
+  {
     step: removeFragments,
     cases: [
       [['Figure 2: The heart', '# Valves (continued)'], []],
@@ -235,5 +269,21 @@ describe('joinWrappedItems', () => {
     ['keeps a new sentence apart', [item, 'Veins have valves.'], [item, 'Veins have valves.']],
   ])('%s', (_, lines, expected) => {
     expect(formatBlocks(joinWrappedItems(createBlocks(lines, 1)))).toEqual(expected);
+  });
+});
+
+describe('removeByline', () => {
+  it('removes the authors and the date under a title', () => {
+    const blocks = createBlocks(['# Heart', '## Ann Lee and Bo Chan', 'May 4, 2021', 'It pumps.'], 1);
+
+    expect(formatBlocks(removeByline(blocks))).toEqual(['# Heart', 'It pumps.']);
+  });
+});
+
+describe('removeImprints', () => {
+  it('removes a name and address up to the next sentence', () => {
+    const blocks = createBlocks(['Distributed by:', 'Tablets Inc.', '1 High Street', 'Keep it dry.'], 1);
+
+    expect(formatBlocks(removeImprints(blocks))).toEqual(['Keep it dry.']);
   });
 });

@@ -96,6 +96,15 @@ describe('readTable', () => {
       ['| Drug: NPH; Use: Covers the whole night'],
     ],
     [
+      'lists side by side',
+      [
+        ...createRow(['Pros', 'Cons'], 200, BOLD),
+        ...createRow(['Cheap', 'Slow'], 220),
+        ...createRow(['Small', 'Hot'], 240),
+      ],
+      ['- Pros:', '  - Cheap', '  - Small', '- Cons:', '  - Slow', '  - Hot'],
+    ],
+    [
       'a glossary',
       [...createRow(['apnea', 'No breathing.'], 200), ...createRow(['anuria', 'No urine output.'], 215)],
       ['apnea: No breathing.', 'anuria: No urine output.'],
