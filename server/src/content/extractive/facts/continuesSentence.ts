@@ -5,7 +5,7 @@ import { isInstruction, isPassivePredicate, isPredicate } from '../language/phra
 import { countWords, matchesAny } from '../language/words.ts';
 import { removeResolvedDemonstratives } from './dependsOnContext.ts';
 
-const MAX_FOLLOW_UP_WORD_COUNT = 10;
+const MAX_FOLLOW_UP_WORD_COUNT = 12;
 const MAY_HAVE_DEFINITE_SUBJECT = /\bThe |\bof the /;
 const BARE_DEFINITE_NOUN = /(?<=^The |\bof the )\p{Ll}+$/u;
 /** Each leaves out what it compares with or belongs to: at risk of what, other than what. */
@@ -21,6 +21,7 @@ const DEMONSTRATIVE_NOUN = /\b(?:this|these) (\p{L}{4,})/u;
 const RECOMMENDATION = /\b(?:is|are|be) (?:not )?(?:recommended|required|needed|advised|indicated)\.$/;
 const FIRST_WORDS = /^(\w+(?: \w+){0,2}?) (?:included?|is|are|may|can)\b/;
 const OBLIGATION = /\b(?:must|shall|should|may not)\b/;
+const CALCULATION = /^(?:Estimate|Compute|Find) the /;
 const FINITE_OPENING = /^(?:Is|Can|Cannot|Does|Has) \p{Ll}/u;
 
 /** Returns "notice" for "The notice states the reason": a subject that does not say which one is meant. */
@@ -42,6 +43,7 @@ export function continuesSentence(sentence: string, previousText: string): boole
 /** True when `sentence` is pointless without `droppedText`. An obligation is worth hearing even so. */
 export function needsDroppedText(sentence: string, droppedText: string): boolean {
   if (OBLIGATION.test(sentence)) return false;
+  if (CALCULATION.test(sentence)) return true;
   return omitsSubject(sentence) || hasBackwardPhrase(sentence) || hasSubjectFrom(sentence, droppedText);
 }
 

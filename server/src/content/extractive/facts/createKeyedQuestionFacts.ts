@@ -1,6 +1,7 @@
 import type { QuestionBlock } from '../../../extraction/types.ts';
+import { isSentence } from '../language/phraseShape.ts';
 import { decapitalizeSentence, tagTokens } from '../language/tagTokens.ts';
-import { formatSentence, trimPunctuation } from '../language/words.ts';
+import { countWords, formatSentence, formatSeries, trimPunctuation } from '../language/words.ts';
 import { isSpeakable } from './findRejectionReason.ts';
 import type { FactScope, KeyedQuestionFact } from './types.ts';
 
@@ -11,10 +12,12 @@ const OPTIONS_AS_PRONOUN =
   /\b(w)hich (?:one )?of (?:the following|these)(?=\?| (?:is|are|was|were|can|could|may|might|must|should|would|will|do|does|has|have|best|most|\w+ly|appl(?:y|ies)|(?:describe|meet|result|define|determine|cause|constitute|indicate|provide|require|control|convert|combine|offer|display)s?)\b)/i;
 const OPTIONS_AS_DETERMINER = /\b(w)hich (?:one )?of (?:the following|these)\b/i;
 
+const MAX_NAME_WORD_COUNT = 4;
+const YES_OR_NO = /^(?:yes|no|true|false)\b/i;
 const QUOTED_QUESTION_MARK = /\?(["”])$/;
 const BARE_WHICH = /^Which(?= (?:is|are) (?!.* or ))/;
 const PLURAL_BEFORE_SINGULAR_VERB =
-  /(?<=\b[Ww]hich (?:[\w-]+ ){0,3})\w+[^su]s(?= (?:of [\w ]{1,30}? )?(?:is|has|does|(?:best )?(?:describe|use|require|offer|provide|applie|cause)s)\b)/;
+  /(?<=\b[Ww]hich (?:[\w()-]+ ){0,6})\w+[^su]s(?= (?:of [\w -]{1,30}? )?(?:is|has|does|(?:best )?(?:describe|use|require|offer|provide|applie|cause|recommend|allow|enable|help)s)\b)/;
 
 type KeyedQuestion = Pick<QuestionBlock, 'prompt' | 'answer' | 'distractors'>;
 
@@ -32,7 +35,11 @@ export function createKeyedQuestionFacts(question: KeyedQuestion, scope: FactSco
 
 /** An answer may join several right options with semicolons, each with a capital of its own. */
 export function formatAnswer(answer: string): string {
-  return formatSentence(answer.split('; ').map(decapitalizeSentence).join('; '));
+  const options = answer.split('; ').map(decapitalizeSentence);
+  const areNames = options.every(
+    (option) => countWords(option) <= MAX_NAME_WORD_COUNT && !isSentence(option),
+  );
+  return formatSentence(areNames && !YES_OR_NO.test(answer) ? formatSeries(options) : options.join('; '));
 }
 
 /** "Which of the following bands is…" becomes "Which band is…", since the listener hears no options. */

@@ -13,6 +13,7 @@ const COMPARISON_HEADER =
   /^(?:features?|characteristics?|attributes?|propert(?:y|ies)|criteri(?:a|on)|aspects?)?$/i;
 /** A longer first cell is running text, which cannot be the subject of a spoken row. */
 const MAX_SUBJECT_WORD_COUNT = 12;
+const MAX_FIGURE_COUNT = 4;
 const SIDE_HEADER = /^(?:pros|advantages|benefits|strengths|do['’]?s?)$/;
 export const CELL_CONTENT = /[\p{L}\p{N}]/u;
 const BARE_NUMBER = /^[\d.,]+$/;
@@ -29,9 +30,7 @@ export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): Tabl
   );
   if (!rowCell || !isSpeakableCell(rowCell) || valueCells.length === 0) return [];
   if (countWords(rowCell.value) > MAX_SUBJECT_WORD_COUNT) return [];
-  // Only the caption says what the figures of a lookup table measure.
-  if ([rowCell, ...valueCells].every(({ value }) => BARE_NUMBER.test(value)) && valueCells.length > 1)
-    return [];
+  if (isLookupRow(rowCell, valueCells)) return [];
   const isComparison = COMPARISON_HEADER.test(rowCell.header) || hasScoreColumns(valueCells);
   return [
     {
@@ -64,6 +63,18 @@ export function hasSubjectColumn([rowCell, ...valueCells]: Cell[]): boolean {
     headers.some((header) => ATTRIBUTE_HEADER.test(header) || isAttributeLabel(header)) ||
     hasScoreColumns(valueCells) ||
     (valueCells.length > 1 && valueCells.every(({ value }) => NUMERIC_VALUE.test(value)))
+  );
+}
+
+/** Nobody can follow many figures by ear. Only the caption explains bare figures, or one header in two units. */
+function isLookupRow(rowCell: Cell, valueCells: Cell[]): boolean {
+  if (valueCells.length === 1 || !valueCells.every(({ value }) => NUMERIC_VALUE.test(value))) return false;
+  const headers = valueCells.map(({ header }) => removeParentheticals(header));
+  const otherHeaders = headers.filter((header) => !ATTRIBUTE_HEADER.test(header));
+  return (
+    otherHeaders.length > MAX_FIGURE_COUNT ||
+    new Set(otherHeaders).size < otherHeaders.length ||
+    [rowCell, ...valueCells].every(({ value }) => BARE_NUMBER.test(value))
   );
 }
 

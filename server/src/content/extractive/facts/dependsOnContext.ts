@@ -6,7 +6,7 @@ import { capitalizeSentence, matchesAny } from '../language/words.ts';
 const ADDITIVE_CONNECTIVES = [
   /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly),\s+/i,
   /^(?:in fact|indeed|of course|in short|in summary|notably|ultimately|importantly),\s+/i,
-  /^(?:please )?(?:note|recall) that\s+|^note: /i,
+  /^(?:please )?(?:note|recall) (?:also )?that\s+|^note: /i,
   /^as (?:discussed|noted|mentioned|shown)(?: above| below| earlier| in (?:the previous|table|figure) [^,]{1,20})?,\s+/i,
 ];
 /** A sentence is still true without these, although it loses the link to the one before. */
@@ -20,7 +20,7 @@ const DEPENDENT_OPENINGS = [
   /^(?:first|second|third|if not|yes|no|there),/i,
   /^(?:that|those|others|here|all(?= (?:are|can|have|must) )|both(?! \S+(?: \S+){0,4} and )|another(?! (?:\S+ ){1,2}of ))\b/i,
   /^the (?:same|others?|rest|second|third|last)\b(?! (?:\S+ )?of )/i,
-  /^the (?:result is|reason is|difference is|two are)\b/i,
+  /^the (?:(?:result|reason|difference|advantage|concern|problem) is|two are)\b|^(?:\w+ly, that|doing either)\b/i,
   /^(?:[^,]{1,60}, )?(?:he|she|his|her)\b/i,
   /^(?:neither (?:is|are)|meaning that|ex\.)(?= |$)/i,
   // The legend of a formula: "Where m is the mass, v is…".
@@ -41,6 +41,7 @@ const LATER_CLAUSE_START =
   /; |,? (?:and,|because|that (?=this|these))|, (?:and|but|so|as|since|although|yet) /;
 const EXPLETIVE_IT =
   /\bit(?:['’]s| is| was| \w+ be| becomes)(?: [\w'’]+){0,3} (?:important|advisable|tempting|necessary|(?:im)?possible|essential|critical|crucial|vital|recommended|best|better|useful|helpful|easy|easier|difficult|hard|common|(?:un)?likely|illegal|(?:un)?safe|unclear|responsibility|known|\w+ed(?= that\b))\b(?=.{0,60}\b(?:to|that|if|how|whether)\b)/gi;
+const OPENING_QUOTE = /^["“]/;
 const PRONOUNS = createWordSet('it its they their them');
 const ANY_PRONOUN = /\b(?:its?|they|their|them)\b/i;
 const DEMONSTRATIVE_PHRASE = /\b(?:this|these|such(?! as\b| that\b)(?: an?)?) (\p{L}{4,})/giu;
@@ -67,7 +68,7 @@ export function removeResolvedDemonstratives(sentence: string): string {
 export function dependsOnContext(sentence: string): boolean {
   const [firstClause = ''] = removeResolvedDemonstratives(sentence).split(LATER_CLAUSE_START);
   return (
-    matchesAny(DEPENDENT_OPENINGS, sentence) ||
+    matchesAny(DEPENDENT_OPENINGS, sentence.replace(OPENING_QUOTE, '')) ||
     matchesAny(BACK_REFERENCES, firstClause) ||
     hasPronounWithoutAntecedent(sentence)
   );

@@ -29,7 +29,11 @@ export function areAttributeCells(cells: Cell[]): boolean {
     cells.some(({ header }) => ATTRIBUTE_HEADER.test(header)) &&
     cells.every(
       ({ header, value }) =>
-        isNounPhrase(header) && !SENTENCE_BREAK.test(value) && !isSentence(value) && !isPredicate(value),
+        isNounPhrase(header) &&
+        (isPluralNoun(header) || !SEMICOLON_OUTSIDE_PARENTHESES.test(value)) &&
+        !SENTENCE_BREAK.test(value) &&
+        !isSentence(value) &&
+        !isPredicate(value),
     )
   );
 }

@@ -5,6 +5,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   // A lone arrow can mean "causes", "means" or "does", and a colon claims none of them.
   [new RegExp(String.raw`^(\p{L}[^:.=+>→⇒]{1,30}?)${ARROW}(?!.*${ARROW})`, 'u'), '$1: '],
   [new RegExp(String.raw`(?<=[\p{L}\d)%])${ARROW}(?=\S)`, 'gu'), ', then '],
+  [/(?<=[\p{L})])-{2,3}(?=[\p{L}"“])/gu, ' – '],
   [/!{2,20}(?= \p{Ll})/gu, ';'],
   [/!{2,20}/g, '.'],
   [/\bw\/o(?= )/g, 'without'],
@@ -16,7 +17,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   // A list of words follows "SE" for side effects, and a formula follows it for the standard error.
   [/^SEs?(?=: [^,\d=]{1,40}, )/, 'side effects'],
   // After a verb the dash may be punctuation ("the limit is - 4 g"), unless another number has a sign too.
-  [/(?<=\b(?:about|approximately) )- (?=\d)|(?<=\b(?:is|was|from) )- (?=\d.{0,40} -\d)/g, '-'],
+  [/(?<=\b(?:about|approximately) )- (?=\d)|(?<=\b(?:is|was|from) )- (?=\d.{0,40} -\d)/g, 'minus '],
   [/^MOA(?=: \p{Ll})/u, 'mechanism of action'],
   [/^pt(?= (?:teaching|education))/i, 'patient'],
   [/^normal(?=: [<>≤≥~]? ?\d)/i, '$& value'],

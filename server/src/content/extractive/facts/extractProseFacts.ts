@@ -15,6 +15,7 @@ import { dependsOnContext } from './dependsOnContext.ts';
 import { groupSentences } from './groupSentences.ts';
 import { canOwnAttributes, isAttributeLabel, isGlossaryHeading } from './isAttributeLabel.ts';
 import { joinLabel } from './joinLabel.ts';
+import { trimConjunction } from './joinListItems.ts';
 import { isTermLabel } from './labelShape.ts';
 import type { LabeledText } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
@@ -26,16 +27,18 @@ const FALSEHOOD_LABEL = /^(?:myth|misconception|false|wrong|incorrect)(?: #?\d+)
 const METADATA_LABEL = /^(?:revised|(?:last )?updated|authors?|instructor)$/i;
 const OPEN_QUESTION = /^(?:what|why|how|when|where|who) (?:\S+ )+\S+\?$/i;
 const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
+/** The parser can take a long description for a sentence: "a figure derived from…, which makes…". */
+const DESCRIPTION_OPENING = /^an? (?:\S+ ){1,3}(?:\w+ed|that|which|of) /;
 const ARTICLE_OPENING = /^(?:An?|The) /;
-const SUPPOSITION = /^(?:suppose|imagine|let \w be)\b/i;
+const SUPPOSITION = /^(?:suppose|imagine|say that|let \w be)\b/i;
 const EQUATION = /\S = \S/;
 
 export function extractProseFacts({ label, body }: LabeledText, scope: FactScope): Fact[] {
-  const sentences = splitSentences(body);
+  const sentences = splitSentences(trimConjunction(body));
   if (FALSEHOOD_LABEL.test(label) || METADATA_LABEL.test(label)) return [];
   if (label === '') return extractAnsweredQuestion(sentences, scope) ?? extractStatements(sentences, scope);
-  if (isRunInHeading(label, sentences)) return extractStatements(sentences, extendScope(scope, label));
   const heading = scope.headingPath.at(-1);
+  if (isRunInHeading(label, sentences)) return extractStatements(sentences, extendScope(scope, label));
   const isValue = sentences.length === 1 || countWords(body) <= MAX_VALUE_WORD_COUNT;
   if (isAttributeLabel(label) && heading && canOwnAttributes(heading) && isValue) {
     if (DEFINITION_LABEL.test(label)) return extractLabeledFacts(heading, sentences, scope);
@@ -92,7 +95,8 @@ function extractStatements(sentences: string[], scope: FactScope): Fact[] {
 /** A run-in heading only names the subject of whole sentences, which make sense without it. */
 function isRunInHeading(label: string, [sentence, ...rest]: string[]): boolean {
   if (sentence === undefined || isGenericTitle(label) || SUPPOSITION.test(sentence)) return true;
-  if (PRONOUN_OPENING.test(sentence) || !isSentence(sentence)) return false;
+  if (PRONOUN_OPENING.test(sentence) || DESCRIPTION_OPENING.test(sentence) || !isSentence(sentence))
+    return false;
   if (mentionsTopic(parseClause(sentence)?.subject ?? '', label)) return true;
   if (!sentence.endsWith('.') || startsInLowercase(sentence)) return false;
   // "Authority: The caller claims authority" has the word, but not as the name of what it describes.

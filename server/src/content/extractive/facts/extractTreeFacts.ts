@@ -18,7 +18,7 @@ import { createListFacts, readListItem } from './createListFacts.ts';
 import { createStatementFact } from './createStatementFact.ts';
 import { extendScope, extractProseFacts } from './extractProseFacts.ts';
 import { isDisclaimer } from './joinListItems.ts';
-import { findLeadInIndex, isBinding, resolveLeadIn } from './leadIns.ts';
+import { findLeadInIndex, isBinding, isEmptyLeadIn, resolveLeadIn } from './leadIns.ts';
 import { CONTINUATION_PREFIX } from './nestAttributeLines.ts';
 import { splitLabel } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
@@ -128,7 +128,8 @@ function extractIntroducedFacts(leadIn: string, nodes: TextNode[], scope: FactSc
   const listFacts = createListFacts(condition ?? leadIn, items, scope);
   const isBrokenUp = listFacts.length > 1 || (nodes.length > 1 && listFacts[0]?.items.length === 1);
   const needsLeadIn = isBinding(leadIn) || nodes.some((node) => readListItem(node) && !isSelfContained(node));
-  if (isBrokenUp && !needsLeadIn) return extractEach(nodes.filter(isSelfContained), scope);
+  if ((isBrokenUp || isEmptyLeadIn(leadIn)) && !needsLeadIn)
+    return extractEach(nodes.filter(isSelfContained), scope);
   const longSublists = items.filter((node) => node.children.length > 0 && !readListItem(node));
   const remarks = splitNodes.flatMap(({ remark }) => remark ?? []);
   return [...listFacts, ...extractEach([...longSublists, ...remarks], scope)];

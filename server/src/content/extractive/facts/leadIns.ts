@@ -10,7 +10,13 @@ const BINDING_LEAD_IN =
   /\b(?:if|when|unless|must|shall|should|may|not|except|requires?|required|that|errors|unsafe|examples?)\b|\b(?:to|by)\b(?<!related to)/i;
 /** In a lead-in, "these steps" points forward to the list. */
 const FORWARD_REFERENCE = /\b(?:these|this)(?=(?: [\w-]+){1,3}$)/;
+const EMPTY_LEAD_IN = /^(?:additional|further|other|some|more) (?:\w+ )?(?:facts|points|notes|remarks)\b/i;
 const BARE_SUGGESTION = /^(?:You|We) (?:might|could)$/;
+
+/** True for a lead-in such as "Further facts include", which adds nothing to whole sentences. */
+export function isEmptyLeadIn(leadIn: string): boolean {
+  return EMPTY_LEAD_IN.test(leadIn);
+}
 
 /** True when the items under `leadIn` are true only together with it. */
 export function isBinding(leadIn: string): boolean {

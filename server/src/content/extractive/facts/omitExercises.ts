@@ -2,6 +2,7 @@ import type { Passage, TextNode } from './buildPassages.ts';
 import { isExampleResult } from './findRejectionReason.ts';
 
 const SUPPOSITION = /^(?:Suppose|Imagine|Say that|Consider the)\b/;
+const INVENTED_DATA = /(?:^|\. )(?:Suppose|Imagine|Say) that /;
 const QUESTION_ABOUT_DATA = /(?:^|[.?] )(?:(?:Is|Are|Do|Does|Would) |Based on )(?:this|these) [^.?]{1,200}\?/;
 const EXERCISE_HEADING =
   /^(?:(?:self-check|review|discussion|critical thinking|practice|study) (?:questions?|problems|exercises)|announcements|(?:some|course) logistics|homework|change log|revision history|update information)$/i;
@@ -12,8 +13,14 @@ const MIN_RESULT_SHARE = 0.4;
 
 /** Leaves out exercises and their solutions, whose figures hold for one example only. */
 export function omitExercises(passages: Passage[]): Passage[] {
+  let introduction = '';
   return passages.filter((passage, index) => {
-    if (passage.kind === 'question' || passage.kind === 'tableRow') return true;
+    if (passage.kind === 'tableRow') return !INVENTED_DATA.test(introduction);
+    introduction =
+      passage.kind === 'paragraph' && passages[index + 1]?.firstBlockIndex === passage.lastBlockIndex + 1
+        ? passage.block.text
+        : '';
+    if (passage.kind === 'question') return true;
     if (passage.kind === 'list' && isWorkedExample(passage.children)) return false;
     return !isExercise(passage) && !isSolution(passage, passages[index - 1]);
   });

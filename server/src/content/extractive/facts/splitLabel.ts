@@ -19,13 +19,14 @@ const SEPARATOR = /^(?: \([^()]{1,60}\))?\s?(?:[:.](?=\s|$)|[–—=]|-{1,2}(?=\
 const ARITHMETIC = /^[\d$]| [x×*/÷+−=-] /;
 const DASH = /[–—-]/;
 const UNMARKED_LABEL = /^(?:[^:;,.()–—=]|\([^()]{1,30}\)){2,70}?(?=: | [–—=-] |—[A-Z])/;
+const RUN_IN_TITLE = /^\p{Lu}\p{Ll}+(?: \p{L}+){0,5} \p{Lu}\p{Ll}{3,}(?=\. \p{Lu})/u;
 const UNFINISHED_PHRASE =
   /\b(?:such as|including|includes?|like|if|when|to|by|of|for|with|are|is)$|^(?:if|when)\b/i;
 
 /** Separates "Half-life: the time…" into its label and body. A bold first word of a sentence is no label. */
 export function splitLabel(block: TextNode['block']): LabeledText {
   const text = removeReferences(block.text);
-  const label = findMarkedLabel(text, block.label) ?? findUnmarkedLabel(text) ?? '';
+  const label = findMarkedLabel(text, block.label) ?? findUnmarkedLabel(text) ?? findRunInTitle(text) ?? '';
   const separator = SEPARATOR.exec(text.slice(label.length))?.[0];
   if (label === '' || separator === undefined) return { label: '', body: text };
   const body = text.slice(label.length + separator.length);
@@ -51,4 +52,10 @@ function findUnmarkedLabel(text: string): string | undefined {
   if (!label || countWords(label) > MAX_UNMARKED_LABEL_WORD_COUNT) return undefined;
   if (isAttributeLabel(label)) return label;
   return UNFINISHED_PHRASE.test(label) || dependsOnContext(label) || parseClause(label) ? undefined : label;
+}
+
+/** Finds "Number of Visits" in "Number of Visits. A higher count…". */
+function findRunInTitle(text: string): string | undefined {
+  const title = RUN_IN_TITLE.exec(text)?.[0];
+  return title && isTitleCase(title) && !parseClause(title) ? title : undefined;
 }

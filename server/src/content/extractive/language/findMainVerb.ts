@@ -99,7 +99,7 @@ function isFiniteVerb(tokens: Token[], index: number): boolean {
 function endsCompoundNoun(tokens: Token[], index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (!token || OBJECT_START_TAGS.has(next?.pos ?? '')) return false;
-  if (!next && CAPITALIZED_WORD.test(token.text)) return true;
+  if ((!next || next.text === '.') && CAPITALIZED_WORD.test(token.text)) return true;
   return previous?.text.toLowerCase() === 'data' && token.text === token.lemma && tokens[0]?.pos !== 'DET';
 }
 

@@ -16,7 +16,7 @@ export interface Token {
 
 const MAX_CACHED_TOKEN_COUNT = 200_000;
 const SECOND_WORD_ENDS_IN_S = /^\w+(?<!s|ing) \w+s /;
-const CAPITALIZED_FIRST_WORD = /^(?:A(?= )|[A-Z][a-z]+(?![\p{L}\d]))/u;
+const CAPITALIZED_FIRST_WORD = /^(?:A(?= (?![=+×−]|(?:is|and|or|has) ))|[A-Z][a-z]+(?![\p{L}\d]))/u;
 const EMPHASIZED_WORD = /\b(?:NEVER|ALWAYS|(?:DO )?NOT|MUST|ONLY)\b/g;
 const TECHNICAL_WORD =
   /^(?:non|anti|hyper|hypo|pre|post|after|sub|back)[a-z]{3}|(?:ol|ine|ide|one|ase|ibe|mab|ril|grel|arin|statin|sartan|mycin|cillin|azole|atran|xaban|sis|emia|itis|tics?|tions?|ives?|opes?|isms?)$/;

@@ -25,3 +25,10 @@ it.each([
 ])('leaves out %j answered by %j', (prompt, answer) => {
   expect(speakQuestion(prompt, answer)).toEqual([]);
 });
+
+it.each([
+  ['Copper; Silver', 'What conducts? Copper and silver.'],
+  ['No; only metal', 'What conducts? No; only metal.'],
+])('speaks the answer %j', (answer, expected) => {
+  expect(speakQuestion('What conducts?', answer)).toEqual([expected]);
+});

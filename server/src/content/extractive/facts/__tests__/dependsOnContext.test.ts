@@ -10,6 +10,8 @@ describe('dependsOnContext', () => {
     'However, children need less.',
     'For example, aspirin causes bleeding.',
     'The nurse reports these signs.',
+    '“But nobody knows why.”',
+    'The advantage is that nothing moves.',
     'Such drugs need monitoring.',
     'The dose is therefore halved.',
     'In 1905, he moved to Bern.',

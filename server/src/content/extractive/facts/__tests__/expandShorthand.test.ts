@@ -11,9 +11,10 @@ it.each([
   ['S/S: thirst', 'signs and symptoms: thirst'],
   ['tx - fluids', 'treatment - fluids'],
   ['MOA: blocks calcium', 'mechanism of action: blocks calcium'],
+  ['Mental---the usual standard', 'Mental – the usual standard'],
   ['SE: cough, rash', 'side effects: cough, rash'],
-  ['It rests at about - 70 mV', 'It rests at about -70 mV'],
-  ['The change was - 2 kg and -3 kg', 'The change was -2 kg and -3 kg'],
+  ['It rests at about - 70 mV', 'It rests at about minus 70 mV'],
+  ['The change was - 2 kg and -3 kg', 'The change was minus 2 kg and -3 kg'],
   ['normal: 135-145', 'normal value: 135-145'],
 ])('writes %j as %j', (text, expected) => {
   expect(expandShorthand(text)).toBe(expected);

@@ -67,6 +67,12 @@ describe('paragraphs', () => {
       lines: Array<string>(5).fill('Status: in use'),
       expected: [],
     },
+    { idea: 'drops an epigraph', lines: ['“Time is money”', '- Benjamin Franklin'], expected: [] },
+    {
+      idea: 'reads a title before a period as a label',
+      lines: ['Number of Visits. A higher count is not always better.'],
+      expected: ['Number of Visits: a higher count is not always better.'],
+    },
     { idea: 'drops a bare section title', lines: ['Section 2: Safe Storage'], expected: [] },
     {
       idea: 'keeps a term that its description only mentions',
@@ -82,6 +88,15 @@ describe('paragraphs', () => {
   ])('$idea', ({ lines, expected }) => {
     expect(extractTexts(lines)).toEqual(expected);
   });
+});
+
+it('drops a line of a diagram on a printed page', () => {
+  const blocks = createBlocks(['Decision accept offer reject offer']).map((block) => ({
+    ...block,
+    pageNumber: 1,
+  }));
+
+  expect(extractFacts(blocks)).toEqual([]);
 });
 
 describe('lists', () => {
