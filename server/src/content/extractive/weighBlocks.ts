@@ -7,6 +7,9 @@ import { isMinorFact } from './script/scoreFact.ts';
 /** The average length of the question that precedes a fact. */
 const QUESTION_WORD_COUNT = 7;
 const FILLER_WEIGHT_FACTOR = 0.1;
+const FORM_WEIGHT_FACTOR = 0.3;
+const FORM_APPENDIX =
+  /^(?:appendix|annex)\b.*\b(?:checklist|form|worksheet|template|sample|scenario|summary)s?\b/i;
 
 /**
  * Returns the number of words that it takes to teach each block. Minor and repeated facts count for little, so
@@ -21,5 +24,16 @@ export function weighBlocks(blocks: SourceBlock[], facts: Fact[]): number[] {
     for (const index of fact.blockIndexes)
       weights[index] = (weights[index] ?? 0) + weight / fact.blockIndexes.length;
   }
-  return weights;
+  return discountForms(blocks, weights);
+}
+
+/** An appendix of forms or samples applies the chapters again, so it is condensed more than they are. */
+function discountForms(blocks: SourceBlock[], weights: number[]): number[] {
+  let formLevel = Infinity;
+  return blocks.map((block) => {
+    if (block.kind === 'heading' && block.level <= formLevel) {
+      formLevel = FORM_APPENDIX.test(block.text) ? block.level : Infinity;
+    }
+    return (weights[block.index] ?? 0) * (formLevel === Infinity ? 1 : FORM_WEIGHT_FACTOR);
+  });
 }

@@ -1,4 +1,4 @@
-import { clamp, sum } from 'es-toolkit';
+import { clamp, minBy, sum } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
 import { countWords } from '../extractive/language/words.ts';
 import type { BlockRange } from './types.ts';
@@ -8,16 +8,26 @@ const MAX_LESSON_WORD_COUNT = 2500;
 const UNCONDENSED_WEIGHT = 1000;
 const WEIGHT_LIMIT_FACTOR = 60;
 const TARGET_SHARE_OF_LIMIT = 0.75;
+/** A short source is divided into this many lessons, if each can have MIN_TARGET_WEIGHT: about five minutes. */
+const MIN_TARGET_LESSON_COUNT = 3;
+const MIN_TARGET_WEIGHT = 500;
 const MIN_SEGMENT_WORD_COUNT = 40;
 
 // Costs are comparable: a lesson of half or twice the target weight costs about 1.
 const SIZE_COST_FACTOR = 2;
 const EXCESS_COST_FACTOR = 6;
+const STRADDLE_COST_FACTOR = 2;
 const HEADING_LEVEL_COST = 0.35;
 const MAX_HEADING_COST = 1;
 const PARAGRAPH_BOUNDARY_COST = 1.5;
 const LIST_BOUNDARY_COST = 2;
 const NESTED_BOUNDARY_COST = 4;
+
+interface LessonSize {
+  targetWeight: number;
+  /** A heavier lesson is condensed more than the others. */
+  weightLimit: number;
+}
 
 /** A run of blocks that always stays in one lesson. */
 interface Segment extends BlockRange {
@@ -40,10 +50,10 @@ interface Division {
  */
 export function chooseLessonRanges(blocks: SourceBlock[], blockWeights: number[]): BlockRange[] {
   const segments = createSegments(blocks, blockWeights);
-  const weightLimit = calculateWeightLimit(sum(blockWeights));
+  const lessonSize = calculateLessonSize(sum(blockWeights));
   const divisions: (Division | undefined)[] = [];
   for (const { lastBlockIndex } of segments) {
-    divisions.push(findCheapestDivision(segments, divisions, lastBlockIndex, weightLimit));
+    divisions.push(findCheapestDivision(segments, divisions, lastBlockIndex, lessonSize));
   }
   const ranges: BlockRange[] = [];
   for (let division = divisions.at(-1); division; division = division.previous) ranges.push(division.range);
@@ -51,12 +61,22 @@ export function chooseLessonRanges(blocks: SourceBlock[], blockWeights: number[]
 }
 
 /** The cube root keeps short sources whole and condenses long ones gradually. */
-function calculateWeightLimit(totalWeight: number): number {
-  return clamp(WEIGHT_LIMIT_FACTOR * Math.cbrt(totalWeight), UNCONDENSED_WEIGHT, MAX_LESSON_WORD_COUNT);
+function calculateLessonSize(totalWeight: number): LessonSize {
+  const weightLimit = clamp(
+    WEIGHT_LIMIT_FACTOR * Math.cbrt(totalWeight),
+    UNCONDENSED_WEIGHT,
+    MAX_LESSON_WORD_COUNT,
+  );
+  const targetWeight = clamp(
+    totalWeight / MIN_TARGET_LESSON_COUNT,
+    MIN_TARGET_WEIGHT,
+    weightLimit * TARGET_SHARE_OF_LIMIT,
+  );
+  return { targetWeight, weightLimit };
 }
 
-function calculateSizeCost(weight: number, weightLimit: number): number {
-  const deviation = Math.log((weight + 1) / (weightLimit * TARGET_SHARE_OF_LIMIT));
+function calculateSizeCost(weight: number, { targetWeight, weightLimit }: LessonSize): number {
+  const deviation = Math.log((weight + 1) / targetWeight);
   const excess = Math.max(weight / weightLimit - 1, 0);
   return SIZE_COST_FACTOR * deviation ** 2 + EXCESS_COST_FACTOR * excess;
 }
@@ -65,7 +85,7 @@ function findCheapestDivision(
   segments: Segment[],
   divisions: (Division | undefined)[],
   lastBlockIndex: number,
-  weightLimit: number,
+  lessonSize: LessonSize,
 ): Division | undefined {
   let cheapest: Division | undefined;
   let weight = 0;
@@ -79,10 +99,11 @@ function findCheapestDivision(
     wordCount += segment.wordCount;
     const previous = divisions[index - 1];
     // A lesson should not cut into one chapter while it runs across the start of another.
-    const straddleCost = Math.max(Math.max(segment.boundaryCost, endCost) - innerBoundaryCost, 0);
+    const straddleCost =
+      STRADDLE_COST_FACTOR * Math.max(Math.max(segment.boundaryCost, endCost) - innerBoundaryCost, 0);
     innerBoundaryCost = Math.min(innerBoundaryCost, segment.boundaryCost);
     const cost =
-      (previous?.cost ?? 0) + segment.boundaryCost + straddleCost + calculateSizeCost(weight, weightLimit);
+      (previous?.cost ?? 0) + segment.boundaryCost + straddleCost + calculateSizeCost(weight, lessonSize);
     if (!cheapest || cost < cheapest.cost) {
       cheapest = { cost, previous, range: { firstBlockIndex: segment.firstBlockIndex, lastBlockIndex } };
     }
@@ -92,10 +113,11 @@ function findCheapestDivision(
 
 function createSegments(blocks: SourceBlock[], blockWeights: number[]): Segment[] {
   const segments: Segment[] = [];
+  const outermostLevel = findOutermostLevel(blocks);
   for (const block of blocks) {
     let segment = segments.at(-1);
     if (!segment || startsSegment(block, blocks[block.index - 1], segment)) {
-      const boundaryCost = calculateBoundaryCost(block);
+      const boundaryCost = calculateBoundaryCost(block, outermostLevel);
       segment = { firstBlockIndex: block.index, lastBlockIndex: 0, weight: 0, wordCount: 0, boundaryCost };
       segments.push(segment);
     }
@@ -112,8 +134,19 @@ function startsSegment(block: SourceBlock, previous: SourceBlock | undefined, se
   return segment.wordCount >= MIN_SEGMENT_WORD_COUNT && !previous?.text.endsWith(':');
 }
 
-function calculateBoundaryCost(block: SourceBlock): number {
-  if (block.kind === 'heading') return Math.min((block.level - 1) * HEADING_LEVEL_COST, MAX_HEADING_COST);
+/** The level of the chapters. A heading that opens the document can be its title, above them. */
+function findOutermostLevel(blocks: SourceBlock[]): number {
+  return (
+    minBy(
+      blocks.slice(1).filter((block) => block.kind === 'heading'),
+      ({ level }) => level,
+    )?.level ?? 1
+  );
+}
+
+function calculateBoundaryCost(block: SourceBlock, outermostLevel: number): number {
+  if (block.kind === 'heading')
+    return clamp((block.level - outermostLevel) * HEADING_LEVEL_COST, 0, MAX_HEADING_COST);
   if (block.kind === 'listItem') return block.depth === 0 ? LIST_BOUNDARY_COST : NESTED_BOUNDARY_COST;
   return block.kind === 'tableRow' ? NESTED_BOUNDARY_COST : PARAGRAPH_BOUNDARY_COST;
 }

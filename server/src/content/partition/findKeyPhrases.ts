@@ -1,100 +1,117 @@
-import { groupBy, orderBy, sumBy, uniq } from 'es-toolkit';
+import { groupBy, maxBy, orderBy, uniq } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
-import { isAttributeLabel } from '../extractive/facts/isAttributeLabel.ts';
-import { parseClause } from '../extractive/language/parseClause.ts';
 import { splitSentences } from '../extractive/language/splitSentences.ts';
-import {
-  decapitalizeSentence,
-  isCommonWord,
-  tagTokens,
-  type Token,
-} from '../extractive/language/tagTokens.ts';
-import { isPluralNoun, NOUN_TAGS, VAGUE_WORDS } from '../extractive/language/vocabulary.ts';
-import { countWords, removeParentheticals } from '../extractive/language/words.ts';
+import { decapitalizeSentence, isCommonWord } from '../extractive/language/tagTokens.ts';
+import { findNounPhrases, type NounPhrase } from './findNounPhrases.ts';
 
-const MAX_PHRASE_COUNT = 12;
-const GLOSSARY_LABEL_SHARE = 0.5;
-const MAX_PHRASE_WORD_COUNT = 4;
-const MIN_PHRASE_LENGTH = 3;
+const MAX_CANDIDATE_COUNT = 40;
 const MAX_SENTENCE_LENGTH = 900;
-const COMMON_WORD_SCORE = 0.25;
+const MIN_RECURRING_PHRASE_COUNT = 2;
+/** A word that is as frequent in other lessons does not describe this one. */
+const MIN_WORD_DISTINCTIVENESS = 0.25;
+/** Lets a word that recurs outrank a longer phrase that does not. */
+const FIRST_MENTION_DISCOUNT = 0.75;
+const PLURAL_PREFERENCE = 3;
+const COMMON_WORD_SCORE = 0.3;
 const RARE_WORD_SCORE = 0.7;
+const NAME_SCORE = 0.5;
 const SUBJECT_SCORE = 0.8;
-const RELATIVE_PRONOUN = /^(?:that|which|who)$/;
-const PHRASE_WORD = /^\p{L}[\p{L}\d]*$/u;
-// The tokenizer splits a word at some accented letters, and "mEq/L" at its slash.
-const ATTACHED_CHARACTER = /[\p{L}\d/]/u;
+const NAME = /^\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)*$|^\p{Lu}+$/u;
+const PLURAL_ENDING = /(?<!s)s$/;
 
-interface NounPhrase {
+interface Candidate {
   text: string;
   lemmas: string[];
-  isSentenceStart: boolean;
+  occurrenceCount: number;
   isSubject: boolean;
 }
 
-/** Returns the first terms of a glossary, or else the most repeated noun phrases, no two with a word in common. */
-export function findKeyPhrases(blocks: SourceBlock[]): string[] {
-  const labels = uniq(
-    blocks.flatMap((block) =>
-      'label' in block && block.label && !isAttributeLabel(block.label) ? [block.label] : [],
+/**
+ * Returns the noun phrases that best describe `blocks`, no two with a word in common. A phrase ranks by how many of
+ * the blocks mention it, and by how few of the other `documentBlocks` do.
+ */
+export function findKeyPhrases(blocks: SourceBlock[], documentBlocks = blocks): string[] {
+  const [countInBlocks, countInDocument] = [
+    createMentionCounter(blocks),
+    createMentionCounter(documentBlocks),
+  ];
+  const candidates = listCandidates(blocks).map((candidate) => {
+    const blockCount = countInBlocks(candidate.text);
+    const distinctiveness = blockCount / Math.max(countInDocument(candidate.text), 1);
+    const frequency =
+      Math.sqrt(blockCount * candidate.occurrenceCount * distinctiveness) - FIRST_MENTION_DISCOUNT;
+    return { ...candidate, distinctiveness, score: scoreCandidate(candidate, frequency) };
+  });
+  const ranked = orderBy(candidates, ['score'], ['desc']);
+  // A phrase that occurs once is a detail, unless the text is too short to repeat anything.
+  const recurring = selectDistinctPhrases(
+    ranked.filter(
+      ({ text, occurrenceCount, distinctiveness }) =>
+        occurrenceCount > 1 && (text.includes(' ') || distinctiveness >= MIN_WORD_DISTINCTIVENESS),
     ),
   );
-  if (labels.length > blocks.length * GLOSSARY_LABEL_SHARE)
-    return labels.slice(0, MAX_PHRASE_COUNT).map(removeParentheticals);
+  return recurring.length >= MIN_RECURRING_PHRASE_COUNT ? recurring : selectDistinctPhrases(ranked);
+}
+
+/** The counter gives the number of blocks that have a phrase, in the singular or plural, at the start of a word. */
+export function createMentionCounter(blocks: SourceBlock[]): (phrase: string) => number {
+  const texts = blocks.map(({ text }) => ` ${text.toLowerCase()}`);
+  return (phrase) => {
+    const stem = ` ${phrase.toLowerCase().replace(PLURAL_ENDING, '')}`;
+    return texts.filter((text) => text.includes(stem)).length;
+  };
+}
+
+function listCandidates(blocks: SourceBlock[]): Candidate[] {
   const occurrences = blocks
-    .filter((block) => block.kind !== 'heading')
-    .flatMap((block) => splitSentences(block.text))
+    .filter(({ kind }) => kind !== 'heading')
+    .flatMap((block) =>
+      splitSentences(block.kind === 'tableRow' ? (block.cells[0]?.value ?? '') : block.text),
+    )
     .filter((sentence) => sentence.length <= MAX_SENTENCE_LENGTH)
     .flatMap(findNounPhrases);
-  const groups = Object.values(groupBy(occurrences, ({ lemmas }) => JSON.stringify(lemmas)));
-  const selected: NounPhrase[] = [];
-  for (const group of orderBy(groups, [scorePhrase], ['desc'])) {
-    if (selected.length === MAX_PHRASE_COUNT) break;
-    const phrase = group.find(({ isSentenceStart }) => !isSentenceStart) ?? group[0];
-    const usedLemmas = selected.flatMap(({ lemmas }) => lemmas);
-    if (phrase?.lemmas.every((lemma) => !usedLemmas.includes(lemma))) selected.push(phrase);
-  }
-  return selected.map(({ text, isSentenceStart }) => (isSentenceStart ? decapitalizeSentence(text) : text));
+  const candidates = Object.values(groupBy(occurrences, ({ lemmas }) => JSON.stringify(lemmas))).map(
+    (group) => ({
+      text: chooseWording(group),
+      lemmas: group[0]?.lemmas ?? [],
+      occurrenceCount: group.length,
+      isSubject: group.some(({ isSubject }) => isSubject),
+    }),
+  );
+  const scoreByOccurrences = (candidate: Candidate): number =>
+    scoreCandidate(candidate, candidate.occurrenceCount);
+  return orderBy(candidates, [scoreByOccurrences], ['desc']).slice(0, MAX_CANDIDATE_COUNT);
+}
+
+/** Returns the usual wording, preferably in the plural. A word's own case shows only within a sentence. */
+function chooseWording(occurrences: NounPhrase[]): string {
+  const inner = occurrences.filter(({ isSentenceStart }) => !isSentenceStart).map(({ text }) => text);
+  const wordings = inner.length > 0 ? inner : occurrences.map(({ text }) => decapitalizeSentence(text));
+  const scoreWording = (wording: string): number =>
+    wordings.filter((other) => other === wording).length *
+    (PLURAL_ENDING.test(wording) ? PLURAL_PREFERENCE : 1);
+  return maxBy(uniq(wordings), scoreWording) ?? '';
 }
 
 /** In a short text, where nothing is repeated, the subjects of the sentences come first. */
-function scorePhrase(occurrences: NounPhrase[]): number {
-  const isSubject = occurrences.some((occurrence) => occurrence.isSubject);
-  return sumBy(occurrences, scoreOccurrence) + (isSubject ? SUBJECT_SCORE : 0);
+function scoreCandidate({ text, isSubject }: Candidate, frequency: number): number {
+  return frequency * scoreSpecificity(text) + (isSubject ? SUBJECT_SCORE : 0);
 }
 
-function scoreOccurrence({ text }: NounPhrase): number {
-  if (text.includes(' ')) return 1;
-  return isCommonWord(text.toLowerCase()) ? COMMON_WORD_SCORE : RARE_WORD_SCORE;
+/** A person, place or acronym is more often an example than the theme. */
+function scoreSpecificity(phrase: string): number {
+  if (NAME.test(phrase)) return NAME_SCORE;
+  if (phrase.includes(' ')) return 1;
+  return isCommonWord(phrase.toLowerCase()) ? COMMON_WORD_SCORE : RARE_WORD_SCORE;
 }
 
-function findNounPhrases(sentence: string): NounPhrase[] {
-  const runs: Token[][] = [[]];
-  const tokens = tagTokens(sentence);
-  const verbStart = parseClause(sentence)?.verb.start ?? -1;
-  for (const [index, token] of tokens.entries()) {
-    // The tagger reads the verbs of "the liver stores iron" and "cells that digest waste" as nouns.
-    const isVerb = token.start === verbStart || RELATIVE_PRONOUN.test(tokens[index - 1]?.text ?? '');
-    const isInPhrase = !isVerb && isPhraseToken(token, sentence);
-    if (isInPhrase) runs.at(-1)?.push(token);
-    // Only the last word of a noun phrase is plural. What follows one is often a mistagged verb.
-    if (!isInPhrase || isPluralNoun(token.text)) runs.push([]);
+function selectDistinctPhrases(ranked: Candidate[]): string[] {
+  const usedLemmas = new Set<string>();
+  const phrases: string[] = [];
+  for (const { text, lemmas } of ranked) {
+    if (lemmas.some((lemma) => usedLemmas.has(lemma))) continue;
+    for (const lemma of lemmas) usedLemmas.add(lemma);
+    phrases.push(text);
   }
-  return runs.flatMap((run) => {
-    const [first, last] = [run[0], run.at(-1)];
-    if (!first || !last || first.text === '-' || !NOUN_TAGS.has(last.pos)) return [];
-    const text = sentence.slice(first.start, last.end);
-    const followsNumber = /\d[ -]$/.test(sentence.slice(0, first.start));
-    if (followsNumber || countWords(text) > MAX_PHRASE_WORD_COUNT || text.length < MIN_PHRASE_LENGTH)
-      return [];
-    const lemmas = run.map(({ lemma }) => lemma).filter((lemma) => lemma !== '-');
-    return [{ text, lemmas, isSentenceStart: first.start === 0, isSubject: last.end + 1 === verbStart }];
-  });
-}
-
-function isPhraseToken({ text, pos, lemma, start, end }: Token, sentence: string): boolean {
-  const neighbors = sentence.charAt(start - 1) + sentence.charAt(end);
-  if (text === '-') return PHRASE_WORD.test(neighbors);
-  if (!PHRASE_WORD.test(text) || ATTACHED_CHARACTER.test(neighbors)) return false;
-  return neighbors.includes('-') || (!VAGUE_WORDS.has(lemma) && (NOUN_TAGS.has(pos) || pos === 'ADJ'));
+  return phrases;
 }

@@ -1,9 +1,12 @@
-import { once, sum, sumBy, uniqBy } from 'es-toolkit';
+import { difference, groupBy, once, partition, sum, sumBy, uniqBy } from 'es-toolkit';
 import { stemmer } from 'stemmer';
-import type { SourceBlock } from '../../extraction/types.ts';
+import { getComparisonKey } from '../../extraction/prose/sentences.ts';
+import type { ExtractedDocument, SourceBlock } from '../../extraction/types.ts';
 import { capitalizeSentence, removeParentheticals } from '../extractive/language/words.ts';
 import { isInRange, sliceRange } from './blockRanges.ts';
+import { readOwnTitle } from './chooseCourseTitle.ts';
 import { findKeyPhrases } from './findKeyPhrases.ts';
+import { findKeyTerms } from './findKeyTerms.ts';
 import {
   isSubdivided,
   DOMINANT_SHARE,
@@ -12,6 +15,7 @@ import {
   type LessonSections,
 } from './findLessonSections.ts';
 import { findSections } from './findSections.ts';
+import { removeTitleLabels } from './removeTitleLabels.ts';
 import { isAspectTitle, joinTitles, MAX_TITLE_LENGTH, shortenTitle } from './titleText.ts';
 import type { BlockRange, Section } from './types.ts';
 
@@ -19,6 +23,8 @@ const MAX_HEADING_TOPIC_COUNT = 6;
 const KEY_PHRASE_TOPIC_COUNT = 4;
 /** Headings that cover less of a lesson than this do not describe it. */
 const MIN_NAMED_SHARE = 0.2;
+const MAX_OPENING_NAMED_SHARE = 0.5;
+const MIN_RECURRING_COUNT = 4;
 const LARGE_SHARE = 0.4;
 /** A section that holds more of the document than this is the document's own title. */
 const MAX_SECTION_SHARE = 0.9;
@@ -35,21 +41,38 @@ interface LessonStructure extends LessonSections {
 }
 
 /** Gives each lesson a distinct title and topics: from its headings where they name it, else its key phrases. */
-export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: BlockRange[]): NamedLesson[] {
+export function nameLessons(
+  document: ExtractedDocument,
+  weights: number[],
+  ranges: BlockRange[],
+): NamedLesson[] {
+  const { blocks } = document;
+  const ownTitle = ranges.length > 1 ? readOwnTitle(document) : '';
   const maxSectionWeight = ranges.length > 1 ? MAX_SECTION_SHARE * sum(weights) : Infinity;
-  const sections = findSections(blocks)
-    .filter(hasUsableTitle)
-    .filter((section) => sum(sliceRange(weights, section)) <= maxSectionWeight);
-  const usedNames = new Set<string>();
+  const [titleSections, sections] = partition(
+    removeRecurringSections(findSections(blocks)).filter(
+      (section) => hasUsableTitle(section) && sum(sliceRange(weights, section)) <= maxSectionWeight,
+    ),
+    ({ title }) => getComparisonKey(removeTitleLabels(title)) === getComparisonKey(ownTitle),
+  );
+  const usedNames = new Set([stemmer(ownTitle)]);
   const isUnused = (name: string): boolean => !usedNames.has(stemmer(name));
   const isUsable = (title: string): boolean =>
     title !== '' && title.length <= MAX_TITLE_LENGTH && isUnused(title);
 
   return ranges.map((range, index) => {
-    const getKeyPhrases = once(() => findKeyPhrases(sliceRange(blocks, range)).filter(isUnused));
+    const getKeyPhrases = once(() =>
+      findSubjects(sliceRange(blocks, range), blocks, weights).filter(isUnused),
+    );
     const structure = { ...findLessonSections(sections, weights, range), range, getKeyPhrases };
+    const isOverview =
+      index === 0 &&
+      ownTitle !== '' &&
+      (findLessonSections(titleSections, weights, range).enclosingSection !== undefined ||
+        isIntroduction(structure, sections, blocks));
+    const overviewTitles = isOverview ? [`${ownTitle.split(': ')[0]}: overview`] : [];
     const title =
-      listHeadingTitles(structure, isUnused).find(isUsable) ??
+      [...overviewTitles, ...listHeadingTitles(structure, isUnused)].find(isUsable) ??
       listKeyPhraseTitles(structure).find(isUsable) ??
       `Lesson ${index + 1}`;
     const topics = chooseTopics(structure, title);
@@ -59,8 +82,32 @@ export function nameLessons(blocks: SourceBlock[], weights: number[], ranges: Bl
   });
 }
 
+/** A heading that recurs through the document, such as "Rationale", is a field of its parent section. */
+function removeRecurringSections(sections: Section[]): Section[] {
+  const sectionsByName = groupBy(sections, ({ title }) => JSON.stringify(stemmer(title)));
+  const recurring = Object.values(sectionsByName).filter((group) => group.length >= MIN_RECURRING_COUNT);
+  return difference(sections, recurring.flat());
+}
+
 function hasUsableTitle({ title }: Section): boolean {
   return !isAspectTitle(title) && !shortenTitle(title).endsWith('…');
+}
+
+function findSubjects(lessonBlocks: SourceBlock[], blocks: SourceBlock[], weights: number[]): string[] {
+  const taughtBlocks = lessonBlocks.filter(({ index }) => weights[index] !== 0);
+  const terms = findKeyTerms(lessonBlocks);
+  return terms.length > 1 ? terms : findKeyPhrases(taughtBlocks, blocks);
+}
+
+/** Prose that comes before the named sections, or under a heading such as "Summary", introduces the document. */
+function isIntroduction(
+  { range, enclosingSection, ownedSections }: LessonStructure,
+  sections: Section[],
+  blocks: SourceBlock[],
+): boolean {
+  const namedShare = sumBy(selectLargestSections(ownedSections, Infinity), ({ share }) => share);
+  const isUnnamed = sections.length > 0 && !enclosingSection && namedShare <= MAX_OPENING_NAMED_SHARE;
+  return isUnnamed && findKeyTerms(sliceRange(blocks, range)).length === 0;
 }
 
 function listHeadingTitles(

@@ -26,7 +26,7 @@ export function partitionDocument(
   const ranges = mergeUnviableLessons(chooseLessonRanges(blocks, blockWeights), isViableLesson);
   const findTaughtPages = (candidates: SourceBlock[]): number[] =>
     candidates.filter(({ index }) => blockWeights[index] !== 0).flatMap(listPages);
-  const lessons = nameLessons(blocks, blockWeights, ranges).map((lesson) => {
+  const lessons = nameLessons(document, blockWeights, ranges).map((lesson) => {
     const lessonBlocks = sliceRange(blocks, lesson);
     const pageNumbers = findTaughtPages(lessonBlocks).toSorted((first, second) => first - second);
     return {

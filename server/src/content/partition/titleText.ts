@@ -4,14 +4,15 @@ import { removeParentheticals, trimPunctuation } from '../extractive/language/wo
 export const MAX_TITLE_LENGTH = 64;
 
 const GENERIC_TITLE =
-  /^(?:introduction|overview|summary|general|background|discussion|practice|recap|review|notes?|remarks?|conclusions?|result|description|outline|key (?:points|takeaways)|miscellaneous|facts?|truth|reality|other|(?:exam )?tips?)$/i;
+  /^(?:introduction|overview|summary|general|background|discussion|practice|recap|review|notes?(?: \d)?|remarks?|conclusions?|result|description|outline|key (?:points|takeaways)|miscellaneous|facts?|truth|reality|other|(?:exam |general )?tips?|context|executive summary|general information|(?:key|big|basic) concepts(?: and summary)?|highlights(?: of .+)?|(?:remember|recall)(?: when| that)?|.{3,40}(?: [-–]|:) summary)$/i;
 const ASPECT_TITLE =
-  /^(?:(?:key|common|main|nursing|patient|clinical|adverse|side|expected|potential|primary|supporting|starting|initial|usual|maximum|normal|therapeutic|toxic) )?(?:purposes?|scope|applicability|objectives|examples?|definitions?|exceptions?|cautions?|warnings?|uses?|use cases?|features|benefits|advantages|disadvantages|pros|cons|limitations|causes|signs|symptoms|signs and symptoms|treatment|diagnosis|prevention|effects|indications|contraindications|interactions|considerations|interventions?|teaching|monitoring|mechanism(?: of action)?|actions?|dose|dosage|level|range|onset|peak|duration|route|applications|antidote|toxicity|challenges|complications|risk factors|impact|recommendations|requirements|types|steps|properties|inputs|outputs|responsibility|roles|pricing)$/i;
+  /^(?:(?:an|another|key|common|main|nursing|patient|clinical|adverse|side|expected|potential|primary|supporting|starting|initial|usual|maximum|normal|therapeutic|toxic) )?(?:purposes?|scope|applicability|objectives|examples?|definitions?|exceptions?|cautions?|warnings?|uses?|use cases?|features|benefits|advantages|disadvantages|pros|cons|limitations|causes|signs|symptoms|signs and symptoms|treatment|diagnosis|prevention|effects|indications|contraindications|interactions|considerations|interventions?|teaching|monitoring|mechanism(?: of action)?|actions?|dose|dosage|level|range|onset|peak|duration|route|applications|antidote|toxicity|challenges|complications|risk factors|impact|recommendations|requirements|types|steps|properties|inputs|outputs|responsibility|roles|pricing)$/i;
 const SUBTITLE_SEPARATOR = /[:;]\s|\s[–-]\s|—/g;
 const PHRASE_SEPARATOR = /,\s|\s(?:and|or|for|in|of|to|with|when|that|from|on|by)\s/gi;
 const WORD_SEPARATOR = /\s/g;
 const MIN_SHORTENED_LENGTH = 8;
-const CONJUNCTION = /,|&|\band\b|\?/i;
+const CONJUNCTION = /[,&?:]| [-–] |\band\b/i;
+const DEFINITION_QUESTION = /^What (?:is|are) (?:an? |the )?(.+)\?$/i;
 
 /** A generic title, such as "Overview", does not say what its section is about. */
 export function isGenericTitle(title: string): boolean {
@@ -41,5 +42,7 @@ export function shortenTitle(title: string, maxLength = MAX_TITLE_LENGTH): strin
 }
 
 export function joinTitles(titles: string[]): string {
-  return titles.join(titles.some((title) => CONJUNCTION.test(title)) ? '; ' : ' and ');
+  const subjects =
+    titles.length > 1 ? titles.map((title) => title.replace(DEFINITION_QUESTION, '$1')) : titles;
+  return subjects.join(subjects.some((title) => CONJUNCTION.test(title)) ? '; ' : ' and ');
 }

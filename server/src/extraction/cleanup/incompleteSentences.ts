@@ -19,10 +19,7 @@ export function markInterruptedSentences(blocks: DraftBlock[]): DraftBlock[] {
     // A list item needs no period to be complete.
     const isUnfinished =
       kind === 'paragraph' ? !hasSentenceEnd(text) : hasOpenEnding(text) || text.endsWith(':');
-    // A fragment between two parts of a lost table is one of its cells.
-    const isEnclosed =
-      block.pageNumber !== null && blocks[index - 1]?.text === UNREADABLE && !hasSentenceEnd(text);
-    const leadsIntoGap = (isUnfinished || isEnclosed) && isGap(blocks[index + 1]?.text ?? '');
+    const leadsIntoGap = isUnfinished && isGap(blocks[index + 1]?.text ?? '');
     return {
       ...block,
       text:

@@ -21,6 +21,8 @@ const MAX_HEADER_WORD_COUNT = 10;
 const MAX_TERM_WORD_COUNT = 9;
 const NUMERIC_CELL = /^[^\p{L}]*\d[^\p{L}]*$/u;
 const QUANTITY_START = /^[<>≤≥$]?\d/;
+const SENTENCE_START = /^\p{Lu}\p{Ll}+ \p{Ll}/u;
+const GLOSSARY_HEADER = /^(?:definition|description|meaning|explanation|outcome)s?$/i;
 const FORM_CHOICES = /^Yes No\b/;
 const WORD = /\p{L}{2}/u;
 
@@ -56,7 +58,9 @@ export function readTable(table: Table, vocabulary: Vocabulary): DraftBlock[] {
 
 function isDefinition(term: string, definition: string): boolean {
   const isTerm = WORD.test(term) && countWords(term) <= MAX_TERM_WORD_COUNT;
-  return isTerm && WORD.test(definition) && definition.length > term.length;
+  return (
+    isTerm && WORD.test(definition) && !GLOSSARY_HEADER.test(definition) && definition.length > term.length
+  );
 }
 
 function getSegments({ lines }: Table): Segment[] {
@@ -77,7 +81,7 @@ function readRows(table: Table, vocabulary: Vocabulary): Cell[][] {
   const cells = groups.map((group) => ({
     text: replaceBullets(
       joinLines(
-        group.map(({ text }) => text),
+        group.map((segment, index) => punctuateCellTitle(segment, group[index + 1])),
         vocabulary,
       ),
     ),
@@ -88,6 +92,16 @@ function readRows(table: Table, vocabulary: Vocabulary): Cell[][] {
     hasStackedNumbers: group.filter((segment) => NUMERIC_CELL.test(segment.text)).length > 1,
   }));
   return groupConsecutive(cells, (cell, row) => cell.columnIndex > getLast(row).columnIndex);
+}
+
+/** A bold line above a sentence in the same cell is its title. */
+function punctuateCellTitle({ text, fontStyle }: Segment, next: Segment | undefined): string {
+  const isTitle =
+    fontStyle === 'bold' &&
+    next?.fontStyle === 'regular' &&
+    /\p{L}$/u.test(text) &&
+    SENTENCE_START.test(next.text);
+  return isTitle ? `${text}:` : text;
 }
 
 function replaceBullets(text: string): string {

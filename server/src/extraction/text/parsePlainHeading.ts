@@ -38,10 +38,20 @@ export function parsePlainHeading(
   const declaredHeading = next && (parseCardHeading(line, next) ?? parseOutlineHeading(line, next));
   if (declaredHeading) return declaredHeading;
   const startsSection =
-    line.followsBlankLine || !previous || hasSentenceEnd(previous.text) || previous.text.startsWith('- ');
+    line.followsBlankLine ||
+    !previous ||
+    hasSentenceEnd(previous.text) ||
+    previous.text.startsWith('- ') ||
+    isListTopic(line, previous, next);
   if (!next || !startsSection || !hasHeadingShape(title) || previous?.text.endsWith('?')) return null;
   const level = findLevel(title, next);
   return level === null ? null : { title, level };
+}
+
+/** A few words between a line of notes and a list name that list. */
+function isListTopic({ text }: TextLine, previous: TextLine, next: TextLine | undefined): boolean {
+  const startsList = next !== undefined && !next.followsBlankLine && next.text.startsWith('- ');
+  return startsList && countWords(text) <= MAX_TOPIC_WORD_COUNT && STATEMENT_PUNCTUATION.test(previous.text);
 }
 
 /** "Drug: Digoxin" names the subject of the fields under it. */

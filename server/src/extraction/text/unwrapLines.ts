@@ -67,7 +67,7 @@ function isContinuation(line: TextLine, first: TextLine, previous: TextLine, wra
   }
   // A page break in text copied from a PDF leaves blank lines within a sentence.
   if (line.followsBlankLine) return isMidSentence && (isFull || isOpen);
-  if (isOpen) return true;
+  if (isOpen) return isFull || !(LABELLED_LINE.test(line.text) && LABELLED_LINE.test(first.text));
   if (isFull && isMidSentence) return true;
   if (LABELLED_LINE.test(line.text) || (previous === first && previous.text.endsWith('?'))) return false;
   if (hasSentenceEnd(previous.text)) {

@@ -11,6 +11,7 @@ it.each([
     ['Ice increases the drag.', 'Heat reduces the power.', 'Ice increases the drag.'],
     [11, 11, 1],
   ],
+  ['discounts an appendix of forms', ['# Appendix A: Checklist', 'Ice increases the drag.'], [0, 3]],
   ['does not discount a document of acronyms only', ['PIC: Pilot in Command'], [13]],
 ])('%s', (_description, lines, expected) => {
   const blocks = createBlocks(lines);

@@ -18,14 +18,24 @@ it.each([
     'The nucleus stores the genome.',
     ['nucleus', 'genome'],
   ],
+  ['keeps a gerund that ends a phrase', 'Wheel balancing is cheap.', ['wheel balancing']],
+  [
+    'leaves out a detail when other phrases recur',
+    'A spark plug is near the oil filter. The oil filter and the spark plug are under the intake valve.',
+    ['spark plug', 'oil filter'],
+  ],
   ['skips units', 'The oil filter is changed after 50 hours.', ['oil filter']],
   ['skips vague nouns', 'In this case, the oil filter is an example.', ['oil filter']],
 ])('%s', (_description, text, expected) => {
   expect(findKeyPhrases(createBlocks([text]))).toEqual(expected);
 });
 
-it('returns the terms of a glossary', () => {
-  const blocks = createBlocks(['Lift: the upward force.']).map((block) => ({ ...block, label: 'Lift' }));
+it('prefers a phrase that the rest of the document lacks', () => {
+  const blocks = createBlocks([
+    'The oil filter is near the spark plug. An oil filter or a spark plug is cheap.',
+    'The oil filter is new.',
+    'The oil filter is clean.',
+  ]);
 
-  expect(findKeyPhrases(blocks)).toEqual(['Lift']);
+  expect(findKeyPhrases(blocks.slice(0, 1), blocks)).toEqual(['spark plug', 'oil filter']);
 });

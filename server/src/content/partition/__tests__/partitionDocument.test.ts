@@ -31,6 +31,13 @@ describe('lesson ranges', () => {
     expect(partitionDocument(document).lessons).toHaveLength(expectedCount);
   });
 
+  it('divides a short source into lessons of about five minutes', () => {
+    expect(listTitles([...createSection('# Engines', 500), ...createSection('# Brakes', 500)])).toEqual([
+      'Engines',
+      'Brakes',
+    ]);
+  });
+
   it('keeps a lesson to 2,500 source words when few of them are teachable', () => {
     const document = createDocument(createParagraphs(5000));
 
@@ -88,6 +95,29 @@ describe('titles and topics', () => {
 
   it('prefers key phrases to a generic heading', () => {
     expect(listTitles(createSection('# Introduction', 300))).toEqual(['Fuel pump']);
+  });
+
+  it('names an introduction after the document', () => {
+    const lines = [
+      ...createParagraphs(600),
+      ...createSection('# Ignition', 600),
+      ...createSection('# Cooling', 600),
+    ];
+
+    expect(partitionDocument(createDocument(lines, { title: 'Engines' })).lessons[0]?.title).toBe(
+      'Engines: overview',
+    );
+  });
+
+  it('lists no heading that recurs through the document', () => {
+    const lines = ['Ignition', 'Cooling', 'Exhaust', 'Intake'].flatMap((name) => [
+      `# ${name}`,
+      ...createSection('## Why it matters', 600),
+    ]);
+
+    expect(partitionDocument(createDocument(lines)).lessons.flatMap(({ topics }) => topics)).not.toContain(
+      'Why it matters',
+    );
   });
 
   it('lists the subheadings as topics', () => {

@@ -16,6 +16,7 @@ describe('shortenTitle', () => {
 describe('joinTitles', () => {
   it.each([
     [['Burns', 'Fractures'], 'Burns and Fractures'],
+    [['What is a Burn?', 'Fractures'], 'Burn and Fractures'],
     [['Burns and Scalds', 'Fractures'], 'Burns and Scalds; Fractures'],
   ])('joins %j as %j', (titles, expected) => {
     expect(joinTitles(titles)).toBe(expected);

@@ -105,6 +105,21 @@ describe('readTable', () => {
       ['- Pros:', '  - Cheap', '  - Small', '- Cons:', '  - Slow', '  - Hot'],
     ],
     [
+      'a cell with a title',
+      [
+        ...createRow(['Step', 'Task'], 200, BOLD),
+        createRun('One', 70, 215),
+        createRun('Airway', 190, 215, BOLD),
+        createRun('Tilt the head.', 190, 227),
+      ],
+      ['| Step: One; Task: Airway: Tilt the head.'],
+    ],
+    [
+      'a glossary with a plain header',
+      [...createRow(['Term', 'Meaning'], 200), ...createRow(['anuria', 'No urine output.'], 215)],
+      ['anuria: No urine output.'],
+    ],
+    [
       'a glossary',
       [...createRow(['apnea', 'No breathing.'], 200), ...createRow(['anuria', 'No urine output.'], 215)],
       ['apnea: No breathing.', 'anuria: No urine output.'],

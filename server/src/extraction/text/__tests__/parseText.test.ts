@@ -78,6 +78,7 @@ describe('unwrapLines', () => {
 
   it.each([
     [['beta blockers slow the heart and lower pressure', 'loop diuretics waste potassium and sodium']],
+    [['Systole: blood goes out, none in', 'Diastole: the heart fills']],
     [['Warfarin needs INR checks', 'Heparin needs aPTT checks']],
   ])('keeps the notes %j apart', (lines) => {
     expect(parseToLines(lines.join('\n'))).toEqual(lines);
@@ -85,6 +86,14 @@ describe('unwrapLines', () => {
 });
 
 describe('parsePlainHeading', () => {
+  it('reads a few words between a line of notes and a list', () => {
+    expect(parseToLines('Systole: contraction\nHeart failure\n- edema')).toEqual([
+      'Systole: contraction',
+      '## Heart failure',
+      '- edema',
+    ]);
+  });
+
   it.each(['\n', '\n\n'])('reads the subject of a field that follows after %j', (separator) => {
     expect(parseToLines(`Sodium in older adults${separator}normal: 135-145`)).toEqual([
       '## Sodium in older adults',
