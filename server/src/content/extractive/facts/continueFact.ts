@@ -8,7 +8,7 @@ import { CONTINUATION_PREFIX } from './nestAttributeLines.ts';
 import type { Fact } from './types.ts';
 
 const SENTENCE_TAIL =
-  /^(?:through|via|including|such as|so that|in order to|depending on|until|except) [^,]+$/i;
+  /^(?:except|unless) [^.]+$|^(?:through|via|including|such as|so that|in order to|depending on|until) [^,]+$/i;
 const ATTRIBUTE_LINE = new RegExp(`^${CONTINUATION_PREFIX}([^:]{1,40}): (.+)$`);
 
 /** Slides break one sentence into bullets: "Software is rented", then "Through a browser". */

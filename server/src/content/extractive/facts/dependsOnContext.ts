@@ -38,7 +38,7 @@ const BACK_REFERENCES = [
 ];
 /** After the first clause, a back reference usually points to that clause. */
 const LATER_CLAUSE_START =
-  /; |,? (?:and,|because|that (?=this|these))|, (?:and|but|so|as|since|although|yet) /;
+  /; |,? (?:and,|because|(?:that|if) (?=this|these))|, (?:and|but|so|as|since|although|yet) /;
 const EXPLETIVE_IT =
   /\bit(?:['’]s| is| was| \w+ be| becomes)(?: [\w'’]+){0,3} (?:important|advisable|tempting|necessary|(?:im)?possible|essential|critical|crucial|vital|recommended|best|better|useful|helpful|easy|easier|difficult|hard|common|(?:un)?likely|illegal|(?:un)?safe|unclear|responsibility|known|\w+ed(?= that\b))\b(?=.{0,60}\b(?:to|that|if|how|whether)\b)/gi;
 const OPENING_QUOTE = /^["“]/;

@@ -8,7 +8,7 @@ import type { TableRowFact } from './types.ts';
 export type Cell = TableRowFact['cells'][number];
 
 export const ATTRIBUTE_HEADER =
-  /\b(?:name|onset|peak|duration|dose|dosage|range|level|antidote|agent|route|rate|size|limit|value|cost|price|capacity|frequency|speed|unit|symbol|suffix|class|type|example|sign|symptom|effect|port|time|test|target|availability|durability|fee|population|definition|meaning|use|case|indication|contraindication|input|output|role|feature|advantage|disadvantage|benefit|cause|treatment|element|defense|function|location|formula|description|outcome|complication|dosing|alternative|concern)s?$/i;
+  /\b(?:name|onset|peak|duration|dose|dosage|range|level|antidote|agent|route|rate|size|limit|value|cost|price|capacity|frequency|speed|unit|symbol|suffix|class|type|example|sign|symptom|effect|port|time|test|target|availability|durability|fee|population|definition|meaning|use|case|indication|contraindication|input|output|role|feature|advantage|disadvantage|benefit|cause|treatment|element|defense|function|location|formula|description|outcome|goal|complication|dosing|alternative|concern)s?$/i;
 export const NUMERIC_VALUE = /^[<>≤≥~$−+-]?\s?\d/;
 const SAMPLE_SIZE = / ?\(n ?= ?\d+\)/i;
 const SENTENCE_BREAK = /\. \p{Lu}/u;

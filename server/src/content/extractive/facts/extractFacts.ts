@@ -17,7 +17,7 @@ import { isSpeakable } from './findRejectionReason.ts';
 import { indentFieldValues } from './indentFieldValues.ts';
 import { nestAttributeLines } from './nestAttributeLines.ts';
 import { omitBoilerplate } from './omitBoilerplate.ts';
-import { isExerciseHeading, omitExercises } from './omitExercises.ts';
+import { omitExercises } from './omitExercises.ts';
 import { removeReferences } from './removeReferences.ts';
 import { supplyHeadingAsSubject } from './supplyHeadingAsSubject.ts';
 import type { Fact, FactScope } from './types.ts';
@@ -34,12 +34,7 @@ export function extractFacts(blocks: SourceBlock[], range: BlockRange = WHOLE_DO
   return omitExercises(omitBoilerplate(passages))
     .filter((passage) => passage.lastBlockIndex >= range.firstBlockIndex)
     .filter((passage) => passage.firstBlockIndex <= range.lastBlockIndex)
-    .flatMap(extractPassageFacts)
-    .filter((fact) => isAnsweredQuestion(fact) || !fact.headingPath.some(isExerciseHeading));
-}
-
-function isAnsweredQuestion(fact: Fact): boolean {
-  return fact.kind === 'keyedQuestion' || (fact.headingPath.at(-1) ?? '').endsWith('?');
+    .flatMap(extractPassageFacts);
 }
 
 function extractPassageFacts(passage: Passage): Fact[] {

@@ -3,7 +3,7 @@ import { startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import { isGenericTitle } from '../../partition/titleText.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { parseClause } from '../language/parseClause.ts';
-import { isFragment, isSentence } from '../language/phraseShape.ts';
+import { isFragment, isMostlyNames, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
@@ -22,7 +22,7 @@ import type { Fact, FactScope } from './types.ts';
 
 const MIN_STATEMENT_WORD_COUNT = 3;
 const MAX_VALUE_WORD_COUNT = 50;
-const DEFINITION_LABEL = /^definition$/i;
+const DEFINITION_LABEL = /^(?:definition|what it is)$/i;
 const FALSEHOOD_LABEL = /^(?:myth|misconception|false|wrong|incorrect)(?: #?\d+)?$/i;
 const METADATA_LABEL = /^(?:revised|(?:last )?updated|authors?|instructor)$/i;
 const OPEN_QUESTION = /^(?:what|why|how|when|where|who) (?:\S+ )+\S+\?$/i;
@@ -30,6 +30,9 @@ const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
 /** The parser can take a long description for a sentence: "a figure derived from…, which makes…". */
 const DESCRIPTION_OPENING = /^an? (?:\S+ ){1,3}(?:\w+ed|that|which|of) /;
 const ARTICLE_OPENING = /^(?:An?|The) /;
+const PRONOUN_AND_LINKING_VERB = /^(?:(?:this|it) is (?=an? |the |when )|(?:these|they) are )/i;
+const COMMA_BEFORE_PRONOUN = /(?<!^(?:if|when|in|for|after|before|once) [^,]*), (?=(?:this|these) )/i;
+const EXPLANATION_OPENING = /^(?:This|These|It) (?:can|is|are|may|happens|occurs)\b/;
 const SUPPOSITION = /^(?:suppose|imagine|say that|let \w be)\b/i;
 const EQUATION = /\S = \S/;
 
@@ -69,7 +72,12 @@ function extractAnsweredQuestion(
   ];
 }
 
-function extractLabeledFacts(label: string, [phrase = '', ...rest]: string[], scope: FactScope): Fact[] {
+function extractLabeledFacts(
+  label: string,
+  [firstSentence = '', ...rest]: string[],
+  scope: FactScope,
+): Fact[] {
+  const phrase = resolveLabelPronoun(firstSentence);
   return groupSentences([joinLabel(label, phrase), ...rest]).flatMap((text, index): Fact[] => {
     const hasLabel = index === 0 && text.startsWith(capitalizeSentence(label));
     if (
@@ -84,6 +92,11 @@ function extractLabeledFacts(label: string, [phrase = '', ...rest]: string[], sc
       ? [createStatementFact(text, extendScope(scope, label))]
       : [];
   });
+}
+
+/** After a label, "This is an attack that…" and "…, this allows…" refer to nothing outside the entry. */
+function resolveLabelPronoun(sentence: string): string {
+  return sentence.replace(PRONOUN_AND_LINKING_VERB, '').replace(COMMA_BEFORE_PRONOUN, '; ');
 }
 
 function extractStatements(sentences: string[], scope: FactScope): Fact[] {
@@ -107,8 +120,10 @@ function isRunInHeading(label: string, [sentence, ...rest]: string[]): boolean {
 }
 
 function isCompleteStatement(text: string): boolean {
-  const [sentence = text] = splitSentences(text);
+  const [sentence = text, nextSentence = ''] = splitSentences(text);
   if (countWords(text) < MIN_STATEMENT_WORD_COUNT || (sentence === text && SUPPOSITION.test(text)))
     return false;
+  // "Skin necrosis. This can happen early." names its subject and then explains it.
+  if (EXPLANATION_OPENING.test(nextSentence) && !isMostlyNames(sentence)) return true;
   return EQUATION.test(sentence) || QUANTITY.test(sentence) || !isFragment(sentence);
 }

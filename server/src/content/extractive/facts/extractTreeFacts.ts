@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import { isMostlyNames } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { formatSentence, trimPunctuation } from '../language/words.ts';
 import { attachPredicates } from './attachPredicates.ts';
@@ -99,10 +100,10 @@ export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentF
   return factGroups.flat();
 }
 
-/** A phrase that attribute lines continue is spoken like any other phrase under its heading. */
+/** A phrase that attribute lines continue is spoken with its heading, unless it is a name. */
 function createOwnerFacts(block: TextNode['block'], scope: FactScope): Fact[] {
   const heading = scope.headingPath.at(-1);
-  return heading === undefined
+  return heading === undefined || isMostlyNames(block.text)
     ? [createStatementFact(formatSentence(block.text), scope)]
     : createPhraseFacts(heading, [{ block, children: [] }], scope);
 }

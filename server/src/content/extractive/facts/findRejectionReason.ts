@@ -1,3 +1,4 @@
+import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords, matchesAny } from '../language/words.ts';
 
 const MAX_SENTENCE_WORD_COUNT = 70;
@@ -20,7 +21,7 @@ const ADDRESSES = [
 const CROSS_REFERENCES = [
   /(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit) (?!an? |your )|\b(?:skip to|take a look at|all that apply)\b/i,
   /\bfor (?:more|further|additional) (?:information|details|guidance)/i,
-  /\b(?:table|figure|fig\.|exhibit|chapter|ch\.?|paragraph|page|slide)s? (?:[a-z][.-]?)?\d|\bappendix [a-z\d]\b/i,
+  /\b(?:(?:table|figure|fig\.|chapter|ch\.?|paragraph|page|slide)s?|exhibit) (?:[a-z][.-]?)?\d|\bappendix [a-z\d]\b/i,
   /\b(?:table|figure|graph|diagram) (?:provides|shows|lists|illustrates)\b|\b(?:given|shown|listed) in the (?:table|figure|graph)\b/i,
   /\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula)s? (?:above|below)\b/i,
   /\b(?:shown|listed|detailed|described|discussed|defined|mentioned|noted|outlined|presented|provided) (?:above|below|earlier|later|here|elsewhere)\b/i,
@@ -59,6 +60,7 @@ const TRUNCATED_ENDING =
   /(?:\b(?:a|an|the|than|including|following|follows)\.?|\b(?:of|by|that|is|are|should|must)|[=,(] ?\.)$/;
 const LABELED_VALUE =
   /^\p{L}[\p{L}\p{N}+ ]{0,30}: [<>≤≥~]? ?\d{1,4}(?:[.,]\d+)?(?: ?(?:[-–/]|to) ?\d[\d.,]*)?(?: ?[\p{L}%°.]\S*)?$/u;
+const WORDED_QUANTITY = /^\p{L}{3,}[\p{L} ]*:? \d[^=]{0,50}$/u;
 const NON_LETTERS = /\P{L}+/gu;
 
 const REJECTION_TESTS: Record<string, (sentence: string) => boolean> = {
@@ -96,7 +98,8 @@ export function announcesMissingList(sentence: string): boolean {
   return MISSING_LIST.test(sentence);
 }
 
-/** False for a row of figures or a formula, but not for one labeled value such as "pH: 7.35-7.45". */
+/** False for a row of figures or a formula, but not for one labeled value such as "pH: 7.35-7.45" or "Store at 2° to 8°C". */
 export function isMostlyWords(text: string): boolean {
+  if (WORDED_QUANTITY.test(text) && QUANTITY.test(text)) return true;
   return LABELED_VALUE.test(text) || text.replace(NON_LETTERS, '').length >= MIN_LETTER_SHARE * text.length;
 }

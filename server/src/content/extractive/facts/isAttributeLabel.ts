@@ -2,7 +2,7 @@ import { isAspectTitle } from '../../partition/titleText.ts';
 import { isNounPhrase } from '../language/phraseShape.ts';
 
 const CARD_FIELD =
-  /^(?:normal(?: values?)?|(?:drug )?class|(?:brand|trade|generic) name|MOA|SEs?|AEs?|ADRs?|dx|patho(?:physiology)?|labs|nursing(?: care)?|adverse reactions|patient education|black box(?: warning)?|cause|function|location|capacity|formula|rule|test|elements|defenses|remedies|issue|holding|syntax|ports?|supporting role|dosing|rationale|reasons|risks|alternatives?|current practice|main concern)$/i;
+  /^(?:normal(?: values?)?|(?:drug )?class|(?:brand|trade|generic) name|MOA|SEs?|AEs?|ADRs?|dx|patho(?:physiology)?|labs|nursing(?: care)?|adverse reactions|patient education|black box(?: warning)?|cause|function|location|capacity|formula|rule|test|elements|defenses|remedies|issue|holding|syntax|ports?|supporting role|complication|what it is|dosing|rationale|reasons|risks|alternatives?|current practice|main concern)$/i;
 const GLOSSARY_HEADING =
   /^(?:(?:key|important) )?(?:definitions|terms|terminology|vocab(?:ulary)?|glossary)$/i;
 const COURSE_HEADING = /\b(?:notes|outline|study guide|cheat sheet|(?:exam|lecture|week|chapter|unit) \d+)$/i;

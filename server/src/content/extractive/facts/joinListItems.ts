@@ -12,7 +12,7 @@ export interface ListItem {
 }
 
 const MAX_SERIES_ITEM_WORD_COUNT = 8;
-const OWN_SEPARATOR = /^(?:and|or|must|can|not)\b|\b(?:and|or)$|[:,;] | and .* /i;
+const OWN_SEPARATOR = /^(?:and|or|must|can|not|except|unless)\b|\b(?:and|or)$|[:,;] | and .* /i;
 const TRAILING_CONJUNCTION = /[,;]? (and\/or|and|or|followed by)$/i;
 // After such a lead-in the items may be alternatives, so an added "and" could change the rule.
 const CONDITIONAL_LEAD_IN =

@@ -57,6 +57,10 @@ function findParents(blocks: SourceBlock[]): Parent[] {
       openParents[level]?.lines.push(line);
       openParents.splice(level + 1, Infinity, line);
       parents.push(line);
+    } else {
+      // No line can be nested across a table or a question.
+      openParents = [{ text: openParents[0]?.text ?? '', lines: [] }];
+      parents.push(...openParents);
     }
   }
   return parents.filter(({ lines }) => lines.length > 1);

@@ -4,8 +4,6 @@ import { isExampleResult } from './findRejectionReason.ts';
 const SUPPOSITION = /^(?:Suppose|Imagine|Say that|Consider the)\b/;
 const INVENTED_DATA = /(?:^|\. )(?:Suppose|Imagine|Say) that /;
 const QUESTION_ABOUT_DATA = /(?:^|[.?] )(?:(?:Is|Are|Do|Does|Would) |Based on )(?:this|these) [^.?]{1,200}\?/;
-const EXERCISE_HEADING =
-  /^(?:(?:self-check|review|discussion|critical thinking|practice|study) (?:questions?|problems|exercises)|announcements|(?:some|course) logistics|homework|change log|revision history|update information)$/i;
 /** A longer paragraph after an exercise has moved on from its solution. */
 const MAX_SOLUTION_LENGTH = 300;
 /** With this share of an example's results, the other items of a list are steps of the same example. */
@@ -24,11 +22,6 @@ export function omitExercises(passages: Passage[]): Passage[] {
     if (passage.kind === 'list' && isWorkedExample(passage.children)) return false;
     return !isExercise(passage) && !isSolution(passage, passages[index - 1]);
   });
-}
-
-/** Under such a heading, only a question with its answer teaches something. */
-export function isExerciseHeading(heading: string): boolean {
-  return EXERCISE_HEADING.test(heading);
 }
 
 function isExercise(passage: Passage): boolean {

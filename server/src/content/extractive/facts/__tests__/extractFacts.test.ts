@@ -73,6 +73,21 @@ describe('paragraphs', () => {
       lines: ['Number of Visits. A higher count is not always better.'],
       expected: ['Number of Visits: a higher count is not always better.'],
     },
+    {
+      idea: 'reads "This is" after a label as its definition',
+      lines: ['Sniffing: This is an attack on network traffic.'],
+      expected: ['Sniffing is an attack on network traffic.'],
+    },
+    {
+      idea: 'keeps an instruction that is mostly figures',
+      lines: ['Store at 2° to 8°C (36° to 46°F).'],
+      expected: ['Store at 2° to 8°C (36° to 46°F).'],
+    },
+    {
+      idea: 'keeps a phrase that the next sentence explains',
+      lines: ['Loss of hair. This can happen in the first month.'],
+      expected: ['Loss of hair. This can happen in the first month.'],
+    },
     { idea: 'drops a bare section title', lines: ['Section 2: Safe Storage'], expected: [] },
     {
       idea: 'keeps a term that its description only mentions',
@@ -211,6 +226,11 @@ describe('lists', () => {
       idea: 'gives "Pros:" the items at its own depth',
       lines: ['# Tape', '- Pros:', '- low cost', '- Cons:', '- slow access'],
       expected: ['Pros for tape: low cost.', 'Cons for tape: slow access.'],
+    },
+    {
+      idea: 'keeps a negation with the items at its own depth',
+      lines: ['# Insulin', '- Do not:', '- shake the vial'],
+      expected: ['Do not: shake the vial.'],
     },
     {
       idea: 'continues a list after a note',

@@ -29,6 +29,7 @@ describe('findRejectionReason', () => {
     'If the rash spreads, see a doctor.',
     'Wear gloves for the exam.',
     'Keep the following guidelines in mind:',
+    'The drug exhibits 2 phases of clearance.',
     'Cranial nerve #7 moves the face.',
   ])('accepts %j', (sentence) => {
     expect(findRejectionReason(sentence)).toBeUndefined();
