@@ -1,23 +1,27 @@
 const ARROW = String.raw` ?(?:(?<![<-])-{1,2}>|(?<![<=])={1,2}>|[→⇒]) ?`;
 const LABEL_END = '(?=:| [-–—=] )';
 
-const REPLACEMENTS: [RegExp, string][] = [
+/** One search for these is much faster than SYMBOL_REPLACEMENTS, and most paragraphs have none. */
+const SYMBOL = /[>→⇒]|--|- \d|!!|w\//;
+const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   // A lone arrow can mean "causes", "means" or "does", and a colon claims none of them.
   [new RegExp(String.raw`^(\p{L}[^:.=+>→⇒]{1,30}?)${ARROW}(?!.*${ARROW})`, 'u'), '$1: '],
   [new RegExp(String.raw`(?<=[\p{L}\d)%])${ARROW}(?=\S)`, 'gu'), ', then '],
   [/(?<=[\p{L})])-{2,3}(?=[\p{L}"“])/gu, ' – '],
+  // After a verb the dash may be punctuation ("the limit is - 4 g"), unless another number has a sign too.
+  [/(?<=\b(?:about|approximately) )- (?=\d)|(?<=\b(?:is|was|from) )- (?=\d.{0,40} -\d)/g, 'minus '],
   [/!{2,20}(?= \p{Ll})/gu, ';'],
   [/!{2,20}/g, '.'],
   [/\bw\/o(?= )/g, 'without'],
   [/\bw\/(?= )/g, 'with'],
+];
+const LABEL_REPLACEMENTS: [RegExp, string][] = [
   [new RegExp(`^s[/&]s${LABEL_END}`, 'i'), 'signs and symptoms'],
   [new RegExp(`^[Ss]x${LABEL_END}`), 'symptoms'],
   [new RegExp(`^[Tt]x${LABEL_END}`), 'treatment'],
   [new RegExp(`^[Ee]x${LABEL_END}`), 'example'],
   // A list of words follows "SE" for side effects, and a formula follows it for the standard error.
   [/^SEs?(?=: [^,\d=]{1,40}, )/, 'side effects'],
-  // After a verb the dash may be punctuation ("the limit is - 4 g"), unless another number has a sign too.
-  [/(?<=\b(?:about|approximately) )- (?=\d)|(?<=\b(?:is|was|from) )- (?=\d.{0,40} -\d)/g, 'minus '],
   [/^MOA(?=: \p{Ll})/u, 'mechanism of action'],
   [/^pt(?= (?:teaching|education))/i, 'patient'],
   [/^normal(?=: [<>≤≥~]? ?\d)/i, '$& value'],
@@ -25,7 +29,12 @@ const REPLACEMENTS: [RegExp, string][] = [
 
 /** Writes the shorthand of typed notes as words. An ambiguous abbreviation, such as "CI", is kept. */
 export function expandShorthand(text: string): string {
-  let expanded = text;
-  for (const [pattern, replacement] of REPLACEMENTS) expanded = expanded.replace(pattern, replacement);
-  return expanded;
+  const expanded = SYMBOL.test(text) ? applyReplacements(text, SYMBOL_REPLACEMENTS) : text;
+  return applyReplacements(expanded, LABEL_REPLACEMENTS);
+}
+
+function applyReplacements(text: string, replacements: [RegExp, string][]): string {
+  let result = text;
+  for (const [pattern, replacement] of replacements) result = result.replace(pattern, replacement);
+  return result;
 }

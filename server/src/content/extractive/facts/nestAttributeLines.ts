@@ -87,8 +87,8 @@ function nestAmongSiblings({ text, lines }: Parent): SourceBlock[] {
     // A name directly under a singular heading may only describe it: "Heparin", then "anticoagulant".
     const isName = isPhrase && (hasManySubjects || index > 0) && isBareName(owner.text);
     const hasRepeats = attributes.some(isRepeated);
-    const mayBeSubject = isPhrase ? !isAboutSubject(owner.text) : isBareName(owner.text);
-    hasRivalSubject ||= isTerm || hasRepeats || isName || (hasManySubjects && mayBeSubject);
+    const mayBeSubject = hasManySubjects && (isPhrase ? !isAboutSubject(owner.text) : isBareName(owner.text));
+    hasRivalSubject ||= isTerm || hasRepeats || isName || mayBeSubject;
     // An author who indents the lines of an item would have indented its attributes too.
     const hasOwnLines =
       owner.lines.length > 0 && (owner.block.kind === 'listItem' || owner.text.endsWith(':'));

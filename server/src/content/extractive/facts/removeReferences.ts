@@ -4,7 +4,7 @@ const LOCATION_PARENTHETICAL =
   / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|above|below|(?:part \d+, )?§{1,2} ?\d(?:[\d., ]|and|\(\w+\))*|[\w ]{0,30}column (?:\(\d\) )?above)\)/gi;
 const TRAILING_POINTER =
   /(?:[;,]| [–—-]{1,2}) (?:see|refer to) (?:also |the )?(?:section|chapter|page|table|figure|appendix|above|below|§|\d)[^;]{0,80}$/i;
-const INNER_POINTER = /(?<=\([^()]{1,60}); see [^()]{1,100}(?=\))/g;
+const INNER_POINTER = /; see [^()]{1,100}(?=\))/g;
 const LOCATION_CLAUSE =
   /(?:,|,? as) (?:discussed|described|outlined|shown) (?:in (?:this \w+|(?:paragraph|section|chapter|table|figure) \d[\d.-]*?(?: above| below)?)|above|below)(?=\.?$)/i;
 /** The list that such a lead-in points to is spoken right after it. */

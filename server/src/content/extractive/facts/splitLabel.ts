@@ -23,8 +23,17 @@ const RUN_IN_TITLE = /^\p{Lu}\p{Ll}+(?: \p{L}+){0,5} \p{Lu}\p{Ll}{3,}(?=\. \p{Lu
 const UNFINISHED_PHRASE =
   /\b(?:such as|including|includes?|like|if|when|to|by|of|for|with|are|is)$|^(?:if|when)\b/i;
 
+/** Classifying one list item asks for its label many times. */
+const resultByBlock = new WeakMap<TextNode['block'], LabeledText>();
+
 /** Separates "Half-life: the time…" into its label and body. A bold first word of a sentence is no label. */
 export function splitLabel(block: TextNode['block']): LabeledText {
+  const result = resultByBlock.get(block) ?? findLabeledText(block);
+  resultByBlock.set(block, result);
+  return result;
+}
+
+function findLabeledText(block: TextNode['block']): LabeledText {
   const text = removeReferences(block.text);
   const label = findMarkedLabel(text, block.label) ?? findUnmarkedLabel(text) ?? findRunInTitle(text) ?? '';
   const separator = SEPARATOR.exec(text.slice(label.length))?.[0];
