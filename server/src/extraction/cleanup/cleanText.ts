@@ -5,6 +5,9 @@ import { removeUnreadableRestatement } from './removeUnreadableRestatement.ts';
 
 const ADDRESS = /\w:\/\/\S|\bwww\.\w|\w@[\w-]{1,60}\.[a-z]|\w\.(?:com|net|io)\/\w|\w\.(?:org|gov|edu)\b/i;
 const PARENTHETICAL = / ?\([^()]{1,400}\)/g;
+/** Before other numbers, a dash is more often a separator: "the dose is - 5 mg". */
+const DETACHED_MINUS =
+  /[-−] (?:(?<=\b(?:was|were|about|and|of|to) . )(?=\d+\.\d)|(?<=\b(?:is|was|about|and|at|of|to) . )(?=\d+ ?(?:mV|dB|°)))/g;
 const DECORATIVE_EMOJI = /(?![✅❌❎➕➖➗])\p{Emoji_Presentation}/gu;
 /** The space or second period that a removed citation leaves behind. */
 const STRAY_PUNCTUATION = / (?=[.,;](?: |$))|(?<=[\p{L}₀-₉]) (?=: )|(?<=[^.]\.) ?\.(?= |$)/gu;
@@ -24,6 +27,7 @@ const BROKEN_FORMULA_PATTERNS = [
 export function cleanText(text: string): string {
   const withoutAsides = removeCitations(text)
     .replace(PARENTHETICAL, (parenthetical) => (hasAddress(parenthetical) ? '' : parenthetical))
+    .replace(DETACHED_MINUS, '−')
     .replace(DECORATIVE_EMOJI, '');
   const sentences = splitSentences(normalizeCharacters(withoutAsides).replace(STRAY_PUNCTUATION, ''));
   return removeUnspeakableSentences(sentences.map(removeUnreadableRestatement)).join(' ');

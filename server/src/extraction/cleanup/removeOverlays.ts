@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { getLast, groupConsecutive } from '../collections.ts';
 import type { DraftBlock } from '../draftBlock.ts';
-import { getComparisonKey } from '../prose/sentences.ts';
+import { countWords, getComparisonKey } from '../prose/sentences.ts';
 
 interface KeyedBlock {
   block: DraftBlock;
@@ -9,6 +9,7 @@ interface KeyedBlock {
 }
 
 const MIN_REPEATED_TEXT_RATIO = 0.6;
+const MAX_LABEL_WORD_COUNT = 7;
 
 /** Keeps each point once where consecutive pages build up one slide. */
 export function removeOverlays(blocks: DraftBlock[]): DraftBlock[] {
@@ -44,9 +45,15 @@ function mergeOverlays(pages: KeyedBlock[][]): DraftBlock[] {
     const isRepeatOnly = additions.length < page.length && additions.every(({ key }) => key === '');
     if (isRepeatOnly) return [];
     const blocks = additions.map(({ block }) => block);
-    // A heading that appears within a slide is a label of its figure or table.
-    return repeatsBody ? blocks.filter(({ kind }) => kind !== 'heading') : blocks;
+    return repeatsBody ? blocks.filter((block) => !isFigureLabel(block)) : blocks;
   });
+}
+
+/** A heading or a few loose words that appear within a slide belong to its figure or table. */
+function isFigureLabel({ kind, text }: DraftBlock): boolean {
+  const isLoose =
+    countWords(text) <= MAX_LABEL_WORD_COUNT && /[\p{L}\p{N}]$/u.test(text) && !text.includes(':');
+  return kind === 'heading' || (kind === 'paragraph' && isLoose);
 }
 
 function isCompletedLater(key: string, page: KeyedBlock[], finalPage: KeyedBlock[]): boolean {

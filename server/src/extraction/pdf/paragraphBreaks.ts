@@ -22,14 +22,13 @@ const RAGGED_MARGIN_EM = 1.5;
 const INLINE_MARKER_START = /^[\w(–+-]/;
 const OPEN_BRACKET = /[([][^()[\]]*$/;
 const CLOSING_BRACKET_FIRST = /^[^()[\]]{3,}[)\]]/;
-const EQUATION_START = /^\S{1,4} = /;
 const LIST_ITEM_END = /[:;]$|[,;] (?:and|or)$/;
 
 const PARAGRAPH_BREAK_RULES = [
   hasSizeChange,
   hasVerticalGap,
   startsWithMarker,
-  startsEquation,
+  bordersCode,
   hasStyleChange,
   hasIndentChange,
   followsShortLine,
@@ -88,15 +87,11 @@ function startsWithMarker(lineBreak: LineBreak): boolean {
   );
 }
 
-/** An equation under another formula starts in lowercase without continuing a sentence. */
-function startsEquation(lineBreak: LineBreak): boolean {
+/** A line of code stands apart from the prose around it, unless a sentence wraps onto or off it. */
+function bordersCode(lineBreak: LineBreak): boolean {
   const { previous, line } = lineBreak;
-  return (
-    previous.hasMath &&
-    EQUATION_START.test(line.text) &&
-    !isUnfinished(lineBreak) &&
-    hasRoomForNextWord(lineBreak)
-  );
+  const hasOneCodeLine = (previous.fontStyle === 'monospace') !== (line.fontStyle === 'monospace');
+  return hasOneCodeLine && !isUnfinished(lineBreak) && hasRoomForNextWord(lineBreak);
 }
 
 function hasStyleChange(lineBreak: LineBreak): boolean {
@@ -151,6 +146,9 @@ function findRightMargin({ paragraphLines, previous, line, next }: LineBreak): n
   const wrappedLine = paragraphLines.at(-2);
   if (wrappedLine && isSameColumn(wrappedLine, previous)) return wrappedLine.right;
   const isLineWrapped =
-    next !== undefined && !hasMarker(line) && isMidSentence({ previous: line, line: next });
+    next !== undefined &&
+    next.fontStyle !== 'monospace' &&
+    !hasMarker(line) &&
+    isMidSentence({ previous: line, line: next });
   return isLineWrapped && isSameColumn(previous, line) ? line.right : previous.columnRight;
 }

@@ -4,15 +4,17 @@ import { isDivisionTitle, parseListMarker, stripNumbering } from '../prose/marke
 import { countWords, hasSentenceEnd, startsInLowercase } from '../prose/sentences.ts';
 import { createParagraph } from './buildParagraphs.ts';
 import { isSameColumn } from './paragraphBreaks.ts';
-import type { BodyFont, Paragraph } from './types.ts';
+import type { BodyFont, Line, Paragraph } from './types.ts';
 
 const MAX_FIGURE_LABEL_SIZE_RATIO = 0.8;
 const MAX_FRAGMENT_WORD_COUNT = 7;
 const MAX_INTERRUPTION_PARAGRAPH_COUNT = 12;
 const MIN_PROSE_LETTER_RATIO = 0.45;
 const MIN_FULL_LINE_RATIO = 0.8;
+const MIN_DISPLAY_INDENT_EM = 7;
 const FIGURE_CAPTION = /^(?:figure|fig\.) [\w.-]{1,6}[.:] /i;
 const NOTE_START = /^(?:[†‡]|\*{2}|[§¶] ?\p{L}|[⁰¹²³⁴-⁹]+ ?\p{L}{3})/u;
+const COMMAND_SYNOPSIS = /^([a-z]{2,20}) [^<=;(]{0,40}<\w{2,20}>/;
 const DECORATIVE_RULE = /^[-_=─]{4,} ?| ?(?<![-=─])[-=─]{4,}$/g;
 
 /** Undoes what figures, notes, formulas and boxes do to the text around them. */
@@ -22,10 +24,18 @@ export function repairParagraphs(
   vocabulary: Vocabulary,
 ): Paragraph[] {
   const textParagraphs = removeSymbolNotes(removeFigureLabels(paragraphs, bodyFont));
-  return joinSplitParagraphs(textParagraphs, vocabulary).map((paragraph) => {
-    const isUnreadable = isDisplayFormula(paragraph) || isCodeListing(paragraph, bodyFont);
-    return { ...paragraph, text: isUnreadable ? UNREADABLE : paragraph.text.replace(DECORATIVE_RULE, '') };
-  });
+  return joinSplitParagraphs(textParagraphs, vocabulary).map((paragraph) => ({
+    ...paragraph,
+    text: readSpeakableText(paragraph, bodyFont),
+  }));
+}
+
+function readSpeakableText(paragraph: Paragraph, bodyFont: BodyFont): string {
+  if (isDisplayFormula(paragraph)) return UNREADABLE;
+  if (!isCodeListing(paragraph, bodyFont)) return paragraph.text.replace(DECORATIVE_RULE, '');
+  // The command is the subject of the description under its synopsis.
+  const command = paragraph.lines.length === 1 ? COMMAND_SYNOPSIS.exec(paragraph.text)?.[1] : undefined;
+  return command ? `${command}:` : UNREADABLE;
 }
 
 /** A figure's labels are fragments in small print, or fragments away from the margin that lead up to a caption. */
@@ -72,7 +82,7 @@ function findStart({ text, firstLine }: Paragraph, recent: Paragraph[]): Paragra
   if (previous && isDivisionTitle(previous.text) && !stripNumbering(previous.text) && !hasSentenceEnd(text)) {
     return previous;
   }
-  if (!startsInLowercase(text) || parseListMarker(text)) return undefined;
+  if (!startsInLowercase(text) || parseListMarker(text) || isDisplayed(firstLine)) return undefined;
   return recent
     .slice(0, -1)
     .findLast(
@@ -96,8 +106,14 @@ function isCodeListing({ lines }: Paragraph, bodyFont: BodyFont): boolean {
   return lines.every((line) => line.fontStyle === 'monospace' && line.fontFamily !== bodyFont.fontFamily);
 }
 
-function isDisplayFormula({ text, lines }: Paragraph): boolean {
+function isDisplayed({ hasMath, left, columnLeft, fontSize }: Line): boolean {
+  return hasMath && left - columnLeft > fontSize * MIN_DISPLAY_INDENT_EM;
+}
+
+function isDisplayFormula({ text, lines, firstLine }: Paragraph): boolean {
   if (!lines.some((line) => line.hasMath) || parseListMarker(text)?.ordinal) return false;
+  if (lines.length === 1 && isDisplayed(firstLine) && !hasSentenceEnd(text) && !parseListMarker(text))
+    return true;
   const letterCount = text.match(/[a-z]{3,}/gi)?.join('').length ?? 0;
   return letterCount < text.replaceAll(' ', '').length * MIN_PROSE_LETTER_RATIO;
 }

@@ -14,6 +14,7 @@ interface Pair {
 }
 
 const ANSWER_PREFIX = /^(?:A|Ans|Answer|Back(?=:)) ?\d{0,4} ?[:.–-] /i;
+const QUESTION_END = /\? ?[-–:]?$/;
 const INLINE_ANSWER_START = /(?<=\?) (?:[-–—] )?| (?=(?:A|Ans|Answer): )/;
 const MAX_ANSWER_WORD_COUNT = 60;
 const MAX_ANSWER_BLOCK_COUNT = 4;
@@ -41,7 +42,7 @@ export function convertAnsweredQuestions(blocks: DraftBlock[]): DraftBlock[] {
 }
 
 function isPrompt(text: string): boolean {
-  return text.endsWith('?') || QUESTION_PREFIX.test(text);
+  return QUESTION_END.test(text) || QUESTION_PREFIX.test(text);
 }
 
 /** An answer with no label is everything up to the next question or heading. */

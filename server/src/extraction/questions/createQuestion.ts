@@ -20,7 +20,10 @@ interface QuestionParts {
 /** Returns no block for a question that makes no sense without a figure or without its other options. */
 export function createQuestion(parts: QuestionParts, sourceBlocks: DraftBlock[]): DraftBlock[] {
   const prompt = removeHighlights(
-    stripListMarker(parts.prompt).replace(QUESTION_PREFIX, '').replace(SELECTION_INSTRUCTION, ''),
+    stripListMarker(parts.prompt)
+      .replace(QUESTION_PREFIX, '')
+      .replace(SELECTION_INSTRUCTION, '')
+      .replace(/\? ?[-–:]$/, '?'),
   );
   const keyedOptions = parts.answers.map(removeHighlights);
   const otherOptions = parts.distractors

@@ -64,6 +64,8 @@ describe('cleanText', () => {
     [`Add the values. The mean is ${UNREADABLE}. It is unbiased.`, 'Add the values.'],
     ['The estimate ˆp varies.', ''],
     ['The area is A = .', ''],
+    ['The change was - 2.5 kg at - 10 °C.', 'The change was −2.5 kg at −10 °C.'],
+    ['The dose is - 0.5 mg.', 'The dose is - 0.5 mg.'],
     ['🔥 Stop the drug.', 'Stop the drug.'],
     ['❌ Aspirin in children', '❌ Aspirin in children'],
   ])('%j becomes %j', (text, expected) => {

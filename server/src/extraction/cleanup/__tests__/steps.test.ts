@@ -206,7 +206,7 @@ describe.each([
   {
     step: removeFragments,
     cases: [
-      [['Figure 2: The heart', '# Valves (continued)'], []],
+      [['Figure 2: The heart', '# Valves (continued)', 'Proof: a = b, so b = a.'], []],
       [['Table 2 salt is iodized.'], ['Table 2 salt is iodized.']],
     ],
   },

@@ -3,6 +3,7 @@ import { UNREADABLE } from '../../prose/characters.ts';
 import { createColumn, createRun, FULL_LINE, parseRuns, parseToLines } from './runs.ts';
 
 const BOLD = { fontStyle: 'bold' } as const;
+const CODE = { fontStyle: 'monospace', fontFamily: 'Courier' } as const;
 const OPEN_LINE = 'The heart pumps blood through the lungs and then around the';
 
 describe('buildParagraphs', () => {
@@ -15,12 +16,9 @@ describe('buildParagraphs', () => {
     ['a short line', createColumn(['It rests.', FULL_LINE]), ['It rests.', FULL_LINE]],
     ['an indent', [createRun(FULL_LINE, 70, 200), createRun('It rests.', 85, 212)], [FULL_LINE, 'It rests.']],
     [
-      'an equation under a formula',
-      [
-        createRun(FULL_LINE, 70, 170),
-        ...createColumn(['flow × resistance', 'flow = five liters'], 70, 200, { fontStyle: 'math' }),
-      ],
-      [FULL_LINE, 'flow × resistance', 'flow = five liters'],
+      'a line of code',
+      [...createColumn([FULL_LINE, 'Print the total']), createRun('print(total)', 70, 224, CODE)],
+      [`${FULL_LINE} Print the total`, UNREADABLE],
     ],
     ['a bullet', createColumn([FULL_LINE, '• Rest']), [FULL_LINE, '- • Rest']],
   ])('breaks at %s', (_, runs, expected) => {
@@ -58,9 +56,11 @@ describe('repairParagraphs', () => {
     ['a label in small print', createRun('Left atrium', 200, 300, { fontSize: 6 }), []],
     ['a note under a table', createRun('† Not significant', 70, 300), []],
     ['a displayed formula', createRun('x = y + 2', 200, 300, { fontStyle: 'math' }), [UNREADABLE]],
+    ['a code listing', createRun('print(total)', 70, 300, CODE), [UNREADABLE]],
+    ['the arguments of a command', createRun('sort -r <file>', 70, 300, CODE), ['sort:']],
     [
-      'a code listing',
-      createRun('print(total)', 70, 300, { fontStyle: 'monospace', fontFamily: 'Courier' }),
+      'a centered formula in words',
+      createRun('pressure × volume', 200, 300, { fontStyle: 'math' }),
       [UNREADABLE],
     ],
   ])('leaves out %s', (_, run, expected) => {
