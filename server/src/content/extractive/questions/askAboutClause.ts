@@ -2,25 +2,44 @@ import { isPastForm } from '../language/findMainVerb.ts';
 import { parseClause, type Clause } from '../language/parseClause.ts';
 import { decapitalizeSentence, isCommonWord } from '../language/tagTokens.ts';
 import { capitalizeSentence, countWords, removeParentheticals } from '../language/words.ts';
-import { askAboutAction, askAboutOpener } from './askAboutAction.ts';
-import { askAboutAdjunct, askAboutConsequence } from './askAboutAdjunct.ts';
-import { askAboutComplement, askAboutSubject } from './askAboutComplement.ts';
+import { askAboutAction } from './askAboutAction.ts';
+import { askAboutAdjunct, askAboutGroup } from './askAboutAdjunct.ts';
+import { askAboutComparison } from './askAboutComparison.ts';
+import { askAboutComplement, askAboutCount, askAboutRole } from './askAboutComplement.ts';
+import { askAboutNegation } from './askAboutNegation.ts';
 import { askAboutObject } from './askAboutObject.ts';
-import type { HostQuestion } from './types.ts';
+import { askAboutDate, askAboutOpener } from './askAboutOpener.ts';
+import { askAboutReason, REASON_OPENER } from './askAboutReason.ts';
+import { askAboutSubject } from './askAboutSubject.ts';
+import type { HostQuestion, Wording } from './types.ts';
 
-const MAX_QUESTION_WORD_COUNT = 22;
+const MAX_QUESTION_WORD_COUNT = 24;
+const MAX_SCOPE_WORD_COUNT = 10;
 
 const LIGHT_QUESTION =
-  /^What \w+ (?:the |each )?(\p{Ll}+) (?:address|define|describe|determine|establish|identify|involve|need|provide|represent|require|use)$/u;
+  /^What \w+ (?:the |each |an? )?(\p{Ll}+) (?:address|create|define|describe|determine|establish|identify|involve|maintain|need|offer|provide|record|report|represent|require|suggest|support|use)$/u;
+/** A statement is just as true without such an opener. */
+const REMARK_OPENER =
+  /^(?:in general|generally|typically|usually|today|historically|overall|of course|(?:just )?(?:un)?like |although |though |while |even |in addition to |as an option|at a minimum)/i;
+const SCOPE_OPENER =
+  /^(?:in|on|at|for|under|per|during|before|after|with|without|within|besides|as (?:of|part of)) (?!this|these|that|some|many|certain|the following)/i;
 
-const TECHNIQUES: [HostQuestion['technique'], (clause: Clause) => string | undefined][] = [
+const YEAR = /\b\d{4}\b/;
+
+const TECHNIQUES: [HostQuestion['technique'], (clause: Clause) => Wording | undefined][] = [
+  ['date', askAboutDate],
   ['opener', askAboutOpener],
-  ['subject', askAboutSubject],
+  ['role', askAboutRole],
+  ['count', askAboutCount],
   ['complement', askAboutComplement],
   ['adjunct', askAboutAdjunct],
+  ['negation', askAboutNegation],
+  ['group', askAboutGroup],
+  ['reason', askAboutReason],
+  ['comparison', askAboutComparison],
   ['object', askAboutObject],
-  ['consequence', askAboutConsequence],
   ['action', askAboutAction],
+  ['subject', askAboutSubject],
 ];
 
 /** Lists the questions that `sentence` answers, the most specific first. */
@@ -28,17 +47,24 @@ export function askAboutClause(sentence: string): HostQuestion[] {
   const clause = parseClause(sentence);
   if (!clause || !isReliableParse(clause)) return [];
   return TECHNIQUES.flatMap(([technique, ask]) => {
-    const question = ask(clause);
-    if (question === undefined) return [];
-    // An opener limits the statement, so the question must keep it too.
-    const needsOpener = technique !== 'opener' && clause.opener !== '';
-    const text = removeParentheticals(
-      needsOpener ? `${clause.opener}, ${decapitalizeSentence(question)}` : question,
-    );
-    return countWords(text) <= MAX_QUESTION_WORD_COUNT && !isVague(text)
-      ? [{ technique, text: `${capitalizeSentence(text)}?` }]
+    const wording = ask(clause);
+    const question =
+      wording && (['date', 'opener'].includes(technique) ? wording.text : addScope(wording.text, clause));
+    if (!question) return [];
+    const text = removeParentheticals(question);
+    return countWords(text) <= MAX_QUESTION_WORD_COUNT && !isVague(wording.text)
+      ? [{ ...wording, technique, text: `${capitalizeSentence(text)}?` }]
       : [];
   });
+}
+
+/** An opener that limits the statement must limit the question too. Returns undefined when it cannot. */
+function addScope(question: string, { opener }: Clause): string | undefined {
+  if (opener === '' || REMARK_OPENER.test(opener) || REASON_OPENER.test(opener)) return question;
+  // "In 1973, when…" asks for what it has just said.
+  if (question.startsWith('When') && YEAR.test(opener)) return undefined;
+  const isScope = SCOPE_OPENER.test(opener) && countWords(opener) <= MAX_SCOPE_WORD_COUNT;
+  return isScope ? `${opener}, ${decapitalizeSentence(question)}` : undefined;
 }
 
 /** In "What do organizations determine?" neither the subject nor the verb names a topic. */
@@ -49,8 +75,19 @@ function isVague(question: string): boolean {
 
 /** A note such as "Scale based on measured usage" can be misread as a clause. These are the usual signs. */
 function isReliableParse({ subjectTokens, verb, predicateTokens }: Clause): boolean {
+  if (subjectTokens.length > 0 && verb.text !== verb.text.toLowerCase()) return false;
+  // In "Check staff have badges" the subject starts with the real verb.
+  const [first] = subjectTokens;
+  if (first?.pos === 'VERB' && first.text.toLowerCase() === first.lemma) return false;
   if (verb.pos === 'AUX') return true;
   const lastSubjectTag = subjectTokens.at(-1)?.pos;
   const hasRivalVerb = isPastForm(verb) && subjectTokens.some(({ pos }) => pos === 'VERB');
-  return lastSubjectTag !== 'ADJ' && !hasRivalVerb && predicateTokens.some(({ pos }) => pos !== 'PUNCT');
+  // In "Token based login" the past form is part of a compound.
+  const isCompound = isPastForm(verb) && subjectTokens.length === 1 && predicateTokens.length <= 2;
+  return (
+    lastSubjectTag !== 'ADJ' &&
+    !hasRivalVerb &&
+    !isCompound &&
+    predicateTokens.some(({ pos }) => pos !== 'PUNCT')
+  );
 }

@@ -4,11 +4,13 @@ import type { DefinitionFact, Fact, ListFact, TableRowFact } from '../facts/type
 import { parseClause } from '../language/parseClause.ts';
 import { isNounPhrase, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
-import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { decapitalizeSentence, tagTokens } from '../language/tagTokens.ts';
 import { isPluralNoun } from '../language/vocabulary.ts';
 import { formatSeries, removeParentheticals } from '../language/words.ts';
 import { askAboutClause } from './askAboutClause.ts';
-import { getSimpleSubject, invertClause } from './clauseText.ts';
+import { cacheByFact } from './cacheByFact.ts';
+import { findHeadNoun, getSimpleSubject, invertClause } from './clauseText.ts';
+import { lowerTitleCase } from './lowerTitleCase.ts';
 import type { HostQuestion } from './types.ts';
 
 const DESCRIPTION =
@@ -22,22 +24,28 @@ const NAMED_ITEMS = new RegExp(
 const ANNOUNCED_ITEMS = new RegExp(
   `^([^,:;.]{0,70}?) ?(?:these|the following|(?<=\\b(?:has|have|into) )${COUNT})(?: ${COUNT})? ((?:[\\w-]+ ){0,2}\\w+s)$`,
 );
+const EXAMPLE_HEADER = /^examples?$/;
+const INNER_CAPITAL = / \p{Lu}\p{Ll}/u;
 const GERUND = /^\w+ing$/;
 const STEP_COUNT = new RegExp(`^([^,:;.]{1,70}) in (?:${COUNT} steps|this order)$`);
 
 /** Lists the specific questions that `fact` answers, the best first. Many facts have none. */
-export function askAboutFact(fact: Fact): HostQuestion[] {
+export const askAboutFact = cacheByFact(listQuestions);
+
+function listQuestions(fact: Fact): HostQuestion[] {
   if (fact.kind === 'keyedQuestion')
-    return fact.prompt.endsWith('?') ? [{ technique: 'keyed', text: fact.prompt }] : [];
+    return fact.prompt.endsWith('?') ? [{ technique: 'keyed', text: fact.prompt, answer: fact.answer }] : [];
   if (fact.kind === 'tableRow') return askAboutTableRow(fact);
   const [sentence = fact.text] = splitSentences(fact.text);
   const clauseQuestions = askAboutClause(sentence);
   if (fact.kind === 'list') {
     const text = askAboutList(fact);
-    return text ? [{ technique: 'list', text }, ...clauseQuestions] : clauseQuestions;
+    return text
+      ? [{ technique: 'list', text, answer: fact.spokenItems }, ...clauseQuestions]
+      : clauseQuestions;
   }
   // "What is the antidote for heparin?" teaches more than "What is protamine?".
-  const isDefinition = fact.kind === 'definition' && clauseQuestions[0]?.technique !== 'subject';
+  const isDefinition = fact.kind === 'definition' && clauseQuestions[0]?.technique !== 'role';
   return isDefinition ? [...askAboutDefinition(fact, sentence), ...clauseQuestions] : clauseQuestions;
 }
 
@@ -56,7 +64,9 @@ function askAboutDefinition(fact: DefinitionFact, sentence: string): HostQuestio
 }
 
 function askForMeaning(term: string): string {
-  return isPluralNoun(term) ? `What are ${term}?` : `What does ${term} mean?`;
+  return isPluralNoun(findHeadNoun(tagTokens(term))?.text ?? term)
+    ? `What are ${term}?`
+    : `What does ${term} mean?`;
 }
 
 /** "Botnet: a network of…" defines its label, whereas "Calcium: 9 mg/dL" only says something about it. */
@@ -65,7 +75,8 @@ function isGlossaryEntry({ text, term, definition }: DefinitionFact): boolean {
     text.charAt(term.length) === ':' &&
     isNounPhrase(term) &&
     DESCRIPTION.test(definition) &&
-    !isSentence(definition)
+    !isSentence(definition) &&
+    !parseClause(term)?.predicate
   );
 }
 
@@ -75,7 +86,7 @@ function askAboutList({ leadIn, items }: ListFact): string | undefined {
   const itemsName = NAMED_ITEMS.exec(leadIn)?.[1];
   const statedCount = COUNT_WORDS.findIndex((word) => itemsName?.toLowerCase().startsWith(`${word} `)) + 1;
   if (itemsName && !parseClause(itemsName) && statedCount <= items.length)
-    return `What are the ${decapitalizeSentence(itemsName)}?`;
+    return `What are the ${lowerTitleCase(itemsName)}?`;
   const clause = parseClause(leadIn);
   if (!clause) return undefined;
   const [, procedure] = STEP_COUNT.exec(clause.predicate) ?? [];
@@ -83,17 +94,27 @@ function askAboutList({ leadIn, items }: ListFact): string | undefined {
   const predicate = procedure ?? stem;
   const inverted = predicate === undefined ? undefined : invertClause(clause, predicate);
   const words = [procedure ? 'How' : `Which ${noun}`, inverted, decapitalizeSentence(clause.opener)];
-  return inverted && `${words.join(' ').trim()}?`;
+  return inverted && !inverted.endsWith(' of') ? `${words.join(' ').trim()}?` : undefined;
 }
 
 function askAboutTableRow({ cells: [rowCell, ...valueCells] }: TableRowFact): HostQuestion[] {
   const hasAttributeHeaders = valueCells.every(
     ({ header }) => isAttributeLabel(header) && !GERUND.test(header),
   );
+  // One value is spoken as the whole reply, so it may be a sentence.
+  const headerCells = valueCells.map(({ header }) => ({ header, value: '' }));
   if (!rowCell || !isNounPhrase(rowCell.value)) return [];
-  if (!hasAttributeHeaders && !areAttributeCells(valueCells)) return [];
-  const headers = valueCells.map(({ header }) => decapitalizeSentence(header));
+  if (!hasAttributeHeaders && !areAttributeCells(valueCells.length === 1 ? headerCells : valueCells))
+    return [];
+  const headers = valueCells.map(({ header }) => lowerTitleCase(header));
+  const isExampleRow = EXAMPLE_HEADER.test(headers.join(' '));
   const verb = headers.length > 1 || headers.some(isPluralNoun) ? 'are' : 'is';
-  const subject = decapitalizeSentence(removeParentheticals(rowCell.value));
-  return [{ technique: 'tableRow', text: `What ${verb} the ${formatSeries(headers)} for ${subject}?` }];
+  const name = removeParentheticals(rowCell.value);
+  // A row in title case is often a product or place, whose words the tagger knows in lower case too.
+  const subject = INNER_CAPITAL.test(name) ? name : decapitalizeSentence(name);
+  const text = isExampleRow
+    ? `Can you give ${verb === 'is' ? 'an example' : 'examples'} for ${subject}?`
+    : `What ${verb} the ${formatSeries(headers)} for ${subject}?`;
+  const answer = valueCells.length === 1 && !isExampleRow ? valueCells[0]?.value : undefined;
+  return [{ technique: 'tableRow', text, answer }];
 }

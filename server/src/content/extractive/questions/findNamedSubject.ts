@@ -1,29 +1,65 @@
 import { takeWhile } from 'es-toolkit';
 import { parseClause } from '../language/parseClause.ts';
-import { splitSentences } from '../language/splitSentences.ts';
-import { isCommonWord, type Token } from '../language/tagTokens.ts';
+import { decapitalizeSentence, isCommonWord, type Token } from '../language/tagTokens.ts';
 import { createWordSet, isPluralNoun, NOUN_TAGS, VAGUE_WORDS } from '../language/vocabulary.ts';
 import { removeParentheticals } from '../language/words.ts';
+import { hasAgentSubject } from './clauseText.ts';
 
-const MAX_NAME_TOKEN_COUNT = 6;
+const MAX_NAME_TOKEN_COUNT = 9;
 const SERIES_COMMA = /^[^,]*, (?!such as|including|which|also)/;
-const JOINING_WORDS = createWordSet('- and');
+const JOINING_WORDS = createWordSet("- and or of for in on with to between during 's ’s");
+const ARTICLES = createWordSet('a an the');
+const RELATIVE_WORDS = createWordSet('majority much few next previous last larger smaller above');
+const GERUND = /^\w{3,}ing$/;
+const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
+const PREPOSITIONS = createWordSet('of for in on with to between during');
 
-/** Returns the subject of `text` when it names a topic of its own, as "hand hygiene" does and "the nurse" does not. */
-export function findNamedSubject(text: string): string | undefined {
-  const [sentence = text] = splitSentences(text);
+/** Returns the subject of `sentence` when it names a topic of its own, as "hand hygiene" does and "the nurse" does not. */
+export function findNamedSubject(sentence: string): string | undefined {
   const clause = parseClause(sentence);
-  if (!clause || SERIES_COMMA.test(clause.subject)) return undefined;
+  if (!clause || SERIES_COMMA.test(clause.subject) || hasAgentSubject(clause)) return undefined;
   const tokens = takeWhile(clause.subjectTokens, (token) => token.text !== ',');
-  const [first, last] = [tokens[0], tokens.at(-1)];
-  if (!first || !last || tokens.length > MAX_NAME_TOKEN_COUNT || !NOUN_TAGS.has(last.pos)) return undefined;
-  const isEverydayWord = first === last && (isCommonWord(first.lemma) || isPluralNoun(first.text));
-  if (isEverydayWord || !tokens.every((token, index) => isNameToken(token, tokens[index - 1])))
-    return undefined;
-  return removeParentheticals(sentence.slice(first.start, last.end));
+  return isTopicName(tokens) ? readPhrase(sentence, tokens) : undefined;
 }
 
-function isNameToken({ pos, lemma, text }: Token, previous: Token | undefined): boolean {
-  if (VAGUE_WORDS.has(lemma) || VAGUE_WORDS.has(text.toLowerCase())) return false;
-  return NOUN_TAGS.has(pos) || pos === 'ADJ' || JOINING_WORDS.has(lemma) || previous?.text === '-';
+/** Returns "regular audits" for "Perform regular audits of the ward": what an instruction is about. */
+export function findInstructionObject(sentence: string): string | undefined {
+  const clause = parseClause(sentence);
+  if (clause?.subject !== '' || clause.opener !== '') return undefined;
+  const { predicateTokens } = clause;
+  const tokens = takeWhile(
+    predicateTokens,
+    (token, index) => !PREPOSITIONS.has(token.text) && isNameToken(token, index, predicateTokens),
+  );
+  const next = predicateTokens[tokens.length];
+  const isWhole = next?.text === '.' || (PREPOSITIONS.has(next?.text ?? '') && next?.text !== 'of');
+  const hasSecondVerb = tokens.some(({ pos }) => pos === 'CCONJ');
+  return isWhole && !hasSecondVerb && isTopicName(tokens) ? readPhrase(sentence, tokens) : undefined;
+}
+
+function readPhrase(sentence: string, tokens: Token[]): string {
+  return decapitalizeSentence(removeParentheticals(sentence.slice(tokens[0]?.start, tokens.at(-1)?.end)));
+}
+
+function isTopicName(tokens: Token[]): boolean {
+  const words = tokens.filter(({ text }) => !ARTICLES.has(text.toLowerCase()));
+  const [first, last] = [words[0], words.at(-1)];
+  if (!first || !last || tokens.length > MAX_NAME_TOKEN_COUNT || !NOUN_TAGS.has(last.pos)) return false;
+  const isEverydayWord =
+    first === last && (isCommonWord(first.lemma) || isPluralNoun(first.text) || ACRONYM.test(first.text));
+  return !isEverydayWord && !JOINING_WORDS.has(first.text) && tokens.every(isNameToken);
+}
+
+function isNameToken({ pos, lemma, text }: Token, index: number, tokens: readonly Token[]): boolean {
+  const word = text.toLowerCase();
+  if (VAGUE_WORDS.has(lemma) || VAGUE_WORDS.has(word) || RELATIVE_WORDS.has(word)) return false;
+  const isLeadingGerund = index === 0 && GERUND.test(word);
+  const isFunctionWord = JOINING_WORDS.has(word) || ARTICLES.has(word);
+  return (
+    NOUN_TAGS.has(pos) ||
+    pos === 'ADJ' ||
+    isFunctionWord ||
+    isLeadingGerund ||
+    tokens[index - 1]?.text === '-'
+  );
 }

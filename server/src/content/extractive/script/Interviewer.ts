@@ -1,111 +1,130 @@
-import { isAspectTitle } from '../../partition/titleText.ts';
 import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
-import { parseClause } from '../language/parseClause.ts';
-import { isNounPhrase } from '../language/phraseShape.ts';
-import { countWords, formatSentence, removeParentheticals } from '../language/words.ts';
+import { splitSentences } from '../language/splitSentences.ts';
+import { capitalizeSentence, formatSentence, removeParentheticals } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
-import { findNamedSubject } from '../questions/findNamedSubject.ts';
-import { describeTopic, getFactName } from './describeTopic.ts';
+import { findInstructionObject, findNamedSubject } from '../questions/findNamedSubject.ts';
+import type { HostQuestion } from '../questions/types.ts';
+import { getFactName, wordTopic } from './describeTopic.ts';
 import type { TopicChange } from './findTopicChange.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 import * as phrases from './phrases.ts';
+import { readHeading, type Topic } from './readHeading.ts';
 
-const MAX_REPEATED_TOPIC_WORD_COUNT = 5;
-const OPENING_WHAT = /^What /;
+export interface Question {
+  text: string;
+  /** 'label' asks about the fact's term, and 'open' about its subject or heading. */
+  technique: HostQuestion['technique'] | 'label' | 'open';
+}
+
+const TOPIC_TEMPLATES = {
+  first: phrases.FIRST_TOPIC,
+  next: phrases.NEXT_TOPIC,
+  resumed: phrases.RESUMED_TOPIC,
+};
+const REPEATABLE_QUESTION = /^What (?!is |are |was |were |happen)/;
+const OBLIGATION = /^[^,;]*\b(?:must|shall|should)\b/;
+const MEANING_QUESTION = /^What does .* mean\?$/;
 
 /** Words the asking host's turns for one lesson, and never repeats a question. */
 export class Interviewer {
   private readonly usedKeys = new Set<string>();
 
   constructor(
-    private readonly facts: Fact[],
+    private readonly lessonTitle: string,
     private readonly phraseBook: PhraseBook,
   ) {}
 
   /** Returns a question made from the fact's own words, or one about the term that it explains. */
-  askSpecificQuestion(fact: Fact, previous: Fact | undefined): string | undefined {
-    const question = askAboutFact(fact).find(
-      ({ technique, text }) => technique === 'keyed' || this.claim(text),
-    );
-    if (question?.term && previous?.kind === 'definition') {
-      return this.fillTemplate(phrases.DEFINITION_QUESTIONS, question.term) ?? question.text;
-    }
-    if (question?.technique === 'action' && this.hasEarlierFactOnSubject(fact)) {
-      return question.text.replace(OPENING_WHAT, 'What else ');
-    }
+  askSpecificQuestion(fact: Fact, previous: Fact | undefined): Question | undefined {
+    const questions = askAboutFact(fact);
+    const question = questions.find(({ technique, text }) => technique === 'keyed' || this.claim(text));
+    if (!question) return this.askAboutLabel(fact) ?? this.askAgain(questions);
+    const text = question.term
+      ? this.varyDefinitionQuestion(question.text, question.term, previous)
+      : question.text;
+    return text
+      ? { technique: question.technique, text: this.phraseBook.usage.matchFirstWord(text, fact) }
+      : undefined;
+  }
+
+  /** Returns an open question about what the fact's first sentence is about, so the fact always answers it. */
+  askOpenQuestion(fact: Fact): Question | undefined {
+    const [sentence = fact.text] = splitSentences(fact.text);
+    const object = findInstructionObject(sentence);
+    const subject = object ?? findNamedSubject(sentence);
+    if (!subject || mentionsTopic(this.lessonTitle, subject) || !this.claim(subject)) return undefined;
+    const statementTemplates = OBLIGATION.test(sentence) ? phrases.RULE_QUESTIONS : phrases.TOPIC_QUESTIONS;
+    const text = this.phraseBook.takePhrase(object ? phrases.ADVICE_QUESTIONS : statementTemplates, subject);
+    return text ? { technique: 'open', text: this.phraseBook.usage.matchFirstWord(text, fact) } : undefined;
+  }
+
+  /** Returns a heading that is a question, or an open question about any other heading. */
+  askAboutTopic(topic: Topic): Question | undefined {
+    if (topic.form === 'title' || !this.claim(`${topic.name} ${topic.owner ?? ''}`.trim())) return undefined;
+    const text =
+      topic.form === 'question'
+        ? capitalizeSentence(topic.name)
+        : this.phraseBook.takePhrase(phrases.TOPIC_QUESTIONS, wordTopic(topic, this.phraseBook));
+    return text ? { technique: 'open', text } : undefined;
+  }
+
+  askForMoreItems(): Question | undefined {
+    const text = this.phraseBook.takePhrase(phrases.LIST_CONTINUATION_QUESTIONS);
+    return text ? { technique: 'open', text } : undefined;
+  }
+
+  /** Announces the topics that `question` does not name itself. Returns '' when there are none. */
+  announceTopics({ kind, topic, parent }: TopicChange, question = ''): string {
+    const parentSentence = parent && this.announce(parent, TOPIC_TEMPLATES[kind]);
+    const isNamed = mentionsTopic(question, `${topic.name} ${topic.owner ?? ''}`);
+    const isSkipped = isNamed || (kind === 'resumed' && topic.form !== 'phrase');
+    const topicSentence =
+      !isSkipped && this.announce(topic, parent ? phrases.FIRST_SUBTOPIC : TOPIC_TEMPLATES[kind]);
+    return [parentSentence, topicSentence].filter(Boolean).join(' ');
+  }
+
+  private announce(topic: Topic, templates: string[]): string {
+    const sentence =
+      topic.form === 'phrase'
+        ? this.phraseBook.takePhrase(templates, wordTopic(topic, this.phraseBook))
+        : this.phraseBook.takePhrase(phrases.SECTION_TITLES, topic.name)?.replace('?".', '?"');
+    return sentence ?? formatSentence(topic.name);
+  }
+
+  /** "What does … mean?" is a stock phrase too, and a run of "What is …?" is dull. */
+  private varyDefinitionQuestion(
+    question: string,
+    term: string,
+    previous: Fact | undefined,
+  ): string | undefined {
+    const phrase = this.phraseBook.usage.matchCase(term);
+    if (MEANING_QUESTION.test(question))
+      return this.phraseBook.takePhrase(phrases.DEFINITION_QUESTIONS, phrase);
+    const variation =
+      previous?.kind === 'definition' && this.phraseBook.takePhrase(phrases.DEFINITION_QUESTIONS, phrase);
+    return variation || question.replace(term, () => phrase);
+  }
+
+  private askAboutLabel(fact: Fact): Question | undefined {
     const name = getFactName(fact);
-    if (question || name === undefined || !isNounPhrase(name) || !this.claim(name)) return question?.text;
-    return this.fillTemplate(phrases.TERM_QUESTIONS, removeParentheticals(name));
+    const topic = name === undefined ? undefined : readHeading(name);
+    if (!name || topic?.form !== 'phrase' || topic.name !== removeParentheticals(name) || !this.claim(name))
+      return undefined;
+    const phrase = this.phraseBook.usage.wordPhrase(topic.name);
+    const text =
+      this.phraseBook.takePhrase(phrases.TERM_QUESTIONS, phrase) ??
+      this.phraseBook.takePhrase(phrases.TOPIC_QUESTIONS, phrase);
+    return text ? { technique: 'label', text } : undefined;
   }
 
-  /** Returns an open question about the fact's grammatical subject, if other facts mention it too. */
-  askAboutSubject(fact: Fact): string | undefined {
-    const subject = findNamedSubject(fact.text);
-    if (!subject) return undefined;
-    const recurs = this.facts.some(
-      (other) => other !== fact && other.text.toLowerCase().includes(subject.toLowerCase()),
+  /** A second fact that answers "What can ice cause?" follows "What else can ice cause?". */
+  private askAgain(questions: HostQuestion[]): Question | undefined {
+    const question = questions.find(
+      ({ technique, text }) => ['object', 'action'].includes(technique) && REPEATABLE_QUESTION.test(text),
     );
-    return recurs && this.claim(subject) ? this.fillTemplate(phrases.TOPIC_QUESTIONS, subject) : undefined;
-  }
-
-  askFollowUp(fact: Fact): string | undefined {
-    const topic = describeTopic(fact.headingPath);
-    const isRepeatable = topic !== undefined && countWords(topic) <= MAX_REPEATED_TOPIC_WORD_COUNT;
-    const question =
-      isRepeatable && isNounPhrase(topic) && this.fillTemplate(phrases.FOLLOW_UP_QUESTIONS, topic);
-    return question || this.phraseBook.takePhrase(phrases.CONTINUATION_QUESTIONS);
-  }
-
-  askForMoreItems(): string | undefined {
-    return this.phraseBook.takePhrase(phrases.LIST_CONTINUATION_QUESTIONS);
-  }
-
-  /** Announces a topic, unless `question` already names it, and asks about it when there is no `question`. */
-  openTopic({ kind, topic, parent }: TopicChange, question: string | undefined): string {
-    const parentTransition =
-      parent && this.announce(kind === 'first' ? phrases.FIRST_TOPIC : phrases.NEXT_TOPIC, parent);
-    const topicQuestion = question ?? this.askAboutTopic(topic, kind);
-
-    if (topicQuestion && (topicQuestion === topic || mentionsTopic(topicQuestion, topic)))
-      return joinSentences(parentTransition, topicQuestion);
-    const templates = {
-      first: phrases.FIRST_TOPIC,
-      next: phrases.NEXT_TOPIC,
-      resumed: phrases.RESUMED_TOPIC,
-    }[kind];
-    const transition = this.announce(parent ? phrases.FIRST_SUBTOPIC : templates, topic);
-    return joinSentences(parentTransition, transition, topicQuestion);
-  }
-
-  private askAboutTopic(topic: string, kind: TopicChange['kind']): string | undefined {
-    const isNew = this.claim(topic);
-    if (topic.endsWith('?')) return isNew && kind !== 'resumed' ? topic : undefined;
-    if (!isNounPhrase(topic) || isAspectTitle(topic) || topic.includes(':'))
-      return this.phraseBook.takePhrase(phrases.OPENING_QUESTIONS);
-    return this.fillTemplate(
-      kind === 'resumed' && !isNew ? phrases.FOLLOW_UP_QUESTIONS : phrases.TOPIC_QUESTIONS,
-      topic,
-    );
-  }
-
-  private hasEarlierFactOnSubject(fact: Fact): boolean {
-    const subject = parseClause(fact.text)?.subject;
-    const earlierFacts = this.facts.slice(0, this.facts.indexOf(fact));
-    return (
-      subject !== undefined &&
-      earlierFacts.some(
-        ({ text }) => text.startsWith(`${subject} `) && parseClause(text)?.verb.lemma !== 'be',
-      )
-    );
-  }
-
-  private announce(templates: string[], topic: string): string {
-    return formatSentence(this.fillTemplate(templates, topic) ?? topic);
-  }
-
-  private fillTemplate(templates: string[], subject: string): string | undefined {
-    return this.phraseBook.takePhrase(templates, this.phraseBook.matchCase(subject));
+    const text = question?.text.replace('What ', 'What else ');
+    return question && text && this.claim(text) ? { technique: question.technique, text } : undefined;
   }
 
   /** Returns false when `text` has been used before. */
@@ -114,8 +133,4 @@ export class Interviewer {
     this.usedKeys.add(text.toLowerCase());
     return isNew;
   }
-}
-
-function joinSentences(...sentences: (string | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
 }

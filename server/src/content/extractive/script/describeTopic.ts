@@ -1,33 +1,37 @@
 import { isAspectTitle } from '../../partition/titleText.ts';
-import { isSpeakable } from '../facts/findRejectionReason.ts';
 import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
-import { isNounPhrase } from '../language/phraseShape.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords, removeParentheticals } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
+import { calculateOverlap, getFactKeywords, listKeywords } from './keywords.ts';
 import type { PhraseBook } from './PhraseBook.ts';
+import { readHeading, type Topic } from './readHeading.ts';
 
-const MAX_TOPIC_WORD_COUNT = 12;
-const MAX_PARENT_WORD_COUNT = 5;
+const MAX_SCOPE_WORD_COUNT = 6;
+const MAX_RESTRICTION_WORD_COUNT = 8;
+/** A statement with this share of its heading's words says what it is about. */
+const MIN_TOPIC_OVERLAP = 0.5;
+const DETAILED_KEYWORD_COUNT = 11;
 const RESTRICTION =
-  /\b(?:p(?:a?e)diatric|adult|geriatric|pregnan|child|infant|(?:category|class|type|stage|level) (?:\d|[a-z]|[ivx]+)\b)/i;
-const TOPIC_SEPARATOR = /,? and |, | versus /i;
+  /\b(?:pa?ediatric|adult|geriatric|pregnan(?=t|cy)|child(?!birth)|infant|(?:category|class|type|stage|level) (?:\d|[a-z]|[ivx]+)\b)/i;
+const ASPECT_WITH_FOR =
+  /(?:antidote|cautions?|considerations|definitions?|exceptions?|indications|interventions?|monitoring|recommendations|requirements|risk factors|steps|teaching|treatment|warnings?)$/i;
+const TOPIC_SEPARATOR = /,? and |, | versus | vs\.? /i;
+const TASK = /^How to /;
 
-/** Names the innermost heading, with its parent when it is an aspect: "Side effects for digoxin". */
-export function describeTopic(headingPath: string[]): string | undefined {
-  const [heading, parent] = headingPath.map(removeParentheticals).filter(isSpeakableHeading).toReversed();
-  if (heading === undefined || parent === undefined || !isAspectTitle(heading)) return heading;
-  return isNounPhrase(parent) && countWords(parent) <= MAX_PARENT_WORD_COUNT
-    ? `The ${heading.toLowerCase()} for ${parent}`
-    : heading;
+/** Reads the innermost heading that names a subject, with its parent when it is an aspect such as "Side effects". */
+export function describeTopic(headingPath: string[]): Topic | undefined {
+  const [topic, parent] = headingPath.flatMap((heading) => readHeading(heading) ?? []).toReversed();
+  if (!topic || !parent || !isAspectTitle(topic.name) || !isShortPhrase(parent)) return topic;
+  return { ...topic, owner: parent.name };
 }
 
-export function isSpeakableHeading(heading: string): boolean {
-  return (
-    heading !== '' && countWords(heading) <= MAX_TOPIC_WORD_COUNT && isSpeakable(heading.replace(/\?$/, ''))
-  );
+/** Words a topic for the middle of a sentence: "the side effects of digoxin". */
+export function wordTopic({ name, owner }: Topic, { usage }: PhraseBook): string {
+  if (owner === undefined) return usage.wordPhrase(name);
+  return `the ${name.toLowerCase()} ${ASPECT_WITH_FOR.test(name) ? 'for' : 'of'} ${usage.wordPhrase(owner)}`;
 }
 
 /** The term that a fact defines, its label, or the subject of its table row. */
@@ -39,35 +43,56 @@ export function getFactName(fact: Fact): string | undefined {
 
 /** Names the heading of `fact` before `text`, so that a rule heard outside its section does not sound universal. */
 export function addTopic(text: string, fact: Fact, phraseBook: PhraseBook): string {
-  const restriction = fact.headingPath.findLast((heading) => omitsRestriction(text, heading));
-  const topic = describeTopic(restriction ? [restriction] : fact.headingPath);
-  if (topic === undefined || topic.endsWith('?') || isAspectTitle(topic) || isUnconditional(fact))
-    return text;
-  const isMentioned = [topic, ...topic.split(TOPIC_SEPARATOR)].some((subject) =>
-    mentionsTopic(text, subject),
+  const topic = findMissingTopic(text, fact);
+  if (!topic) return text;
+  const statement = phraseBook.usage.matchFirstWord(decapitalizeSentence(text), fact);
+  const phrase = wordTopic(topic, phraseBook);
+  return text.includes(': ') ? `Under ${phrase}, ${statement}` : `On ${phrase}: ${statement}`;
+}
+
+/** Returns the topic that a listener needs in order to understand `text` outside the section of `fact`. */
+export function findMissingTopic(text: string, fact: Fact): Topic | undefined {
+  const restriction = findOmittedRestriction(text, fact);
+  if (restriction)
+    return readHeading(restriction) ?? { name: removeParentheticals(restriction), form: 'title' };
+  const topic = describeTopic(fact.headingPath);
+  if (!topic || standsAlone(fact) || namesTopic(text, topic)) return undefined;
+  return topic.owner !== undefined || isShortPhrase(topic) ? topic : undefined;
+}
+
+export function namesTopic(text: string, { name, owner }: Topic): boolean {
+  const subject = owner ?? name;
+  // "Class B" is not named by a text about class C.
+  if (RESTRICTION.test(subject)) return mentionsTopic(text, subject);
+  const keywords = listKeywords(text);
+  return [subject, ...subject.split(TOPIC_SEPARATOR)].some(
+    (part) => calculateOverlap(listKeywords(part), keywords) >= MIN_TOPIC_OVERLAP,
   );
-  if (isMentioned && !restriction) return text;
-  const scope = isNounPhrase(topic) ? `On ${phraseBook.matchCase(topic)}` : `Under "${topic}"`;
-  return `${scope}: ${decapitalizeSentence(text)}`;
 }
 
 /** True when `fact` has a quantity that holds for one group only, and `heardText` does not name that group. */
 export function lacksRestriction(fact: Fact, heardText: string): boolean {
+  return QUANTITY.test(fact.text) && findOmittedRestriction(`${heardText} ${fact.text}`, fact) !== undefined;
+}
+
+/** Returns a heading that limits its section to one group, such as "Pediatric use", when `text` does not say so. */
+export function findOmittedRestriction(text: string, { headingPath }: Fact): string | undefined {
+  return headingPath.findLast((heading) => {
+    const restriction = RESTRICTION.exec(heading)?.[0].toLowerCase();
+    const isShort = countWords(removeParentheticals(heading)) <= MAX_RESTRICTION_WORD_COUNT;
+    return restriction !== undefined && isShort && !text.toLowerCase().includes(restriction);
+  });
+}
+
+function isShortPhrase({ name, form }: Topic): boolean {
   return (
-    QUANTITY.test(fact.text) &&
-    fact.headingPath.some((heading) => omitsRestriction(`${heardText} ${fact.text}`, heading))
+    form === 'phrase' && countWords(name) <= MAX_SCOPE_WORD_COUNT && !isAspectTitle(name) && !TASK.test(name)
   );
 }
 
-/** True when `heading` limits its section to one group, such as "Pediatric use", and `text` does not say so. */
-function omitsRestriction(text: string, heading: string): boolean {
-  const restriction = RESTRICTION.exec(heading)?.[0].toLowerCase();
-  return restriction !== undefined && !text.toLowerCase().includes(restriction);
-}
-
-/** A definition holds under any heading, and an exam question is written to stand alone. */
-function isUnconditional(fact: Fact): boolean {
-  return (
-    fact.kind === 'keyedQuestion' || askAboutFact(fact).some(({ technique }) => technique === 'definition')
-  );
+/** A definition holds under any heading, and an exam question or a detailed statement says what it is about. */
+function standsAlone(fact: Fact): boolean {
+  if (fact.kind === 'keyedQuestion' || askAboutFact(fact)[0]?.technique === 'definition') return true;
+  const isStatement = ['statement', 'cause', 'contrast', 'example'].includes(fact.kind);
+  return isStatement && getFactKeywords(fact).size >= DETAILED_KEYWORD_COUNT;
 }

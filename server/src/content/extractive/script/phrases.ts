@@ -1,31 +1,30 @@
 // "{}" stands for the value that PhraseBook fills in. The built-in voices do not raise their pitch at a
 // question mark, so every question is worded as one.
 
-export const FIRST_TOPIC = ['First up: {}', "Here's where we start: {}", 'Our first topic: {}'];
+export const FIRST_TOPIC = ["Let's start with {}.", 'We begin with {}.', 'Our first topic is {}.'];
 
 export const NEXT_TOPIC = [
-  'Next up: {}',
-  'On to the next topic: {}',
-  'Moving on: {}',
-  'Now for something new: {}',
-  "Here's the next subject: {}",
-  'Another area to know: {}',
-  'New topic: {}',
-  'Next on the list: {}',
+  'Next up: {}.',
+  "Let's turn to {}.",
+  'Moving on to {}.',
+  'Now for {}.',
+  'That brings us to {}.',
+  'Our next topic is {}.',
+  "Let's look at {}.",
+  'Time for {}.',
+  "Now let's talk about {}.",
+  'On to {}.',
 ];
 
-export const FIRST_SUBTOPIC = ['To begin: {}', 'First: {}', 'For a start: {}'];
+export const FIRST_SUBTOPIC = ['First, {}.', "We'll open with {}.", 'To begin, {}.'];
 
-export const RESUMED_TOPIC = [
-  'Back to the wider topic: {}',
-  'Returning to the main subject: {}',
-  'Zooming out again: {}',
-];
+export const RESUMED_TOPIC = ['Back to {}.', 'Returning to {}.', 'A little more on {}.'];
 
-export const OPENING_QUESTIONS = [
-  'What do we need to know?',
-  "What's the main point?",
-  'What are the essentials?',
+export const SECTION_TITLES = [
+  'This section is called "{}".',
+  'Here we reach the heading "{}".',
+  'What follows comes under "{}".',
+  'The title of this part is "{}".',
 ];
 
 export const DEFINITION_QUESTIONS = [
@@ -33,47 +32,47 @@ export const DEFINITION_QUESTIONS = [
   'Can you define {}?',
   "What's meant by {}?",
   'How would you describe {}?',
+  'What does the term {} refer to?',
+  'How do we define {}?',
+  'Can you explain {}?',
+  "What's the meaning of {}?",
+  'How would you define {}?',
 ];
 
 export const TOPIC_QUESTIONS = [
   'What should we know about {}?',
-  'What matters when it comes to {}?',
   'What do I need to remember about {}?',
-  'Can you take me through {}?',
-  'What does the material say about {}?',
   'What is worth knowing about {}?',
   'What can you tell me about {}?',
   'What should I keep in mind about {}?',
+  'What do I need to know about {}?',
+  'What should we remember about {}?',
 ];
 
 export const TERM_QUESTIONS = [
   'What about {}?',
-  'What do I need to know about {}?',
-  'How about {}?',
   "What's the key point on {}?",
-  'What should we remember about {}?',
+  'How about {}?',
+  'Can you sum up {}?',
+  'What should I note about {}?',
   'Can you fill me in on {}?',
 ];
 
-export const FOLLOW_UP_QUESTIONS = [
-  'What else should we know about {}?',
-  'What more is there on {}?',
-  'What else could come up about {}?',
-  'Is there another point about {}?',
+export const RULE_QUESTIONS = [
+  "What's the rule on {}?",
+  'What is expected for {}?',
+  'Is there a rule about {}?',
 ];
 
-export const CONTINUATION_QUESTIONS = [
-  'What comes next?',
-  'What else is worth knowing?',
-  'Is there more to it?',
-  "What's the next point?",
+export const ADVICE_QUESTIONS = [
+  "What's the advice on {}?",
+  'What should we do about {}?',
+  "What's the guidance on {}?",
 ];
 
-export const LIST_CONTINUATION_QUESTIONS = [
-  'What else is on that list?',
-  'Is there anything to add?',
-  'Does the list go on?',
-];
+export const LIST_CONTINUATION_QUESTIONS = ['What else is on that list?', 'What else belongs there?'];
+
+export const ADDITIONS = ['Also: {}', 'On top of that: {}', 'In addition: {}'];
 
 export const ROLE_SWAPS = [
   'Your turn to answer, {}.',
@@ -89,13 +88,21 @@ export const LISTENER_PROMPTS = [
   'Try this one out loud.',
 ];
 
-export const TERM_RECALL_QUESTIONS = ['What do we call {}?', 'What is the name for {}?'];
+export const RECALL_TOPICS = ['Think back to {}.', 'The subject is {}.'];
+
+export const TERM_RECALL_QUESTIONS = ['What do we call {}?', 'What is the term for {}?'];
 
 export const LABEL_RECALL_QUESTIONS = ['Which term goes with "{}"?', 'What did we describe as "{}"?'];
 
-export const OPEN_RECALL_QUESTIONS = ['What do you remember about {}?', 'What did we say about {}?'];
+export const VALUE_RECALL_QUESTIONS = ['What figure did we give for {}?', 'Which value goes with {}?'];
 
-export const ENDING_RECALL_QUESTIONS = ['How does this end: "{}…"?', 'Can you finish this: "{}…"?'];
+export const ENDING_RECALL_QUESTIONS = ['How does this sentence end: "{}…"?', 'Can you finish this: "{}…"?'];
+
+export const CONFIRMATION_QUESTIONS = ['True or false: {}?', 'Is this true or false: {}?'];
+
+export const CONFIRMATION_ANSWERS = ['That one is true.', "It's true."];
+
+export const TERM_ANSWERS = ['The answer is {}.', 'We were looking for {}.'];
 
 export const TAKEAWAY_INTRODUCTIONS = [
   "Let's close with the takeaways.",

@@ -1,83 +1,117 @@
-import { formatAnswer } from '../facts/createKeyedQuestionFacts.ts';
-import type { Fact, ListFact } from '../facts/types.ts';
+import { isEqual } from 'es-toolkit';
+import { isDisclaimer } from '../facts/joinListItems.ts';
+import type { Fact } from '../facts/types.ts';
 import { countWords, formatSentence } from '../language/words.ts';
-import { addTopic, lacksRestriction } from './describeTopic.ts';
-import { findFirstTopic, findTopicChange } from './findTopicChange.ts';
-import { Interviewer } from './Interviewer.ts';
+import { addTopic, getFactName, lacksRestriction, namesTopic } from './describeTopic.ts';
+import { findFirstTopic, findTopicChange, type TopicChange } from './findTopicChange.ts';
+import { Interviewer, type Question } from './Interviewer.ts';
+import { calculateOverlap, getFactKeywords } from './keywords.ts';
 import type { PhraseBook } from './PhraseBook.ts';
+import { ADDITIONS } from './phrases.ts';
+import { splitOffLabel } from './splitOffLabel.ts';
+import { addLabelAside, removeSpokenLabel, wordReply } from './wordReply.ts';
 
-/** One host's prompt, if any, and the other's reply. */
+/** One host's prompt and the other's reply. */
 export interface Exchange {
-  prompt: string | undefined;
+  /** Empty when the other host simply adds a fact. */
+  prompt: string;
+  /** The question that ends the prompt. */
+  question: Question | undefined;
+  opensTopic: boolean;
   reply: string;
   facts: Fact[];
 }
 
-const FIRST_QUESTION = 'Where do we start?';
 const MAX_REPLY_WORD_COUNT = 50;
 /** A reply this short is extended even by a fact that could have an open question of its own. */
-const SHORT_REPLY_WORD_COUNT = 30;
+const SHORT_REPLY_WORD_COUNT = 28;
+const MIN_RELATED_OVERLAP = 0.2;
 
 export function planExchanges(facts: Fact[], lessonTitle: string, phraseBook: PhraseBook): Exchange[] {
-  const interviewer = new Interviewer(facts, phraseBook);
+  const interviewer = new Interviewer(lessonTitle, phraseBook);
   const exchanges: Exchange[] = [];
+  const restrictReply = (reply: string, fact: Fact, heardText: string): string =>
+    lacksRestriction(fact, heardText) ? addTopic(reply, fact, phraseBook) : reply;
+
   for (const fact of facts) {
     const previous = exchanges.at(-1);
-    const prompt = previous
-      ? choosePrompt(fact, previous, interviewer)
-      : chooseFirstPrompt(fact, lessonTitle, interviewer);
-    const restrictReply = (reply: string, heardText: string): string =>
-      lacksRestriction(fact, heardText) ? addTopic(reply, fact, phraseBook) : reply;
-    if (previous && prompt === undefined && fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT)) {
-      const heardText = `${previous.prompt ?? ''} ${previous.reply}`;
-      previous.reply += ` ${restrictReply(wordReply(fact, previous.facts), heardText)}`;
+    const previousFact = previous?.facts.at(-1);
+    const topicChange = previousFact
+      ? findTopicChange(fact, previousFact)
+      : findFirstTopic(fact, lessonTitle);
+    const bareQuestion = chooseQuestion(fact, previous, topicChange, interviewer);
+    const question = bareQuestion && addLabelAside(bareQuestion, fact);
+    const announcement = topicChange && interviewer.announceTopics(topicChange, question?.text);
+    const prompt = [announcement, question?.text].filter(Boolean).join(' ');
+    if (previous && prompt === '' && canExtendReply(previous, fact, MAX_REPLY_WORD_COUNT)) {
+      const addition = wordAddition(fact, previous, phraseBook);
+      previous.reply += ` ${restrictReply(addition, fact, `${previous.prompt} ${previous.reply}`)}`;
       previous.facts.push(fact);
     } else {
-      const reply = prompt === undefined ? fact.text : wordReply(fact, previous?.facts.slice(-1) ?? []);
-      exchanges.push({ prompt, reply: restrictReply(reply, prompt ?? ''), facts: [fact] });
+      const reply = restrictReply(wordReply(fact, prompt, question), fact, prompt);
+      exchanges.push({ prompt, question, opensTopic: topicChange !== undefined, reply, facts: [fact] });
     }
   }
   return exchanges;
 }
 
-/** The answer to a question about `fact`, without the question that the fact itself may hold. */
-export function wordAnswer(fact: Fact): string {
-  if (fact.kind === 'list' && fact.leadIn.endsWith('?')) return formatSentence(fact.spokenItems);
-  return fact.kind === 'keyedQuestion' && fact.prompt.endsWith('?') ? formatAnswer(fact.answer) : fact.text;
-}
-
-/** A list does not repeat a lead-in that one of `recentFacts` has just spoken. */
-function wordReply(fact: Fact, recentFacts: Fact[]): string {
-  if (fact.kind !== 'list' || !recentFacts.some((other) => isSameList(fact, other))) return wordAnswer(fact);
-  return formatSentence(`Also: ${fact.spokenItems}`);
-}
-
-function chooseFirstPrompt(fact: Fact, lessonTitle: string, interviewer: Interviewer): string {
-  const question = interviewer.askSpecificQuestion(fact, undefined);
-  const topic = findFirstTopic(fact, lessonTitle);
-  return topic ? interviewer.openTopic(topic, question) : (question ?? FIRST_QUESTION);
-}
-
-function choosePrompt(fact: Fact, previous: Exchange, interviewer: Interviewer): string | undefined {
-  const previousFact = previous.facts.at(-1);
-  const canJoinReply = fitsInReply(previous, fact, MAX_REPLY_WORD_COUNT);
-  if (fact.kind === 'list' && isSameList(fact, previousFact)) {
-    return canJoinReply ? undefined : interviewer.askForMoreItems();
+function chooseQuestion(
+  fact: Fact,
+  previous: Exchange | undefined,
+  topicChange: TopicChange | undefined,
+  interviewer: Interviewer,
+): Question | undefined {
+  const previousFact = previous?.facts.at(-1);
+  if (previous && continuesList(fact, previousFact)) {
+    const isRemainder = fact.text.includes('among other things');
+    return isRemainder && !canExtendReply(previous, fact, MAX_REPLY_WORD_COUNT)
+      ? interviewer.askForMoreItems()
+      : undefined;
   }
   const question = interviewer.askSpecificQuestion(fact, previousFact);
-  const topicChange = previousFact && findTopicChange(fact, previousFact);
-  if (topicChange) return interviewer.openTopic(topicChange, question);
-  if (question || fitsInReply(previous, fact, SHORT_REPLY_WORD_COUNT)) return question;
-  // After an answer the other host may simply add a fact, but then a question is due.
-  const needsFollowUp = previous.prompt === undefined && !canJoinReply;
-  return interviewer.askAboutSubject(fact) ?? (needsFollowUp ? interviewer.askFollowUp(fact) : undefined);
+  if (question) return question;
+  if (topicChange && topicChange.kind !== 'resumed') {
+    const { topic } = topicChange;
+    const isAnswered = topic.form === 'question' || namesTopic(fact.text, topic);
+    return (isAnswered ? interviewer.askAboutTopic(topic) : undefined) ?? interviewer.askOpenQuestion(fact);
+  }
+  return previous && canExtendReply(previous, fact, SHORT_REPLY_WORD_COUNT)
+    ? undefined
+    : interviewer.askOpenQuestion(fact);
 }
 
-function isSameList(fact: ListFact, other: Fact | undefined): boolean {
-  return other?.kind === 'list' && other.leadIn === fact.leadIn && other.headingPath === fact.headingPath;
+function continuesList(fact: Fact, previous: Fact | undefined): boolean {
+  return (
+    fact.kind === 'list' &&
+    previous?.kind === 'list' &&
+    fact.leadIn === previous.leadIn &&
+    isEqual(fact.headingPath, previous.headingPath)
+  );
 }
 
-function fitsInReply({ reply, facts }: Exchange, fact: Fact, maxWordCount: number): boolean {
-  const isProse = [...facts, fact].every(({ kind }) => kind !== 'keyedQuestion' && kind !== 'tableRow');
-  return isProse && countWords(`${reply} ${fact.text}`) <= maxWordCount;
+/** One reply holds one thought: prose of one paragraph or on one subject, or the phrases under one heading. */
+function canExtendReply({ reply, facts }: Exchange, fact: Fact, maxWordCount: number): boolean {
+  const previous = facts.at(-1);
+  if (!previous || countWords(`${reply} ${fact.text}`) > maxWordCount) return false;
+  if ([...facts, fact].some(({ kind }) => kind === 'keyedQuestion' || kind === 'tableRow')) return false;
+  const isSameBlock = previous.blockIndexes.includes(fact.blockIndexes[0] ?? -1);
+  if (isSameBlock || continuesList(fact, previous)) return true;
+  if (!isEqual(fact.headingPath, previous.headingPath)) return false;
+  if ([previous, fact].some((other) => getFactName(other) !== undefined && splitOffLabel(other)))
+    return false;
+  const isUnderHeading = [...facts, fact].some((other) => splitOffLabel(other) !== undefined);
+  return (
+    isUnderHeading ||
+    calculateOverlap(getFactKeywords(fact), getFactKeywords(previous)) >= MIN_RELATED_OVERLAP
+  );
+}
+
+/** A list does not repeat a lead-in or heading that the exchange has spoken already. */
+function wordAddition(fact: Fact, { prompt, reply, facts }: Exchange, phraseBook: PhraseBook): string {
+  if (fact.kind !== 'list' || isDisclaimer(fact.leadIn)) return fact.text;
+  const isLeadInSpoken =
+    facts.some((other) => continuesList(fact, other)) ||
+    removeSpokenLabel(fact, `${prompt} ${reply}`) !== undefined;
+  const addition = isLeadInSpoken && phraseBook.takePhrase(ADDITIONS, fact.spokenItems);
+  return addition ? formatSentence(addition) : fact.text;
 }

@@ -3,6 +3,7 @@ import type { Fact } from '../facts/types.ts';
 import { isMostlyNames } from '../language/phraseShape.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords } from '../language/words.ts';
+import { cacheByFact } from '../questions/cacheByFact.ts';
 
 const KIND_SCORES: Record<Fact['kind'], number> = {
   keyedQuestion: 3,
@@ -18,14 +19,26 @@ const KIND_SCORES: Record<Fact['kind'], number> = {
 
 const EMPHASIS =
   /\b(?:always|never|only|first|most|main|primary|key|essential|critical|antidote|fatal|known as|called)\b/i;
-const AUTHOR_VOICE = /^I |\b(?:[Ww]e|[Oo]ur)\b/;
+const AUTHOR_VOICE = /^(?:I['’ ]|My )|\b(?:[Ww]e|[Oo]ur)\b/;
+/** Who said or found something is seldom asked, and neither are the figures of one study. */
+const REPORT =
+  /^["“]|\b(?:says|said|announced|agreed|noted|discussed|respondents|placebo|randomi[sz]ed|a total of|(?:trials?|stud(?:y|ies)|survey|evidence)\b[^.]{0,80} (?:showed|found|suggested|compared|enrolled|was|were))\b/;
+/** An exercise, or the setting of one. */
+const SCENARIO = /^(?:Suppose|Imagine|Say|Let['’]s|Assume|Estimate|Plot)\b/;
+/** Says that there is something to know, and not what. */
+const VAGUENESS =
+  /\b(?:a (?:variety|number) of|(?:several|many|different|various) (?:\w+ )?(?:ways|means|methods|factors|reasons)|certain conditions)[^,:;—]{0,20}\.$/;
 const NOTATION = /§|[=±<>]|: .*: |\([^()]*\([^()]*\)/;
-/** History and statistics. In a document that is all history this lowers every fact alike. */
+/** History and statistics. */
 const BACKGROUND = /\b(?:was|were|had|[mb]illion|(?:1[5-9]|20)\d\ds?(?![\d,.]* ?(?:mg|mL|feet)))\b/;
+const OBLIGATION = /\b(?:must|shall|should|may not|cannot|do not|requires?|contraindicated)\b/i;
 const CUE_SCORES: [RegExp, number][] = [
   [QUANTITY, 1.25],
   [EMPHASIS, 0.5],
   [AUTHOR_VOICE, -0.75],
+  [REPORT, -1.25],
+  [SCENARIO, -1.5],
+  [VAGUENESS, -1.5],
   [NOTATION, -1],
   [BACKGROUND, -1],
 ];
@@ -40,20 +53,28 @@ const COMFORTABLE_WORD_COUNT = 40;
 const EXCESS_WORD_SCORE = -0.02;
 
 /** Estimates how likely an exam is to ask about `fact`, less how hard it is to follow by ear. */
-export function scoreFact({ kind, text, headingPath }: Fact): number {
+export const scoreFact = cacheByFact(calculateScore);
+
+function calculateScore({ kind, text, headingPath }: Fact): number {
   const cueScore = sumBy(CUE_SCORES, ([cue, score]) => (cue.test(text) ? score : 0));
   const nameScore = isMostlyNames(text) && !QUANTITY.test(text) ? MOSTLY_NAMES_SCORE : 0;
   const headingScore = EMPHASIZED_HEADING.test(headingPath.at(-1) ?? '') ? EMPHASIZED_HEADING_SCORE : 0;
   const excessWordCount = Math.max(countWords(text) - COMFORTABLE_WORD_COUNT, 0);
   const missingWordCount = Math.max(MIN_WORD_COUNT - countWords(text), 0);
+  // "At least one ship was lost" has the cue of a rule and is none.
+  const isNarrative = kind === 'rule' && BACKGROUND.test(text) && !OBLIGATION.test(text);
   return (
-    KIND_SCORES[kind] +
+    KIND_SCORES[isNarrative ? 'statement' : kind] +
     cueScore +
     nameScore +
     headingScore +
     missingWordCount * MISSING_WORD_SCORE +
     excessWordCount * EXCESS_WORD_SCORE
   );
+}
+
+export function isBackground({ text }: Fact): boolean {
+  return BACKGROUND.test(text);
 }
 
 /** A minor fact, such as an entry of an acronym list, is taught only when there is time for everything. */

@@ -1,10 +1,14 @@
-import { groupBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
+import { groupBy, orderBy, sumBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
-import { isMinorFact, scoreFact } from './scoreFact.ts';
+import { repeatsFact } from './repeatsFact.ts';
+import { isBackground, isMinorFact, scoreFact } from './scoreFact.ts';
 
 const SECTION_OPENING_SCORE = 1;
 const SECTION_RANK_SCORE = -0.1;
 const FORM_FIELD_SCORE = -3;
+const DATED_EVENT_SCORE = 1.5;
+const MIN_HISTORY_SHARE = 0.6;
+const YEAR = /\b(?:1\d|20)\d\d\b/;
 
 /**
  * Keeps `requiredFacts` and the best of the others, up to `maxLength` characters of text, in document order.
@@ -13,15 +17,20 @@ const FORM_FIELD_SCORE = -3;
 export function selectFacts(facts: Fact[], requiredFacts: Fact[], maxLength: number): Fact[] {
   const selected = new Set(requiredFacts);
   let length = sumLengths([...selected]);
-  const majorFacts = facts.filter((fact) => !isMinorFact(fact));
-  const canOmitMinorFacts = sumLengths(facts) > maxLength && sumLengths(majorFacts) > maxLength / 2;
-  const candidates = rankFacts(canOmitMinorFacts ? majorFacts : facts);
-  for (const fact of uniqBy([...requiredFacts, ...candidates], getContentKey)) {
+  for (const fact of rankFacts(facts)) {
     if (selected.has(fact) || length + fact.text.length > maxLength) continue;
+    if ([...selected].some((other) => repeatsFact(fact, other))) continue;
     selected.add(fact);
     length += fact.text.length;
   }
   return facts.filter((fact) => selected.has(fact));
+}
+
+/** Leaves out the minor facts of a lesson that exceeds `maxLength`, unless little would remain. */
+export function omitMinorFacts(facts: Fact[], requiredFacts: Fact[], maxLength: number): Fact[] {
+  if (sumLengths(facts) <= maxLength || isHistory(facts)) return facts;
+  const majorFacts = facts.filter((fact) => !isMinorFact(fact) || requiredFacts.includes(fact));
+  return sumLengths(majorFacts) > maxLength / 2 ? majorFacts : facts;
 }
 
 export function sumLengths(facts: Fact[]): number {
@@ -30,22 +39,35 @@ export function sumLengths(facts: Fact[]): number {
 
 /** Orders `facts` best first. A section's later picks rank lower, so that every section is heard. */
 export function rankFacts(facts: Fact[]): Fact[] {
-  const sections = Object.values(groupBy(facts, (fact) => JSON.stringify(fact.headingPath)));
-  const formFields = findFormFields(facts);
-  const entries = sections.flatMap((sectionFacts) => {
-    const scored = sectionFacts.map((fact, index) => ({
+  const scores = scoreInLesson(facts);
+  const getScore = (fact: Fact): number => scores.get(fact) ?? 0;
+  const entries = groupBySection(facts).flatMap((sectionFacts) =>
+    orderBy(sectionFacts, [getScore], ['desc']).map((fact, rank) => ({
       fact,
-      score:
-        scoreFact(fact) +
-        (index === 0 ? SECTION_OPENING_SCORE : 0) +
-        (formFields.has(fact) ? FORM_FIELD_SCORE : 0),
-    }));
-    return orderBy(scored, ['score'], ['desc']).map(({ fact, score }, rank) => ({
-      fact,
-      score: score + rank * SECTION_RANK_SCORE,
-    }));
-  });
+      score: getScore(fact) + rank * SECTION_RANK_SCORE,
+    })),
+  );
   return orderBy(entries, ['score'], ['desc']).map(({ fact }) => fact);
+}
+
+/** Adds to scoreFact what depends on the other facts of the lesson. */
+export function scoreInLesson(facts: Fact[]): Map<Fact, number> {
+  const formFields = findFormFields(facts);
+  const sectionOpenings = new Set(groupBySection(facts).map(([first]) => first));
+  const datedEventScore = isHistory(facts) ? DATED_EVENT_SCORE : 0;
+  return new Map(
+    facts.map((fact) => [
+      fact,
+      scoreFact(fact) +
+        (sectionOpenings.has(fact) ? SECTION_OPENING_SCORE : 0) +
+        (YEAR.test(fact.text) ? datedEventScore : 0) +
+        (formFields.has(fact) ? FORM_FIELD_SCORE : 0),
+    ]),
+  );
+}
+
+function groupBySection(facts: Fact[]): Fact[][] {
+  return Object.values(groupBy(facts, (fact) => JSON.stringify(fact.headingPath)));
 }
 
 /** A label that recurs, such as "Primary responsibility", is a field of a form and defines nothing. */
@@ -55,7 +77,7 @@ function findFormFields(facts: Fact[]): Set<Fact> {
   return new Set(groups.filter((group) => group.length > 1).flat());
 }
 
-/** "Monitor potassium" under two drugs is two facts. */
-function getContentKey({ text, headingPath }: Fact): string {
-  return `${headingPath.at(-1)}\n${text}`.toLowerCase();
+/** In a lesson that is mostly about the past, events are the subject and no background. */
+function isHistory(facts: Fact[]): boolean {
+  return facts.filter(isBackground).length > MIN_HISTORY_SHARE * facts.length;
 }

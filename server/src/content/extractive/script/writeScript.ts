@@ -3,9 +3,10 @@ import { estimateDurationSec } from '../../../speech/estimateDuration.ts';
 import type { ScriptTurn } from '../../types.ts';
 import type { Fact } from '../facts/types.ts';
 import { PhraseBook } from './PhraseBook.ts';
-import { selectFacts, sumLengths } from './selectFacts.ts';
+import { omitMinorFacts, selectFacts, sumLengths } from './selectFacts.ts';
 import { selectHighlights } from './selectHighlights.ts';
-import { writeDialogue, type LessonHeader } from './writeDialogue.ts';
+import type { LessonHeader } from './wordIntroduction.ts';
+import { writeDialogue } from './writeDialogue.ts';
 
 const MIN_DURATION_SEC = 4 * 60;
 /** Facts of this many characters take MIN_DURATION_SEC to say, even without a question between them. */
@@ -29,25 +30,36 @@ interface Script {
 export function writeScript(header: LessonHeader, facts: Fact[], quizFacts: Fact[]): Script {
   const { takeaways, examples } = selectHighlights(facts);
   const requiredFacts = [...quizFacts, ...takeaways, ...examples];
+  const candidates = omitMinorFacts(facts, requiredFacts, MAX_FACT_LENGTH);
   let maxLength = MAX_FACT_LENGTH;
   while (true) {
-    const taughtFacts = selectFacts(facts, requiredFacts, maxLength);
-    const phraseBook = new PhraseBook(header.lessonIndex, facts);
-    const { turns, turnIndexByFact } = writeDialogue(header, taughtFacts, takeaways, phraseBook);
-    const durationSec = estimateDurationSec(turns);
+    const taughtFacts = selectFacts(candidates, requiredFacts, maxLength);
+    const script = writeDraft(header, facts, taughtFacts, takeaways);
     const canShrink = difference(taughtFacts, requiredFacts).length > 0;
-    if (durationSec <= MAX_DURATION_SEC || !canShrink) return { turns, turnIndexByFact, durationSec };
-    maxLength = sumLengths(taughtFacts) * FILL_RATIO * (MAX_DURATION_SEC / durationSec);
+    if (script.durationSec <= MAX_DURATION_SEC || !canShrink) return script;
+    maxLength = sumLengths(taughtFacts) * FILL_RATIO * (MAX_DURATION_SEC / script.durationSec);
   }
 }
 
-/** Times the script that writeScript will give. A script that must be condensed need not be written for that. */
+/** Times the script that writeScript will give. A script that must be condensed need not be condensed for that. */
 export function predictDurationSec(header: LessonHeader, facts: Fact[]): number {
-  const isFull = sumLengths(selectFacts(facts, [], MAX_FACT_LENGTH)) >= MAX_FACT_LENGTH * FILL_RATIO;
-  return isFull ? CONDENSED_DURATION_SEC : writeScript(header, facts, []).durationSec;
+  const taughtFacts = selectFirstDraftFacts(facts);
+  if (sumLengths(taughtFacts) >= MAX_FACT_LENGTH * FILL_RATIO) return CONDENSED_DURATION_SEC;
+  const { durationSec } = writeDraft(header, facts, taughtFacts, selectHighlights(facts).takeaways);
+  return durationSec <= MAX_DURATION_SEC ? durationSec : CONDENSED_DURATION_SEC;
 }
 
 export function reachesMinDuration(facts: Fact[]): boolean {
-  if (sumLengths(selectFacts(facts, [], MAX_FACT_LENGTH)) >= SUFFICIENT_FACT_LENGTH) return true;
-  return writeScript({ title: '', topics: [], lessonIndex: 0 }, facts, []).durationSec >= MIN_DURATION_SEC;
+  if (sumLengths(selectFirstDraftFacts(facts)) >= SUFFICIENT_FACT_LENGTH) return true;
+  return predictDurationSec({ title: '', topics: [], lessonIndex: 0 }, facts) >= MIN_DURATION_SEC;
+}
+
+function selectFirstDraftFacts(facts: Fact[]): Fact[] {
+  return selectFacts(omitMinorFacts(facts, [], MAX_FACT_LENGTH), [], MAX_FACT_LENGTH);
+}
+
+function writeDraft(header: LessonHeader, facts: Fact[], taughtFacts: Fact[], takeaways: Fact[]): Script {
+  const phraseBook = new PhraseBook(header.lessonIndex, facts);
+  const { turns, turnIndexByFact } = writeDialogue(header, taughtFacts, takeaways, phraseBook);
+  return { turns, turnIndexByFact, durationSec: estimateDurationSec(turns) };
 }

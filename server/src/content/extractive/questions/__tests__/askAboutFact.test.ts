@@ -11,6 +11,7 @@ it.each([
   [['There are two kinds of drag:', '- Induced', '- Parasite'], 'What are the two kinds of drag?'],
   [['The pilot checks these items:', '- Fuel', '- Oil'], 'Which items does the pilot check?'],
   [['The nurse gives insulin in two steps:', '1. Test.', '2. Inject.'], 'How does the nurse give insulin?'],
+  [['# Narcotics', '- Examples: morphine and codeine'], 'Can you give examples for narcotics?'],
   [['# Five rights', '- Right drug', '- Right dose'], undefined],
   [['Calcium: 9 to 10.5 mg/dL'], undefined],
 ])('asks about %j: %s', (lines, expected) => {

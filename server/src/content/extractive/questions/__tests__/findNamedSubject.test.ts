@@ -1,13 +1,25 @@
 import { expect, it } from 'vitest';
-import { findNamedSubject } from '../findNamedSubject.ts';
+import { findInstructionObject, findNamedSubject } from '../findNamedSubject.ts';
 
 it.each([
-  ['Hand hygiene is cheap.', 'Hand hygiene'],
-  ['Loop diuretics, such as furosemide, are potent.', 'Loop diuretics'],
-  ['The nurse is busy.', undefined],
+  ['Hand hygiene is cheap.', 'hand hygiene'],
+  ['Loop diuretics, such as furosemide, are potent.', 'loop diuretics'],
+  ['The shelf life of insulin is short.', 'the shelf life of insulin'],
+  ['The charge nurse is busy.', undefined],
   ['Patients are weighed.', undefined],
+  ['NASA is busy.', undefined],
   ['Most services are free.', undefined],
+  ['The next module is short.', undefined],
   ['Heat, light and moisture are harmful.', undefined],
-])('%j gives %j', (text, expected) => {
-  expect(findNamedSubject(text)).toBe(expected);
+])('finds the subject of %j: %j', (sentence, expected) => {
+  expect(findNamedSubject(sentence)).toBe(expected);
+});
+
+it.each([
+  ['Keep spare fuses in the cockpit.', 'spare fuses'],
+  ['Keep a copy of the license.', undefined],
+  ['Inspect and replace worn tires.', undefined],
+  ['Spare fuses are cheap.', undefined],
+])('finds the object of %j: %j', (sentence, expected) => {
+  expect(findInstructionObject(sentence)).toBe(expected);
 });

@@ -7,7 +7,9 @@ it.each([
   {
     idea: 'announces a heading before a question that does not name it',
     lines: ['# Night Flights', 'The pilot must carry a light.'],
-    expected: [['First up: night flights. What must the pilot carry?', 'The pilot must carry a light.']],
+    expected: [
+      ["Let's start with night flights. What must the pilot carry?", 'The pilot must carry a light.'],
+    ],
   },
   {
     idea: 'skips the announcement when the question names the heading',
@@ -15,14 +17,50 @@ it.each([
     expected: [['What does lift depend on?', 'Lift depends on airspeed.']],
   },
   {
-    idea: 'asks about the heading when a fact has no question of its own',
+    idea: 'asks about the heading when the fact is about it',
+    lines: ['# Night Flights', 'The runway looks closer at night.'],
+    expected: [['What should we know about night flights?', 'The runway looks closer at night.']],
+  },
+  {
+    idea: 'only announces a heading that the fact does not mention',
     lines: ['# Night Flights', 'The runway looks closer in the dark.'],
-    expected: [['What should we know about night flights?', 'The runway looks closer in the dark.']],
+    expected: [["Let's start with night flights.", 'The runway looks closer in the dark.']],
+  },
+  {
+    idea: 'quotes a heading that is no noun phrase',
+    lines: ['# When the sun sets', 'The runway looks closer in the dark.'],
+    expected: [['This section is called "When the sun sets".', 'The runway looks closer in the dark.']],
+  },
+  {
+    idea: 'asks about the subject of a rule that has no question of its own',
+    lines: ['Fuel tanks must be full.'],
+    expected: [["What's the rule on fuel tanks?", 'Fuel tanks must be full.']],
+  },
+  {
+    idea: 'does not repeat the label that the question names',
+    lines: ['Visibility (VIS): at least 3 miles'],
+    expected: [['What about visibility (VIS)?', 'At least 3 miles.']],
+  },
+  {
+    idea: 'opens the reply to a negated fact with "No"',
+    lines: ['Balloons do not carry fuel.'],
+    expected: [['Do balloons carry fuel?', 'No. Balloons do not carry fuel.']],
+  },
+  {
+    idea: 'gives unrelated bullets a turn each',
+    lines: ['- Gliders are quiet.', '- Runways are long.'],
+    expected: [
+      ['', 'Gliders are quiet.'],
+      ['', 'Runways are long.'],
+    ],
   },
   {
     idea: 'never asks the same question twice',
     lines: ['Lift depends on airspeed. Lift depends on air density.'],
-    expected: [['What does lift depend on?', 'Lift depends on airspeed. Lift depends on air density.']],
+    expected: [
+      ['What does lift depend on?', 'Lift depends on airspeed.'],
+      ['What else does lift depend on?', 'Lift depends on air density.'],
+    ],
   },
   {
     idea: 'varies the question for consecutive definitions',
@@ -40,7 +78,7 @@ it.each([
   {
     idea: 'does not repeat a heading within one reply',
     lines: ['# Tape', '- Low cost', '- Drives are rare.', '- Long life'],
-    expected: [['What should we know about tape?', 'Tape: low cost. Drives are rare. Also: long life.']],
+    expected: [['What should we know about tape?', 'Low cost. Drives are rare. Also: long life.']],
   },
 ])('$idea', ({ lines, expected }) => {
   const facts = createFacts(lines);
@@ -61,7 +99,7 @@ it('announces a new chapter together with its first section', () => {
 
   const [, exchange] = planExchanges(facts, 'Flying', new PhraseBook(0, facts));
 
-  expect(exchange?.prompt).toBe('Next up: balloons. To begin: landing. What must the pilot release?');
+  expect(exchange?.prompt).toBe('Next up: balloons. First, landing. What must the pilot release?');
 });
 
 it('names the group that a dose is for when the question does not', () => {
@@ -70,15 +108,4 @@ it('names the group that a dose is for when the question does not', () => {
   const exchanges = planExchanges(facts, 'Dosage', new PhraseBook(0, facts));
 
   expect(exchanges.at(-1)?.reply).toBe('On pediatric use: the maximum dose is 20 mg.');
-});
-
-it('asks what else a subject does after a fact about it', () => {
-  const facts = createFacts([
-    'Thiazide diuretics block sodium uptake.',
-    'Thiazide diuretics reduce the loss of calcium.',
-  ]);
-
-  const exchanges = planExchanges(facts, 'Diuretics', new PhraseBook(0, facts));
-
-  expect(exchanges.at(-1)?.prompt).toBe('What else do thiazide diuretics do?');
 });

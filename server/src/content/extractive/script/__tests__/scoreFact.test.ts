@@ -12,6 +12,9 @@ it.each([
     2.25,
   ],
   ['background', ['Flying was a popular hobby in the early days.'], 0],
+  ['a past event with the cue of a rule', ['At least one glider was lost in the storm.'], 0],
+  ['a reported remark', ['The instructor says that flying is a joy.'], -0.25],
+  ['a statement without content', ['A pilot can slow down in many different ways.'], -0.5],
   ['the author’s own voice', ['We often enjoy flying in the early morning.'], 0.25],
 ])('scores %s', (_description, lines, expected) => {
   expect(scoreFact(createFact(...lines))).toBe(expected);

@@ -30,6 +30,17 @@ describe('selectFacts', () => {
     expect(listTexts(selectFacts(createFacts([RULE, RULE]), [], 100))).toEqual([RULE]);
   });
 
+  it('prefers a dated event in a lesson on history', () => {
+    const DATED = 'The first airport of the city was opened in 1925.';
+    const facts = createFacts([
+      'The fields were wet for most of the long year.',
+      'The roads were poor in most parts of the land.',
+      DATED,
+    ]);
+
+    expect(listTexts(selectFacts(facts, [], 50))).toEqual([DATED]);
+  });
+
   it('keeps a repetition under another heading', () => {
     const facts = createFacts(['# Gliders', RULE, '# Balloons', RULE]);
 
@@ -44,6 +55,17 @@ describe('selectHighlights', () => {
 
   it('takes the three best facts as takeaways', () => {
     expect(listTexts(selectHighlights(facts).takeaways)).toEqual([RULE, DEFINITION, OTHER_RULE]);
+  });
+
+  it('passes over a takeaway that is a chain of labels', () => {
+    const chained = createFacts([
+      'Fuel: reserve: a pilot must land with 45 minutes of it.',
+      RULE,
+      DEFINITION,
+      OTHER_RULE,
+    ]);
+
+    expect(listTexts(selectHighlights(chained).takeaways)).toEqual([RULE, DEFINITION, OTHER_RULE]);
   });
 
   it('takes only the source’s own examples', () => {

@@ -7,7 +7,12 @@ import { createFacts } from './fixtures.ts';
 const header = { title: 'Forces of Flight', topics: ['Lift', 'Drag'], lessonIndex: 0 };
 
 describe('a short lesson', () => {
-  const facts = createFacts(['Lift depends on airspeed.', 'Ice on the wing causes drag.']);
+  const facts = createFacts([
+    '# Lift',
+    'Lift depends on airspeed.',
+    '# Drag',
+    'Ice on the wing causes drag.',
+  ]);
   const { turns, turnIndexByFact } = writeScript(header, facts, []);
 
   it('says what it covers', () => {
@@ -39,6 +44,14 @@ describe('a short lesson', () => {
   it('records the turn that first teaches each fact', () => {
     expect([...turnIndexByFact.values()]).toEqual([3, 7]);
   });
+});
+
+it('replays a fact from its question when the reply leaves out its term', () => {
+  const facts = createFacts(['Oliguria: low urine output']);
+
+  const { turns, turnIndexByFact } = writeScript(header, facts, []);
+
+  expect(turns[turnIndexByFact.get(facts[0]) ?? -1]?.text).toBe('What about oliguria?');
 });
 
 describe('a lesson with too many facts', () => {

@@ -1,0 +1,42 @@
+import { expect, it } from 'vitest';
+import { PhraseBook } from '../PhraseBook.ts';
+import { wordAgenda, wordWelcome } from '../wordIntroduction.ts';
+import { createFacts } from './fixtures.ts';
+
+const facts = createFacts([
+  '# Gliders',
+  'A glider has no engine.',
+  '# Inspect the wings',
+  'Ice on the wing causes drag.',
+  '# When the wind drops',
+  'The pilot must land soon.',
+]);
+
+it.each([
+  {
+    idea: 'leaves out a topic that no fact teaches',
+    title: 'Flying',
+    topics: ['Gliders', 'Balloons', 'Inspect the wings'],
+    expected: "And I'm Theo. We'll cover gliders and how to inspect the wings.",
+  },
+  {
+    idea: 'does not repeat the title',
+    title: 'Gliders',
+    topics: ['Gliders', 'Inspect the wings'],
+    expected: "And I'm Theo. Along the way, we'll cover how to inspect the wings.",
+  },
+  {
+    idea: 'takes headings when the outline has no topics',
+    title: 'Flying',
+    topics: [],
+    expected: "And I'm Theo. We'll cover gliders and how to inspect the wings.",
+  },
+])('$idea', ({ title, topics, expected }) => {
+  expect(wordAgenda({ title, topics, lessonIndex: 0 }, facts, new PhraseBook(0, facts))).toBe(expected);
+});
+
+it('joins the two halves of a title with "and"', () => {
+  expect(wordWelcome({ title: 'Lift and Drag; Stalls', topics: [], lessonIndex: 1 })).toBe(
+    "Welcome to lesson 2: Lift and Drag, and Stalls. I'm Maya.",
+  );
+});
