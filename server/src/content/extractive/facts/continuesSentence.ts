@@ -2,6 +2,7 @@ import { isAspectTitle } from '../../partition/titleText.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { parseClause } from '../language/parseClause.ts';
 import { isInstruction, isPassivePredicate, isPredicate } from '../language/phraseShape.ts';
+import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords, matchesAny } from '../language/words.ts';
 import { removeResolvedDemonstratives } from './dependsOnContext.ts';
 
@@ -40,9 +41,9 @@ export function continuesSentence(sentence: string, previousText: string): boole
   );
 }
 
-/** True when `sentence` is pointless without `droppedText`. An obligation is worth hearing even so. */
+/** True when `sentence` is pointless without `droppedText`. An obligation or a quantity is worth hearing even so. */
 export function needsDroppedText(sentence: string, droppedText: string): boolean {
-  if (OBLIGATION.test(sentence)) return false;
+  if (OBLIGATION.test(sentence) || QUANTITY.test(sentence)) return false;
   if (CALCULATION.test(sentence)) return true;
   return omitsSubject(sentence) || hasBackwardPhrase(sentence) || hasSubjectFrom(sentence, droppedText);
 }

@@ -44,7 +44,8 @@ const EXPLETIVE_IT =
 const OPENING_QUOTE = /^["“]/;
 const PRONOUNS = createWordSet('it its they their them');
 const ANY_PRONOUN = /\b(?:its?|they|their|them)\b/i;
-const DEMONSTRATIVE_PHRASE = /\b(?:this|these|such(?! as\b| that\b)(?: an?)?) (\p{L}{4,})/giu;
+const DEMONSTRATIVE_PHRASE =
+  /\b(?:this|these|such(?! as\b| that\b)(?: an?)?|that(?<=\b(?:in|for|of|on) that)(?: \w+ed)?) (\p{L}{4,})/giu;
 
 export function removeAdditiveConnective(sentence: string): string {
   const connective = ADDITIVE_CONNECTIVES.find((pattern) => pattern.test(sentence));

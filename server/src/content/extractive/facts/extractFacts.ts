@@ -11,7 +11,7 @@ import {
   hasSubjectColumn,
 } from './createTableRowFacts.ts';
 import { expandShorthand } from './expandShorthand.ts';
-import { extractProseFacts } from './extractProseFacts.ts';
+import { extractProseFacts, isBareSupposition } from './extractProseFacts.ts';
 import { extractNodeFacts, extractSiblingFacts } from './extractTreeFacts.ts';
 import { isSpeakable } from './findRejectionReason.ts';
 import { indentFieldValues } from './indentFieldValues.ts';
@@ -34,7 +34,8 @@ export function extractFacts(blocks: SourceBlock[], range: BlockRange = WHOLE_DO
   return omitExercises(omitBoilerplate(passages))
     .filter((passage) => passage.lastBlockIndex >= range.firstBlockIndex)
     .filter((passage) => passage.firstBlockIndex <= range.lastBlockIndex)
-    .flatMap(extractPassageFacts);
+    .flatMap(extractPassageFacts)
+    .filter((fact) => !isBareSupposition(fact));
 }
 
 function extractPassageFacts(passage: Passage): Fact[] {

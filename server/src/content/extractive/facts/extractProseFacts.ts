@@ -57,6 +57,11 @@ export function extendScope(scope: FactScope, heading: string): FactScope {
   return { ...scope, headingPath: [...scope.headingPath, heading] };
 }
 
+/** True for "Suppose that…" with no conclusion. That is known only once the next list item had its chance to add one. */
+export function isBareSupposition({ text }: Fact): boolean {
+  return SUPPOSITION.test(text) && splitSentences(text).length === 1;
+}
+
 /** Reads a paragraph such as "What is escrow? Money that a third party holds." */
 function extractAnsweredQuestion(
   [prompt = '', reply, ...rest]: string[],
@@ -121,8 +126,7 @@ function isRunInHeading(label: string, [sentence, ...rest]: string[]): boolean {
 
 function isCompleteStatement(text: string): boolean {
   const [sentence = text, nextSentence = ''] = splitSentences(text);
-  if (countWords(text) < MIN_STATEMENT_WORD_COUNT || (sentence === text && SUPPOSITION.test(text)))
-    return false;
+  if (countWords(text) < MIN_STATEMENT_WORD_COUNT) return false;
   // "Skin necrosis. This can happen early." names its subject and then explains it.
   if (EXPLANATION_OPENING.test(nextSentence) && !isMostlyNames(sentence)) return true;
   return EQUATION.test(sentence) || QUANTITY.test(sentence) || !isFragment(sentence);

@@ -1,10 +1,12 @@
 import { uniqBy } from 'es-toolkit';
 import { isMostlyNames } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
+import { QUANTITY } from '../language/vocabulary.ts';
 import { formatSentence, trimPunctuation } from '../language/words.ts';
 import { attachPredicates } from './attachPredicates.ts';
 import type { TextNode } from './buildPassages.ts';
 import {
+  announcesList,
   hasLabel,
   isDependent,
   isListQuestion,
@@ -38,6 +40,9 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
   const scope = { ...parentScope, blockIndexes: [block.index, ...parentScope.blockIndexes] };
   const { label, body } = splitLabel(block);
   const sentences = splitSentences(body);
+  if (children.length === 0 && label === '' && isQuantifiedCaption(body)) {
+    return extractSiblingFacts([{ block: { ...block, text: trimPunctuation(body) }, children }], parentScope);
+  }
   if (children.length === 0) {
     const bodyWithoutLeadIn = sentences.slice(0, -1).join(' ');
     return extractProseFacts({ label, body: body.endsWith(':') ? bodyWithoutLeadIn : body }, scope);
@@ -98,6 +103,11 @@ export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentF
     }
   }
   return factGroups.flat();
+}
+
+/** "Scored at 1 and 5 minutes:" introduces a table, and states a fact of its own. */
+function isQuantifiedCaption(text: string): boolean {
+  return text.endsWith(':') && QUANTITY.test(text) && !announcesList(trimPunctuation(text));
 }
 
 /** A phrase that attribute lines continue is spoken with its heading, unless it is a name. */

@@ -1,7 +1,7 @@
 import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords, matchesAny } from '../language/words.ts';
 
-const MAX_SENTENCE_WORD_COUNT = 70;
+export const MAX_SENTENCE_WORD_COUNT = 70;
 const MIN_LETTER_SHARE = 0.4;
 
 const MARKUP = [
@@ -21,7 +21,7 @@ const ADDRESSES = [
 const CROSS_REFERENCES = [
   /(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit) (?!an? |your )|\b(?:skip to|take a look at|all that apply)\b/i,
   /\bfor (?:more|further|additional) (?:information|details|guidance)/i,
-  /\b(?:(?:table|figure|fig\.|chapter|ch\.?|paragraph|page|slide)s?|exhibit) (?:[a-z][.-]?)?\d|\bappendix [a-z\d]\b/i,
+  /\b(?:(?:table|figure|fig\.|chapter|ch\.?|paragraph|page|slide)s?|exhibit) (?:[a-z][.-]?)?\d|\bappendix [a-z\d]\b|\bsteps? \d+\.\d/i,
   /\b(?:table|figure|graph|diagram) (?:provides|shows|lists|illustrates)\b|\b(?:given|shown|listed) in the (?:table|figure|graph)\b/i,
   /\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula)s? (?:above|below)\b/i,
   /\b(?:shown|listed|detailed|described|discussed|defined|mentioned|noted|outlined|presented|provided) (?:above|below|earlier|later|here|elsewhere)\b/i,

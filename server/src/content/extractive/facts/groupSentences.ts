@@ -4,11 +4,19 @@ import { isFragment } from '../language/phraseShape.ts';
 import { countWords, formatSentence } from '../language/words.ts';
 import { continuesSentence, needsDroppedText } from './continuesSentence.ts';
 import { dependsOnContext, removeAdditiveConnective, removeLogicalConnective } from './dependsOnContext.ts';
-import { announcesMissingList, isMostlyWords, isSpeakable, isTruncated } from './findRejectionReason.ts';
+import {
+  announcesMissingList,
+  isMostlyWords,
+  isSpeakable,
+  isTruncated,
+  MAX_SENTENCE_WORD_COUNT,
+} from './findRejectionReason.ts';
 
 const ENCLOSING_PARENTHESES = /^\(([^()]+\.["”]?)\)$/;
 /** At the end of a statement, this sets up an example that never follows. */
 const OPEN_EXAMPLE = /^For (?:example|instance), (?:suppose|imagine|consider)\b/;
+
+const EVIDENCE_CLAUSE = /, as (?:shown|evidenced|demonstrated) by [^;]+$/;
 
 const MAX_AFTERTHOUGHT_WORD_COUNT = 8;
 const MAX_CONTINUED_WORD_COUNT = 80;
@@ -25,7 +33,7 @@ export function groupSentences(sentences: string[]): string[] {
   const groups: string[][] = [];
   let droppedText: string | undefined;
   for (const source of sentences) {
-    const sentence = removeAdditiveConnective(source.replace(ENCLOSING_PARENTHESES, '$1'));
+    const sentence = removeAdditiveConnective(shortenSentence(source.replace(ENCLOSING_PARENTHESES, '$1')));
     const openGroup = droppedText === undefined ? groups.at(-1) : undefined;
     const isUsable = canSpeakWhole(sentence);
     if (isUsable && openGroup && joinsGroup(sentence, openGroup.join(' '))) {
@@ -41,6 +49,11 @@ export function groupSentences(sentences: string[]): string[] {
       .map(formatSentence)
       .join(' '),
   );
+}
+
+/** The claim of a sentence that is too long to speak holds without the evidence that follows it. */
+function shortenSentence(sentence: string): string {
+  return countWords(sentence) > MAX_SENTENCE_WORD_COUNT ? sentence.replace(EVIDENCE_CLAUSE, '.') : sentence;
 }
 
 function canSpeakWhole(sentence: string): boolean {

@@ -30,6 +30,7 @@ describe('dependsOnContext', () => {
     'The second stage of labor ends with birth.',
     'List the rules and then learn these rules.',
     'It is the night nurse’s responsibility to count the pills.',
+    'Vials expire unless the label gives a date for that opened vial.',
     'IT staff rotate the keys.',
     'Keys expire; this limits the damage of a leak.',
   ])('is false for %j', (sentence) => {

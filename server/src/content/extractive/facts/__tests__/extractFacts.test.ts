@@ -88,6 +88,21 @@ describe('paragraphs', () => {
       lines: ['Loss of hair. This can happen in the first month.'],
       expected: ['Loss of hair. This can happen in the first month.'],
     },
+    {
+      idea: 'keeps a supposition that the next item concludes',
+      lines: ['- Suppose we toss many coins.', '- Then about half land heads.'],
+      expected: ['Suppose we toss many coins. Then about half land heads.'],
+    },
+    {
+      idea: 'keeps the quantity in the lead-in of a table',
+      lines: ['# Pain score', 'Repeated every 4 hours:'],
+      expected: ['Pain score: repeated every 4 hours.'],
+    },
+    {
+      idea: 'keeps the claim of a sentence whose evidence makes it too long',
+      lines: [`Food slows absorption, as shown by ${'a lower peak and '.repeat(20)}a later one.`],
+      expected: ['Food slows absorption.'],
+    },
     { idea: 'drops a bare section title', lines: ['Section 2: Safe Storage'], expected: [] },
     {
       idea: 'keeps a term that its description only mentions',
