@@ -2,9 +2,12 @@ import { groupBy, maxBy, orderBy, uniq } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
 import { splitSentences } from '../extractive/language/splitSentences.ts';
 import { decapitalizeSentence, isCommonWord } from '../extractive/language/tagTokens.ts';
+import { sampleEvenly } from '../retrieval/sampleEvenly.ts';
 import { findNounPhrases, type NounPhrase } from './findNounPhrases.ts';
 
 const MAX_CANDIDATE_COUNT = 40;
+/** Bounds the work for each lesson of a long document. */
+const MAX_SAMPLE_BLOCK_COUNT = 300;
 const MAX_SENTENCE_LENGTH = 900;
 const MIN_RECURRING_PHRASE_COUNT = 2;
 /** A word that is as frequent in other lessons does not describe this one. */
@@ -31,13 +34,12 @@ interface Candidate {
  * the blocks mention it, and by how few of the other `documentBlocks` do.
  */
 export function findKeyPhrases(blocks: SourceBlock[], documentBlocks = blocks): string[] {
-  const [countInBlocks, countInDocument] = [
-    createMentionCounter(blocks),
-    createMentionCounter(documentBlocks),
-  ];
+  const sample = sampleEvenly(documentBlocks, MAX_SAMPLE_BLOCK_COUNT);
+  const [countInBlocks, countInSample] = [createMentionCounter(blocks), createMentionCounter(sample)];
   const candidates = listCandidates(blocks).map((candidate) => {
     const blockCount = countInBlocks(candidate.text);
-    const distinctiveness = blockCount / Math.max(countInDocument(candidate.text), 1);
+    const documentBlockCount = (countInSample(candidate.text) * documentBlocks.length) / sample.length;
+    const distinctiveness = blockCount / Math.max(documentBlockCount, blockCount, 1);
     const frequency =
       Math.sqrt(blockCount * candidate.occurrenceCount * distinctiveness) - FIRST_MENTION_DISCOUNT;
     return { ...candidate, distinctiveness, score: scoreCandidate(candidate, frequency) };

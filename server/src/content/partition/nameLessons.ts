@@ -1,6 +1,5 @@
-import { difference, groupBy, once, partition, sum, sumBy, uniqBy } from 'es-toolkit';
+import { once, sumBy, uniqBy } from 'es-toolkit';
 import { stemmer } from 'stemmer';
-import { getComparisonKey } from '../../extraction/prose/sentences.ts';
 import type { ExtractedDocument, SourceBlock } from '../../extraction/types.ts';
 import { capitalizeSentence, removeParentheticals } from '../extractive/language/words.ts';
 import { isInRange, sliceRange } from './blockRanges.ts';
@@ -14,20 +13,16 @@ import {
   selectLargestSections,
   type LessonSections,
 } from './findLessonSections.ts';
-import { findSections } from './findSections.ts';
-import { removeTitleLabels } from './removeTitleLabels.ts';
-import { isAspectTitle, joinTitles, MAX_TITLE_LENGTH, shortenTitle } from './titleText.ts';
-import type { BlockRange, Section } from './types.ts';
+import { findNamingSections, separateTitleSections } from './findNamingSections.ts';
+import { joinTitles, MAX_TITLE_LENGTH, shortenTitle } from './titleText.ts';
+import type { BlockRange } from './types.ts';
 
 const MAX_HEADING_TOPIC_COUNT = 6;
 const KEY_PHRASE_TOPIC_COUNT = 4;
 /** Headings that cover less of a lesson than this do not describe it. */
 const MIN_NAMED_SHARE = 0.2;
 const MAX_OPENING_NAMED_SHARE = 0.5;
-const MIN_RECURRING_COUNT = 4;
 const LARGE_SHARE = 0.4;
-/** A section that holds more of the document than this is the document's own title. */
-const MAX_SECTION_SHARE = 0.9;
 
 interface NamedLesson extends BlockRange {
   title: string;
@@ -48,13 +43,11 @@ export function nameLessons(
 ): NamedLesson[] {
   const { blocks } = document;
   const ownTitle = ranges.length > 1 ? readOwnTitle(document) : '';
-  const maxSectionWeight = ranges.length > 1 ? MAX_SECTION_SHARE * sum(weights) : Infinity;
-  const [titleSections, sections] = partition(
-    removeRecurringSections(findSections(blocks)).filter(
-      (section) => hasUsableTitle(section) && sum(sliceRange(weights, section)) <= maxSectionWeight,
-    ),
-    ({ title }) => getComparisonKey(removeTitleLabels(title)) === getComparisonKey(ownTitle),
-  );
+  const namingSections = findNamingSections(blocks);
+  const { sections, titleSections } =
+    ranges.length > 1
+      ? separateTitleSections(namingSections, weights, ownTitle)
+      : { sections: namingSections, titleSections: [] };
   const usedNames = new Set([stemmer(ownTitle)]);
   const isUnused = (name: string): boolean => !usedNames.has(stemmer(name));
   const isUsable = (title: string): boolean =>
@@ -65,12 +58,11 @@ export function nameLessons(
       findSubjects(sliceRange(blocks, range), blocks, weights).filter(isUnused),
     );
     const structure = { ...findLessonSections(sections, weights, range), range, getKeyPhrases };
-    const isOverview =
-      index === 0 &&
-      ownTitle !== '' &&
-      (findLessonSections(titleSections, weights, range).enclosingSection !== undefined ||
-        isIntroduction(structure, sections, blocks));
-    const overviewTitles = isOverview ? [`${ownTitle.split(': ')[0]}: overview`] : [];
+    const isIntroduction = (): boolean =>
+      findLessonSections(titleSections, weights, range).enclosingSection !== undefined ||
+      (sections.length > 0 && isUnnamedProse(structure, blocks));
+    const overviewTitles =
+      index === 0 && ownTitle && isIntroduction() ? [`${ownTitle.split(': ')[0]}: overview`] : [];
     const title =
       [...overviewTitles, ...listHeadingTitles(structure, isUnused)].find(isUsable) ??
       listKeyPhraseTitles(structure).find(isUsable) ??
@@ -82,31 +74,19 @@ export function nameLessons(
   });
 }
 
-/** A heading that recurs through the document, such as "Rationale", is a field of its parent section. */
-function removeRecurringSections(sections: Section[]): Section[] {
-  const sectionsByName = groupBy(sections, ({ title }) => JSON.stringify(stemmer(title)));
-  const recurring = Object.values(sectionsByName).filter((group) => group.length >= MIN_RECURRING_COUNT);
-  return difference(sections, recurring.flat());
-}
-
-function hasUsableTitle({ title }: Section): boolean {
-  return !isAspectTitle(title) && !shortenTitle(title).endsWith('…');
-}
-
 function findSubjects(lessonBlocks: SourceBlock[], blocks: SourceBlock[], weights: number[]): string[] {
   const taughtBlocks = lessonBlocks.filter(({ index }) => weights[index] !== 0);
   const terms = findKeyTerms(lessonBlocks);
   return terms.length > 1 ? terms : findKeyPhrases(taughtBlocks, blocks);
 }
 
-/** Prose that comes before the named sections, or under a heading such as "Summary", introduces the document. */
-function isIntroduction(
+/** True for prose that lies mostly outside the named sections, as under "Introduction" or no heading. */
+function isUnnamedProse(
   { range, enclosingSection, ownedSections }: LessonStructure,
-  sections: Section[],
   blocks: SourceBlock[],
 ): boolean {
   const namedShare = sumBy(selectLargestSections(ownedSections, Infinity), ({ share }) => share);
-  const isUnnamed = sections.length > 0 && !enclosingSection && namedShare <= MAX_OPENING_NAMED_SHARE;
+  const isUnnamed = !enclosingSection && namedShare <= MAX_OPENING_NAMED_SHARE;
   return isUnnamed && findKeyTerms(sliceRange(blocks, range)).length === 0;
 }
 
@@ -114,17 +94,17 @@ function listHeadingTitles(
   { range, enclosingSection, ownedSections }: LessonStructure,
   isUnused: (name: string) => boolean,
 ): string[] {
-  const unusedSections = ownedSections.filter(({ title }) => isUnused(removeParentheticals(title)));
+  const startsInLesson = ({ firstBlockIndex }: BlockRange): boolean => isInRange(firstBlockIndex, range);
+  const unusedSections = ownedSections.filter(
+    (section) => startsInLesson(section) && isUnused(removeParentheticals(section.title)),
+  );
   const enclosing = enclosingSection ? [enclosingSection] : [];
   const largest = selectLargestSections(unusedSections, 1);
   const largestTwo = selectLargestSections(unusedSections, 2);
   const candidates = [
     { sections: largest, minShare: DOMINANT_SHARE },
     { sections: largestTwo, minShare: DOMINANT_SHARE },
-    {
-      sections: enclosing.filter((section) => isInRange(section.firstBlockIndex, range)),
-      minShare: DOMINANT_SHARE,
-    },
+    { sections: enclosing.filter(startsInLesson), minShare: DOMINANT_SHARE },
     { sections: largestTwo, minShare: MIN_NAMED_SHARE },
     { sections: largest, minShare: MIN_NAMED_SHARE },
   ];

@@ -22,7 +22,7 @@ const MAX_TERM_WORD_COUNT = 9;
 const NUMERIC_CELL = /^[^\p{L}]*\d[^\p{L}]*$/u;
 const QUANTITY_START = /^[<>≤≥$]?\d/;
 const SENTENCE_START = /^\p{Lu}\p{Ll}+ \p{Ll}/u;
-const GLOSSARY_HEADER = /^(?:definition|description|meaning|explanation|outcome)s?$/i;
+const GLOSSARY_HEADER = /^(?:definition|description|meaning|explanation|outcome)s?(?: \w+)?$/i;
 const FORM_CHOICES = /^Yes No\b/;
 const WORD = /\p{L}{2}/u;
 

@@ -20,7 +20,8 @@ const HYPHEN_IN_CODE = /(?<=\d)-(?=\d)/g;
 const SLASH_BEFORE_NUMBER = /(?<=^|[\d ])\/(?=\d)/g;
 const BARRED_VARIABLE = /(?<!\p{L})(\p{L})\u0304(?!\p{L})/gu;
 const HATTED_VARIABLE = /(?<!\p{L})(\p{L})\u0302/gu;
-const FUNCTION_APPLICATION = /\b([PEfg])(?=\((?!s\))|\[)/g;
+const FUNCTION_APPLICATION = /\b([PEfg])(?=[([](?!s\)|[a-z]{3}))/g;
+const NORMAL_DISTRIBUTION = /[∼~] ?N ?(?=\()/g;
 const IMPLICIT_PRODUCT = /\b([a-z])(?=\(\w ?[−+] ?\w\))/g;
 const DOT_IN_NAME = /\.(?=(?:com|org|gov|edu|net|io|js)\b)/g;
 
@@ -36,6 +37,7 @@ const CONTEXTUAL_READINGS: Replacement[] = [
   [SLASH_BEFORE_NUMBER, ' slash '],
   [BARRED_VARIABLE, '$1 bar'],
   [HATTED_VARIABLE, '$1 hat '],
+  [NORMAL_DISTRIBUTION, ' distributed as normal with parameters '],
   [FUNCTION_APPLICATION, '$1 of '],
   [IMPLICIT_PRODUCT, '$1 times '],
   [DOT_IN_NAME, ' dot '],

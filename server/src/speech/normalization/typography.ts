@@ -18,7 +18,7 @@ const TYPOGRAPHIC_VARIANTS: Replacement[] = [
 const COMPATIBILITY_CHARACTER = /[\uFB00-\uFB06\u2080-\u209C\uFF01-\uFF5E\u2160-\u217F]/g;
 const LETTER_INDEX = /[ᵢⱼₖₙ]+/g;
 /** NFC composes these variables, which expandSymbols reads as a letter and an accent. */
-const COMPOSED_ACCENT = /(?<!\p{L})[ŷŶȳȲ](?!\p{L})/gu;
+const COMPOSED_ACCENT = /(?<!\p{L})[ŷŶȳȲĀ](?!\p{L})/gu;
 const NUMBER_BASE = /(?<=\b\d{1,32})[₀-₉]{1,2}/g;
 
 /** No later pattern repeats across a space without a bound, so short tokens keep every step linear. */

@@ -64,6 +64,7 @@ describe('expandNotation', () => {
     ['μ̂, ŷ and t⋆', 'mu hat, y hat and t star'],
     ['y₁, ..., yₖ', 'y1 through y sub k'],
     ['f(x) = k(2 + x)', 'f of (x) equals k times (2 plus x)'],
+    ['X ~ N(0, 1)', 'X distributed as normal with parameters (0, 1)'],
     ['Mᵀ', 'M transpose'],
     ['λ/2', 'lambda over 2'],
     ['β-blocker', 'beta-blocker'],
