@@ -61,7 +61,7 @@ export function removeLogicalConnective(sentence: string): string {
 /** In "Find the rules and follow these rules" the demonstrative points into its own sentence. */
 export function removeResolvedDemonstratives(sentence: string): string {
   return sentence.replace(DEMONSTRATIVE_PHRASE, (phrase, noun: string, index: number) =>
-    sentence.slice(0, index).includes(noun) ? `the ${noun}` : phrase,
+    sentence.slice(0, index).toLowerCase().includes(noun.toLowerCase()) ? `the ${noun}` : phrase,
   );
 }
 
