@@ -6,6 +6,7 @@ import { validateLessonContent } from '../validation/validateLessonContent.ts';
 import { extractFacts } from './facts/extractFacts.ts';
 import { selectFactsInRange } from './facts/selectFactsInRange.ts';
 import { createQuiz } from './quiz/createQuiz.ts';
+import { hasSupportedQuantities } from './quiz/guards/grounding.ts';
 import { writeScript } from './script/writeScript.ts';
 
 /**
@@ -19,7 +20,10 @@ export function createLesson(request: LessonRequest): LessonContent {
   const { blocks, lesson, lessonIndex } = request;
   const nearbyRange = widenRange(lesson, blocks);
   const nearbyFacts = selectFactsInRange(extractFacts(blocks, nearbyRange), nearbyRange);
-  const lessonFacts = selectFactsInRange(nearbyFacts, lesson);
+  // Validation would fail the whole lesson for one fact whose wording changes a quantity.
+  const lessonFacts = selectFactsInRange(nearbyFacts, lesson).filter(({ text, blockIndexes }) =>
+    hasSupportedQuantities(text, blockIndexes, blocks),
+  );
   const candidateFacts = limitLength(lessonFacts, MAX_QUIZ_TEXT_LENGTH);
   const documentFacts = difference(nearbyFacts, lessonFacts.slice(candidateFacts.length));
   const quiz = createQuiz({ lessonFacts: candidateFacts, documentFacts, blocks });

@@ -14,9 +14,16 @@ import { areOpposedTerms } from './lexicon/opposites.ts';
 import { DISTRACTOR_COUNT, TERM_TECHNIQUES, type Proposal, type Technique } from './types.ts';
 
 /** Alternatives further down the list are too unlike the answer. */
-const MAX_ALTERNATIVE_COUNT = 20;
+const MAX_ALTERNATIVE_COUNT = 30;
 /** The alternatives of these techniques are wrong by construction. */
-const EXACT_TECHNIQUES: Technique[] = ['keyedQuestion', 'quantity', 'minimalPair', 'fullName', 'stepOrder'];
+const EXACT_TECHNIQUES: Technique[] = [
+  'keyedQuestion',
+  'quantity',
+  'minimalPair',
+  'fullName',
+  'properName',
+  'stepOrder',
+];
 /** Their alternatives come from the source's own structure. The others could leave a sentence true. */
 const STRUCTURAL_TECHNIQUES: Technique[] = ['answeredQuestion', 'definition', 'tableCell'];
 const DEFINING_PROMPT = /^(?:An? |The )?_+(?: \w+)? (?:is|are) (?:an?|the|\w+ing|\w+ (?:that|who)) /;

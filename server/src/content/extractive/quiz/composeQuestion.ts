@@ -10,14 +10,13 @@ const MIN_DESCRIPTION_STEM_COUNT = 4;
 const MIN_UNNAMED_STEM_COUNT = 10;
 const ASIDE = / \((?:e\.g\.|i\.e\.)[^()_]*\)/g;
 const BLANK_LABEL = new RegExp(`^${BLANK}: ([^_]+)\\.$`);
-const LABEL_QUESTION = 'Which term fits this description: “$1”?';
 const ARTICLE_AND_BLANK = new RegExp(String.raw`\b(?:an?|^An?) ${BLANK}`);
 
 /** `topics` are the headings that could scope the question, innermost first. */
 export function composeQuestion(proposal: Proposal, distractors: string[], topics: string[]): FactQuestion {
   const { technique, fact, conceptName, prompt, correctOption, explanation } = proposal;
   const wording = moveArticleIntoOptions({
-    prompt: prompt.replace(ASIDE, '').replace(BLANK_LABEL, LABEL_QUESTION),
+    prompt: prompt.replace(ASIDE, '').replace(BLANK_LABEL, askForLabel),
     correctOption,
     distractors,
   });
@@ -34,6 +33,10 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
     explanation: technique === 'definition' ? explanation : addNeededTopic(explanation, topics[0]),
     blockIndexes: fact.blockIndexes,
   };
+}
+
+function askForLabel(_: string, description: string): string {
+  return `Which term fits this description: “${capitalizeSentence(description)}”?`;
 }
 
 /** A short prompt needs any topic. A longer one needs only a heading that names its subject or limits it. */

@@ -27,7 +27,8 @@ interface QuizRequest {
 }
 
 /** Enough for four questions that go together; guarding more would only take time. */
-const MAX_CANDIDATE_COUNT = 30;
+const MAX_CANDIDATE_COUNT = 16;
+const MAX_PROPOSAL_COUNT = 150;
 const UNGUARDED_SCORE = -200;
 
 /** Returns four questions with distinct concept names if canCreateQuiz(lessonFacts), and otherwise maybe fewer. */
@@ -52,13 +53,15 @@ function listFairCandidates(
   blocks: SourceBlock[],
 ): Candidate[] {
   const candidates: Candidate[] = [];
-  for (const proposal of rankBy(proposals, scoreProposal)) {
+  for (const proposal of rankBy(proposals, scoreProposal).slice(0, MAX_PROPOSAL_COUNT)) {
+    // Options only lower a score, so no later proposal can displace the candidates that score more than this one.
+    const maxScore = scoreProposal(proposal);
+    if (candidates.filter(({ score }) => score >= maxScore).length >= MAX_CANDIDATE_COUNT) break;
     const distractors = chooseDistractors(proposal, document);
     if (!isFair({ ...proposal, distractors })) continue;
     const question = composeQuestion(proposal, distractors, listTopics(proposal.fact, blocks));
     if (!isGrounded(question, blocks)) continue;
-    candidates.push({ question, score: scoreProposal(proposal) + scoreOptions(question, document) });
-    if (candidates.length === MAX_CANDIDATE_COUNT) break;
+    candidates.push({ question, score: maxScore + scoreOptions(question, document) });
   }
   return candidates;
 }

@@ -2,17 +2,18 @@ import { groupBy, memoize, uniq } from 'es-toolkit';
 import type { SourceBlock } from '../../../extraction/types.ts';
 import type { Fact } from '../facts/types.ts';
 import { removeParentheticals } from '../language/words.ts';
-import { isEverydayWord } from './lexicon/nounKinds.ts';
 import { areOpposedTerms } from './lexicon/opposites.ts';
-import { findAgencies } from './text/abbreviations.ts';
+import { findAgencies, findFullNames } from './text/abbreviations.ts';
 import { findEnumerations } from './text/enumerations.ts';
 import { listGlossaryEntries, type GlossaryEntry } from './text/glossary.ts';
 import { listSentences, type Sentence } from './text/sentences.ts';
 import { createPhraseKey } from './text/stems.ts';
-import { indexTerms, isVagueTerm, scoreProminence, type Term } from './text/terms.ts';
+import { indexTerms, isEstablishedTerm, isVagueTerm, type Term } from './text/terms.ts';
 
 /** What the techniques need from the text around a lesson, to find distractors and to check that they are false. */
 export interface DocumentIndex {
+  /** The text of all blocks. */
+  text: string;
   facts: Fact[];
   sentences: Sentence[];
   /** Returns the sentences that mention a phrase. */
@@ -20,27 +21,32 @@ export interface DocumentIndex {
   /** True for opposites, and for terms that the document lists together, defines side by side or gives sibling sections. */
   areContrasted(term: string, otherTerm: string): boolean;
   glossary: GlossaryEntry[];
-  /** The phrase keys of the headings and the defined terms. */
+  /** The phrase keys of the headings, the defined terms and the abbreviated names. */
   labelKeys: Set<string>;
   termsByKey: Map<string, Term>;
   distractorTerms: Term[];
-  /** Covers all `blocks`, since a document may spell an abbreviation out only once. */
+  /** Returns the full name of an abbreviation that any block spells out, and any other text as it is. */
+  spellOut(text: string): string;
   agencies: string[];
 }
 
 /** A document with fewer established terms than this needs all its phrases as distractors. */
 const MIN_ESTABLISHED_TERM_COUNT = 30;
 
-export function indexDocument(facts: Fact[], blocks: Pick<SourceBlock, 'text'>[]): DocumentIndex {
+export function indexDocument(facts: Fact[], blocks: SourceBlock[]): DocumentIndex {
   const sentences = facts.flatMap(listSentences);
   const glossary = listGlossaryEntries(facts);
   const labelSets = listLabelSets(facts, glossary);
-  const labelKeys = new Set(labelSets.flat().map(createPhraseKey));
+  const documentText = blocks.map(({ text }) => text).join('\n');
+  const fullNames = new Map(findFullNames(documentText));
+  const labels = [...labelSets, ...fullNames, ...blocks.map(listBlockLabels)].flat();
+  const labelKeys = new Set(labels.map(createPhraseKey));
   const termsByKey = indexTerms(sentences, labelKeys);
 
   const terms = [...termsByKey.values()].filter((term) => !isVagueTerm(term));
   const establishedTerms = terms.filter(isEstablishedTerm);
   return {
+    text: documentText,
     facts,
     sentences,
     findMentions: createMentionFinder(sentences),
@@ -52,8 +58,15 @@ export function indexDocument(facts: Fact[], blocks: Pick<SourceBlock, 'text'>[]
     labelKeys,
     termsByKey,
     distractorTerms: establishedTerms.length < MIN_ESTABLISHED_TERM_COUNT ? terms : establishedTerms,
-    agencies: findAgencies(blocks.map(({ text }) => text).join('\n')),
+    spellOut: (text) => fullNames.get(text) ?? text,
+    agencies: findAgencies(documentText, fullNames),
   };
+}
+
+/** A glossary far from the lesson still shows which of its phrases are terms. */
+function listBlockLabels(block: SourceBlock): string[] {
+  if (block.kind === 'heading') return [block.text];
+  return 'label' in block && block.label ? [block.label] : [];
 }
 
 /** Returns the headings by their parent, and the defined terms by their run. */
@@ -83,13 +96,4 @@ function createContrastTest(termSets: string[][]): DocumentIndex['areContrasted'
   return (term, otherTerm) =>
     findSiblingKeys(createPhraseKey(term)).has(createPhraseKey(otherTerm)) ||
     areOpposedTerms(term, otherTerm);
-}
-
-/** A phrase that occurs once, such as "brief report", is more often a description than a term. */
-function isEstablishedTerm(term: Term): boolean {
-  return (
-    scoreProminence(term) >= 0 ||
-    term.letterCase !== 'lowerCase' ||
-    !(term.text.includes(' ') || isEverydayWord(term.text))
-  );
 }

@@ -10,15 +10,18 @@ import { proposeStepOrder } from './techniques/stepQuestions.ts';
 import { proposeTableCells } from './techniques/tableQuestions.ts';
 import { createSentence, listSentences, type Sentence } from './text/sentences.ts';
 import { splitClauses } from './text/splitClauses.ts';
+import { createPhraseKey } from './text/stems.ts';
 import type { Proposal } from './types.ts';
 
 export function proposeQuestions(lessonFacts: Fact[], document: DocumentIndex): Proposal[] {
   const proseFacts = lessonFacts.filter(({ kind }) => kind !== 'keyedQuestion' && kind !== 'tableRow');
   const sentences = listQuizSentences(proseFacts);
+  const structuralProposals = lessonFacts.flatMap((fact) => proposeFromStructure(fact, document));
+  const blankProposals = sentences.flatMap((sentence) => proposeSingleBlanks(sentence, document));
   return [
-    ...lessonFacts.flatMap((fact) => proposeFromStructure(fact, document)),
-    ...sentences.flatMap((sentence) => proposeSingleBlanks(sentence, document)),
-    ...sentences.flatMap(proposeFullNames),
+    ...structuralProposals,
+    ...blankProposals.filter((blank) => !structuralProposals.some((other) => asksSameTerm(blank, other))),
+    ...sentences.flatMap((sentence) => proposeFullNames(sentence, document)),
     ...proseFacts.flatMap(listSentences).flatMap(proposeMinimalPair),
   ];
 }
@@ -30,6 +33,11 @@ export function listQuizSentences(facts: Fact[]): Sentence[] {
   return sentences.flatMap(({ fact, text, precedingText }) =>
     splitClauses(text).map((clause) => createSentence(fact, clause, precedingText)),
   );
+}
+
+function asksSameTerm(blank: Proposal, other: Proposal): boolean {
+  const hasSameAnswer = createPhraseKey(blank.correctOption) === createPhraseKey(other.correctOption);
+  return blank.technique === 'keyTerm' && blank.fact === other.fact && hasSameAnswer;
 }
 
 function proposeFromStructure(fact: Fact, document: DocumentIndex): Proposal[] {

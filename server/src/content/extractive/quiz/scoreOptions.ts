@@ -1,11 +1,10 @@
-import { meanBy, sumBy, takeWhile } from 'es-toolkit';
+import { meanBy, sum, takeWhile } from 'es-toolkit';
 import type { DocumentIndex } from './indexDocument.ts';
-import { scoreNameSimilarity } from './text/similarity.ts';
+import { scoreDistractor } from './scoreDistractor.ts';
 import { calculateCoverage, createPhraseKey, listStems, removeArticle } from './text/stems.ts';
-import { scoreProminence } from './text/terms.ts';
 import { TERM_TECHNIQUES, type FactQuestion, type Technique } from './types.ts';
 
-const NAMING_TECHNIQUES: Technique[] = [...TERM_TECHNIQUES, 'category', 'designation', 'agency'];
+const NAMING_TECHNIQUES: Technique[] = [...TERM_TECHNIQUES, 'category', 'series', 'designation', 'agency'];
 const FIGURE_TECHNIQUES: Technique[] = ['quantity', 'category'];
 const YEAR = /\b(?:in|by|between|since) (?:\w+ )?(?:19|20)\d\d\b/i;
 const MIN_RULE_SHARE = 0.2;
@@ -13,23 +12,21 @@ const BACKGROUND_BONUS = -80;
 const REPEAT_COVERAGE = 0.5;
 const REPEAT_BONUS = -30;
 const MIN_FAMILIAR_MENTION_COUNT = 4;
-const DOUBLED_MENTIONS_BONUS = -12;
+const DOUBLED_MENTIONS_BONUS = -16;
 const OPENING_BONUS = -22;
-/** The similarity of two single words of the same kind. */
-const TYPICAL_SIMILARITY = 5;
-const SIMILARITY_WEIGHT = 5;
-const CONTRASTED_BONUS = 3;
-const PASSING_DISTRACTOR_BONUS = -6;
+/** What three contrasted terms of one kind score, the weakest counted twice. */
+const FAIR_TERMS_SCORE = 60;
+/** Roles are alike by nature, so three that the document names repeatedly are enough. */
+const FAIR_ROLES_SCORE = 28;
 
-/** Scores what shows only once the distractors are chosen. */
+/** Scores what shows only once the distractors are chosen. The result is never positive. */
 export function scoreOptions(question: FactQuestion, document: DocumentIndex): number {
-  const { technique, correctOption, distractors } = question;
-  const terms = TERM_TECHNIQUES.includes(technique) ? distractors.map(removeArticle) : [];
+  const { technique } = question;
   return (
     scoreNovelty(question, document) +
     scoreRelevance(question, document) +
     (NAMING_TECHNIQUES.includes(technique) ? scoreDominance(question, document) : 0) +
-    sumBy(terms, (term) => scoreDistractor(term, removeArticle(correctOption), document))
+    (TERM_TECHNIQUES.includes(technique) ? scoreTerms(question, document) : 0)
   );
 }
 
@@ -49,18 +46,20 @@ function scoreRelevance({ technique, fact }: FactQuestion, { facts }: DocumentIn
 
 /** A listener who knows nothing picks the option that the document opens with or keeps repeating. */
 function scoreDominance({ correctOption, distractors }: FactQuestion, document: DocumentIndex): number {
-  if (document.sentences[0]?.phraseKey.startsWith(createPhraseKey(correctOption))) return OPENING_BONUS;
+  const opensDocument = document.sentences[0]?.phraseKey.startsWith(createPhraseKey(correctOption));
   const countMentions = (option: string): number => document.findMentions(option).length;
   const distractorCount = Math.max(MIN_FAMILIAR_MENTION_COUNT, ...distractors.map(countMentions));
-  return DOUBLED_MENTIONS_BONUS * Math.max(0, Math.log2(countMentions(correctOption) / distractorCount));
+  const doublingCount = Math.max(0, Math.log2(countMentions(correctOption) / distractorCount));
+  return Math.min(opensDocument ? OPENING_BONUS : 0, DOUBLED_MENTIONS_BONUS * doublingCount);
 }
 
-/** A phrase that is unlike the answer, or that the document uses only in passing, is either absurd or true too. */
-function scoreDistractor(distractor: string, answer: string, document: DocumentIndex): number {
-  const likenessBonus =
-    SIMILARITY_WEIGHT * Math.min(0, scoreNameSimilarity(answer, distractor) - TYPICAL_SIMILARITY);
-  if (document.areContrasted(answer, distractor)) return CONTRASTED_BONUS + likenessBonus / 2;
-  const key = createPhraseKey(distractor);
-  const isPassing = !document.labelKeys.has(key) && scoreProminence(document.termsByKey.get(key)) < 0;
-  return likenessBonus + (isPassing ? PASSING_DISTRACTOR_BONUS : 0);
+/** One absurd or true distractor spoils a question, so the weakest counts twice. */
+function scoreTerms(
+  { technique, correctOption, distractors }: FactQuestion,
+  document: DocumentIndex,
+): number {
+  const answer = removeArticle(correctOption);
+  const scores = distractors.map((text) => scoreDistractor(removeArticle(text), answer, document));
+  const fairScore = technique === 'actor' ? FAIR_ROLES_SCORE : FAIR_TERMS_SCORE;
+  return Math.min(0, sum(scores) + Math.min(...scores) - fairScore);
 }

@@ -7,6 +7,7 @@ type PatternBonus = [pattern: RegExp, bonus: number];
 
 const FACT_KIND_BONUSES: Partial<Record<Fact['kind'], number>> = {
   rule: 5,
+  list: 4,
   definition: 4,
   cause: 2,
   contrast: 2,
@@ -22,7 +23,7 @@ const AUTHOR_VOICE = /\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/;
 /** What one thing does not do, most others do not do either. */
 const NEGATED_BLANK = /_ (?:does|do|is|are) not\b/;
 const HEDGE = /\b(?:may|might|could|would|also)\b(?! not)/;
-const CROSS_REFERENCE = /\b(?:following|preceding|here|earlier|can be found)\b(?!.*:)|§/;
+const CROSS_REFERENCE = /\b(?:following|preceding(?! _| \d)|here|earlier|can be found)\b(?!.*:)|§(?!.*:)/;
 /** A sentence that is cut off, or that has run into a heading. */
 const BROKEN_SENTENCE = /\b(?:an?|the|and|or|to|of|that|with)["”]?[.?]$|\b\p{Lu}{5,} \p{Lu}{3,}/u;
 const SPELLED_OUT_ABBREVIATION = /\bstands for\b/;
@@ -49,7 +50,7 @@ const HEADING_BONUSES: PatternBonus[] = [
 ];
 
 const COMFORTABLE_PROMPT_WORD_COUNT = 22;
-const EXTRA_WORD_BONUS = -0.8;
+const EXTRA_WORD_BONUS = -0.6;
 
 export function scoreProposal({ technique, fact, prompt, bonus }: Proposal): number {
   return sum([

@@ -14,7 +14,7 @@ const MAX_PROXIMITY_PENALTY = 8;
 /** Penalties rather than exclusions, so that the shortest notes still give a whole quiz. Each applies in both directions. */
 const PAIR_PENALTIES: [test: PairTest, penalty: number][] = [
   [givesAwayAnswer, 55],
-  [(question, other) => overlapsOption(question.correctOption, other.correctOption), 40],
+  [(question, other) => overlapsOption(question.correctOption, other.correctOption), 20],
   [repeatsStatement, 15],
   [(question, other) => question.distractors.includes(other.correctOption), 8],
   [(question, other) => question.fact === other.fact, 7],

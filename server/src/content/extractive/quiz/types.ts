@@ -8,27 +8,27 @@ export const BLANK = '____';
 /** Higher for a technique whose questions are more often fair. */
 export const TECHNIQUE_SCORES = {
   keyedQuestion: 100,
+  definition: 94,
   answeredQuestion: 90,
-  definition: 88,
   stepOrder: 88,
   quantity: 80,
   series: 80,
   minimalPair: 80,
   category: 78,
+  actor: 78,
   agency: 76,
   tableCell: 72,
-  actor: 70,
   designation: 62,
-  siblingTerm: 56,
-  fullName: 52,
-  keyTerm: 36,
+  fullName: 66,
+  properName: 62,
+  keyTerm: 62,
   word: -70,
 };
 
 export type Technique = keyof typeof TECHNIQUE_SCORES;
 
 /** The answer to these is a term of the document. */
-export const TERM_TECHNIQUES: Technique[] = ['definition', 'actor', 'siblingTerm', 'keyTerm', 'word'];
+export const TERM_TECHNIQUES: Technique[] = ['definition', 'actor', 'keyTerm', 'word'];
 
 /** What a technique proposes. The guards then choose its distractors, or reject it. */
 export interface Proposal {

@@ -1,3 +1,4 @@
+import type { SourceBlock } from '../../../../extraction/types.ts';
 import type { DefinitionFact, Fact, StatementFact } from '../../facts/types.ts';
 import type { Blank } from '../blanks/types.ts';
 import { indexDocument } from '../indexDocument.ts';
@@ -20,7 +21,13 @@ export function createTestSentence(text: string) {
 
 export function indexTexts(texts: string[]) {
   const facts = texts.map((text) => createStatement(text));
-  return indexDocument(facts, facts);
+  const blocks = texts.map((text, index): SourceBlock => ({
+    kind: 'paragraph',
+    index,
+    pageNumber: null,
+    text,
+  }));
+  return indexDocument(facts, blocks);
 }
 
 export function listHiddenTexts(sentence: string, blanks: Blank[]) {

@@ -26,7 +26,11 @@ const OBVIOUS_AMOUNT = /^(?:0%?|1|\S+ to 1|100%)$/;
 const STATISTIC =
   /^(?!99)\d+(?:\.\d+|[1-46-9])%$|^\D?[1-9](?:[.,]?\d){2,}(?<!\.)[1-9]0*$|^[1-9]\.\d[1-46-9]$/;
 const SHARE_OF_GROUP = /^\S+% of (?:\S+ ){0,2}(?:\w+[^s]s|people)\b/;
-const PAST_TENSE = /\b(?:was|were|had)\b/;
+const PAST_TENSE = /\b(?:was|were|had|led|occurred|received|started|showed|found)\b/;
+const YEAR = /\b(?:1\d|20)\d\d\b/;
+const FIGURE = /\d[\d.,]{2}|\d%/;
+/** In "5 mg: peach, scored" the amount only names a row. */
+const LABEL_END = /^ ?\S*: /;
 /** These units go into the options: "1 week" and "2 weeks" differ in number, and "____°F" cannot be spoken. */
 const OPTION_UNIT =
   /^(?: (?:(?:calendar|business|statute|nautical)[ -])?(?:seconds|minutes|hours|days|weeks|months|years|miles|pounds|inches|[mb]illion|trillion)\b(?! old| of age)|°[CF])/;
@@ -35,7 +39,7 @@ const THRESHOLD_BONUS = 10;
 const NO_UNIT_BONUS = -12;
 const CALENDAR_YEAR_BONUS = -14;
 const STATISTIC_BONUS = -14;
-const SURVEY_BONUS = -25;
+const BACKGROUND_BONUS = -28;
 const PARENTHESES_BONUS = -35;
 
 /** Finds the doses, limits, counts and years of `sentence`. */
@@ -47,7 +51,7 @@ export function findQuantityBlanks(sentence: string): Blank[] {
       after: sentence.slice(start + amount.length),
     };
     const unit = findUnit(context);
-    if (unit === undefined || isGuessable(context)) return [];
+    if (unit === undefined || isGuessable(context, unit)) return [];
     const optionUnit = OPTION_UNIT.exec(context.after)?.[0] ?? '';
     const span = { start, end: start + amount.length + optionUnit.length };
     const bonus = scoreAmount(context, unit) + (isInParentheses(sentence, span) ? PARENTHESES_BONUS : 0);
@@ -56,14 +60,19 @@ export function findQuantityBlanks(sentence: string): Blank[] {
   });
 }
 
-function isGuessable({ amount, before, after }: AmountContext): boolean {
+function isGuessable({ amount, before, after }: AmountContext, unit: string): boolean {
+  // Another year of the sentence rules out the options on its far side.
+  if (unit === 'calendarYear' && YEAR.test(`${before} ${after}`)) return true;
   return OBVIOUS_AMOUNT.test(amount) || REVEALING_BEFORE.test(before) || REVEALING_AFTER.test(after);
 }
 
 function scoreAmount(context: AmountContext, unit: string): number {
-  if (unit === 'calendarYear') return CALENDAR_YEAR_BONUS;
+  const { amount, before, after } = context;
+  // The year in which a figure was measured matters less than the year of an event.
+  if (unit === 'calendarYear') return FIGURE.test(before + after) ? BACKGROUND_BONUS : CALENDAR_YEAR_BONUS;
+  if (before === '' && LABEL_END.test(after)) return BACKGROUND_BONUS;
   if (unit === 'port') return THRESHOLD_BONUS;
-  if (SHARE_OF_GROUP.test(context.amount + context.after)) return SURVEY_BONUS;
-  if (STATISTIC.test(context.amount) || PAST_TENSE.test(context.before)) return STATISTIC_BONUS;
+  if (SHARE_OF_GROUP.test(amount + after)) return BACKGROUND_BONUS;
+  if (STATISTIC.test(amount) || PAST_TENSE.test(before)) return STATISTIC_BONUS;
   return (isThreshold(context) ? THRESHOLD_BONUS : 0) + (unit === 'none' ? NO_UNIT_BONUS : 0);
 }

@@ -1,55 +1,87 @@
+import { sum } from 'es-toolkit';
+import { createWordSet } from '../../language/vocabulary.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
-import { findKindBySuffix, isPerson } from '../lexicon/nounKinds.ts';
+import { isEverydayWord, isPerson, listKinds } from '../lexicon/nounKinds.ts';
 import type { NounPhrase } from '../text/nounPhrases.ts';
-import { isInEnumeration, isInParentheses, isIntroducedByName } from '../text/positions.ts';
-import { createPhraseKey, listStems } from '../text/stems.ts';
+import {
+  isInCountedList,
+  isInEnumeration,
+  isInParentheses,
+  isIntroducedByName,
+  isWholeListItem,
+} from '../text/positions.ts';
+import { createPhraseKey, listRoots } from '../text/stems.ts';
 import { findNamedSubject } from '../text/subjects.ts';
-import { findTermPhrases, isAgent, isDefined, isWholePhrase } from '../text/termPhrases.ts';
-import { isVagueTerm, scoreProminence } from '../text/terms.ts';
-import { listOtherRoles, listSiblingTerms, listSimilarTerms } from './termAlternatives.ts';
+import { findTermPhrases, isDefined, isWholePhrase } from '../text/termPhrases.ts';
+import { isVagueTerm, type Term } from '../text/terms.ts';
+import { findRoleBlank, isRole } from './roleBlanks.ts';
+import { listSimilarTerms, type HiddenTerm } from './termAlternatives.ts';
 import type { Blank } from './types.ts';
 
-const DEFINED_BONUS = 16;
-const SUBJECT_BONUS = -4;
-/** A sentence says less about its object than about its subject, so other terms often fit too. */
-const OBJECT_BONUS = -26;
-const MIN_SPECIFIC_STEM_COUNT = 9;
-const MISSING_STEM_BONUS = -5;
-/** Drugs and diseases exclude each other wherever they stand. */
-const EXCLUSIVE_KIND_BONUS = 8;
-/** Several roles can review or consider a thing, but only one approves it or answers for it. */
-const EXCLUSIVE_DUTY =
-  /\b(?:responsib|accountab|only|must|(?:approv|designat|determin|issu|prepar|decid|verifi|certifi)e[sd]?\b|(?:sign|assign|appoint|submit)(?:s|ed)?\b)/;
-const SHARED_DUTY_BONUS = -22;
+const DEFINED_BONUS = 18;
+/** A sentence says more about its subject than about its object, so fewer other terms fit. */
+const SUBJECT_BONUS = 10;
+const MIN_SPECIFIC_ROOT_COUNT = 8;
+const MISSING_ROOT_BONUS = -3;
+/** Many things may help, or are important. */
+const UNSPECIFIC_PREDICATE =
+  /^(?: \([^()]*\))? (?:(?:may|can|could|might|would|should)\b|(?:is|are) (?:\w+ ){0,3}(?:important|essential|critical|helpful|useful|necessary|beneficial|key|factor|value)\b)/;
+const UNSPECIFIC_PREDICATE_BONUS = -20;
+const KEY_TERM_BONUS = 16;
+const EVERYDAY_WORD_BONUS = -14;
+/** Things of these kinds exclude each other, whereas activities and ideas overlap. */
+const EXCLUSIVE_KINDS = createWordSet('bodyPart cell condition drug enzyme organism place record');
+const EXCLUSIVE_KIND_BONUS = 12;
+/** Keeps the best blank from outranking a definition. */
+const MAX_BONUS = 30;
 
 /** Finds the document's own terms and roles in `sentence`, with its other ones as alternatives. */
 export function findTermBlanks(sentence: string, document: DocumentIndex): Blank[] {
-  return findTermPhrases(sentence).flatMap((phrase): Blank[] => {
+  return findTermPhrases(sentence).flatMap((phrase) => {
     const term = document.termsByKey.get(createPhraseKey(phrase.text));
     if (!term || isVagueTerm(term) || !canHide(sentence, phrase)) return [];
+    if (document.agencies.includes(term.text)) return [];
     const hiddenTerm = { term, phrase, document };
-    if (isPerson(term.text) && term.letterCase !== 'name' && isAgent(sentence, phrase)) {
-      const bonus = EXCLUSIVE_DUTY.test(sentence) ? 0 : SHARED_DUTY_BONUS;
-      return [{ ...phrase, technique: 'actor', listAlternatives: () => listOtherRoles(hiddenTerm), bonus }];
-    }
-    const kindBonus = findKindBySuffix(term.text) ? EXCLUSIVE_KIND_BONUS : 0;
-    const bonus = scorePosition(sentence, phrase) + scoreProminence(term) + kindBonus;
-    return [
-      { ...phrase, technique: 'siblingTerm', listAlternatives: () => listSiblingTerms(hiddenTerm), bonus },
-      { ...phrase, technique: 'keyTerm', listAlternatives: () => listSimilarTerms(hiddenTerm), bonus },
-    ];
+    if (isRole(term)) return findRoleBlank(sentence, hiddenTerm) ?? [];
+    return isPerson(term.text) && term.letterCase !== 'name' ? [] : createKeyTermBlank(sentence, hiddenTerm);
   });
 }
 
 function canHide(sentence: string, phrase: NounPhrase): boolean {
   if (isInParentheses(sentence, phrase) || !isWholePhrase(sentence, phrase)) return false;
-  return isIntroducedByName(sentence, phrase) || !isInEnumeration(sentence, phrase);
+  if (isWholeListItem(sentence, phrase)) return false;
+  return (
+    isIntroducedByName(sentence, phrase) ||
+    isInCountedList(sentence, phrase) ||
+    !isInEnumeration(sentence, phrase)
+  );
+}
+
+function createKeyTermBlank(sentence: string, hiddenTerm: HiddenTerm): Blank {
+  const { term, phrase } = hiddenTerm;
+  const missingRootCount = Math.max(0, MIN_SPECIFIC_ROOT_COUNT - listRoots(sentence).length);
+  return {
+    ...phrase,
+    technique: 'keyTerm',
+    listAlternatives: () => listSimilarTerms(hiddenTerm),
+    bonus:
+      Math.min(MAX_BONUS, scorePosition(sentence, phrase) + scoreTerm(term)) +
+      MISSING_ROOT_BONUS * missingRootCount,
+  };
 }
 
 function scorePosition(sentence: string, phrase: NounPhrase): number {
-  if (isDefined(sentence, phrase)) return DEFINED_BONUS;
+  if (UNSPECIFIC_PREDICATE.test(sentence.slice(phrase.end))) return UNSPECIFIC_PREDICATE_BONUS;
+  if (isDefined(sentence, phrase) || isInCountedList(sentence, phrase)) return DEFINED_BONUS;
   const isSubject =
     findNamedSubject(sentence)?.name === phrase.text || sentence.startsWith(`${phrase.text}: `);
-  const missingStemCount = Math.max(0, MIN_SPECIFIC_STEM_COUNT - listStems(sentence).length);
-  return (isSubject ? SUBJECT_BONUS : OBJECT_BONUS) + MISSING_STEM_BONUS * missingStemCount;
+  return isSubject ? SUBJECT_BONUS : 0;
+}
+
+function scoreTerm({ text, isKeyTerm }: Term): number {
+  return sum([
+    isKeyTerm ? KEY_TERM_BONUS : 0,
+    isEverydayWord(text) ? EVERYDAY_WORD_BONUS : 0,
+    EXCLUSIVE_KINDS.has(listKinds(text)[0] ?? '') ? EXCLUSIVE_KIND_BONUS : 0,
+  ]);
 }

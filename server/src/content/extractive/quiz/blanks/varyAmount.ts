@@ -24,6 +24,7 @@ export const NUMBER_WORD_SCALES = [
 const NUMBER_PATTERN = new RegExp(NUMBER, 'g');
 const PLURAL_ENDING = /(?<=ch)es$|s$/;
 const MAX_NARROW_RANGE_RATIO = 1.5;
+const RANGE_STEPS = [0.5, 1, 2, 5, 10, 50, 100, 500, 1000, 10_000, 100_000];
 const MAX_FRACTION_DIGIT_COUNT = 20;
 const UNGROUPED_THOUSANDS = /^\d{4}/;
 
@@ -51,12 +52,12 @@ function createAmountScale(amount: string, unit: string): string[] {
   });
 }
 
-/** A narrow range keeps its width and moves by about that much; other values move along their own scales. */
+/** A narrow range keeps its width and moves in round steps; other values move along their own scales. */
 function shiftValues(values: number[], unit: string, stepCount: number): number[] {
   const [low = 0, high = 0] = values;
   if (high > low && high <= low * MAX_NARROW_RANGE_RATIO) {
     const width = removeRoundingError(high - low);
-    const step = width > 1 ? Math.floor(width) : width;
+    const step = RANGE_STEPS.findLast((candidate) => candidate <= width / 2) ?? width;
     return values.map((value) => removeRoundingError(value + stepCount * step));
   }
   return values.flatMap((value) => {

@@ -1,6 +1,5 @@
 import { countWords } from '../../language/words.ts';
 import { chooseIndefiniteArticle } from '../text/articles.ts';
-import { isCoordinated } from '../text/positions.ts';
 import { findCategoryBlanks } from './lexiconBlanks.ts';
 import { findQuantityBlanks } from './quantityBlanks.ts';
 import { findSeriesBlanks } from './seriesBlanks.ts';
@@ -19,8 +18,6 @@ export function varyValue(value: string): string[] {
   if (countWords(value) > MAX_VALUE_WORD_COUNT) return [];
   const [blank, otherBlank] = findValueBlanks(value);
   if (!blank || otherBlank) return [];
-  // "IV or oral" must not become "IV or intravenous".
-  if (blank.technique === 'category' && isCoordinated(value, blank)) return [];
   const [before, after] = [value.slice(0, blank.start), value.slice(blank.end)];
   return blank
     .listAlternatives()

@@ -10,6 +10,7 @@ const RELATING_STEMS = String.raw`(?:is|ar|who|includ|contain)(?! that| differ| 
 const NEIGHBOR_WORD_COUNT = 3;
 const MAX_LENGTH_RATIO = 2;
 const TOLERATED_LENGTH_DIFFERENCE = 8;
+const PROPER_NAME = /^(?:\p{Lu}\p{Ll}+ ?)+$/u;
 const WORD_PREFIX = /\bsub-?(?=\w{5})/gi;
 const WORD_INITIAL = /(?<![\p{L}\d])(?!(?:of|and|the|for)\b)\p{L}/giu;
 
@@ -52,9 +53,11 @@ export function countEchoes(prompt: string, option: string): number {
   return listRoots(option.replace(WORD_PREFIX, '')).filter(isEchoed).length;
 }
 
-/** Other kinds blur into each other, but nobody mistakes a person or a drug for anything else. */
+/** Other kinds blur into each other, but nobody mistakes a person, a drug or a named place for anything else. */
 export function isOtherKind(distractor: string, correctOption: string): boolean {
-  return ['person', 'drug'].some(
+  const isNamedPlace = PROPER_NAME.test(correctOption) && listKinds(correctOption)[0] === 'place';
+  const kinds = isNamedPlace ? ['place'] : ['person', 'drug'];
+  return kinds.some(
     (kind) => listKinds(distractor).includes(kind) !== listKinds(correctOption).includes(kind),
   );
 }

@@ -38,6 +38,11 @@ const PERSON_NOUNS = createWordSet(`
   manufacturer member minor nurse officer official operator patient people person personnel pic pilot provider staff
   steward team user worker
 `);
+/** WordNet scatters these among ideas, messages, objects and activities. */
+const RECORD_NOUNS = createWordSet(`
+  agreement certificate charter checklist contract declaration deed guideline invoice label letter license log
+  logbook manual memorandum notice package permit plan policy profile record report statement strategy summary waiver
+`);
 const ORGANIZATION_NAME =
   /\b(?:Administration|Agency|Association|Authority|Board|Bureau|Centers?|Commission|Committee|Council|Court|Department|Institute|Office|Organi[sz]ation|Society|Union)$/;
 const COMPLEMENT = / (?:of|in|for|with|on|to) .*| ?\(.*/;
@@ -58,6 +63,7 @@ export const listKinds = cacheByText((phrase): string[] => {
   if (suffixKind) return [suffixKind];
   if (ORGANIZATION_NAME.test(name)) return ['organization'];
   if (listBaseForms(head).some((form) => PERSON_NOUNS.has(form))) return ['person'];
+  if (listBaseForms(head).some((form) => RECORD_NOUNS.has(form))) return ['record'];
   if (isAcronym(head))
     return listSenses(head.toLowerCase()).map(getKind).join() === 'group' ? ['organization'] : [];
 

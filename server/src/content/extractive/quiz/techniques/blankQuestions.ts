@@ -1,26 +1,31 @@
 import { escapeRegExp } from 'es-toolkit';
 import { capitalizeSentence } from '../../language/words.ts';
 import { findAgencyBlanks, findDesignationBlanks } from '../blanks/designationBlanks.ts';
+import { findNameBlanks } from '../blanks/nameBlanks.ts';
 import { findTermBlanks } from '../blanks/termBlanks.ts';
 import type { Blank } from '../blanks/types.ts';
 import { findValueBlanks } from '../blanks/varyValue.ts';
 import { findWordBlanks, listKeyWords } from '../blanks/wordBlanks.ts';
 import { isNamedIn } from '../guards/distractorGuards.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
-import { findEnclosingPhrase, findMeasure, nameAspect } from '../text/conceptName.ts';
+import { findEnclosingPhrase, findMeasure, nameAspect, nameDuty } from '../text/conceptName.ts';
 import type { Span } from '../text/nounPhrases.ts';
 import type { Sentence } from '../text/sentences.ts';
 import { BLANK, TERM_TECHNIQUES, type Proposal } from '../types.ts';
 
 /** An abbreviation or a converted value right after a blank would give the answer away. */
-const RESTATEMENT = /^((?: ?[^\s(),.;]+){0,2}?) \([^()]*\)/;
+const RESTATEMENT = /^((?: ?[^\s(),.;]+){0,2}?) \([^()]*(?:\([^()]*\))?\)/;
+/** A long comment at the end of a sentence adds no condition, and makes a card slow to read. */
+const LONG_AFTERTHOUGHT =
+  /(?<=_.{40,}), (?:including|such as|which)(?!.*\b(?:unless|except|only|if)\b) [^_;]{60,}\.$/;
 const ATTACHED_UNIT = /^\p{L}/u;
 
 export function proposeSingleBlanks(sentence: Sentence, document: DocumentIndex): Proposal[] {
   const blanks = [
     ...findValueBlanks(sentence.text),
-    ...findDesignationBlanks(sentence.text, document.sentences),
+    ...findDesignationBlanks(sentence.text, document),
     ...findAgencyBlanks(sentence.text, document),
+    ...findNameBlanks(sentence.text),
     ...findTermBlanks(sentence.text, document),
   ];
   return blanks
@@ -38,7 +43,7 @@ export function proposeWordBlanks(sentences: Sentence[]): Proposal[] {
 export function proposeBlank(sentence: Sentence, blank: Blank): Proposal {
   const { technique, listAlternatives, bonus } = blank;
   const correctOption = sentence.text.slice(blank.start, blank.end);
-  const prompt = addPrecedingText(sentence, hideSpan(sentence.text, blank));
+  const prompt = addPrecedingText(sentence, hideSpan(sentence.text, blank).replace(LONG_AFTERTHOUGHT, '.'));
   return {
     technique,
     fact: sentence.fact,
@@ -58,7 +63,9 @@ export function hideSpan(text: string, { start, end }: Span): string {
 
 function nameConcept(text: string, blank: Blank): string {
   const { technique, start, end } = blank;
-  if (TERM_TECHNIQUES.includes(technique)) return capitalizeSentence(text.slice(start, end));
+  if (technique === 'actor') return nameDuty(text, blank);
+  if (technique === 'properName' || TERM_TECHNIQUES.includes(technique))
+    return capitalizeSentence(text.slice(start, end));
   const aspect = technique === 'quantity' ? findMeasure(text, blank) : findEnclosingPhrase(text, blank);
   return nameAspect(text, aspect);
 }

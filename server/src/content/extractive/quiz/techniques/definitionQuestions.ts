@@ -1,13 +1,16 @@
+import { uniqBy } from 'es-toolkit';
 import type { DefinitionFact } from '../../facts/types.ts';
 import { parseClause } from '../../language/parseClause.ts';
+import { isSentence } from '../../language/phraseShape.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
 import { capitalizeSentence } from '../../language/words.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
 import { isEverydayWord, listKinds } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
 import type { GlossaryEntry } from '../text/glossary.ts';
-import { scoreNameSimilarity, scoreProximity } from '../text/similarity.ts';
-import { calculateCoverage, listRoots } from '../text/stems.ts';
+import { scoreDistractor } from '../scoreDistractor.ts';
+import { scoreProximity } from '../text/similarity.ts';
+import { calculateCoverage, createPhraseKey, listRoots } from '../text/stems.ts';
 import type { Proposal } from '../types.ts';
 
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any) /i;
@@ -17,10 +20,10 @@ const RELATIONAL_DESCRIPTION =
 /** Two terms whose definitions share this much may be synonyms. */
 const SYNONYM_COVERAGE = 0.75;
 const SIBLING_BONUS = 3;
-const UNDEFINED_TERM_BONUS = -3;
+const UNDEFINED_TERM_BONUS = -2;
 const MIN_DISTINCTIVE_STEM_COUNT = 4;
-const MISSING_STEM_BONUS = -22;
-const EVERYDAY_WORD_BONUS = -12;
+const MISSING_STEM_BONUS = -14;
+const EVERYDAY_WORD_BONUS = -8;
 const INSTRUCTION_BONUS = -40;
 
 /** Asks for the term by its definition, with the document's other defined terms as the alternatives. */
@@ -50,7 +53,7 @@ function scoreEntry({ term, description }: GlossaryEntry): number {
 
 function wordPrompt({ fact, term, description }: GlossaryEntry): string {
   const noun = listKinds(term).includes('drug') ? 'drug' : 'term';
-  const isLabelledSentence = fact.text.includes(': ') && parseClause(description)?.verb.text.endsWith('s');
+  const isLabelledSentence = fact.text.includes(': ') && isSentence(description);
   if (isLabelledSentence || !NOUN_PHRASE_OPENING.test(description))
     return `Which ${noun} fits this description: “${capitalizeSentence(description)}”?`;
   const nounPhrase = description.replace(NOUN_PHRASE_OPENING, (word) => word.toLowerCase());
@@ -61,15 +64,22 @@ function wordPrompt({ fact, term, description }: GlossaryEntry): string {
 }
 
 /** Prefers other defined terms, but takes any key term or subject that is much more like the answer. */
-function listConfusableTerms(entry: GlossaryEntry, { glossary, distractorTerms }: DocumentIndex): string[] {
-  const synonyms = glossary.filter((other) => mayBeSynonym(entry, other)).map(({ term }) => term);
+function listConfusableTerms(entry: GlossaryEntry, document: DocumentIndex): string[] {
+  const { glossary, distractorTerms } = document;
+  const synonyms = glossary.filter((other) => mayBeSynonym(entry, other));
+  const synonymKeys = synonyms.map(({ term }) => createPhraseKey(term));
   const terms = [
     ...glossary.map((other) => ({ text: other.term, bonus: scoreSibling(entry, other) })),
-    ...distractorTerms.flatMap(({ text, isAgent }) => (isAgent ? { text, bonus: UNDEFINED_TERM_BONUS } : [])),
+    ...distractorTerms
+      .filter(({ isAgent, isKeyTerm, letterCase }) => isAgent || isKeyTerm || letterCase === 'name')
+      .map(({ text }) => ({ text, bonus: UNDEFINED_TERM_BONUS })),
   ];
-  return rankBy(terms, ({ text, bonus }) => scoreNameSimilarity(entry.term, text) + bonus)
-    .map(({ text }) => text)
-    .filter((text) => !synonyms.includes(text));
+  const distinctTerms = uniqBy(terms, ({ text }) => createPhraseKey(text)).filter(
+    ({ text }) => !synonymKeys.includes(createPhraseKey(text)),
+  );
+  return rankBy(distinctTerms, ({ text, bonus }) => scoreDistractor(text, entry.term, document) + bonus).map(
+    ({ text }) => text,
+  );
 }
 
 function mayBeSynonym(entry: GlossaryEntry, other: GlossaryEntry): boolean {

@@ -3,6 +3,7 @@ import type { Fact, KeyedQuestionFact } from '../../facts/types.ts';
 import { tagTokens } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
 import { capitalizeSentence, countWords, formatSentence } from '../../language/words.ts';
+import { varyName } from '../blanks/varyName.ts';
 import { findValueBlanks, varyValue } from '../blanks/varyValue.ts';
 import { rankBy } from '../rankBy.ts';
 import { nameLongestPhrase } from '../text/conceptName.ts';
@@ -16,6 +17,7 @@ const NEEDS_OPTIONS =
   /\bthe following\b|\bof these\b|\b[Ww]h(?:ich|at) statements?\b|\bis true\b|^Which .* has the \w+est\b|\bNOT\b|\bEXCEPT\b|\b[Ff]igure\b/;
 const REFERS_TO_OPTIONS =
   /\b(?:[Aa]ll|[Nn]one|[Bb]oth|[Aa]ny|[Ee]ither)(?: of)? (?:these|the above)\b|\b[A-D] and [A-D]\b/;
+const ASKS_FOR_FULL_NAME = /\b(?:stands? for|abbreviation)\b/;
 const MAX_TERM_WORD_COUNT = 3;
 const FUNCTION_WORD_TAGS = createWordSet('ADP SCONJ PART PRON ADV');
 /** Two prompts that share this much may have interchangeable answers. */
@@ -44,7 +46,7 @@ export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fa
   if (distractors.length >= DISTRACTOR_COUNT) {
     return [{ ...question, technique: 'keyedQuestion', listAlternatives: () => distractors, bonus: 0 }];
   }
-  const variants = [...distractors, ...varyValue(answer)];
+  const variants = [...distractors, ...varyAnswer(fact)];
   if (variants.length >= DISTRACTOR_COUNT) {
     return [{ ...question, technique: 'answeredQuestion', listAlternatives: () => variants, bonus: 0 }];
   }
@@ -59,6 +61,10 @@ export function proposeSourceQuestion(fact: KeyedQuestionFact, documentFacts: Fa
   const bonus =
     BORROWED_ANSWERS_BONUS + RELATEDNESS_WEIGHT * relatedness + ANSWER_WORD_BONUS * countWords(answer);
   return [{ ...question, technique: 'answeredQuestion', listAlternatives, bonus }];
+}
+
+function varyAnswer({ prompt, answer }: KeyedQuestionFact): string[] {
+  return ASKS_FOR_FULL_NAME.test(prompt) ? varyName(answer, { keepsInitials: true }) : varyValue(answer);
 }
 
 function nameQuestion({ prompt, answer }: KeyedQuestionFact): string {

@@ -1,14 +1,13 @@
 import { maxBy } from 'es-toolkit';
 import { tagTokens } from '../../language/tagTokens.ts';
 import { capitalizeSentence, countWords, trimPunctuation } from '../../language/words.ts';
-import { isEverydayWord } from '../lexicon/nounKinds.ts';
+import { isEverydayWord, isPerson } from '../lexicon/nounKinds.ts';
 import { findNounPhrases, isNoun, type Span } from './nounPhrases.ts';
 import { isInParentheses } from './positions.ts';
 import { calculateCoverage, listStems } from './stems.ts';
 import { findNamedSubject } from './subjects.ts';
 
 const MAX_NAME_WORD_COUNT = 7;
-const AMOUNT_START = /^\W?\d/;
 const FRACTION = /\b(?:one|two|three)-(?:third|quarter)s? /;
 const PREPOSITION_LINK = /^ (?:of|for|in|on|to) (?:an? |the )?$/;
 const SUBJECT_OR_COMPLEMENT_BEFORE = /(?:^|\b(?:of|for|after|in|on) )(?:an? |the )?$/i;
@@ -28,9 +27,20 @@ export function nameAspect(sentence: string, aspect: string): string {
   const subject = formatName(names.find((name) => !isEverydayWord(name)) ?? names[0] ?? sentence);
   if (calculateCoverage(listStems(aspect), listStems(subject)) === 1) return subject;
   if (calculateCoverage(listStems(subject), listStems(aspect)) === 1) return capitalizeSentence(aspect);
-  const name = `${subject}: ${aspect}`;
-  if (countWords(name) <= MAX_NAME_WORD_COUNT) return name;
-  return AMOUNT_START.test(aspect) ? subject : capitalizeSentence(aspect);
+  // Two aspects of one subject are two concepts, so a long name loses words of its subject.
+  const subjects = [subject, ...findNounPhrases(subject).map((phrase) => formatName(phrase.text))];
+  const name = subjects
+    .map((shortSubject) => `${shortSubject}: ${aspect}`)
+    .find((candidate) => countWords(candidate) <= MAX_NAME_WORD_COUNT);
+  return name ?? capitalizeSentence(aspect);
+}
+
+/** Names the role at `span` and what it acts on: "Site foreman: work permit". */
+export function nameDuty(sentence: string, { start, end }: Span): string {
+  const role = capitalizeSentence(sentence.slice(start, end));
+  const phrases = findNounPhrases(sentence).filter(({ text }) => !isEverydayWord(text) && !isPerson(text));
+  const object = phrases.find((phrase) => phrase.start >= end) ?? phrases[0];
+  return object ? `${role}: ${object.text}` : role;
 }
 
 /** Returns the noun phrase that the amount at `span` is the value of, or else the amount with its unit. */

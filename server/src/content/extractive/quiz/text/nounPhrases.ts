@@ -18,8 +18,8 @@ export interface NounPhrase extends Span {
 const PHRASE_WORD = /^\p{L}[\p{L}\d-]*$/u;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 const PARTICIPLE = /(?:ing|ed)$/;
-const ATTACHED_TEXT = /^(?:[/'’+&-]|\.\w| \d)/;
-const ATTACHED_PREFIX = /(?:[/&-]|\d ?|['’]s )$/;
+const ATTACHED_TEXT = /^(?:[\p{L}/'’+&-]|\.\w| \d)/u;
+const ATTACHED_PREFIX = /(?:[\p{L}/&-]|\d ?|['’]s )$/u;
 /** Modifiers that describe or count a thing without naming a kind of it. */
 const DESCRIPTIVE_WORDS = createWordSet(`
   acceptable accurate actual additional adequate applicable appropriate associated available bad best better certain

@@ -1,6 +1,6 @@
 import { partition, sortBy } from 'es-toolkit';
 import { createWordSet, isPluralNoun } from '../../language/vocabulary.ts';
-import { findKindBySuffix, isAcronym, isEverydayWord, isPerson, listKinds } from '../lexicon/nounKinds.ts';
+import { findKindBySuffix, isAcronym, isEverydayWord, isPerson } from '../lexicon/nounKinds.ts';
 import { isTerm } from './glossary.ts';
 import { isVagueNoun, type NounPhrase } from './nounPhrases.ts';
 import type { Sentence } from './sentences.ts';
@@ -24,8 +24,6 @@ export interface Term {
   isKeyTerm: boolean;
   /** It is the subject of a sentence, or the agent of a passive. */
   isAgent: boolean;
-  /** Two terms of one family, such as two drugs, exclude each other. */
-  family: string | undefined;
   mentionCount: number;
 }
 
@@ -34,26 +32,20 @@ interface Mention {
   sentence: string;
 }
 
-const KEY_TERM_SCORE = 6;
-const PASSING_MENTION_SCORE = -10;
-const EVERYDAY_WORD_SCORE = -18;
-const VAGUE_TERM_SCORE = -30;
 /** A frequent term that ends in one of these, such as "electrical devices", covers many of the other terms. */
 const UMBRELLA_NOUNS = createWordSet(
   'action care data device equipment material operation policy practice procedure requirement service setting system',
 );
 const MIN_UMBRELLA_MENTION_COUNT = 4;
-const CONCRETE_KINDS = createWordSet('bodyPart condition organism substance');
 const INITIAL_CAPITAL = /^\p{Lu}/u;
 const SENTENCE_CASE = /^\p{Lu}\p{Ll}[\p{Ll}-]*(?: \P{Lu}.*| \p{Lu}(?!\p{Ll}).* \p{Ll}+)?$/u;
 const ARTICLE_BEFORE = /\b(?:an?|the) $/i;
 
-/** Positive for a term that the document teaches, and negative for a phrase that it only uses. */
-export function scoreProminence(term: Term | undefined): number {
-  if (!term || isVagueTerm(term)) return VAGUE_TERM_SCORE;
-  if (term.isKeyTerm || findKindBySuffix(term.text)) return KEY_TERM_SCORE;
-  if (isEverydayWord(term.text) && !isPerson(term.text)) return EVERYDAY_WORD_SCORE;
-  return term.mentionCount === 1 ? PASSING_MENTION_SCORE : 0;
+/** A phrase that occurs once, such as "brief report", is more often a description than a term. */
+export function isEstablishedTerm({ text, isKeyTerm, letterCase, mentionCount }: Term): boolean {
+  if (isKeyTerm || letterCase !== 'lowerCase' || findKindBySuffix(text)) return true;
+  if (text.includes(' ') || isPerson(text)) return mentionCount > 1;
+  return !isEverydayWord(text);
 }
 
 export function isVagueTerm(term: Term): boolean {
@@ -96,16 +88,8 @@ function createTerm(key: string, mentions: [Mention, ...Mention[]], labelKeys: S
     takesArticle: textsBefore.filter((before) => ARTICLE_BEFORE.test(before)).length * 2 >= singulars.length,
     isKeyTerm,
     isAgent: mentions.some((mention) => isAgent(mention.sentence, mention.phrase)),
-    family: findFamily(text, headLemma, isKeyTerm),
     mentionCount: mentions.length,
   };
-}
-
-function findFamily(text: string, headLemma: string, isKeyTerm: boolean): string | undefined {
-  const isName = isKeyTerm || classifyLetterCase(text) === 'name';
-  if (text.includes(' ')) return isName ? `ending in ${headLemma}` : undefined;
-  const [kind = ''] = listKinds(text);
-  return findKindBySuffix(text) || (isKeyTerm && CONCRETE_KINDS.has(kind)) ? kind : undefined;
 }
 
 function removePositionalCapital({ text, start }: NounPhrase): string {

@@ -1,10 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createTestSentence, indexTexts, listHiddenTexts } from '../../__tests__/fixtures.ts';
+import { indexTexts, listHiddenTexts } from '../../__tests__/fixtures.ts';
 import { findAgencyBlanks, findDesignationBlanks } from '../designationBlanks.ts';
 
-const documentSentences = ['Partnerships file Form 1065.', 'Rule 144 covers resales.'].map(
-  createTestSentence,
-);
+const document = indexTexts(['Partnerships file Form 1065.', 'Rule 144 covers resales.']);
 
 describe('findDesignationBlanks', () => {
   it.each([
@@ -12,9 +10,15 @@ describe('findDesignationBlanks', () => {
     ['Charities file Form 990 or a postcard.', []],
     ['Charities file a return (Form 990).', []],
   ])('offers the designations of the same kind for "%s"', (sentence, expected) => {
-    const blanks = findDesignationBlanks(sentence, documentSentences);
+    const blanks = findDesignationBlanks(sentence, document);
 
     expect(blanks.flatMap((blank) => blank.listAlternatives())).toEqual(expected);
+  });
+
+  it('skips the rule that the document is about', () => {
+    const sentence = 'Drones fly under part 99.';
+
+    expect(findDesignationBlanks(sentence, indexTexts(Array(25).fill(sentence)))).toEqual([]);
   });
 });
 
@@ -31,6 +35,6 @@ describe('findAgencyBlanks', () => {
   it('skips an agency that the document keeps mentioning', () => {
     const sentence = 'Report the theft to the FBI.';
 
-    expect(findAgencyBlanks(sentence, indexTexts(Array(13).fill(sentence)))).toEqual([]);
+    expect(findAgencyBlanks(sentence, indexTexts(Array(25).fill(sentence)))).toEqual([]);
   });
 });

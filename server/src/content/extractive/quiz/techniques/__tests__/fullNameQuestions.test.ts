@@ -1,24 +1,22 @@
 import { describe, expect, it } from 'vitest';
-import { createTestSentence } from '../../__tests__/fixtures.ts';
+import { createTestSentence, indexTexts } from '../../__tests__/fixtures.ts';
 import { proposeFullNames } from '../fullNameQuestions.ts';
+
+const TEXT = 'Compare each annual percentage rate (APR).';
 
 describe('proposeFullNames', () => {
   it('asks what an abbreviation stands for', () => {
-    expect(proposeFullNames(createTestSentence('Compare each annual percentage rate (APR).'))).toMatchObject([
+    expect(proposeFullNames(createTestSentence(TEXT), indexTexts([TEXT]))).toMatchObject([
       { prompt: 'What does APR stand for?', correctOption: 'annual percentage rate' },
     ]);
   });
 
   it.each([
-    [
-      'annual percentage rate (APR)',
-      ['advanced percentage rate', 'annual performance rate', 'advanced performance rate'],
-    ],
-    ['stroke volume (SV)', ['system volume', 'stroke value', 'system value']],
-    ['red tag sale (RTS)', []],
-  ])('varies two words of "%s" and keeps their initials', (name, expected) => {
-    const [proposal] = proposeFullNames(createTestSentence(`Compare each ${name}.`));
+    ['keeps using', ['The APR includes fees.', 'A low APR saves money.'], 0],
+    ['never uses again', [], -14],
+  ])('scores an abbreviation that the document %s', (_, otherTexts, expected) => {
+    const [proposal] = proposeFullNames(createTestSentence(TEXT), indexTexts([TEXT, ...otherTexts]));
 
-    expect(proposal?.listAlternatives()).toEqual(expected);
+    expect(proposal?.bonus).toBe(expected);
   });
 });

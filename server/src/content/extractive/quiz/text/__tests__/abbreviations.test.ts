@@ -18,6 +18,6 @@ describe('findAgencies', () => {
     ['Ask the FBI.', ['FBI']],
     ['Compare each annual percentage rate (APR).', []],
   ])('finds the agencies in "%s"', (text, expected) => {
-    expect(findAgencies(text)).toEqual(expected);
+    expect(findAgencies(text, new Map(findFullNames(text)))).toEqual(expected);
   });
 });
