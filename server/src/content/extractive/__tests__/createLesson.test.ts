@@ -1,0 +1,26 @@
+import { describe, expect, it } from 'vitest';
+import { createDocument } from '../../partition/__tests__/fixtures.ts';
+import { createLesson } from '../createLesson.ts';
+import { createOutline } from '../createOutline.ts';
+import { createLessonRequests, SHORT_NOTES } from './fixtures.ts';
+
+describe('createLesson', () => {
+  it('leaves out a fact with a quantity that the text of its block lacks', () => {
+    const document = createDocument(SHORT_NOTES);
+    const prompt = 'What is the dose?';
+    document.blocks.push({
+      kind: 'question',
+      index: document.blocks.length,
+      pageNumber: null,
+      text: `${prompt} 0.5 mg`,
+      prompt,
+      answer: '5 mg',
+      distractors: [],
+    });
+    const outline = createOutline({ document, fallbackTitle: null, examName: null });
+
+    const [lesson] = outline ? createLessonRequests(document, outline).map(createLesson) : [];
+
+    expect(lesson?.turns.filter(({ text }) => text.includes('5 mg'))).toEqual([]);
+  });
+});
