@@ -46,7 +46,7 @@ const ADJUNCT_PATTERNS = ADJUNCT_CUES.map(([questionWord, cue]) => ({
 }));
 
 const SECOND_CLAUSE =
-  /[,;:–—"“]|\b(?:that|which|who|whether|how|what|if|when|where|but|than|unless|until|because|even|except|as|to tell|to know|is|are|was|were|must|should|can|may|them)\b|\b(?:and|or) \w+s (?:the|an?)\b|\b(?:daily|weekly) (?:and|or) |^\w+ed .* and \w+s$/;
+  /[,;:–—"“]|\b(?:that|which|who|whether|how|what|if|when|where|but|than|unless|until|because|since|even|except|as|to tell|to know|is|are|was|were|must|should|can|may|them)\b|\b(?:and|or) \w+s (?:the|an?)\b|\b(?:daily|weekly) (?:and|or) |^\w+ed .* and \w+s$|^(?:named|modell?ed)\b/;
 const COPULA_COMPLEMENT = /^(?:\w+ly |always |not )?(?:an?|the|to|\w+ing)\b/;
 const UNFINISHED_TAGS = createWordSet('AUX ADP DET CCONJ PART SCONJ');
 const UNFINISHED_WORDS = createWordSet(

@@ -1,5 +1,4 @@
-import { isPastForm } from '../language/findMainVerb.ts';
-import { parseClause, type Clause } from '../language/parseClause.ts';
+import type { Clause } from '../language/parseClause.ts';
 import { decapitalizeSentence, isCommonWord } from '../language/tagTokens.ts';
 import { capitalizeSentence, countWords, removeParentheticals } from '../language/words.ts';
 import { askAboutAction } from './askAboutAction.ts';
@@ -11,6 +10,7 @@ import { askAboutObject } from './askAboutObject.ts';
 import { askAboutDate, askAboutOpener } from './askAboutOpener.ts';
 import { askAboutReason, REASON_OPENER } from './askAboutReason.ts';
 import { askAboutSubject } from './askAboutSubject.ts';
+import { parseReliableClause } from './parseReliableClause.ts';
 import type { HostQuestion, Wording } from './types.ts';
 
 const MAX_QUESTION_WORD_COUNT = 24;
@@ -44,8 +44,8 @@ const TECHNIQUES: [HostQuestion['technique'], (clause: Clause) => Wording | unde
 
 /** Lists the questions that `sentence` answers, the most specific first. */
 export function askAboutClause(sentence: string): HostQuestion[] {
-  const clause = parseClause(sentence);
-  if (!clause || !isReliableParse(clause)) return [];
+  const clause = parseReliableClause(sentence);
+  if (!clause) return [];
   return TECHNIQUES.flatMap(([technique, ask]) => {
     const wording = ask(clause);
     const question =
@@ -71,23 +71,4 @@ function addScope(question: string, { opener }: Clause): string | undefined {
 function isVague(question: string): boolean {
   const subject = LIGHT_QUESTION.exec(question)?.[1];
   return subject !== undefined && isCommonWord(subject);
-}
-
-/** A note such as "Scale based on measured usage" can be misread as a clause. These are the usual signs. */
-function isReliableParse({ subjectTokens, verb, predicateTokens }: Clause): boolean {
-  if (subjectTokens.length > 0 && verb.text !== verb.text.toLowerCase()) return false;
-  // In "Check staff have badges" the subject starts with the real verb.
-  const [first] = subjectTokens;
-  if (first?.pos === 'VERB' && first.text.toLowerCase() === first.lemma) return false;
-  if (verb.pos === 'AUX') return true;
-  const lastSubjectTag = subjectTokens.at(-1)?.pos;
-  const hasRivalVerb = isPastForm(verb) && subjectTokens.some(({ pos }) => pos === 'VERB');
-  // In "Token based login" the past form is part of a compound.
-  const isCompound = isPastForm(verb) && subjectTokens.length === 1 && predicateTokens.length <= 2;
-  return (
-    lastSubjectTag !== 'ADJ' &&
-    !hasRivalVerb &&
-    !isCompound &&
-    predicateTokens.some(({ pos }) => pos !== 'PUNCT')
-  );
 }

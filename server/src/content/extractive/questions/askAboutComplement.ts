@@ -17,6 +17,7 @@ const IDENTIFYING_COMPLEMENT = /^(?:to|that|the|an?) (?!responsibility|same|resu
 const COUNTED_SUBJECT = /^the (?:three|four|five|six|seven) (?:[\w-]+ ){1,2}\w+s$/;
 const CATEGORY =
   /^(?:(?:common|typical|early|later?|absolute|risk) |(?:[\w-]+ )?(?:examples|signs|symptoms|effects|causes|types|foods|drugs)\b)/;
+const PROPER_ADJECTIVE = /^\S+(?:ian|ean)(?: \(.*\))?\.$/;
 const RELATIVE_AMOUNT = /^\S+ (?:\w+ ){1,2}(?:away|apart|above|below|long|old|\w+er than)\b/;
 const COUNTED_ITEMS =
   /^(two|three|four|five|six|seven|eight|nine|ten|twelve|\d{1,3}) ((?:(?!or |to |more )[a-z-]+ ){0,2}[a-z]+s(?: of(?: [\w-]+){1,3}?)?)( in(?: [\w-]+){1,4})?$/;
@@ -57,7 +58,9 @@ export function askAboutComplement(clause: Clause): Wording | undefined {
 function describesSubject({ subjectTokens, predicate, predicateTokens: [first, second] }: Clause): boolean {
   const isLoneWord = first?.pos !== 'DET' && first?.pos !== 'PART' && !NOUN_TAGS.has(second?.pos ?? '');
   return (
-    RELATIVE_AMOUNT.test(predicate) || (isLoneWord && subjectTokens.some(({ text }) => text === first?.text))
+    RELATIVE_AMOUNT.test(predicate) ||
+    PROPER_ADJECTIVE.test(predicate) ||
+    (isLoneWord && subjectTokens.some(({ text }) => text === first?.text))
   );
 }
 

@@ -2,7 +2,7 @@ import type { Clause } from '../language/parseClause.ts';
 import { tagTokens, type Token } from '../language/tagTokens.ts';
 import { createWordSet, MODAL_VERBS } from '../language/vocabulary.ts';
 import { countWords } from '../language/words.ts';
-import { getBaseForm, invertClause, takeFirstClause } from './clauseText.ts';
+import { getBaseForm, hasAgentSubject, invertClause, takeFirstClause } from './clauseText.ts';
 import type { Wording } from './types.ts';
 
 const OBJECT_VERBS = createWordSet(`
@@ -21,10 +21,12 @@ const PASSIVE_WITH_PREPOSITION =
   /^(?:be )?(?:also |\w+ly )?(?:used for|responsible for|caused by|composed of|made (?:up )?of|based on|associated with|divided into|characterized by|determined by|known as|called|limited to|measured in|treated with|monitored with|indicated for|influenced by|affected by|followed by|derived from|classified (?:as|by)|referred to as|accountable for|subject to|dependent on|attached to|converted (?:in)?to|equal to|recommended for|required for)(?= (?!only))/;
 const PASSIVE_OF_PURPOSE =
   /^(?:be )?(?:also |\w+ly )?(?:used|designed|intended|required|expected|encouraged) to(?= (?!be ))/;
+const PASSIVE_OF_DUTY = /^(?:\w+ ){0,2}(?:required|encouraged) to /;
 /** "What should you use?" says nothing, so an instruction is asked about only with one of these verbs. */
 const INSTRUCTION_VERBS = createWordSet('monitor avoid report watch');
 /** "The law treats gifts as income" does not answer "What does the law treat?". */
 const TREATS_IN_A_MANNER = /^treat [^,.]{1,40} (?:(?<!such )as|equally|differently|alike)\b/;
+const SECOND_VERB = /^ ?(?:,|and |or )/;
 const NEGATION = /\b(?:not|never|no|rarely|seldom|only)\b/;
 const SHORT_OBJECT_TAGS = /^(?:DET )?(?:(?:ADJ|NOUN|PROPN) ){0,2}(?:NOUN|PROPN) PUNCT$/;
 const VAGUE_VERBS = createWordSet('have do take get become remain seem');
@@ -46,7 +48,7 @@ export function askAboutObject(clause: Clause): Wording | undefined {
   if (clause.subject === '' && !isOpenInstruction) return undefined;
   const stem =
     findPassiveStem(clause) ?? findActiveStem(clause) ?? (hasOnlyShortObject(clause) ? '' : undefined);
-  if (stem === undefined || clause.predicate.startsWith(`${stem} and `)) return undefined;
+  if (stem === undefined || SECOND_VERB.test(clause.predicate.slice(stem.length))) return undefined;
   const asksForPurpose = PASSIVE_OF_PURPOSE.test(clause.predicate) && stem.endsWith(' to');
   const inverted = invertClause(clause, asksForPurpose ? `${stem} do` : stem);
   const answer = takeFirstClause(clause.predicate.slice(stem.length));
@@ -76,7 +78,11 @@ function formatTags(tokens: readonly Token[]): string {
   return tokens.map(({ pos }) => pos).join(' ');
 }
 
-function findPassiveStem({ verb, predicate }: Clause): string | undefined {
+function findPassiveStem(clause: Clause): string | undefined {
+  const { subject, verb, predicate } = clause;
+  // "A test is required to find the leak" gives the test no duty.
+  if (PASSIVE_OF_DUTY.test(predicate) && !hasAgentSubject(clause) && subject !== subject.toUpperCase())
+    return undefined;
   if (verb.pos !== 'AUX' || verb.lemma === 'have') return undefined;
   return (PASSIVE_OF_PURPOSE.exec(predicate) ?? PASSIVE_WITH_PREPOSITION.exec(predicate))?.[0];
 }

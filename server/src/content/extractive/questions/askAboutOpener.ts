@@ -12,8 +12,10 @@ const TIME_OPENER = /^(?:before|after|during|prior to|upon) /i;
 const GROUP_OPENER =
   /^(?:for|in) (?:\w+ )?(?:patients?|people|adults?|child(?:ren)?|clients?|women|men|infants?)\b/i;
 const PURPOSE_OPENER = /^(?:in order )?to (?!date|the|an?\b)\w+/i;
-const GERUND_OPENER = /^\w+ \w+ing\b/;
+/** "If used twice" and "When landing" have no subject that something could happen to. */
+const PARTICIPLE_OPENER = /^\w+ \w+(?:ing|[^e]ed)\b/;
 const DATE_OPENER = /^(?:in|on) (?:\d{1,2} )?(?:[A-Z]\w+ )?(?:\d{1,2}, )?\d{4}$/i;
+const BACK_REFERENCE = /\b(?:this|these|such(?! as))\b|\b(?:it|them)$/;
 const ADVICE = /^(?:recommended|advised|preferred|(?:important|best|necessary|essential) to)\b/;
 
 /** "If the pulse is slow, hold the dose." gives "What should you do if the pulse is slow". */
@@ -21,8 +23,8 @@ export function askAboutOpener(clause: Clause): Wording | undefined {
   const opener = decapitalizeSentence(clause.opener);
   const isCondition = CONDITION_OPENER.test(opener);
   const isOccasion = [TIME_OPENER, GROUP_OPENER, PURPOSE_OPENER].some((pattern) => pattern.test(opener));
-  if (!isCondition && !isOccasion) return undefined;
-  const hasOutcome = isCondition && !GERUND_OPENER.test(opener);
+  if ((!isCondition && !isOccasion) || BACK_REFERENCE.test(opener)) return undefined;
+  const hasOutcome = isCondition && !PARTICIPLE_OPENER.test(opener);
   const question = askWhatToDo(clause) ?? (hasOutcome ? askWhatHappens(clause) : undefined);
   if (!question) return undefined;
   const { subject, adverbs, verb, predicate } = clause;

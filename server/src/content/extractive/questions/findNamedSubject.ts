@@ -1,22 +1,22 @@
 import { takeWhile } from 'es-toolkit';
-import { parseClause } from '../language/parseClause.ts';
 import { decapitalizeSentence, isCommonWord, type Token } from '../language/tagTokens.ts';
 import { createWordSet, isPluralNoun, NOUN_TAGS, VAGUE_WORDS } from '../language/vocabulary.ts';
 import { removeParentheticals } from '../language/words.ts';
 import { hasAgentSubject } from './clauseText.ts';
+import { parseReliableClause } from './parseReliableClause.ts';
 
 const MAX_NAME_TOKEN_COUNT = 9;
 const SERIES_COMMA = /^[^,]*, (?!such as|including|which|also)/;
 const JOINING_WORDS = createWordSet("- and or of for in on with to between during 's ’s");
 const ARTICLES = createWordSet('a an the');
 const RELATIVE_WORDS = createWordSet('majority much few next previous last larger smaller above');
-const GERUND = /^\w{3,}ing$/;
+const GERUND = /^(?!according|depending|including|regarding)\w{3,}ing$/;
 const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
 const PREPOSITIONS = createWordSet('of for in on with to between during');
 
 /** Returns the subject of `sentence` when it names a topic of its own, as "hand hygiene" does and "the nurse" does not. */
 export function findNamedSubject(sentence: string): string | undefined {
-  const clause = parseClause(sentence);
+  const clause = parseReliableClause(sentence);
   if (!clause || SERIES_COMMA.test(clause.subject) || hasAgentSubject(clause)) return undefined;
   const tokens = takeWhile(clause.subjectTokens, (token) => token.text !== ',');
   return isTopicName(tokens) ? readPhrase(sentence, tokens) : undefined;
@@ -24,7 +24,7 @@ export function findNamedSubject(sentence: string): string | undefined {
 
 /** Returns "regular audits" for "Perform regular audits of the ward": what an instruction is about. */
 export function findInstructionObject(sentence: string): string | undefined {
-  const clause = parseClause(sentence);
+  const clause = parseReliableClause(sentence);
   if (clause?.subject !== '' || clause.opener !== '') return undefined;
   const { predicateTokens } = clause;
   const tokens = takeWhile(

@@ -1,3 +1,4 @@
+import { NUMERIC_VALUE } from '../facts/describeRow.ts';
 import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { splitSentences } from '../language/splitSentences.ts';
@@ -10,6 +11,7 @@ import type { TopicChange } from './findTopicChange.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 import * as phrases from './phrases.ts';
 import { readHeading, type Topic } from './readHeading.ts';
+import { splitOffLabel } from './splitOffLabel.ts';
 
 export interface Question {
   text: string;
@@ -24,6 +26,7 @@ const TOPIC_TEMPLATES = {
 };
 const REPEATABLE_QUESTION = /^What (?!is |are |was |were |happen)/;
 const OBLIGATION = /^[^,;]*\b(?:must|shall|should)\b/;
+const LEADING_ARTICLE = /^(?:an?|the) /;
 const MEANING_QUESTION = /^What does .* mean\?$/;
 
 /** Words the asking host's turns for one lesson, and never repeats a question. */
@@ -51,6 +54,7 @@ export class Interviewer {
   /** Returns an open question about what the fact's first sentence is about, so the fact always answers it. */
   askOpenQuestion(fact: Fact): Question | undefined {
     const [sentence = fact.text] = splitSentences(fact.text);
+    if (splitOffLabel(fact)) return undefined;
     const object = findInstructionObject(sentence);
     const subject = object ?? findNamedSubject(sentence);
     if (!subject || mentionsTopic(this.lessonTitle, subject) || !this.claim(subject)) return undefined;
@@ -108,11 +112,15 @@ export class Interviewer {
 
   private askAboutLabel(fact: Fact): Question | undefined {
     const name = getFactName(fact);
-    const topic = name === undefined ? undefined : readHeading(name);
+    // A bare figure, such as "5 mg", is no subject to ask about.
+    const topic = name === undefined || NUMERIC_VALUE.test(name) ? undefined : readHeading(name);
     if (!name || topic?.form !== 'phrase' || topic.name !== removeParentheticals(name) || !this.claim(name))
       return undefined;
     const phrase = this.phraseBook.usage.wordPhrase(topic.name);
+    const hasFigures =
+      fact.kind === 'tableRow' && fact.cells.slice(1).every(({ value }) => NUMERIC_VALUE.test(value));
     const text =
+      this.phraseBook.takePhrase(hasFigures ? phrases.FIGURE_QUESTIONS : [], phrase) ??
       this.phraseBook.takePhrase(phrases.TERM_QUESTIONS, phrase) ??
       this.phraseBook.takePhrase(phrases.TOPIC_QUESTIONS, phrase);
     return text ? { technique: 'label', text } : undefined;
@@ -129,8 +137,9 @@ export class Interviewer {
 
   /** Returns false when `text` has been used before. */
   private claim(text: string): boolean {
-    const isNew = !this.usedKeys.has(text.toLowerCase());
-    this.usedKeys.add(text.toLowerCase());
+    const key = text.toLowerCase().replace(LEADING_ARTICLE, '');
+    const isNew = !this.usedKeys.has(key);
+    this.usedKeys.add(key);
     return isNew;
   }
 }

@@ -50,8 +50,8 @@ export class LessonUsage {
   }
 
   matchCase(name: string): string {
-    if (INNER_CAPITAL.test(name) && this.isWrittenAsName(name)) return name;
-    return lowerTitleCase(name, (word) => this.isOrdinaryWord(word));
+    const isName = INNER_CAPITAL.test(name) && this.isWrittenAsName(name);
+    return lowerTitleCase(name, (word) => !isName && this.isOrdinaryWord(word));
   }
 
   /** Writes the first word of `fact`, where `text` repeats it, as the lesson does inside a sentence: "Python". */

@@ -53,14 +53,20 @@ export const TERM_QUESTIONS = [
   'What about {}?',
   "What's the key point on {}?",
   'How about {}?',
-  'Can you sum up {}?',
+  'What do we have on {}?',
   'What should I note about {}?',
   'Can you fill me in on {}?',
 ];
 
+export const FIGURE_QUESTIONS = [
+  'What are the figures for {}?',
+  'Which numbers do we have for {}?',
+  'How do the numbers look for {}?',
+];
+
 export const RULE_QUESTIONS = [
   "What's the rule on {}?",
-  'What is expected for {}?',
+  'Which rule applies to {}?',
   'Is there a rule about {}?',
 ];
 
@@ -95,6 +101,8 @@ export const TERM_RECALL_QUESTIONS = ['What do we call {}?', 'What is the term f
 export const LABEL_RECALL_QUESTIONS = ['Which term goes with "{}"?', 'What did we describe as "{}"?'];
 
 export const VALUE_RECALL_QUESTIONS = ['What figure did we give for {}?', 'Which value goes with {}?'];
+
+export const ABBREVIATION_QUESTIONS = ['What does {} stand for?', 'What is {} short for?'];
 
 export const ENDING_RECALL_QUESTIONS = ['How does this sentence end: "{}…"?', 'Can you finish this: "{}…"?'];
 

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { isEqual, xor } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { calculateOverlap, getFactKeywords } from './keywords.ts';
 
@@ -11,19 +11,21 @@ const DECISIVE_KEYWORD = /^(?:\d.*|not|no|never|without|befor|after|abov|below|o
 
 /** True when `fact` says nothing that `other` does not. "Monitor potassium" under two drugs is two facts. */
 export function repeatsFact(fact: Fact, other: Fact): boolean {
-  const headings = [fact.headingPath.at(-1) ?? '', other.headingPath.at(-1) ?? ''];
-  const isSameSection = isWithinSection(fact, other) || isWithinSection(other, fact);
-  if (!isSameSection && !headings.some((heading) => SUMMARY_HEADING.test(heading))) return false;
-  if (fact.text.toLowerCase() === other.text.toLowerCase()) return true;
   const [keywords, otherKeywords] = [getFactKeywords(fact), getFactKeywords(other)];
+  const overlap = calculateOverlap(keywords, otherKeywords);
+  if (overlap < MIN_SUMMARY_OVERLAP) return false;
+  const isSameSection = isEqual(fact.headingPath, other.headingPath);
+  if (isSameSection && fact.text.toLowerCase() === other.text.toLowerCase()) return true;
+  const isSummary = !isSameSection && [fact, other].some(isUnderSummary);
+  const isParallelSection = !isSameSection && fact.headingPath.length === other.headingPath.length;
+  if (fact.kind === 'keyedQuestion' || (isParallelSection && !isSummary)) return false;
   return (
     keywords.size >= MIN_KEYWORD_COUNT &&
-    fact.kind !== 'keyedQuestion' &&
-    calculateOverlap(keywords, otherKeywords) >= (isSameSection ? 1 : MIN_SUMMARY_OVERLAP) &&
+    (overlap === 1 || isSummary) &&
     !xor([...keywords], [...otherKeywords]).some((keyword) => DECISIVE_KEYWORD.test(keyword))
   );
 }
 
-function isWithinSection({ headingPath }: Fact, other: Fact): boolean {
-  return other.headingPath.every((heading, index) => heading === headingPath[index]);
+function isUnderSummary({ headingPath }: Fact): boolean {
+  return SUMMARY_HEADING.test(headingPath.at(-1) ?? '');
 }

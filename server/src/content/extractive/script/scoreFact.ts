@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { isMostlyNames } from '../language/phraseShape.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
-import { countWords } from '../language/words.ts';
+import { countWords, matchesAny } from '../language/words.ts';
 import { cacheByFact } from '../questions/cacheByFact.ts';
 
 const KIND_SCORES: Record<Fact['kind'], number> = {
@@ -16,6 +16,9 @@ const KIND_SCORES: Record<Fact['kind'], number> = {
   tableRow: 1,
   statement: 1,
 };
+
+/** An author labels what a reader should be able to look up. */
+const LABEL_SCORE = 1;
 
 const EMPHASIS =
   /\b(?:always|never|only|first|most|main|primary|key|essential|critical|antidote|fatal|known as|called)\b/i;
@@ -55,7 +58,8 @@ const EXCESS_WORD_SCORE = -0.02;
 /** Estimates how likely an exam is to ask about `fact`, less how hard it is to follow by ear. */
 export const scoreFact = cacheByFact(calculateScore);
 
-function calculateScore({ kind, text, headingPath }: Fact): number {
+function calculateScore(fact: Fact): number {
+  const { kind, text, headingPath } = fact;
   const cueScore = sumBy(CUE_SCORES, ([cue, score]) => (cue.test(text) ? score : 0));
   const nameScore = isMostlyNames(text) && !QUANTITY.test(text) ? MOSTLY_NAMES_SCORE : 0;
   const headingScore = EMPHASIZED_HEADING.test(headingPath.at(-1) ?? '') ? EMPHASIZED_HEADING_SCORE : 0;
@@ -65,12 +69,18 @@ function calculateScore({ kind, text, headingPath }: Fact): number {
   const isNarrative = kind === 'rule' && BACKGROUND.test(text) && !OBLIGATION.test(text);
   return (
     KIND_SCORES[isNarrative ? 'statement' : kind] +
+    (kind === 'statement' && fact.label !== undefined ? LABEL_SCORE : 0) +
     cueScore +
     nameScore +
     headingScore +
     missingWordCount * MISSING_WORD_SCORE +
     excessWordCount * EXCESS_WORD_SCORE
   );
+}
+
+/** True for what an exam would hardly ask: a quotation, one study's figures, an exercise or an empty statement. */
+export function isTrivia({ text }: Fact): boolean {
+  return matchesAny([REPORT, SCENARIO, VAGUENESS], text);
 }
 
 export function isBackground({ text }: Fact): boolean {

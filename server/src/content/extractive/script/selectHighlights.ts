@@ -8,6 +8,7 @@ import { countWords } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
 import { describeTopic, findMissingTopic, namesTopic } from './describeTopic.ts';
 import { calculateOverlap, getFactKeywords } from './keywords.ts';
+import { isTrivia } from './scoreFact.ts';
 import { rankFacts, scoreInLesson } from './selectFacts.ts';
 
 const TAKEAWAY_COUNT = 3;
@@ -91,7 +92,7 @@ function countFlaws(fact: Fact): number {
     wordCount > MAX_TAKEAWAY_WORD_COUNT,
     fact.kind === 'example' || fact.kind === 'tableRow',
     hasColonChain(fact.text),
-    ASIDE.test(fact.text),
+    ASIDE.test(fact.text) || isTrivia(fact),
     (fact.text.match(NUMBER)?.length ?? 0) > MAX_NUMBER_COUNT,
     CONTINUATION.test(fact.text),
     fact.kind === 'list' && (fact.leadIn.endsWith('?') || fact.items.length === 1),

@@ -7,13 +7,14 @@ import { calculateOverlap, listKeywords } from './keywords.ts';
 import { readHeading } from './readHeading.ts';
 import { splitOffLabel } from './splitOffLabel.ts';
 
+const ROW_WITH_LABEL = /^([^:]+): (.+)$/;
 const LABEL_WITH_ASIDE = /^([^()]+) (\([^()]{1,30}\))$/;
 
 /** Words `fact` as the reply to `prompt`, without repeating a question or label that the prompt has just spoken. */
 export function wordReply(fact: Fact, prompt: string, question: Question | undefined): string {
   if (question?.technique === 'negation') return `No. ${fact.text}`;
   if (question?.technique === 'keyed' && fact.kind === 'keyedQuestion') return formatAnswer(fact.answer);
-  if (question?.technique === 'tableRow') return removeRowLabel(fact);
+  if (question?.technique === 'tableRow') return removeRowLabel(fact, question);
   return removeSpokenLabel(fact, prompt) ?? fact.text;
 }
 
@@ -34,10 +35,9 @@ export function addLabelAside(question: Question, fact: Fact): Question {
   return endsWithName ? { ...question, text: `${question.text.slice(0, -1)} ${aside}?` } : question;
 }
 
-/** "For aspirin, caution: avoid in children" is no sentence, and its question has named the row and the column. */
-function removeRowLabel(fact: Fact): string {
-  if (fact.kind !== 'tableRow' || fact.cells.length !== 2) return fact.text;
-  const label = `${fact.cells[1]?.header}: `.toLowerCase();
-  const index = fact.text.toLowerCase().indexOf(label);
-  return index === -1 ? fact.text : formatSentence(fact.text.slice(index + label.length));
+/** "Caution for aspirin: avoid in children" opens with what its question has just said. */
+function removeRowLabel({ text }: Fact, question: Question): string {
+  const [, label = '', body] = ROW_WITH_LABEL.exec(text) ?? [];
+  const isLabelSpoken = calculateOverlap(listKeywords(label), listKeywords(question.text)) === 1;
+  return body && isLabelSpoken ? formatSentence(body) : text;
 }

@@ -43,19 +43,21 @@ export function writeScript(header: LessonHeader, facts: Fact[], quizFacts: Fact
 
 /** Times the script that writeScript will give. A script that must be condensed need not be condensed for that. */
 export function predictDurationSec(header: LessonHeader, facts: Fact[]): number {
-  const taughtFacts = selectFirstDraftFacts(facts);
-  if (sumLengths(taughtFacts) >= MAX_FACT_LENGTH * FILL_RATIO) return CONDENSED_DURATION_SEC;
-  const { durationSec } = writeDraft(header, facts, taughtFacts, selectHighlights(facts).takeaways);
+  if (sumLengths(selectFirstDraftFacts(facts, [])) >= MAX_FACT_LENGTH * FILL_RATIO)
+    return CONDENSED_DURATION_SEC;
+  const { takeaways, examples } = selectHighlights(facts);
+  const taughtFacts = selectFirstDraftFacts(facts, [...takeaways, ...examples]);
+  const { durationSec } = writeDraft(header, facts, taughtFacts, takeaways);
   return durationSec <= MAX_DURATION_SEC ? durationSec : CONDENSED_DURATION_SEC;
 }
 
 export function reachesMinDuration(facts: Fact[]): boolean {
-  if (sumLengths(selectFirstDraftFacts(facts)) >= SUFFICIENT_FACT_LENGTH) return true;
+  if (sumLengths(selectFirstDraftFacts(facts, [])) >= SUFFICIENT_FACT_LENGTH) return true;
   return predictDurationSec({ title: '', topics: [], lessonIndex: 0 }, facts) >= MIN_DURATION_SEC;
 }
 
-function selectFirstDraftFacts(facts: Fact[]): Fact[] {
-  return selectFacts(omitMinorFacts(facts, [], MAX_FACT_LENGTH), [], MAX_FACT_LENGTH);
+function selectFirstDraftFacts(facts: Fact[], requiredFacts: Fact[]): Fact[] {
+  return selectFacts(omitMinorFacts(facts, requiredFacts, MAX_FACT_LENGTH), requiredFacts, MAX_FACT_LENGTH);
 }
 
 function writeDraft(header: LessonHeader, facts: Fact[], taughtFacts: Fact[], takeaways: Fact[]): Script {

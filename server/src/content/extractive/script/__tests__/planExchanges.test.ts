@@ -42,6 +42,11 @@ it.each([
     expected: [['What about visibility (VIS)?', 'At least 3 miles.']],
   },
   {
+    idea: 'does not repeat the row and column that the question names',
+    lines: ['# Aspirin', '- Contraindications: the patient has an ulcer'],
+    expected: [['What are the contraindications for aspirin?', 'The patient has an ulcer.']],
+  },
+  {
     idea: 'opens the reply to a negated fact with "No"',
     lines: ['Balloons do not carry fuel.'],
     expected: [['Do balloons carry fuel?', 'No. Balloons do not carry fuel.']],

@@ -39,9 +39,7 @@ export function askForTerm(fact: Fact): RecallDraft | undefined {
 /** "Use personal protective equipment (PPE)." gives "What does PPE stand for?". */
 export function askForFullName({ kind, text }: Fact): RecallDraft | undefined {
   const [abbreviation, answer] = (kind !== 'keyedQuestion' && findFullNames(text)[0]) || [];
-  return answer
-    ? { technique: 'abbreviation', cue: `What does ${abbreviation} stand for?`, answer }
-    : undefined;
+  return abbreviation && answer ? { technique: 'abbreviation', cue: abbreviation, answer } : undefined;
 }
 
 function shortenDescription(definition: string): string {

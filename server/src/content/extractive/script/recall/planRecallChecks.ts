@@ -26,12 +26,12 @@ export function planRecallChecks(parts: Exchange[][], takeaways: Fact[]): (Recal
   for (const [partIndex, part] of parts.entries()) {
     const taughtFacts = listFacts(parts.slice(0, partIndex + 1).flat());
     const [partFacts, lastFacts] = [listFacts(part), listFacts(part.slice(-1))];
-    const scoreTiming = ({ fact, technique }: RecallCheck): number =>
+    const scoreTiming = ({ fact, technique, cue }: RecallCheck): number =>
       (partFacts.includes(fact) ? 0 : EARLIER_PART_SCORE) +
       (lastFacts.includes(fact) ? JUST_HEARD_SCORE : 0) +
       (takeaways.includes(fact) ? TAKEAWAY_SCORE : 0) +
       (checks.at(-1)?.technique === technique ? REPEATED_TECHNIQUE_SCORE : 0) +
-      (checks.some((check) => check?.fact === fact) ? REPEATED_FACT_SCORE : 0);
+      (checks.some((check) => check?.fact === fact || check?.cue === cue) ? REPEATED_FACT_SCORE : 0);
     const timedChecks = taughtFacts
       .flatMap(listRecallChecks)
       .map((check) => ({ ...check, score: check.score + scoreTiming(check) }));
@@ -55,15 +55,16 @@ function listFacts(exchanges: Exchange[]): Fact[] {
 }
 
 function scoreAnswer(check: RecallCheck, taughtFacts: Fact[]): number {
-  if (['keyed', 'abbreviation', 'confirmation'].includes(check.technique)) return 0;
-  const answerKeywords = listKeywords(check.answer);
-  const mentions = taughtFacts.filter(
-    (fact) => calculateOverlap(answerKeywords, getFactKeywords(fact)) === 1,
-  );
-  const isGuessable =
-    check.technique !== 'term' && mentions.length > 1 + GUESSABLE_SHARE * taughtFacts.length;
-  // An ending that only its own fact mentions is not worth remembering.
-  const isIncidental = check.technique === 'ending' && mentions.length === 1;
+  const { technique, cue, answer } = check;
+  if (technique === 'keyed' || technique === 'confirmation') return 0;
+  const keywords = listKeywords(technique === 'abbreviation' ? cue : answer);
+  const mentionCount = taughtFacts.filter(
+    (fact) => calculateOverlap(keywords, getFactKeywords(fact)) === 1,
+  ).length;
+  // An ending or abbreviation that only its own fact mentions is not worth remembering.
+  if (technique === 'abbreviation') return mentionCount > 1 ? 0 : POOR_ANSWER_SCORE;
+  const isIncidental = technique === 'ending' && mentionCount === 1;
+  const isGuessable = technique !== 'term' && mentionCount > 1 + GUESSABLE_SHARE * taughtFacts.length;
   return (
     (isGuessable || isIncidental ? POOR_ANSWER_SCORE : 0) +
     (isAmbiguous(check, taughtFacts) ? AMBIGUOUS_SCORE : 0)

@@ -9,9 +9,11 @@ const QUESTION_TEMPLATES: Partial<Record<RecallCheck['technique'], string[]>> = 
   term: phrases.TERM_RECALL_QUESTIONS,
   label: phrases.LABEL_RECALL_QUESTIONS,
   value: phrases.VALUE_RECALL_QUESTIONS,
+  abbreviation: phrases.ABBREVIATION_QUESTIONS,
   ending: phrases.ENDING_RECALL_QUESTIONS,
   confirmation: phrases.CONFIRMATION_QUESTIONS,
 };
+const ENCLOSING_QUOTES = /^["“]([^"”]+)["”]$/;
 const SHORT_SENTENCE_WORD_COUNT = 8;
 const MAX_SENTENCE_WORD_COUNT = 22;
 const SHORT_ANSWER_WORD_COUNT = 4;
@@ -44,7 +46,7 @@ function wordAnswer({ fact, technique, answer, sentence }: RecallCheck, phraseBo
   }
   if (technique === 'confirmation')
     return phraseBook.takePhrase(phrases.CONFIRMATION_ANSWERS) ?? formatSentence(answer);
-  const shortAnswer = formatSentence(trimPunctuation(answer));
+  const shortAnswer = formatSentence(trimPunctuation(answer.replace(ENCLOSING_QUOTES, '$1')));
   if (sentence === undefined) return shortAnswer;
   if (answer === 'No') return `${shortAnswer} ${sentence}`;
   if (countWords(sentence) > MAX_SENTENCE_WORD_COUNT || countWords(answer) > SHORT_ANSWER_WORD_COUNT)

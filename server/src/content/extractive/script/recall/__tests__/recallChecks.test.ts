@@ -43,11 +43,6 @@ describe('wording', () => {
     ],
     ['Oliguria: low urine output', 'Which term goes with "low urine output"?', 'The answer is oliguria.'],
     ['Calcium: 9 to 10.5 mg/dL', 'What figure did we give for calcium?', '9 to 10.5 mg/dL.'],
-    [
-      'Crews often forget about the emergency locator transmitter (ELT).',
-      'What does ELT stand for?',
-      'Emergency locator transmitter.',
-    ],
     ['Keep the cabin tidy.', 'True or false: you should keep the cabin tidy?', 'That one is true.'],
   ])('checks %j', (line, question, answer) => {
     expect(wordChecks([line])).toEqual([{ question, answer }]);
@@ -61,6 +56,15 @@ describe('wording', () => {
     ]);
 
     expect(check?.question).toBe('How does this sentence end: "Student pilots often get lost near the…"?');
+  });
+
+  it('asks for an abbreviation that the lesson uses again', () => {
+    const [check] = wordChecks([
+      'Crews often forget about the emergency locator transmitter (ELT).',
+      'The ELT is orange.',
+    ]);
+
+    expect(check).toEqual({ question: 'What does ELT stand for?', answer: 'Emergency locator transmitter.' });
   });
 
   it('names the topic of a short question', () => {
