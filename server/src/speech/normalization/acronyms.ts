@@ -59,7 +59,8 @@ const MAX_SHORT_WORD_LENGTH = 3;
 const MAX_ACRONYM_LENGTH = 6;
 
 // A capital A is the article only at the start of a sentence, and not before a word that cannot follow an article.
-const LETTER_A = /(?<!^|[.!?:] |["(])\bA\b|\bA\b(?! (?!(?:is|and|or|equals|plus|times)\b))/g;
+const LETTER_A =
+  /(?<!^|[.!?:] |["(])\bA\b|\bA\b(?! (?!(?:is|and|or|equals|plus|minus|times|transpose|superscript)\b))/g;
 const LETTER_A_AT_DIGIT = /\bA(?=\d)|(?<=\d)a\b/g;
 
 /** Flite guesses: it says "awz" for AWS and "it" for IT. This writes out the letters of every initialism. */

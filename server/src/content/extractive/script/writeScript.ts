@@ -14,7 +14,7 @@ const SUFFICIENT_FACT_LENGTH = 4000;
 /** Under ten minutes by a margin for the error of the estimate. */
 const MAX_DURATION_SEC = 9.7 * 60;
 /** Condensing removes whole facts, so on average a condensed script ends a little under the limit. */
-const CONDENSED_DURATION_SEC = 9.4 * 60;
+export const CONDENSED_DURATION_SEC = 9.4 * 60;
 /** No script of MAX_DURATION_SEC holds more characters of facts than this. */
 const MAX_FACT_LENGTH = 7500;
 const FILL_RATIO = 0.97;
