@@ -4,12 +4,14 @@ import { chooseIndefiniteArticle } from './text/articles.ts';
 import { listStems } from './text/stems.ts';
 import { findNamedSubject } from './text/subjects.ts';
 import { addNeededTopic, addTopic, isScopeHeading } from './text/topic.ts';
-import { BLANK, TERM_TECHNIQUES, type FactQuestion, type Proposal } from './types.ts';
+import { BLANK, TERM_TECHNIQUES, type FactQuestion, type Proposal, type Technique } from './types.ts';
 
 const MIN_DESCRIPTION_STEM_COUNT = 4;
 const MIN_UNNAMED_STEM_COUNT = 10;
 const ASIDE = / \((?:e\.g\.|i\.e\.)[^()_]*\)/g;
 const BLANK_LABEL = new RegExp(`^${BLANK}: ([^_]+)\\.$`);
+const TITLE_CASE = /^(?:an? )?\p{Lu}\S*(?: (?:of|for|or|and|\p{Lu}\S*))* \p{Lu}\p{Ll}+$/u;
+const LOWER_CASE_WORD = /(?<= )\p{Ll}{4}\S*/gu;
 const ARTICLE_AND_BLANK = new RegExp(String.raw`\b(?:an?|^An?) ${BLANK}`);
 
 /** `topics` are the headings that could scope the question, innermost first. */
@@ -23,6 +25,7 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
   const promptTopic = listNeededTopics(proposal, topics).find(
     (topic) => !narrowsOptions({ ...wording, prompt: topic }),
   );
+  const formatOption = createOptionFormatter(technique, [wording.correctOption, ...wording.distractors]);
   return {
     technique,
     fact,
@@ -63,6 +66,12 @@ function moveArticleIntoOptions(wording: Wording): Wording {
   };
 }
 
-function formatOption(option: string): string {
-  return capitalizeSentence(trimPunctuation(option));
+/** One name in title case among others in lower case would stand out, so all then get title case. */
+function createOptionFormatter(technique: Technique, options: string[]): (option: string) => string {
+  const areNames = technique === 'tableCell' || TERM_TECHNIQUES.includes(technique);
+  const usesTitleCase = areNames && options.some((option) => TITLE_CASE.test(option));
+  return (option) => {
+    const text = capitalizeSentence(trimPunctuation(option));
+    return usesTitleCase ? text.replace(LOWER_CASE_WORD, capitalizeSentence) : text;
+  };
 }

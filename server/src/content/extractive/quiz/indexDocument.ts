@@ -1,4 +1,4 @@
-import { groupBy, memoize, uniq } from 'es-toolkit';
+import { groupBy, memoize, uniq, uniqBy } from 'es-toolkit';
 import type { SourceBlock } from '../../../extraction/types.ts';
 import type { Fact } from '../facts/types.ts';
 import { removeParentheticals } from '../language/words.ts';
@@ -6,9 +6,10 @@ import { areOpposedTerms } from './lexicon/opposites.ts';
 import { findAgencies, findFullNames } from './text/abbreviations.ts';
 import { findEnumerations } from './text/enumerations.ts';
 import { listGlossaryEntries, type GlossaryEntry } from './text/glossary.ts';
+import { listLabels, listRoleTerms } from './text/labelTerms.ts';
 import { listSentences, type Sentence } from './text/sentences.ts';
 import { createPhraseKey } from './text/stems.ts';
-import { indexTerms, isEstablishedTerm, isVagueTerm, type Term } from './text/terms.ts';
+import { indexTerms, isEstablishedTerm, isRole, isVagueTerm, type Term } from './text/terms.ts';
 
 /** What the techniques need from the text around a lesson, to find distractors and to check that they are false. */
 export interface DocumentIndex {
@@ -25,6 +26,7 @@ export interface DocumentIndex {
   labelKeys: Set<string>;
   termsByKey: Map<string, Term>;
   distractorTerms: Term[];
+  roles: Term[];
   /** Returns the full name of an abbreviation that any block spells out, and any other text as it is. */
   spellOut(text: string): string;
   agencies: string[];
@@ -39,12 +41,14 @@ export function indexDocument(facts: Fact[], blocks: SourceBlock[]): DocumentInd
   const labelSets = listLabelSets(facts, glossary);
   const documentText = blocks.map(({ text }) => text).join('\n');
   const fullNames = new Map(findFullNames(documentText));
-  const labels = [...labelSets, ...fullNames, ...blocks.map(listBlockLabels)].flat();
+  const labels = [...labelSets, ...fullNames, listLabels(blocks)].flat();
   const labelKeys = new Set(labels.map(createPhraseKey));
   const termsByKey = indexTerms(sentences, labelKeys);
 
   const terms = [...termsByKey.values()].filter((term) => !isVagueTerm(term));
   const establishedTerms = terms.filter(isEstablishedTerm);
+  const distractorTerms = establishedTerms.length < MIN_ESTABLISHED_TERM_COUNT ? terms : establishedTerms;
+  const roles = [...distractorTerms, ...listRoleTerms(uniq(labels))].filter(isRole);
   return {
     text: documentText,
     facts,
@@ -57,16 +61,11 @@ export function indexDocument(facts: Fact[], blocks: SourceBlock[]): DocumentInd
     glossary,
     labelKeys,
     termsByKey,
-    distractorTerms: establishedTerms.length < MIN_ESTABLISHED_TERM_COUNT ? terms : establishedTerms,
+    distractorTerms,
+    roles: uniqBy(roles, ({ text }) => createPhraseKey(text)),
     spellOut: (text) => fullNames.get(text) ?? text,
     agencies: findAgencies(documentText, fullNames),
   };
-}
-
-/** A glossary far from the lesson still shows which of its phrases are terms. */
-function listBlockLabels(block: SourceBlock): string[] {
-  if (block.kind === 'heading') return [block.text];
-  return 'label' in block && block.label ? [block.label] : [];
 }
 
 /** Returns the headings by their parent, and the defined terms by their run. */

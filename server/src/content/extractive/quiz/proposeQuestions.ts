@@ -47,7 +47,7 @@ function proposeFromStructure(fact: Fact, document: DocumentIndex): Proposal[] {
     case 'definition':
       return proposeDefinition(fact, document);
     case 'tableRow':
-      return proposeTableCells(fact, document.facts);
+      return proposeTableCells(fact, document);
     case 'list':
       return proposeStepOrder(fact);
     default:

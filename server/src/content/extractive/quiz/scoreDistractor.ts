@@ -25,10 +25,10 @@ export function scoreDistractor(distractor: string, answer: string, document: Do
   ]);
 }
 
-function scoreStanding(distractor: string, { labelKeys, termsByKey }: DocumentIndex): number {
+function scoreStanding(distractor: string, { labelKeys, termsByKey, findMentions }: DocumentIndex): number {
   const key = createPhraseKey(distractor);
-  if (labelKeys.has(key)) return LABEL_BONUS;
   const term = termsByKey.get(key);
+  if (labelKeys.has(key) && (term || findMentions(distractor).length > 0)) return LABEL_BONUS;
   return term && isEstablishedTerm(term) ? 0 : PASSING_BONUS;
 }
 

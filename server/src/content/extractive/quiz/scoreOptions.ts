@@ -19,6 +19,9 @@ const FAIR_TERMS_SCORE = 60;
 /** Roles are alike by nature, so three that the document names repeatedly are enough. */
 const FAIR_ROLES_SCORE = 28;
 
+/** Beyond this most distractors are absurd, so each further point counts twice. */
+const TOLERABLE_SHORTFALL = 28;
+
 /** Scores what shows only once the distractors are chosen. The result is never positive. */
 export function scoreOptions(question: FactQuestion, document: DocumentIndex): number {
   const { technique } = question;
@@ -61,5 +64,6 @@ function scoreTerms(
   const answer = removeArticle(correctOption);
   const scores = distractors.map((text) => scoreDistractor(removeArticle(text), answer, document));
   const fairScore = technique === 'actor' ? FAIR_ROLES_SCORE : FAIR_TERMS_SCORE;
-  return Math.min(0, sum(scores) + Math.min(...scores) - fairScore);
+  const shortfall = Math.max(0, fairScore - sum(scores) - Math.min(...scores));
+  return -shortfall - Math.max(0, shortfall - TOLERABLE_SHORTFALL);
 }

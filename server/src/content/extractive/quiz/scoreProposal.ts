@@ -1,7 +1,8 @@
 import { sum, sumBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { countWords } from '../language/words.ts';
-import { TECHNIQUE_SCORES, type Proposal } from './types.ts';
+import { listRoots } from './text/stems.ts';
+import { BLANK, TECHNIQUE_SCORES, TERM_TECHNIQUES, type Proposal, type Technique } from './types.ts';
 
 type PatternBonus = [pattern: RegExp, bonus: number];
 
@@ -49,6 +50,9 @@ const HEADING_BONUSES: PatternBonus[] = [
   [/\b(?:clinical studies|animal data)\b/i, -20],
 ];
 
+/** By the number of distinct word roots in the prompt. */
+const MISSING_ROOT_BONUSES = [-60, -45, -30, -14, -6, -3];
+const QUESTION_FRAME = /^Which \w+ fits this description/;
 const COMFORTABLE_PROMPT_WORD_COUNT = 22;
 const EXTRA_WORD_BONUS = -0.6;
 
@@ -59,8 +63,16 @@ export function scoreProposal({ technique, fact, prompt, bonus }: Proposal): num
     FACT_KIND_BONUSES[fact.kind] ?? 0,
     sumMatchingBonuses(WORDING_BONUSES, prompt),
     sumMatchingBonuses(HEADING_BONUSES, fact.headingPath.at(-1) ?? ''),
+    scoreSpecificity(technique, prompt),
     EXTRA_WORD_BONUS * Math.max(0, countWords(prompt) - COMFORTABLE_PROMPT_WORD_COUNT),
   ]);
+}
+
+/** A prompt that says little about a term or label fits others too. */
+function scoreSpecificity(technique: Technique, prompt: string): number {
+  if (!TERM_TECHNIQUES.includes(technique) && !prompt.startsWith(`${BLANK}: `)) return 0;
+  const rootCount = listRoots(prompt.replace(QUESTION_FRAME, '')).length;
+  return MISSING_ROOT_BONUSES[rootCount] ?? 0;
 }
 
 function sumMatchingBonuses(bonuses: PatternBonus[], text: string): number {

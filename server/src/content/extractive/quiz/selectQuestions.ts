@@ -56,11 +56,12 @@ function calculatePenalty(question: FactQuestion, other: FactQuestion, lessonFac
 function givesAwayAnswer(question: FactQuestion, other: FactQuestion): boolean {
   if (question.explanation.includes(other.explanation)) return true;
   const coverage = calculateCoverage(listStems(other.prompt), listStems(question.explanation));
-  return coverage >= RELATED_STATEMENT_COVERAGE && isNamedIn(question.explanation, other.correctOption);
+  const namesAnswer = other.correctOption.split(' / ').some((part) => isNamedIn(question.explanation, part));
+  return coverage >= RELATED_STATEMENT_COVERAGE && namesAnswer;
 }
 
 function repeatsStatement(question: FactQuestion, other: FactQuestion): boolean {
-  const coverage = calculateCoverage(listStems(question.fact.text), listStems(other.fact.text));
+  const coverage = calculateCoverage(listStems(question.explanation), listStems(other.explanation));
   return question.fact !== other.fact && coverage >= SAME_STATEMENT_COVERAGE;
 }
 

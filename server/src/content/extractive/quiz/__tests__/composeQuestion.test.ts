@@ -44,4 +44,12 @@ describe('composeQuestion', () => {
 
     expect(question.explanation).toBe(expected);
   });
+
+  it('gives every name title case when one has it', () => {
+    const proposal = createProposal({ technique: 'definition', correctOption: 'Gate Valve' });
+
+    const { distractors } = composeQuestion(proposal, ['ball valve', 'point of entry', 'tap'], []);
+
+    expect(distractors).toEqual(['Ball Valve', 'Point of Entry', 'Tap']);
+  });
 });

@@ -12,4 +12,11 @@ describe('scoreProposal', () => {
   ])('scores %s', (_, prompt, expected) => {
     expect(scoreProposal(createProposal({ technique: 'quantity', prompt }))).toBe(expected);
   });
+
+  it.each([
+    ['says little', '____: full control.', 48],
+    ['is specific', '____: full control over servers that one company owns and runs alone.', 78],
+  ])('scores a prompt for a name that %s', (_, prompt, expected) => {
+    expect(scoreProposal(createProposal({ technique: 'category', prompt }))).toBe(expected);
+  });
 });

@@ -24,7 +24,7 @@ const RELATIONAL_NOUNS = createWordSet(`
   absorption amount antidote capital cause conversion deficiency example form function hallmark lack level loss product
   production release risk secretion sign site source symptom synthesis type unit
 `);
-const CAPITALIZED_WORD_BEFORE = /\S \p{Lu}\S* $/u;
+const CAPITALIZED_WORD_BEFORE = /\S (?!An? |The )\p{Lu}\S* $/u;
 const CAPITALIZED_WORD_AFTER = /^ \p{Lu}/u;
 const TITLE_CASE = /^\p{Lu}\p{Ll}/u;
 const COMPOUND_BEFORE = /\w-\w+ $/;

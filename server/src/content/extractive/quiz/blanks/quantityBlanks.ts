@@ -27,6 +27,8 @@ const STATISTIC =
   /^(?!99)\d+(?:\.\d+|[1-46-9])%$|^\D?[1-9](?:[.,]?\d){2,}(?<!\.)[1-9]0*$|^[1-9]\.\d[1-46-9]$/;
 const SHARE_OF_GROUP = /^\S+% of (?:\S+ ){0,2}(?:\w+[^s]s|people)\b/;
 const PAST_TENSE = /\b(?:was|were|had|led|occurred|received|started|showed|found)\b/;
+/** A limit is worth learning however precise it is. */
+const LIMIT_BEFORE = /\b(?:maximum|minimum|limit|not (?:to )?exceed)(?: \w+){0,3} $/i;
 const YEAR = /\b(?:1\d|20)\d\d\b/;
 const FIGURE = /\d[\d.,]{2}|\d%/;
 /** In "5 mg: peach, scored" the amount only names a row. */
@@ -71,7 +73,7 @@ function scoreAmount(context: AmountContext, unit: string): number {
   // The year in which a figure was measured matters less than the year of an event.
   if (unit === 'calendarYear') return FIGURE.test(before + after) ? BACKGROUND_BONUS : CALENDAR_YEAR_BONUS;
   if (before === '' && LABEL_END.test(after)) return BACKGROUND_BONUS;
-  if (unit === 'port') return THRESHOLD_BONUS;
+  if (unit === 'port' || LIMIT_BEFORE.test(before)) return THRESHOLD_BONUS;
   if (SHARE_OF_GROUP.test(amount + after)) return BACKGROUND_BONUS;
   if (STATISTIC.test(amount) || PAST_TENSE.test(before)) return STATISTIC_BONUS;
   return (isThreshold(context) ? THRESHOLD_BONUS : 0) + (unit === 'none' ? NO_UNIT_BONUS : 0);

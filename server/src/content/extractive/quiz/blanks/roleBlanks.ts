@@ -1,6 +1,4 @@
-import { createWordSet } from '../../language/vocabulary.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
-import { isPerson } from '../lexicon/nounKinds.ts';
 import type { NounPhrase } from '../text/nounPhrases.ts';
 import { listStems } from '../text/stems.ts';
 import { isAgent } from '../text/termPhrases.ts';
@@ -8,22 +6,13 @@ import type { Term } from '../text/terms.ts';
 import { rankAlternatives, type HiddenTerm } from './termAlternatives.ts';
 import type { Blank } from './types.ts';
 
-/** These include the holders of every other role. */
-const GENERIC_PERSON_NOUNS = createWordSet(
-  'employee individual member participant party people person personnel staff stakeholder team user worker',
-);
 const RECIPIENT_BEFORE =
   /\b(?:(?:requires?|allows?|notif(?:y|ies)|informs?)|(?:report|submit|present|transmit|sen[dt]|receive)\w* (?:\S+ ){0,6}(?:to|from)) (?:an? |the )?$/i;
 /** Several roles can review or consider a thing, but only one approves it or answers for it. */
 const EXCLUSIVE_DUTY =
   /\b(?:responsib|accountab|only|must|requires|(?:approv|designat|determin|issu|prepar|decid|verifi|certifi)e[sd]?\b|(?:sign|assign|appoint|submit|accept)(?:s|ed)?\b)/;
-const SHARED_DUTY_BONUS = -14;
+const SHARED_DUTY_BONUS = -10;
 const DEFINED_ROLE_BONUS = 8;
-
-export function isRole(term: Term): boolean {
-  const isGeneric = GENERIC_PERSON_NOUNS.has(term.headLemma) && !(term.isKeyTerm && term.text.includes(' '));
-  return isPerson(term.text) && term.letterCase !== 'name' && !isGeneric;
-}
 
 /** Hides the role that has a duty or receives a thing, with the document's other roles as alternatives. */
 export function findRoleBlank(sentence: string, hiddenTerm: HiddenTerm): Blank | undefined {
@@ -43,8 +32,7 @@ function takesPart(sentence: string, phrase: NounPhrase): boolean {
 }
 
 /** "Charge nurse", "nurse" and "charge RN" may all be one person, so only clearly different roles are offered. */
-function listOtherRoles(term: Term, { distractorTerms }: DocumentIndex): Term[] {
-  const roles = distractorTerms.filter(isRole);
+function listOtherRoles(term: Term, { roles }: DocumentIndex): Term[] {
   const aliases = roles.filter(({ text }) => listStems(text)[0] === listStems(term.text)[0]);
   return roles
     .filter((role) => ![term, ...aliases].some(({ headLemma }) => headLemma === role.headLemma))

@@ -23,7 +23,7 @@ const LENGTH_BY_SERIES = new Map([
 ]);
 
 /** Many things come in two types only, which rules out two of the options. */
-const SHORT_SERIES_BONUS = -30;
+const SHORT_SERIES_BONUS = -45;
 
 /** Finds the members of a numbered or lettered series, such as "Type II", "Class B" and "stages 3 and 4". */
 export function findSeriesBlanks(sentence: string): Blank[] {

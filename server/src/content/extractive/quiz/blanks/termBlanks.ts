@@ -10,19 +10,17 @@ import {
   isIntroducedByName,
   isWholeListItem,
 } from '../text/positions.ts';
-import { createPhraseKey, listRoots } from '../text/stems.ts';
+import { createPhraseKey } from '../text/stems.ts';
 import { findNamedSubject } from '../text/subjects.ts';
 import { findTermPhrases, isDefined, isWholePhrase } from '../text/termPhrases.ts';
-import { isVagueTerm, type Term } from '../text/terms.ts';
-import { findRoleBlank, isRole } from './roleBlanks.ts';
+import { isRole, isVagueTerm, type Term } from '../text/terms.ts';
+import { findRoleBlank } from './roleBlanks.ts';
 import { listSimilarTerms, type HiddenTerm } from './termAlternatives.ts';
 import type { Blank } from './types.ts';
 
-const DEFINED_BONUS = 18;
+const DEFINED_BONUS = 26;
 /** A sentence says more about its subject than about its object, so fewer other terms fit. */
-const SUBJECT_BONUS = 10;
-const MIN_SPECIFIC_ROOT_COUNT = 8;
-const MISSING_ROOT_BONUS = -3;
+const SUBJECT_BONUS = 16;
 /** Many things may help, or are important. */
 const UNSPECIFIC_PREDICATE =
   /^(?: \([^()]*\))? (?:(?:may|can|could|might|would|should)\b|(?:is|are) (?:\w+ ){0,3}(?:important|essential|critical|helpful|useful|necessary|beneficial|key|factor|value)\b)/;
@@ -31,9 +29,9 @@ const KEY_TERM_BONUS = 16;
 const EVERYDAY_WORD_BONUS = -14;
 /** Things of these kinds exclude each other, whereas activities and ideas overlap. */
 const EXCLUSIVE_KINDS = createWordSet('bodyPart cell condition drug enzyme organism place record');
-const EXCLUSIVE_KIND_BONUS = 12;
+const EXCLUSIVE_KIND_BONUS = 16;
 /** Keeps the best blank from outranking a definition. */
-const MAX_BONUS = 30;
+const MAX_BONUS = 38;
 
 /** Finds the document's own terms and roles in `sentence`, with its other ones as alternatives. */
 export function findTermBlanks(sentence: string, document: DocumentIndex): Blank[] {
@@ -59,14 +57,11 @@ function canHide(sentence: string, phrase: NounPhrase): boolean {
 
 function createKeyTermBlank(sentence: string, hiddenTerm: HiddenTerm): Blank {
   const { term, phrase } = hiddenTerm;
-  const missingRootCount = Math.max(0, MIN_SPECIFIC_ROOT_COUNT - listRoots(sentence).length);
   return {
     ...phrase,
     technique: 'keyTerm',
     listAlternatives: () => listSimilarTerms(hiddenTerm),
-    bonus:
-      Math.min(MAX_BONUS, scorePosition(sentence, phrase) + scoreTerm(term)) +
-      MISSING_ROOT_BONUS * missingRootCount,
+    bonus: Math.min(MAX_BONUS, scorePosition(sentence, phrase) + scoreTerm(term)),
   };
 }
 

@@ -24,6 +24,7 @@ export const NUMBER_WORD_SCALES = [
 const NUMBER_PATTERN = new RegExp(NUMBER, 'g');
 const PLURAL_ENDING = /(?<=ch)es$|s$/;
 const MAX_NARROW_RANGE_RATIO = 1.5;
+const MAX_STEP_SHARE = 0.6;
 const RANGE_STEPS = [0.5, 1, 2, 5, 10, 50, 100, 500, 1000, 10_000, 100_000];
 const MAX_FRACTION_DIGIT_COUNT = 20;
 const UNGROUPED_THOUSANDS = /^\d{4}/;
@@ -57,7 +58,7 @@ function shiftValues(values: number[], unit: string, stepCount: number): number[
   const [low = 0, high = 0] = values;
   if (high > low && high <= low * MAX_NARROW_RANGE_RATIO) {
     const width = removeRoundingError(high - low);
-    const step = RANGE_STEPS.findLast((candidate) => candidate <= width / 2) ?? width;
+    const step = RANGE_STEPS.findLast((candidate) => candidate <= width * MAX_STEP_SHARE) ?? width;
     return values.map((value) => removeRoundingError(value + stepCount * step));
   }
   return values.flatMap((value) => {

@@ -45,7 +45,7 @@ const RECORD_NOUNS = createWordSet(`
 `);
 const ORGANIZATION_NAME =
   /\b(?:Administration|Agency|Association|Authority|Board|Bureau|Centers?|Commission|Committee|Council|Court|Department|Institute|Office|Organi[sz]ation|Society|Union)$/;
-const COMPLEMENT = / (?:of|in|for|with|on|to) .*| ?\(.*/;
+const COMPLEMENT = / (?:of|in|for|with|on|to|over|by|from|at|about|under) .*| ?\(.*/i;
 const PLURAL_ENDINGS: [ending: RegExp, replacement: string][] = [
   [/(?<!s)s$/, ''],
   [/es$/, ''],

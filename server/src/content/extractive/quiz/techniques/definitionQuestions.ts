@@ -10,7 +10,7 @@ import { rankBy } from '../rankBy.ts';
 import type { GlossaryEntry } from '../text/glossary.ts';
 import { scoreDistractor } from '../scoreDistractor.ts';
 import { scoreProximity } from '../text/similarity.ts';
-import { calculateCoverage, createPhraseKey, listRoots } from '../text/stems.ts';
+import { calculateCoverage, createPhraseKey } from '../text/stems.ts';
 import type { Proposal } from '../types.ts';
 
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any) /i;
@@ -21,8 +21,6 @@ const RELATIONAL_DESCRIPTION =
 const SYNONYM_COVERAGE = 0.75;
 const SIBLING_BONUS = 3;
 const UNDEFINED_TERM_BONUS = -2;
-const MIN_DISTINCTIVE_STEM_COUNT = 4;
-const MISSING_STEM_BONUS = -14;
 const EVERYDAY_WORD_BONUS = -8;
 const INSTRUCTION_BONUS = -40;
 
@@ -44,11 +42,10 @@ export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex)
   ];
 }
 
-/** An instruction or a brief description fits several terms, and everyone knows what an everyday word means. */
+/** An instruction fits several terms, and everyone knows what an everyday word means. */
 function scoreEntry({ term, description }: GlossaryEntry): number {
   if (parseClause(description)?.subject === '') return INSTRUCTION_BONUS;
-  const missingStemCount = Math.max(0, MIN_DISTINCTIVE_STEM_COUNT - listRoots(description).length);
-  return MISSING_STEM_BONUS * missingStemCount + (isEverydayWord(term) ? EVERYDAY_WORD_BONUS : 0);
+  return isEverydayWord(term) ? EVERYDAY_WORD_BONUS : 0;
 }
 
 function wordPrompt({ fact, term, description }: GlossaryEntry): string {

@@ -1,6 +1,7 @@
-import type { Fact, TableRowFact } from '../../facts/types.ts';
+import type { TableRowFact } from '../../facts/types.ts';
 import { capitalizeSentence, countWords, trimPunctuation } from '../../language/words.ts';
 import { varyValue } from '../blanks/varyValue.ts';
+import type { DocumentIndex } from '../indexDocument.ts';
 import { isPerson } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
 import { isTerm } from '../text/glossary.ts';
@@ -26,8 +27,8 @@ const MAX_ROLE_COUNT = 3;
 const SAME_VALUE_COVERAGE = 0.7;
 
 /** Asks for a short cell by its row and column, and for the row by a long cell. */
-export function proposeTableCells(fact: TableRowFact, documentFacts: Fact[]): Proposal[] {
-  const tableRows = documentFacts.filter((other) => other.kind === 'tableRow');
+export function proposeTableCells(fact: TableRowFact, document: DocumentIndex): Proposal[] {
+  const tableRows = document.facts.filter((other) => other.kind === 'tableRow');
   const rows = rankBy(tableRows, (row) => scoreProximity(fact, row));
   return listEntries(fact)
     .filter(isAskable)
@@ -41,7 +42,11 @@ export function proposeTableCells(fact: TableRowFact, documentFacts: Fact[]): Pr
         conceptName: capitalizeSentence(`${entry.rowName}: ${entry.header}`),
         prompt: describeEntry({ ...entry, [askedField]: entry[askedField].replace(correctOption, BLANK) }),
         correctOption,
-        listAlternatives: () => [...listOtherTexts(entry, askedField, rows), ...varyValue(correctOption)],
+        listAlternatives: () => [
+          ...listOtherTexts(entry, askedField, rows),
+          ...varyValue(correctOption),
+          ...(isPerson(correctOption) ? document.roles.flatMap(({ singular }) => singular ?? []) : []),
+        ],
         explanation: describeEntry(entry),
         bonus: BARE_FIGURE.test(entry.value) ? BARE_FIGURE_BONUS : 0,
       };

@@ -37,6 +37,10 @@ const UMBRELLA_NOUNS = createWordSet(
   'action care data device equipment material operation policy practice procedure requirement service setting system',
 );
 const MIN_UMBRELLA_MENTION_COUNT = 4;
+/** These include the holders of every other role. */
+const GENERIC_PERSON_NOUNS = createWordSet(
+  'employee individual member participant party people person personnel staff stakeholder team user worker',
+);
 const INITIAL_CAPITAL = /^\p{Lu}/u;
 const SENTENCE_CASE = /^\p{Lu}\p{Ll}[\p{Ll}-]*(?: \P{Lu}.*| \p{Lu}(?!\p{Ll}).* \p{Ll}+)?$/u;
 const ARTICLE_BEFORE = /\b(?:an?|the) $/i;
@@ -46,6 +50,11 @@ export function isEstablishedTerm({ text, isKeyTerm, letterCase, mentionCount }:
   if (isKeyTerm || letterCase !== 'lowerCase' || findKindBySuffix(text)) return true;
   if (text.includes(' ') || isPerson(text)) return mentionCount > 1;
   return !isEverydayWord(text);
+}
+
+export function isRole(term: Term): boolean {
+  const isGeneric = GENERIC_PERSON_NOUNS.has(term.headLemma) && !(term.isKeyTerm && term.text.includes(' '));
+  return isPerson(term.text) && term.letterCase !== 'name' && !isGeneric;
 }
 
 export function isVagueTerm(term: Term): boolean {

@@ -41,6 +41,7 @@ describe('findQuantityBlanks', () => {
 
   it.each([
     ['a threshold', 'Stay below 400 feet.', 10],
+    ['a precise limit', 'The maximum dose is 2,550 mg.', 10],
     ['a plain measure', 'The tower stands 400 feet tall.', 0],
     ['a statistic', 'Oil makes up 31.7% of trade.', -14],
     ['a share of a group', 'About 40% of voters agree.', -28],
