@@ -8,7 +8,7 @@ import type { Wording } from './types.ts';
 const ROLE_DESCRIPTION =
   /^(?:the (?:most|first|only|best|usual|main|primary|preferred|predominant|leading|\w{3,}est|capital|antidote|drug of choice)|an? (?:early|late|common|classic) (?:sign|symptom|cause|side effect))\b[^,;:.]{3,90}(?=, (?:because|so|and|but|with|\w+(?:ed|en|ing))\b|[;:]|\.$)/;
 const PERSON_ROLE =
-  /^the \w+ (?:people|person|wom[ae]n|m[ae]n|president|king|queen|leader|\p{Lu}\w+ans) (?:to|of|who|known)\b/u;
+  /^the (?:\w+ ){1,2}(?:people|person|wom[ae]n|m[ae]n|author|founder|governor|king|leader|minister|monarch|president|queen|\p{Lu}\w+ans)(?: (?:to|of|who|known)\b|$)/u;
 const DEFINITE_DESCRIPTION = /^the |['’]s /;
 /** "What is the difference?" and "What is the goal?" do not say of what. */
 const MIN_DESCRIPTION_WORD_COUNT = 3;

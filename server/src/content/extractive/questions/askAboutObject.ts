@@ -42,6 +42,8 @@ const NON_OBJECT_TAGS = createWordSet('CCONJ ADP PART ADV');
 export function askAboutObject(clause: Clause): Wording | undefined {
   // Without its condition, "What would a plan include?" is a riddle.
   if (NEGATION.test(clause.adverbs) || clause.verb.text === 'would') return undefined;
+  // "What do owners include?" seems to ask who the owners are.
+  if (clause.verb.lemma === 'include' && hasAgentSubject(clause)) return undefined;
   const questionWithTail = askAboutInnerObject(clause);
   if (questionWithTail) return questionWithTail;
   const isOpenInstruction = INSTRUCTION_VERBS.has(clause.verb.lemma) && hasOnlyShortObject(clause);

@@ -15,7 +15,7 @@ const PURPOSE_OPENER = /^(?:in order )?to (?!date|the|an?\b)\w+/i;
 /** "If used twice" and "When landing" have no subject that something could happen to. */
 const PARTICIPLE_OPENER = /^\w+ \w+(?:ing|[^e]ed)\b/;
 const DATE_OPENER = /^(?:in|on) (?:\d{1,2} )?(?:[A-Z]\w+ )?(?:\d{1,2}, )?\d{4}$/i;
-const BACK_REFERENCE = /\b(?:this|these|such(?! as))\b|\b(?:it|them)$/;
+const UNCLEAR_REFERENCE = /\b(?:I|me|my|this|these|such(?! as))\b|\b(?:it|them)$/;
 const ADVICE = /^(?:recommended|advised|preferred|(?:important|best|necessary|essential) to)\b/;
 
 /** "If the pulse is slow, hold the dose." gives "What should you do if the pulse is slow". */
@@ -23,7 +23,7 @@ export function askAboutOpener(clause: Clause): Wording | undefined {
   const opener = decapitalizeSentence(clause.opener);
   const isCondition = CONDITION_OPENER.test(opener);
   const isOccasion = [TIME_OPENER, GROUP_OPENER, PURPOSE_OPENER].some((pattern) => pattern.test(opener));
-  if ((!isCondition && !isOccasion) || BACK_REFERENCE.test(opener)) return undefined;
+  if ((!isCondition && !isOccasion) || UNCLEAR_REFERENCE.test(opener)) return undefined;
   const hasOutcome = isCondition && !PARTICIPLE_OPENER.test(opener);
   const question = askWhatToDo(clause) ?? (hasOutcome ? askWhatHappens(clause) : undefined);
   if (!question) return undefined;

@@ -22,7 +22,7 @@ export function findNamedSubject(sentence: string): string | undefined {
   return isTopicName(tokens) ? readPhrase(sentence, tokens) : undefined;
 }
 
-/** Returns "regular audits" for "Perform regular audits of the ward": what an instruction is about. */
+/** Returns "regular audits" for "Perform regular audits in each ward": what an instruction is about. */
 export function findInstructionObject(sentence: string): string | undefined {
   const clause = parseReliableClause(sentence);
   if (clause?.subject !== '' || clause.opener !== '') return undefined;
@@ -32,9 +32,10 @@ export function findInstructionObject(sentence: string): string | undefined {
     (token, index) => !PREPOSITIONS.has(token.text) && isNameToken(token, index, predicateTokens),
   );
   const next = predicateTokens[tokens.length];
-  const isWhole = next?.text === '.' || (PREPOSITIONS.has(next?.text ?? '') && next?.text !== 'of');
+  // Without a phrase after the object, the reply would add only its verb to the question.
+  const isQualified = PREPOSITIONS.has(next?.text ?? '') && next?.text !== 'of';
   const hasSecondVerb = tokens.some(({ pos }) => pos === 'CCONJ');
-  return isWhole && !hasSecondVerb && isTopicName(tokens) ? readPhrase(sentence, tokens) : undefined;
+  return isQualified && !hasSecondVerb && isTopicName(tokens) ? readPhrase(sentence, tokens) : undefined;
 }
 
 function readPhrase(sentence: string, tokens: Token[]): string {

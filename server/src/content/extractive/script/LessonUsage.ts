@@ -16,7 +16,7 @@ const ARTICLE_BEFORE = /\b(the|an?) $/i;
 const MIN_LOWER_CASE_SHARE = 0.25;
 const ARTICLE_WINDOW_LENGTH = 5;
 const PHRASE_END =
-  /^(?:[.,;]| (?:is|are|was|has|can|may|must|should|will|in|to|that|which|with|and|or)\b| \()/;
+  /^(?:[.,;]| (?:is|are|was|has|can|may|must|should|will|in|to|that|which|with|and|or)\b| \(| [^a-z])/;
 const HAS_DETERMINER = /^(?:an?|the|how|your|each|all|some|other|no|\S+['’]s)\b/i;
 const NEEDS_DEFINITE_ARTICLE =
   /^(?:(?:two|three|four|five|six|seven|eight|nine|ten) \S+ |(?:key |main )?(?!\w+ing )[a-z]{4,} (?:of|between) |key \w+s (?:for|on) )/i;

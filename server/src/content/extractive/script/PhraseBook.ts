@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy, once } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { LessonUsage } from './LessonUsage.ts';
 
@@ -7,7 +7,7 @@ const PLACEHOLDER = '{}';
 
 /** Hands out the stock phrases of one lesson, none of them more than twice. */
 export class PhraseBook {
-  readonly usage: LessonUsage;
+  private readonly getUsage: () => LessonUsage;
   private readonly useCounts = new Map<string, number>();
 
   /** `offset` rotates each list of templates, so that consecutive lessons do not sound alike. */
@@ -15,7 +15,12 @@ export class PhraseBook {
     private readonly offset: number,
     facts: Fact[],
   ) {
-    this.usage = new LessonUsage(facts);
+    // Lazy, because the takeaways of an outline seldom need it.
+    this.getUsage = once(() => new LessonUsage(facts));
+  }
+
+  get usage(): LessonUsage {
+    return this.getUsage();
   }
 
   /** Fills the least used of `templates` with `value`. Returns undefined when all are used up. */

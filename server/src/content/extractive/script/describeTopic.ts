@@ -13,6 +13,8 @@ const MAX_SCOPE_WORD_COUNT = 6;
 const MAX_RESTRICTION_WORD_COUNT = 8;
 /** A statement with this share of its heading's words says what it is about. */
 const MIN_TOPIC_OVERLAP = 0.5;
+/** Outside its section it needs more: "the cloud" does not say "hybrid cloud". */
+const MIN_STANDALONE_OVERLAP = 0.6;
 const DETAILED_KEYWORD_COUNT = 11;
 const RESTRICTION =
   /\b(?:pa?ediatric|adult|geriatric|pregnan(?=t|cy)|child(?!birth)|infant|(?:category|class|type|stage|level) (?:\d|[a-z]|[ivx]+)\b)/i;
@@ -56,17 +58,17 @@ export function findMissingTopic(text: string, fact: Fact): Topic | undefined {
   if (restriction)
     return readHeading(restriction) ?? { name: removeParentheticals(restriction), form: 'title' };
   const topic = describeTopic(fact.headingPath);
-  if (!topic || standsAlone(fact) || namesTopic(text, topic)) return undefined;
+  if (!topic || standsAlone(fact) || namesTopic(text, topic, MIN_STANDALONE_OVERLAP)) return undefined;
   return topic.owner !== undefined || isShortPhrase(topic) ? topic : undefined;
 }
 
-export function namesTopic(text: string, { name, owner }: Topic): boolean {
+export function namesTopic(text: string, { name, owner }: Topic, minOverlap = MIN_TOPIC_OVERLAP): boolean {
   const subject = owner ?? name;
   // "Class B" is not named by a text about class C.
   if (RESTRICTION.test(subject)) return mentionsTopic(text, subject);
   const keywords = listKeywords(text);
   return [subject, ...subject.split(TOPIC_SEPARATOR)].some(
-    (part) => calculateOverlap(listKeywords(part), keywords) >= MIN_TOPIC_OVERLAP,
+    (part) => calculateOverlap(listKeywords(part), keywords) >= minOverlap,
   );
 }
 

@@ -8,6 +8,7 @@ import { Interviewer, type Question } from './Interviewer.ts';
 import { calculateOverlap, getFactKeywords } from './keywords.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 import { ADDITIONS } from './phrases.ts';
+import type { Topic } from './readHeading.ts';
 import { splitOffLabel } from './splitOffLabel.ts';
 import { addLabelAside, removeSpokenLabel, wordReply } from './wordReply.ts';
 
@@ -26,6 +27,7 @@ const MAX_REPLY_WORD_COUNT = 50;
 /** A reply this short is extended even by a fact that could have an open question of its own. */
 const SHORT_REPLY_WORD_COUNT = 28;
 const MIN_RELATED_OVERLAP = 0.2;
+const DEFINITION_HEADING = /^What(?:['’]s| is) an? \S+\?$/i;
 
 export function planExchanges(facts: Fact[], lessonTitle: string, phraseBook: PhraseBook): Exchange[] {
   const interviewer = new Interviewer(lessonTitle, phraseBook);
@@ -72,12 +74,17 @@ function chooseQuestion(
   if (question) return question;
   if (topicChange && topicChange.kind !== 'resumed') {
     const { topic } = topicChange;
-    const isAnswered = topic.form === 'question' || namesTopic(fact.text, topic);
+    const isAnswered = topic.form === 'question' ? answersHeading(fact, topic) : namesTopic(fact.text, topic);
     return (isAnswered ? interviewer.askAboutTopic(topic) : undefined) ?? interviewer.askOpenQuestion(fact);
   }
   return previous && canExtendReply(previous, fact, SHORT_REPLY_WORD_COUNT)
     ? undefined
     : interviewer.askOpenQuestion(fact);
+}
+
+/** When the definition under "What is a lien?" was left out, the next fact does not answer it. */
+function answersHeading(fact: Fact, { name }: Topic): boolean {
+  return !DEFINITION_HEADING.test(name) || fact.kind === 'definition' || fact.kind === 'list';
 }
 
 function continuesList(fact: Fact, previous: Fact | undefined): boolean {

@@ -53,7 +53,10 @@ export function readHeading(heading: string): Topic | undefined {
   const title = name.replace(DASH, ', ');
   if (title !== name || name.includes(';')) return { name: title, form: 'title' };
   if (isInstruction(name)) return { name: `How to ${name}`, form: 'phrase' };
-  return { name, form: isNounPhrase(name) && !PARTICIPLE_ENDING.test(name) ? 'phrase' : 'title' };
+  return {
+    name,
+    form: isNounPhrase(name) && !PARTICIPLE_ENDING.test(name) && !opensWithVerb(name) ? 'phrase' : 'title',
+  };
 }
 
 export function isSpeakableHeading(heading: string): boolean {
@@ -68,6 +71,19 @@ function isInstruction(heading: string): boolean {
   if (DETERMINERS.has(second)) return isBaseVerb(first);
   if (!NOUN_LIKE_VERBS.has(first)) return IMPERATIVE_VERBS.has(first) || INSTRUCTION_VERBS.has(first);
   return second === 'and' && isBaseVerb(third) && fourth !== undefined;
+}
+
+/** "Verify Steps" may be a command or the steps of a phase called "Verify". */
+function opensWithVerb(heading: string): boolean {
+  const [first = '', second] = heading.toLowerCase().split(' ');
+  const token = tagTokens(first)[0];
+  return (
+    second !== undefined &&
+    token?.pos === 'VERB' &&
+    token.lemma === first &&
+    !first.endsWith('ing') &&
+    !NOUN_LIKE_VERBS.has(first)
+  );
 }
 
 function isBaseVerb(word: string): boolean {

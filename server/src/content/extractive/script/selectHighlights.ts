@@ -14,7 +14,7 @@ import { rankFacts, scoreInLesson } from './selectFacts.ts';
 const TAKEAWAY_COUNT = 3;
 const EXAMPLE_COUNT = 2;
 /** Only this many facts are parsed, which bounds the work for an outline. */
-const SHORTLIST_LENGTH = 16;
+const SHORTLIST_LENGTH = 12;
 const MIN_TAKEAWAY_WORD_COUNT = 7;
 const MAX_TAKEAWAY_WORD_COUNT = 34;
 const MIN_EXAMPLE_WORD_COUNT = 8;
@@ -26,7 +26,7 @@ const DEFINITION_SCORE = 0.75;
 const MISSING_TOPIC_SCORE = -0.75;
 const SAME_KIND_SCORE = -0.5;
 const SAME_SECTION_SCORE = -1;
-const SHARED_WORDS_SCORE = -3;
+const SHARED_WORDS_SCORE = -4;
 const CONTINUATION = /\b(?:also|among other things|as well|so on)\b|\. And /;
 const NUMBER = /\d[\d.,/]*/g;
 const MAX_NUMBER_COUNT = 3;
@@ -128,10 +128,12 @@ function namesOwnTopic({ text, headingPath }: Fact): boolean {
 }
 
 function scoreLikeness(fact: Fact, other: Fact): number {
+  const [keywords, otherKeywords] = [getFactKeywords(fact), getFactKeywords(other)];
   return (
     (fact.kind === other.kind ? SAME_KIND_SCORE : 0) +
     (fact.headingPath.at(-1) === other.headingPath.at(-1) ? SAME_SECTION_SCORE : 0) +
-    SHARED_WORDS_SCORE * calculateOverlap(getFactKeywords(fact), getFactKeywords(other)) ** 2
+    SHARED_WORDS_SCORE *
+      Math.max(calculateOverlap(keywords, otherKeywords), calculateOverlap(otherKeywords, keywords))
   );
 }
 

@@ -1,4 +1,4 @@
-import { clamp, orderBy, sortBy, uniq } from 'es-toolkit';
+import { clamp, difference, orderBy, sortBy, uniq } from 'es-toolkit';
 import { isAspectTitle } from '../../partition/titleText.ts';
 import type { Fact } from '../facts/types.ts';
 import { countWords, formatSentence, formatSeries, removeParentheticals } from '../language/words.ts';
@@ -6,7 +6,7 @@ import { askAboutFact } from '../questions/askAboutFact.ts';
 import { HOST_NAMES } from './Dialogue.ts';
 import { calculateOverlap, listKeywords } from './keywords.ts';
 import type { PhraseBook } from './PhraseBook.ts';
-import { isSpeakableHeading, readHeading } from './readHeading.ts';
+import { isSpeakableHeading, readHeading, type Topic } from './readHeading.ts';
 import { sumLengths } from './selectFacts.ts';
 
 export interface LessonHeader {
@@ -25,6 +25,7 @@ const MIN_SUBJECT_COUNT = 3;
 const MAX_SUBJECT_COUNT = 4;
 const MAX_SUBJECT_WORD_COUNT = 9;
 const MAX_TITLE_SHARE = 0.7;
+const SUBTITLE = /(?:[:;] | [–-] |—).*/;
 const TITLE_SEPARATOR = /\??; /g;
 
 export function wordWelcome({ title, lessonIndex }: LessonHeader): string {
@@ -32,69 +33,101 @@ export function wordWelcome({ title, lessonIndex }: LessonHeader): string {
   return `${formatSentence(`Welcome to lesson ${lessonIndex + 1}${spokenTitle}`)} I'm ${HOST_NAMES.hostA}.`;
 }
 
-/** Names the largest subjects that `facts` teach. */
+/** Names the largest sections that `facts` teach, and key terms when there are few sections. */
 export function wordAgenda(header: LessonHeader, facts: Fact[], { usage }: PhraseBook): string {
-  const subjects = chooseSubjects(header, facts).map((subject) => usage.wordPhrase(subject));
-  const greeting = `And I'm ${HOST_NAMES.hostB}.`;
-  if (subjects.length === 0) return `${greeting} We'll go through the key points one at a time.`;
-  if (subjects.length === 1) return `${greeting} Along the way, we'll cover ${subjects[0]}.`;
-  const series = subjects.some((subject) => subject.includes(' and '))
+  const terms = listDefinedTerms(facts);
+  const sections = chooseSections(header, facts, terms);
+  const keyTerms = sections.length > 1 ? [] : chooseKeyTerms(header, facts, terms, sections);
+  // One section is seldom the whole lesson.
+  const opening = sections.length === 1 ? "Along the way, we'll cover" : "We'll cover";
+  const sentences = [
+    sections.length > 0 && `${opening} ${joinSubjects(sections.map((name) => usage.wordPhrase(name)))}.`,
+    keyTerms.length > 1 &&
+      `Key terms include ${joinSubjects(keyTerms.map((name) => usage.matchCase(name)))}.`,
+  ].filter(Boolean);
+  return `And I'm ${HOST_NAMES.hostB}. ${sentences.join(' ') || "We'll go through the key points one at a time."}`;
+}
+
+function joinSubjects(subjects: string[]): string {
+  const needsSemicolons = subjects.length > 1 && subjects.some((subject) => subject.includes(' and '));
+  return needsSemicolons
     ? `${subjects.slice(0, -1).join('; ')}; and ${subjects.at(-1)}`
     : formatSeries(subjects);
-  return `${greeting} We'll cover ${series}.`;
 }
 
-/** The outline's topics come first. Subheadings, defined terms and key phrases make up a short list. */
-function chooseSubjects({ title, topics }: LessonHeader, facts: Fact[]): string[] {
-  const subheadings = uniq(facts.flatMap(({ headingPath }) => headingPath.slice(-1)));
-  const terms = facts.flatMap((fact) =>
+function listDefinedTerms(facts: Fact[]): string[] {
+  return facts.flatMap((fact) =>
     fact.kind === 'definition' && askAboutFact(fact)[0]?.term ? fact.term : [],
   );
-  const keyPhrases = topics.filter((topic) => countWords(topic) > 1);
-  const listSubjects = (names: string[], isTaughtBy: (fact: Fact, key: string) => boolean): Subject[] => {
-    const subjects = names.flatMap((name) => readSubject(name, facts, isTaughtBy) ?? []);
-    return orderBy(subjects, ['taughtLength'], ['desc']).filter(({ name }) => !repeatsTitle(name, title));
-  };
-  const sections = listSubjects(topics, isFiledUnder);
-  const reserves =
-    sections.length >= MIN_SUBJECT_COUNT
-      ? []
-      : [
-          ...listSubjects([...subheadings, ...terms], isFiledUnder),
-          ...listSubjects(keyPhrases, mentionsPhrase),
-        ];
-  const subjects = [...sections, ...reserves].filter(
-    ({ name }, index, all) => !all.slice(0, index).some((earlier) => includesName(name, earlier.name)),
-  );
-  const count = clamp(sections.length, MIN_SUBJECT_COUNT, MAX_SUBJECT_COUNT);
-  return sortBy(subjects.slice(0, count), ['firstFactIndex']).map(({ name }) => name);
 }
 
-/** Returns undefined when `heading` does not fit in a series, or no fact teaches it. */
-function readSubject(
-  heading: string,
+/** The outline's topics come first, and subheadings make up a short list. */
+function chooseSections({ title, topics }: LessonHeader, facts: Fact[], terms: string[]): string[] {
+  const listSubjects = (names: string[]): Subject[] =>
+    rankSubjects(names, facts, isFiledUnder, title).filter(
+      ({ taughtLength }) => taughtLength < sumLengths(facts),
+    );
+  const sections = listSubjects(topics);
+  const subheadings = difference(uniq(facts.flatMap(({ headingPath }) => headingPath.slice(-1))), terms);
+  const subjects =
+    sections.length >= MIN_SUBJECT_COUNT ? sections : [...sections, ...listSubjects(subheadings)];
+  return takeDistinctNames(subjects, clamp(sections.length, MIN_SUBJECT_COUNT, MAX_SUBJECT_COUNT));
+}
+
+/** A topic that is no heading is a key phrase. One of a single word, such as "data", says too little. */
+function chooseKeyTerms(
+  { title, topics }: LessonHeader,
+  facts: Fact[],
+  terms: string[],
+  sections: string[],
+): string[] {
+  const names = [...terms, ...topics.filter((topic) => countWords(topic) > 1)];
+  const subjects = rankSubjects(difference(names, sections), facts, mentionsPhrase, title);
+  return takeDistinctNames(subjects, MIN_SUBJECT_COUNT);
+}
+
+/** Leaves out a name that does not fit in a series, repeats the title or is not taught. The largest comes first. */
+function rankSubjects(
+  headings: string[],
   facts: Fact[],
   isTaughtBy: (fact: Fact, key: string) => boolean,
-): Subject | undefined {
-  const { name, form } = readHeading(heading) ?? {};
-  if (
-    !name ||
-    form !== 'phrase' ||
-    name.includes(',') ||
-    isAspectTitle(name) ||
-    countWords(name) > MAX_SUBJECT_WORD_COUNT
-  )
-    return undefined;
-  const key = createKey(heading);
-  const taughtFacts = facts.filter((fact) => isTaughtBy(fact, key));
-  const firstFactIndex = facts.findIndex((fact) => fact === taughtFacts[0]);
-  return firstFactIndex === -1 ? undefined : { name, firstFactIndex, taughtLength: sumLengths(taughtFacts) };
+  title: string,
+): Subject[] {
+  const subjects = headings.flatMap((heading) => {
+    const topic = readHeading(heading);
+    if (!topic || !fitsInSeries(topic) || repeatsTitle(topic.name, title)) return [];
+    const key = createKey(heading);
+    const taughtFacts = facts.filter((fact) => isTaughtBy(fact, key));
+    const firstFactIndex = facts.findIndex((fact) => fact === taughtFacts[0]);
+    return firstFactIndex === -1
+      ? []
+      : { name: topic.name, firstFactIndex, taughtLength: sumLengths(taughtFacts) };
+  });
+  return orderBy(subjects, ['taughtLength'], ['desc']);
 }
 
-/** The outline shortens a long heading, so its topic is only the start of the heading. */
-function isFiledUnder(fact: Fact, key: string): boolean {
-  const names = fact.kind === 'definition' ? [...fact.headingPath, fact.term] : fact.headingPath;
-  return names.some((name) => createKey(name).startsWith(key));
+/** Returns the names of the first `count` subjects that repeat no earlier one, in teaching order. */
+function takeDistinctNames(subjects: Subject[], count: number): string[] {
+  const distinctSubjects = subjects.filter(
+    ({ name }, index) => !subjects.slice(0, index).some((earlier) => includesName(name, earlier.name)),
+  );
+  return sortBy(distinctSubjects.slice(0, count), ['firstFactIndex']).map(({ name }) => name);
+}
+
+function fitsInSeries({ name, form }: Topic): boolean {
+  return (
+    form === 'phrase' &&
+    !name.includes(',') &&
+    !isAspectTitle(name) &&
+    countWords(name) <= MAX_SUBJECT_WORD_COUNT
+  );
+}
+
+/** The outline cuts the subtitle off a long heading. */
+function isFiledUnder({ headingPath }: Fact, key: string): boolean {
+  return headingPath
+    .map(createKey)
+    .some((heading) => heading === key || heading.replace(SUBTITLE, '') === key);
 }
 
 function mentionsPhrase({ text }: Fact, key: string): boolean {

@@ -18,6 +18,7 @@ it.each([
 it.each([
   ['Keep spare fuses in the cockpit.', 'spare fuses'],
   ['Keep a copy of the license.', undefined],
+  ['Keep spare fuses.', undefined],
   ['Inspect and replace worn tires.', undefined],
   ['Spare fuses are cheap.', undefined],
 ])('finds the object of %j: %j', (sentence, expected) => {

@@ -107,6 +107,14 @@ it('announces a new chapter together with its first section', () => {
   expect(exchange?.prompt).toBe('Next up: balloons. First, landing. What must the pilot release?');
 });
 
+it('does not announce a heading whose opposite the fact is about', () => {
+  const facts = createFacts(['# Texts', 'Texts are cheap.', '# Calls out', 'Calls in are free.']);
+
+  const exchanges = planExchanges(facts, 'Roaming', new PhraseBook(0, facts));
+
+  expect(exchanges.at(-1)?.prompt).toBe('');
+});
+
 it('names the group that a dose is for when the question does not', () => {
   const facts = createFacts(['# Pediatric use', 'The syrup contains sugar.', 'The maximum dose is 20 mg.']);
 

@@ -13,6 +13,7 @@ it.each([
   ['How to land a glider?', 'How to land a glider', 'phrase'],
   ['Why do wings stall?', 'Why do wings stall?', 'question'],
   ['When the engine fails', 'When the engine fails', 'title'],
+  ['Verify Steps', 'Verify Steps', 'title'],
   ['Fully Loaded', 'Fully Loaded', 'title'],
   ['Fuel Checks—Before Takeoff', 'Fuel Checks, Before Takeoff', 'title'],
 ])('reads %j as %j, a %s', (heading, name, form) => {

@@ -35,6 +35,17 @@ it.each([
   expect(wordAgenda({ title, topics, lessonIndex: 0 }, facts, new PhraseBook(0, facts))).toBe(expected);
 });
 
+it('names key terms when the lesson has no sections', () => {
+  const glossary = createFacts([
+    'A lien is a claim against property.',
+    'An easement is a right to use land.',
+  ]);
+
+  expect(
+    wordAgenda({ title: 'Property', topics: [], lessonIndex: 0 }, glossary, new PhraseBook(0, glossary)),
+  ).toBe("And I'm Theo. Key terms include lien and easement.");
+});
+
 it('joins the two halves of a title with "and"', () => {
   expect(wordWelcome({ title: 'Lift and Drag; Stalls', topics: [], lessonIndex: 1 })).toBe(
     "Welcome to lesson 2: Lift and Drag, and Stalls. I'm Maya.",

@@ -11,7 +11,8 @@ const MIN_OPTIONAL_SCORE = 5;
 /** scoreAnswer reads every taught fact, so it rates only this many checks. */
 const SHORTLIST_LENGTH = 8;
 const EARLIER_PART_SCORE = -3;
-const JUST_HEARD_SCORE = -2;
+const JUST_HEARD_SCORE = -3.5;
+const RECENT_EXCHANGE_COUNT = 2;
 const TAKEAWAY_SCORE = -0.5;
 const REPEATED_TECHNIQUE_SCORE = -1;
 const AMBIGUOUS_SCORE = -6;
@@ -25,7 +26,7 @@ export function planRecallChecks(parts: Exchange[][], takeaways: Fact[]): (Recal
   const checks: (RecallCheck | undefined)[] = [];
   for (const [partIndex, part] of parts.entries()) {
     const taughtFacts = listFacts(parts.slice(0, partIndex + 1).flat());
-    const [partFacts, lastFacts] = [listFacts(part), listFacts(part.slice(-1))];
+    const [partFacts, lastFacts] = [listFacts(part), listFacts(part.slice(-RECENT_EXCHANGE_COUNT))];
     const scoreTiming = ({ fact, technique, cue }: RecallCheck): number =>
       (partFacts.includes(fact) ? 0 : EARLIER_PART_SCORE) +
       (lastFacts.includes(fact) ? JUST_HEARD_SCORE : 0) +

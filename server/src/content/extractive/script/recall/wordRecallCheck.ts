@@ -14,6 +14,7 @@ const QUESTION_TEMPLATES: Partial<Record<RecallCheck['technique'], string[]>> = 
   confirmation: phrases.CONFIRMATION_QUESTIONS,
 };
 const ENCLOSING_QUOTES = /^["“]([^"”]+)["”]$/;
+const BARE_NUMBER = /^\d+$/;
 const SHORT_SENTENCE_WORD_COUNT = 8;
 const MAX_SENTENCE_WORD_COUNT = 22;
 const SHORT_ANSWER_WORD_COUNT = 4;
@@ -52,7 +53,7 @@ function wordAnswer({ fact, technique, answer, sentence }: RecallCheck, phraseBo
   if (countWords(sentence) > MAX_SENTENCE_WORD_COUNT || countWords(answer) > SHORT_ANSWER_WORD_COUNT)
     return shortAnswer;
   const opensWithAnswer = sentence.toLowerCase().startsWith(answer.toLowerCase());
-  return opensWithAnswer || countWords(sentence) <= SHORT_SENTENCE_WORD_COUNT
+  return opensWithAnswer || BARE_NUMBER.test(answer) || countWords(sentence) <= SHORT_SENTENCE_WORD_COUNT
     ? sentence
     : `${shortAnswer} ${sentence}`;
 }
