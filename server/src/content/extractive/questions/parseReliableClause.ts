@@ -20,7 +20,11 @@ function hasMisreadSubject({ subjectTokens }: Clause): boolean {
 function hasMisreadVerb({ subjectTokens, verb, predicateTokens }: Clause): boolean {
   if (subjectTokens.length > 0 && verb.text !== verb.text.toLowerCase()) return true;
   if (verb.pos === 'AUX') return false;
-  if (subjectTokens.at(-1)?.pos === 'ADJ' || predicateTokens.every(({ pos }) => pos === 'PUNCT')) return true;
+  if (
+    ['ADJ', 'ADP'].includes(subjectTokens.at(-1)?.pos ?? '') ||
+    predicateTokens.every(({ pos }) => pos === 'PUNCT')
+  )
+    return true;
   const isCompound = subjectTokens.length === 1 && predicateTokens.length <= 2;
   return isPastForm(verb) && (isCompound || subjectTokens.some(({ pos }) => pos === 'VERB'));
 }

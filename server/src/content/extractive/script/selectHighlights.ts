@@ -13,8 +13,9 @@ import { rankFacts, scoreInLesson } from './selectFacts.ts';
 
 const TAKEAWAY_COUNT = 3;
 const EXAMPLE_COUNT = 2;
-/** Only this many facts are parsed, which bounds the work for an outline. */
+/** At most this many facts are parsed, which bounds the work for an outline. */
 const SHORTLIST_LENGTH = 12;
+const WELL_WORDED_COUNT = 5;
 const MIN_TAKEAWAY_WORD_COUNT = 7;
 const MAX_TAKEAWAY_WORD_COUNT = 34;
 const MIN_EXAMPLE_WORD_COUNT = 8;
@@ -48,10 +49,7 @@ export function selectHighlights(facts: Fact[]): { takeaways: Fact[]; examples: 
 
 /** Selects the facts that are central to the lesson and stand alone, from different sections where possible. */
 function selectTakeaways(facts: Fact[]): Fact[] {
-  const candidates = listCandidates(facts).map(({ fact, score }) => ({
-    fact,
-    score: score + scoreWording(fact),
-  }));
+  const candidates = addWordingScores(listCandidates(facts));
   const takeaways: Fact[] = [];
   while (takeaways.length < TAKEAWAY_COUNT) {
     const remaining = candidates.filter(({ fact }) => !takeaways.includes(fact));
@@ -83,6 +81,19 @@ function listCandidates(facts: Fact[]): Candidate[] {
     };
   });
   return orderBy(candidates, ['score'], ['desc']).slice(0, SHORTLIST_LENGTH);
+}
+
+/** Parses `candidates` in order, and stops once enough of them are well worded. */
+function addWordingScores(candidates: Candidate[]): Candidate[] {
+  const scoredCandidates: Candidate[] = [];
+  let wellWordedCount = 0;
+  for (const { fact, score } of candidates) {
+    if (wellWordedCount === WELL_WORDED_COUNT) break;
+    const wordingScore = scoreWording(fact);
+    scoredCandidates.push({ fact, score: score + wordingScore });
+    if (wordingScore >= 0) wellWordedCount++;
+  }
+  return scoredCandidates;
 }
 
 function countFlaws(fact: Fact): number {

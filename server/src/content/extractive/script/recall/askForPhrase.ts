@@ -2,11 +2,11 @@ import { takeRightWhile } from 'es-toolkit';
 import { formatAnswer } from '../../facts/createKeyedQuestionFacts.ts';
 import type { Fact } from '../../facts/types.ts';
 import { parseClause } from '../../language/parseClause.ts';
-import { isSentence } from '../../language/phraseShape.ts';
 import { decapitalizeSentence, tagTokens, type Token } from '../../language/tagTokens.ts';
 import { createWordSet, NOUN_TAGS, VAGUE_WORDS } from '../../language/vocabulary.ts';
 import { countWords, removeParentheticals, trimPunctuation } from '../../language/words.ts';
 import { takeFirstClause } from '../../questions/clauseText.ts';
+import { parseReliableClause } from '../../questions/parseReliableClause.ts';
 import type { HostQuestion } from '../../questions/types.ts';
 import { isDescriptiveWord, isVagueNoun } from '../../quiz/text/nounPhrases.ts';
 import { calculateOverlap, listKeywords } from '../keywords.ts';
@@ -26,6 +26,7 @@ const ANSWER_CONTINUATION = /^,? (?:such as|including|like|and|or)\b|^:|^, \w+in
 const VAGUE_ANSWER =
   /\b(?:following|several|various|variety|certain|some|many|more|appropriate|considerable|it|its|their|them|this|these|other)\b|\b(?:a|and|that|of|with|to|is)$/i;
 const SPECIAL_PUNCTUATION = /[:;?"“=]/;
+const DEMONSTRATIVE = /\b(?:this|these|those|such(?! as))\b/i;
 const PHRASE_OPENING_TAGS = createWordSet('VERB AUX ADP DET');
 /** The answers of these techniques are whole statements or lists. */
 const COMPLETE_ANSWER_TECHNIQUES = createWordSet('opener list tableRow');
@@ -83,7 +84,12 @@ export function askForConfirmation(sentence: string): RecallDraft {
 }
 
 export function isPlainSentence(text: string): boolean {
-  return countWords(text) <= MAX_SENTENCE_WORD_COUNT && !SPECIAL_PUNCTUATION.test(text) && isSentence(text);
+  return (
+    countWords(text) <= MAX_SENTENCE_WORD_COUNT &&
+    !SPECIAL_PUNCTUATION.test(text) &&
+    !DEMONSTRATIVE.test(text) &&
+    parseReliableClause(text) !== undefined
+  );
 }
 
 /** True for "control tower", and not for "regular basis" or "available time". */

@@ -19,7 +19,7 @@ const MAX_TERM_WORD_COUNT = 5;
 const TERM = /^(?!.* vs )\p{L}[\p{L} '’/-]{2,}$/iu;
 /** Many things are "a sign of shock". Neither a name nor a second clause fits after "What do we call". */
 const NON_DEFINING =
-  /^an? (?:part|element|example|sign|symptom|component|\w+ly) |^(?:the|an?) \p{Lu}|, (?:(?:and|but) \w+s (?:in|to|on|with|an?|the)|\S+ (?:is|are)) |: |=/u;
+  /^(?:several|some|many|most) |^an? (?:part|element|example|sign|symptom|component|\w+ly) |^(?:the|an?) \p{Lu}|, (?:(?:and|but) \w+s (?:in|to|on|with|an?|the)|\S+ (?:is|are)) |: |=/u;
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any\w*|\w{3,}ing) /;
 const UNQUOTABLE = /[\d"“]/;
 const PARTICIPLE = /(?:ing|ed)$/;
