@@ -1,6 +1,7 @@
 import { capitalizeSentence, trimPunctuation } from '../language/words.ts';
 import { narrowsOptions, type Wording } from './guards/questionGuards.ts';
 import { chooseIndefiniteArticle } from './text/articles.ts';
+import { wordDescriptionPrompt } from './text/descriptionPrompt.ts';
 import { listStems } from './text/stems.ts';
 import { findNamedSubject } from './text/subjects.ts';
 import { addNeededTopic, addTopic, isScopeHeading } from './text/topic.ts';
@@ -18,7 +19,9 @@ const ARTICLE_AND_BLANK = new RegExp(String.raw`\b(?:an?|^An?) ${BLANK}`);
 export function composeQuestion(proposal: Proposal, distractors: string[], topics: string[]): FactQuestion {
   const { technique, fact, conceptName, prompt, correctOption, explanation } = proposal;
   const wording = moveArticleIntoOptions({
-    prompt: prompt.replace(ASIDE, '').replace(BLANK_LABEL, askForLabel),
+    prompt: prompt
+      .replace(ASIDE, '')
+      .replace(BLANK_LABEL, (_, description: string) => wordDescriptionPrompt(correctOption, description)),
     correctOption,
     distractors,
   });
@@ -36,10 +39,6 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
     explanation: technique === 'definition' ? explanation : addNeededTopic(explanation, topics[0]),
     blockIndexes: fact.blockIndexes,
   };
-}
-
-function askForLabel(_: string, description: string): string {
-  return `Which term fits this description: “${capitalizeSentence(description)}”?`;
 }
 
 /** A short prompt needs any topic. A longer one needs only a heading that names its subject or limits it. */

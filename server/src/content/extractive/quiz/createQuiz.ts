@@ -27,7 +27,7 @@ interface QuizRequest {
 }
 
 /** Enough for four questions that go together; guarding more would only take time. */
-const MAX_CANDIDATE_COUNT = 16;
+const MAX_CANDIDATE_COUNT = 12;
 const MAX_PROPOSAL_COUNT = 150;
 const UNGUARDED_SCORE = -200;
 
@@ -42,9 +42,13 @@ export function createQuiz({ lessonFacts, documentFacts, blocks }: QuizRequest):
       ...listUnguardedCandidates(firstFacts),
     );
   }
+  return selectQuestions(keepBestByConcept(candidates), lessonFacts);
+}
+
+/** Returns the best candidate of each concept, from the highest score down. */
+function keepBestByConcept(candidates: Candidate[]): Candidate[] {
   const rankedCandidates = rankBy(candidates, ({ score }) => score);
-  const bestByConcept = uniqBy(rankedCandidates, ({ question }) => createPhraseKey(question.conceptName));
-  return selectQuestions(bestByConcept, lessonFacts);
+  return uniqBy(rankedCandidates, ({ question }) => createPhraseKey(question.conceptName));
 }
 
 function listFairCandidates(
@@ -52,7 +56,7 @@ function listFairCandidates(
   document: DocumentIndex,
   blocks: SourceBlock[],
 ): Candidate[] {
-  const candidates: Candidate[] = [];
+  let candidates: Candidate[] = [];
   for (const proposal of rankBy(proposals, scoreProposal).slice(0, MAX_PROPOSAL_COUNT)) {
     // Options only lower a score, so no later proposal can displace the candidates that score more than this one.
     const maxScore = scoreProposal(proposal);
@@ -61,7 +65,8 @@ function listFairCandidates(
     if (!isFair({ ...proposal, distractors })) continue;
     const question = composeQuestion(proposal, distractors, listTopics(proposal.fact, blocks));
     if (!isGrounded(question, blocks)) continue;
-    candidates.push({ question, score: maxScore + scoreOptions(question, document) });
+    const score = maxScore + scoreOptions(question, document);
+    candidates = keepBestByConcept([...candidates, { question, score }]);
   }
   return candidates;
 }

@@ -52,7 +52,7 @@ const HEADING_BONUSES: PatternBonus[] = [
 
 /** By the number of distinct word roots in the prompt. */
 const MISSING_ROOT_BONUSES = [-60, -45, -30, -14, -6, -3];
-const QUESTION_FRAME = /^Which \w+ fits this description/;
+const QUESTION_FRAME = /^.* fits this description/;
 const COMFORTABLE_PROMPT_WORD_COUNT = 22;
 const EXTRA_WORD_BONUS = -0.6;
 

@@ -57,6 +57,12 @@ describe('createQuiz', () => {
     ]);
   });
 
+  it('asks four questions when most statements test one concept', () => {
+    const repeats = range(40).map((index) => `Heparin is reversed by protamine in ward w${index}.`);
+
+    expect(createQuiz(createRequest([...repeats, ...SHORT_NOTES]))).toHaveLength(4);
+  });
+
   it('tests no fact outside the lesson', () => {
     const request = createRequest([...SHORT_NOTES, 'Renew the permit within 30 days.']);
 

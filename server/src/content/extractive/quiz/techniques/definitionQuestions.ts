@@ -7,6 +7,7 @@ import { capitalizeSentence } from '../../language/words.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
 import { isEverydayWord, listKinds } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
+import { wordDescriptionPrompt } from '../text/descriptionPrompt.ts';
 import type { GlossaryEntry } from '../text/glossary.ts';
 import { scoreDistractor } from '../scoreDistractor.ts';
 import { scoreProximity } from '../text/similarity.ts';
@@ -49,12 +50,11 @@ function scoreEntry({ term, description }: GlossaryEntry): number {
 }
 
 function wordPrompt({ fact, term, description }: GlossaryEntry): string {
-  const noun = listKinds(term).includes('drug') ? 'drug' : 'term';
   const isLabelledSentence = fact.text.includes(': ') && isSentence(description);
   if (isLabelledSentence || !NOUN_PHRASE_OPENING.test(description))
-    return `Which ${noun} fits this description: “${capitalizeSentence(description)}”?`;
+    return wordDescriptionPrompt(term, description);
   const nounPhrase = description.replace(NOUN_PHRASE_OPENING, (word) => word.toLowerCase());
-  if (noun === 'drug') return `Which drug is ${nounPhrase}?`;
+  if (listKinds(term).includes('drug')) return `Which drug is ${nounPhrase}?`;
   return RELATIONAL_DESCRIPTION.test(nounPhrase)
     ? `What is ${nounPhrase}?`
     : `What is the term for ${nounPhrase}?`;

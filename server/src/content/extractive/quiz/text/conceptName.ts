@@ -8,6 +8,7 @@ import { calculateCoverage, listStems } from './stems.ts';
 import { findNamedSubject } from './subjects.ts';
 
 const MAX_NAME_WORD_COUNT = 7;
+const UNIT_DIVISOR = /^(?:\/\p{L}+)+/u;
 const FRACTION = /\b(?:one|two|three)-(?:third|quarter)s? /;
 const PREPOSITION_LINK = /^ (?:of|for|in|on|to) (?:an? |the )?$/;
 const SUBJECT_OR_COMPLEMENT_BEFORE = /(?:^|\b(?:of|for|after|in|on) )(?:an? |the )?$/i;
@@ -51,7 +52,8 @@ export function findMeasure(sentence: string, span: Span): string {
   const isLinked = phrase && MEASURE_LINK.test(sentence.slice(phrase.end, span.start));
   if (isLinked && !SUBJECT_OR_COMPLEMENT_BEFORE.test(sentence.slice(0, phrase.start))) return phrase.text;
   const unit = tagTokens(sentence).find(({ end }) => end > span.end);
-  return sentence.slice(span.start, unit && isNoun(unit) ? unit.end : span.end);
+  if (!unit || !isNoun(unit)) return sentence.slice(span.start, span.end);
+  return sentence.slice(span.start, unit.end) + (UNIT_DIVISOR.exec(sentence.slice(unit.end))?.[0] ?? '');
 }
 
 /** Returns the noun phrase that `span` is part of, or else the text of `span`. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { nameAspect, nameDuty } from '../conceptName.ts';
+import { findMeasure, nameAspect, nameDuty } from '../conceptName.ts';
 
 describe('nameAspect', () => {
   it.each([
@@ -7,6 +7,12 @@ describe('nameAspect', () => {
     ['Inspection of pressurized steel fuel tanks takes 8 hours.', '8 hours', 'Inspection: 8 hours'],
   ])('names the subject and the aspect of "%s"', (sentence, aspect, expected) => {
     expect(nameAspect(sentence, aspect)).toBe(expected);
+  });
+});
+
+describe('findMeasure', () => {
+  it('keeps a compound unit whole', () => {
+    expect(findMeasure('Infuse at 20 mg/min.', { start: 10, end: 12 })).toBe('20 mg/min');
   });
 });
 
