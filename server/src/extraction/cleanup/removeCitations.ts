@@ -20,6 +20,8 @@ const AUTHOR_YEAR_CITATION =
   / ?\((?:e\.g\.,? )?\p{Lu}[\p{L}’'-]{1,30}(?: et al\.,?| (?:and|&) \p{Lu}\p{L}{1,30},?|,) (?:19|20)\d\d[a-z]?(?:[;,] [^()]{1,150})?\)/gu;
 const TRAILING_SOURCE = /(?<=\.) \[[^[\]]{1,100}\]$/g;
 const ASTERISK_MARKER = /(?<=\p{L}{3}|\.)\*{1,4}(?=$|[ .,;:])|(?<=^| )\*{1,4}(?=\p{L}{3})/gu;
+/** What remains of "(pronounced /…/; …)" without its phonetic symbols. */
+const EMPTY_PRONUNCIATION = /(?<=\()pronounced ?; | ?\(pronounced ?\)/g;
 const CITATION_PATTERNS = [
   NUMERIC_CITATION,
   AUTHOR_YEAR_CITATION,
@@ -27,6 +29,7 @@ const CITATION_PATTERNS = [
   SOURCE_LOCATION,
   TRAILING_SOURCE,
   ASTERISK_MARKER,
+  EMPTY_PRONUNCIATION,
 ];
 // Each of CITATION_PATTERNS needs one of these characters, and is slow to rule out without it.
 const CITATION_DELIMITER = /[[(*]/;
@@ -73,10 +76,10 @@ function resolveDocumentKeys(text: string): string {
   return text.replace(DOCUMENT_KEY, (match, space: string, key: string, offset: number) => {
     const before = getTextBefore(text, offset);
     if (CHEMICAL_FORMULA.test(key)) return match;
-    const nextCharacter = text.charAt(offset + match.length);
+    const isFollowedByWord = /^ [^[]/.test(text.slice(offset + match.length, offset + match.length + 2));
 
     if (KEY_AS_NOUN_CONTEXT.test(before)) return space + key;
     if (!/ .*\d/.test(key)) return `${space}(${key})`;
-    return nextCharacter === ' ' ? space + key : '';
+    return isFollowedByWord ? space + key : '';
   });
 }

@@ -13,6 +13,8 @@ const CLAUSE_WORD =
   /\b(?:is|are|was|were|has|have|includes?|following|follows|example|you|we|it|they|there|must|should|can|may)\b/i;
 /** A shorter item would not have been wrapped. */
 const UNFINISHED_LINE = /^.{50,} \p{Ll}+$/u;
+/** An acronym is in capitals in the middle of a sentence too. With a preposition after it, it starts none. */
+const ACRONYM_IN_PHRASE = /^\p{Lu}{2,6} (?:to|for|in|when|before|after|during) /u;
 const CHECKBOX = /^\[[ xX]\] /;
 
 /** Makes headings of bold lines, and of section numbers that notes write as top-level list items. */
@@ -97,7 +99,7 @@ function completesItem({ kind, pageNumber, text }: DraftBlock, item: DraftBlock)
     pageNumber !== item.pageNumber
   )
     return false;
-  return UNFINISHED_LINE.test(item.text) && startsInLowercase(text);
+  return UNFINISHED_LINE.test(item.text) && (startsInLowercase(text) || ACRONYM_IN_PHRASE.test(text));
 }
 
 /** Keeps a label only if it is a short term that starts the text, and finds the "Term: …" labels of plain text. */

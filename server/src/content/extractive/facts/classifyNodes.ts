@@ -1,9 +1,11 @@
 import { takeWhile } from 'es-toolkit';
 import { hasSentenceEnd, isTitleCase, startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import {
+  CORRELATIVE,
   isFragment,
   isInstruction,
   isMostlyNames,
+  isNounPhrase,
   isPredicate,
   isSentence,
 } from '../language/phraseShape.ts';
@@ -31,6 +33,8 @@ const LIST_ANNOUNCEMENT =
 
 const EXCEPTION_OPENING = /^(?:however|but|except|unless|otherwise|this does not)\b/i;
 const SINGLE_QUESTION = /^(?:what|which|why|how|when|where|who) [^.?!]{3,100}\?$/i;
+const VERB_PHRASE =
+  /^(?!(?:prior|before|after|during|in|on|at|for|as|what|why|how|where|who|which)\b)\S+(?: \S+){3,}(?<![:?])$/i;
 const DIGIT = /\d/;
 const CONDITION_OPENING = /^(?:if|when|to|for) /i;
 
@@ -49,6 +53,11 @@ export function isSubheading(text: string): boolean {
     !dependsOnContext(phrase) &&
     (isTitleCase(phrase) || !isSentence(phrase))
   );
+}
+
+/** True for a parent item such as "Process data while it is created", which says something and names no topic. */
+export function isVerbPhrase(text: string): boolean {
+  return VERB_PHRASE.test(text) && !isTitleCase(text) && !isNounPhrase(text);
 }
 
 /** True for a question that the items under it answer. */
@@ -101,8 +110,8 @@ export function isSelfContained(node: TextNode): boolean {
   if (node.children.length > 0) return isSubheading(body) || announcesList(body) || !isFragment(sentence);
   const wordCount = countWords(sentence);
   if (wordCount < MIN_SENTENCE_WORD_COUNT) return false;
+  if (EQUATION.test(sentence) || CORRELATIVE.test(sentence)) return true;
   if (hasSentenceEnd(sentence)) return isSentence(sentence) || isUnparsedSentence(sentence);
-  if (EQUATION.test(sentence)) return true;
   return isSentence(sentence) && (wordCount >= MIN_INSTRUCTION_WORD_COUNT || !isInstruction(sentence));
 }
 

@@ -9,6 +9,8 @@ import { removeResolvedDemonstratives } from './dependsOnContext.ts';
 const MAX_FOLLOW_UP_WORD_COUNT = 12;
 const MAY_HAVE_DEFINITE_SUBJECT = /\bThe |\bof the /;
 const BARE_DEFINITE_NOUN = /(?<=^The |\bof the )\p{Ll}+$/u;
+/** The parser takes some past forms for participles, and then finds no clause. */
+const SUBJECT_OF_PAST_VERB = /^The \p{Ll}+(?= \p{Ll}+ed (?:to|in|the|an?) )/u;
 /** Each leaves out what it compares with or belongs to: at risk of what, other than what. */
 const ELLIPSES = [
   /\bat (?:the )?(?:\w+ )?risk\b(?! (?:of|for|from)\b)/,
@@ -16,19 +18,21 @@ const ELLIPSES = [
   /\b(?:as well|too|instead)\.$/,
   /^.{0,40}\bthe (?:situation|problem|issue|process|approach|study|trial)(?:,| (?:is|was|can|will|would)\b)/i,
   /^(?:Some|Most|Many|Several) cases (?!of\b)/,
+  /^(?:Even if|In reality|Regardless|Many of the|Both types)\b/,
+  /, (?:however|therefore|though),|\b(?:followed|used|received) the same (?![^.]* as\b)/,
 ];
 const BACKWARD_PHRASE = /\bsuch an? |\bthis (?:kind|type|sort) of |\bthe (?:latter|former)\b/;
 const DEMONSTRATIVE_NOUN = /\b(?:this|these) (\p{L}{4,})/u;
 const RECOMMENDATION = /\b(?:is|are|be) (?:not )?(?:recommended|required|needed|advised|indicated)\.$/;
 const FIRST_WORDS = /^(\w+(?: \w+){0,2}?) (?:included?|is|are|may|can)\b/;
 const OBLIGATION = /\b(?:must|shall|should|may not)\b/;
-const CALCULATION = /^(?:Estimate|Compute|Find) the /;
 const FINITE_OPENING = /^(?:Is|Can|Cannot|Does|Has) \p{Ll}/u;
 
 /** Returns "notice" for "The notice states the reason": a subject that does not say which one is meant. */
 export function findBareDefiniteSubject(sentence: string): string | undefined {
   if (!MAY_HAVE_DEFINITE_SUBJECT.test(sentence)) return undefined;
-  return BARE_DEFINITE_NOUN.exec(parseClause(sentence)?.subject ?? '')?.[0];
+  const subject = parseClause(sentence)?.subject ?? SUBJECT_OF_PAST_VERB.exec(sentence)?.[0] ?? '';
+  return BARE_DEFINITE_NOUN.exec(subject)?.[0];
 }
 
 /** True when `sentence` has no pronoun or connective, and yet leaves part of its meaning to `previousText`. */
@@ -44,7 +48,6 @@ export function continuesSentence(sentence: string, previousText: string): boole
 /** True when `sentence` is pointless without `droppedText`. An obligation or a quantity is worth hearing even so. */
 export function needsDroppedText(sentence: string, droppedText: string): boolean {
   if (OBLIGATION.test(sentence) || QUANTITY.test(sentence)) return false;
-  if (CALCULATION.test(sentence)) return true;
   return omitsSubject(sentence) || hasBackwardPhrase(sentence) || hasSubjectFrom(sentence, droppedText);
 }
 

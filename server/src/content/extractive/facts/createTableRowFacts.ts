@@ -1,3 +1,5 @@
+import { isNounPhrase } from '../language/phraseShape.ts';
+import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import { ATTRIBUTE_HEADER, describeRow, NUMERIC_VALUE, type Cell } from './describeRow.ts';
 import { isSpeakable } from './findRejectionReason.ts';
@@ -17,6 +19,7 @@ const MAX_FIGURE_COUNT = 4;
 const SIDE_HEADER = /^(?:pros|advantages|benefits|strengths|do['’]?s?)$/;
 export const CELL_CONTENT = /[\p{L}\p{N}]/u;
 const BARE_NUMBER = /^[\d.,]+$/;
+const CASE_HEADER = /^(?:symptom|condition|problem|scenario|situation|complaint|finding)$/i;
 const ORDINAL = /^(?:first|second|third|fourth|fifth)$/i;
 
 /** Speaks a row with its first cell as the subject and each other value with its column header. */
@@ -83,8 +86,9 @@ function hasScoreColumns(valueCells: Cell[]): boolean {
   return valueCells.length > 1 && valueCells.every(({ header }) => BARE_NUMBER.test(header));
 }
 
-/** A figure or an ordinal needs its header: "stage 2", "first degree". */
+/** A figure or an ordinal needs its header, and so does a sentence that is not asserted: "Symptom: the disk is full". */
 function nameRow({ header, value }: Cell): string {
+  if (CASE_HEADER.test(header) && !isNounPhrase(value)) return `${header}: ${decapitalizeSentence(value)}`;
   if (ORDINAL.test(value)) return `${value} ${header.toLowerCase()}`.trim();
   return NUMERIC_VALUE.test(value) ? `${header} ${value}`.trim() : value;
 }

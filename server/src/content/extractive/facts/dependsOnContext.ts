@@ -13,12 +13,13 @@ const ADDITIVE_CONNECTIVES = [
 const LOGICAL_CONNECTIVE = /^(?:however|therefore|thus|hence|consequently|accordingly|as a result),\s+/i;
 const DEPENDENT_OPENINGS = [
   /^(?:however|but|and|or|so|yet|still|then|next|also|thus|hence|therefore|consequently|accordingly)(?![\w-])/i,
-  /^(?:otherwise|conversely|alternatively|nevertheless|nonetheless|meanwhile|again|afterwards?|subsequently)\b/i,
+  /^(?:otherwise|conversely|alternatively|nevertheless|nonetheless|meanwhile|elsewhere|again|afterwards?|subsequently)\b/i,
   /^(?:instead(?! of)|rather(?! than)|as a result(?! of)|because(?![^,]*,)|on the other hand|if so)\b/i,
   /^(?:in|by) (?:contrast|comparison|turn|particular|other words)\b/i,
   /^(?:for example|for instance|e\.g|i\.e|(?:more )?specifically|(?:\w+ )?examples? (?:is|are|includes?|would))\b/i,
   /^(?:first|second|third|if not|yes|no|there),/i,
   /^(?:that|those|others|here|all(?= (?:are|can|have|must) )|both(?! \S+(?: \S+){0,4} and )|another(?! (?:\S+ ){1,2}of ))\b/i,
+  /^(?:the (?:resulting|ensuing|remaining|aforementioned)|another example)\b/i,
   /^the (?:same|others?|rest|second|third|last)\b(?! (?:\S+ )?of )/i,
   /^the (?:(?:result|reason|difference|advantage|concern|problem) is|two are)\b|^(?:\w+ly, that|doing either)\b/i,
   /^(?:[^,]{1,60}, )?(?:he|she|his|her)\b/i,
@@ -33,6 +34,9 @@ const BACK_REFERENCES = [
   /\bthose\b(?! (?:\w+ ){0,2}(?:who|whose|that|which|where|\w+ed)\b| (?:with|without|in|of|for|at|on|\w+ing)\b)/i,
   /\b(?:in|at|for|of|after|by|from|on) that \w/i,
   /, that \w+ (?:is|was) also\b/,
+  // In "Exports make up half of its income" the only noun before the pronoun is plural.
+  /^\p{Lu}\p{Ll}+[^sui]s \p{Ll}+(?<!s|ed) (?:\p{Ll}+ )?(?:\d+%|half|most|much|part) of its\b/u,
+  /\b(?:over|during|in) the same (?:period|year|decade)\b(?! as\b)/,
   /^.{0,40}\b(?:therefore|however|thus|(?<!include, )for (?:example|instance),)/,
   /^(?:\S+ ){1,6}(?<!(?:,|and) )then\b/,
 ];
@@ -49,7 +53,9 @@ const DEMONSTRATIVE_PHRASE =
 
 export function removeAdditiveConnective(sentence: string): string {
   const connective = ADDITIVE_CONNECTIVES.find((pattern) => pattern.test(sentence));
-  return connective ? capitalizeSentence(sentence.replace(connective, '')) : sentence;
+  return connective
+    ? removeAdditiveConnective(capitalizeSentence(sentence.replace(connective, '')))
+    : sentence;
 }
 
 export function removeLogicalConnective(sentence: string): string {

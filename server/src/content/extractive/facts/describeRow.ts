@@ -54,7 +54,7 @@ export function describeRow(subject: string, cells: Cell[], isComparison: boolea
     return formatSentence(`${subject}: ${values.join('; ')}`);
   }
   const sentences =
-    isSentence(subject) || !isNounPhrase(subject)
+    subject.includes(': ') || isSentence(subject) || !isNounPhrase(subject)
       ? [subject, ...cells.map((cell) => describeEntry(cell))]
       : cells.map((cell, index) => (index === 0 ? describeFirstEntry(cell, subject) : describeEntry(cell)));
   return sentences.map(formatSentence).join(' ');

@@ -1,8 +1,12 @@
+import { isInstruction, isSentence } from '../language/phraseShape.ts';
+import { decapitalizeSentence } from '../language/tagTokens.ts';
+
 const ARROW = String.raw` ?(?:(?<![<-])-{1,2}>|(?<![<=])={1,2}>|[→⇒]) ?`;
+const QUALIFIED_CLAUSE = /^(?:if|when) |[.:;] /i;
 const LABEL_END = '(?=:| [-–—=] )';
 
 /** One search for these is much faster than SYMBOL_REPLACEMENTS, and most paragraphs have none. */
-const SYMBOL = /[>→⇒]|--|- \d|!!|w\//;
+const SYMBOL = /[>→⇒…]|--|- \d|!!|w\/|\.{3}/;
 const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   // A lone arrow can mean "causes", "means" or "does", and a colon claims none of them.
   [new RegExp(String.raw`^(\p{L}[^:.=+>→⇒]{1,30}?)${ARROW}(?!.*${ARROW})`, 'u'), '$1: '],
@@ -10,6 +14,8 @@ const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   [/(?<=[\p{L})])-{2,3}(?=[\p{L}"“])/gu, ' – '],
   // After a verb the dash may be punctuation ("the limit is - 4 g"), unless another number has a sign too.
   [/(?<=\b(?:about|approximately) )- (?=\d)|(?<=\b(?:is|was|from) )- (?=\d.{0,40} -\d)/g, 'minus '],
+  // Without its ellipsis, a series of examples would sound complete.
+  [/(?<=[^,], (?:[^\s,]+ ){0,3}[^\s,.]+)(?<!\betc)(?:…|\.{3})\.?$/, ', and so on'],
   [/!{2,20}(?= \p{Ll})/gu, ';'],
   [/!{2,20}/g, '.'],
   [/\bw\/o(?= )/g, 'without'],
@@ -29,8 +35,16 @@ const LABEL_REPLACEMENTS: [RegExp, string][] = [
 
 /** Writes the shorthand of typed notes as words. An ambiguous abbreviation, such as "CI", is kept. */
 export function expandShorthand(text: string): string {
-  const expanded = SYMBOL.test(text) ? applyReplacements(text, SYMBOL_REPLACEMENTS) : text;
+  const expanded = SYMBOL.test(text) ? applyReplacements(wordCondition(text), SYMBOL_REPLACEMENTS) : text;
   return applyReplacements(expanded, LABEL_REPLACEMENTS);
+}
+
+/** An arrow from a statement to an instruction marks a condition: "The pulse is slow → hold the dose". */
+function wordCondition(text: string): string {
+  const [condition = '', action, ...rest] = text.split(new RegExp(ARROW));
+  if (action === undefined || rest.length > 0 || QUALIFIED_CLAUSE.test(condition)) return text;
+  const isCondition = isSentence(condition) && !isInstruction(condition) && isInstruction(action);
+  return isCondition ? `If ${decapitalizeSentence(condition)}, ${decapitalizeSentence(action)}` : text;
 }
 
 function applyReplacements(text: string, replacements: [RegExp, string][]): string {

@@ -18,7 +18,9 @@ import { indentFieldValues } from './indentFieldValues.ts';
 import { nestAttributeLines } from './nestAttributeLines.ts';
 import { omitBoilerplate } from './omitBoilerplate.ts';
 import { omitExercises } from './omitExercises.ts';
+import { omitSampleDocuments } from './omitSampleDocuments.ts';
 import { removeReferences } from './removeReferences.ts';
+import { repairTypos } from './repairTypos.ts';
 import { supplyHeadingAsSubject } from './supplyHeadingAsSubject.ts';
 import type { Fact, FactScope } from './types.ts';
 
@@ -28,10 +30,10 @@ const DEFINITION_HEADER = /^(?:definition|meaning|description)$/i;
 /** Returns the facts of every passage that overlaps `range`, in document order. `blocks` is the whole document. */
 export function extractFacts(blocks: SourceBlock[], range: BlockRange = WHOLE_DOCUMENT): Fact[] {
   const expandedBlocks = blocks.map((block) =>
-    block.kind === 'heading' ? block : { ...block, text: expandShorthand(block.text) },
+    block.kind === 'heading' ? block : { ...block, text: expandShorthand(repairTypos(block.text)) },
   );
   const passages = buildPassages(nestAttributeLines(indentFieldValues(expandedBlocks)));
-  return omitExercises(omitBoilerplate(passages))
+  return omitExercises(omitBoilerplate(omitSampleDocuments(passages)))
     .filter((passage) => passage.lastBlockIndex >= range.firstBlockIndex)
     .filter((passage) => passage.firstBlockIndex <= range.lastBlockIndex)
     .flatMap(extractPassageFacts)

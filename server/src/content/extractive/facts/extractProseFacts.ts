@@ -3,7 +3,7 @@ import { startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import { isGenericTitle } from '../../partition/titleText.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { parseClause } from '../language/parseClause.ts';
-import { isFragment, isMostlyNames, isSentence } from '../language/phraseShape.ts';
+import { isFragment, isMostlyNames, isPredicate, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
@@ -12,7 +12,8 @@ import { classifyStatement, createStatementFact } from './createStatementFact.ts
 import { createTableRowFacts } from './createTableRowFacts.ts';
 import { definesTerm } from './definesTerm.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
-import { groupSentences } from './groupSentences.ts';
+import { isBareCitation } from './findRejectionReason.ts';
+import { groupSentences, isSupposition } from './groupSentences.ts';
 import { canOwnAttributes, isAttributeLabel, isGlossaryHeading } from './isAttributeLabel.ts';
 import { joinLabel } from './joinLabel.ts';
 import { trimConjunction } from './joinListItems.ts';
@@ -30,10 +31,10 @@ const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
 /** The parser can take a long description for a sentence: "a figure derived from…, which makes…". */
 const DESCRIPTION_OPENING = /^an? (?:\S+ ){1,3}(?:\w+ed|that|which|of) /;
 const ARTICLE_OPENING = /^(?:An?|The) /;
-const PRONOUN_AND_LINKING_VERB = /^(?:(?:this|it) is (?=an? |the |when )|(?:these|they) are )/i;
+const PRONOUN_AND_LINKING_VERB =
+  /^(?:(?:this|it) is (?=an? |the |when )|(?:these|they) are |in this context, )/i;
 const COMMA_BEFORE_PRONOUN = /(?<!^(?:if|when|in|for|after|before|once) [^,]*), (?=(?:this|these) )/i;
 const EXPLANATION_OPENING = /^(?:This|These|It) (?:can|is|are|may|happens|occurs)\b/;
-const SUPPOSITION = /^(?:suppose|imagine|say that|let \w be)\b/i;
 const EQUATION = /\S = \S/;
 
 export function extractProseFacts({ label, body }: LabeledText, scope: FactScope): Fact[] {
@@ -59,7 +60,7 @@ export function extendScope(scope: FactScope, heading: string): FactScope {
 
 /** True for "Suppose that…" with no conclusion. That is known only once the next list item had its chance to add one. */
 export function isBareSupposition({ text }: Fact): boolean {
-  return SUPPOSITION.test(text) && splitSentences(text).length === 1;
+  return isSupposition(text) && splitSentences(text).length === 1;
 }
 
 /** Reads a paragraph such as "What is escrow? Money that a third party holds." */
@@ -106,13 +107,16 @@ function resolveLabelPronoun(sentence: string): string {
 
 function extractStatements(sentences: string[], scope: FactScope): Fact[] {
   return groupSentences(sentences)
-    .filter(isCompleteStatement)
+    .filter((text) => isCompleteStatement(text) && !isBareCitation(text))
     .map((text) => createStatementFact(text, scope));
 }
 
 /** A run-in heading only names the subject of whole sentences, which make sense without it. */
 function isRunInHeading(label: string, [sentence, ...rest]: string[]): boolean {
-  if (sentence === undefined || isGenericTitle(label) || SUPPOSITION.test(sentence)) return true;
+  if (sentence === undefined || isGenericTitle(label) || isSupposition(sentence)) return true;
+  // "Pricing: pricing varies by region" would say its first word twice.
+  const startsWithLabel = sentence.toLowerCase().startsWith(`${label.toLowerCase()} `);
+  if (startsWithLabel && isPredicate(sentence.slice(label.length + 1))) return true;
   if (PRONOUN_OPENING.test(sentence) || DESCRIPTION_OPENING.test(sentence) || !isSentence(sentence))
     return false;
   if (mentionsTopic(parseClause(sentence)?.subject ?? '', label)) return true;

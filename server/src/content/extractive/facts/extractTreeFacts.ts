@@ -13,6 +13,7 @@ import {
   isSelfContained,
   isStrayName,
   isSubheading,
+  isVerbPhrase,
   splitIntoRuns,
   splitOffRemarks,
 } from './classifyNodes.ts';
@@ -48,7 +49,7 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
     return extractProseFacts({ label, body: body.endsWith(':') ? bodyWithoutLeadIn : body }, scope);
   }
   if (label === '' && (isSubheading(body) || isListQuestion(body))) {
-    return children[0]?.block.text.startsWith(CONTINUATION_PREFIX)
+    return children[0]?.block.text.startsWith(CONTINUATION_PREFIX) || isVerbPhrase(body)
       ? extractSiblingFacts(children, scope, createOwnerFacts(block, scope))
       : extractSiblingFacts(children, extendScope(scope, trimPunctuation(body)));
   }
@@ -110,7 +111,7 @@ function isQuantifiedCaption(text: string): boolean {
   return text.endsWith(':') && QUANTITY.test(text) && !announcesList(trimPunctuation(text));
 }
 
-/** A phrase that attribute lines continue is spoken with its heading, unless it is a name. */
+/** A phrase that the items under it continue is spoken with its heading, unless it is a name. */
 function createOwnerFacts(block: TextNode['block'], scope: FactScope): Fact[] {
   const heading = scope.headingPath.at(-1);
   return heading === undefined || isMostlyNames(block.text)

@@ -14,28 +14,31 @@ const MARKUP = [
   /\b(?:\d{1,6}[A-Z]{1,3}){3}/,
 ];
 const ADDRESSES = [
-  /:\/\/|\bwww\b|\w@\w/i,
+  /:\/\/|\bwww\.\w|\w@\w/i,
   /\w\.(?:com|org|gov|edu|net|html?|pdf)\b/i,
   /\b\d{3}-\w{3}-\d{4}\b|\b\d{4,}-\d{3,}-\d/,
 ];
 const CROSS_REFERENCES = [
   /(?:^|[:,] )(?:also |please )?(?:see|refer to|click|visit) (?!an? |your )|\b(?:skip to|take a look at|all that apply)\b/i,
   /\bfor (?:more|further|additional) (?:information|details|guidance)/i,
-  /\b(?:(?:table|figure|fig\.|chapter|ch\.?|paragraph|page|slide)s?|exhibit) (?:[a-z][.-]?)?\d|\bappendix [a-z\d]\b|\bsteps? \d+\.\d/i,
+  /\b(?:(?:table|figure|fig\.|chapter|ch\.?|paragraph|page|slide)s?|exhibit) (?:[a-z][.-]?)?\d|\bappendix [a-z\d]\b|\bsteps? \d+\.\d|\b(?:task|step)s? [a-z]-\d/i,
   /\b(?:table|figure|graph|diagram) (?:provides|shows|lists|illustrates)\b|\b(?:given|shown|listed) in the (?:table|figure|graph)\b/i,
-  /\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula)s? (?:above|below)\b/i,
+  /\b(?:table|figure|diagram|graph|list|example|section|note|step|equation|formula)s? (?:above|below)\b|\b(?:above|below) (?:is|are) (?:an?|the|some) /i,
   /\b(?:shown|listed|detailed|described|discussed|defined|mentioned|noted|outlined|presented|provided) (?:above|below|earlier|later|here|elsewhere)\b/i,
   /\bthe (?:above|below|previous step|(?:following|next|previous|preceding) (?:table|figure|section|chapter|module|lecture|slide|page|paragraph|example|document))/i,
-  /\b(?:be found|(?:is|are) (?:discussed|described|listed|presented|specified)) (?:in|at|on) .{0,80}?(?:guid|section|website|manual|publication|§)/i,
+  /\b(?:be found|(?:is|are) (?:discussed|described|listed|located|presented|specified)) (?:in|at|on) .{0,80}?(?:guid|section|subpart|website|manual|publication|§)/i,
   /^(?:full details|(?:additional|further) resources)\b|\b(?:header|first|last) (?:row|column)\b(?= (?:lists|shows))|^(?:row|column) \d|^the (?:rows|columns) /i,
   /\b(?:guidance|information|materials|steps|examples)\b.{0,120} (?:is|are) (?:provided in|also available|available (?:at|from|in|on))\b/i,
 ];
 const SELF_REFERENCES = [
   /\b(?:this|these) (?:document|publication|guide|guidance|guideline|circular|article|book|paper|notes|handout|leaflet|checklist|highlights)/i,
   /\bthe following (?:document|guide|checklist)\b|\bthe listed questions\b|\bwalks you through\b|\btrademarks of their\b/i,
-  /^(?:the|certain) (?:checklist|sections|publication|guidelines have been)\b|\b(?:below and|\)) check\.$/i,
+  /^(?:the|certain) (?:checklist|sections|publication|guidelines have been)\b|(?:\bbelow and|\)) check\.?$/i,
   /\b(?:this|these) (?:chapter|section|subsection|appendix|page|slide|table|figure)s?\b/i,
   /\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader)\b|\bwe will (?:soon )?(?:learn|see)\b|\bare (?:also )?provided\.$/i,
+  // A document that calls itself by the abbreviation of its series: "the chapters in this AC".
+  /\b(?:chapters|appendices|contained|provided|described) (?:in|of) this [A-Z]{2,4}\b/,
+  /^(?:an?|the|each) \w+ section (?:provides|describes|lists|contains) (?:\w+ )?(?:information|guidance|details)\b/i,
   /^(?:section|part) \S+ (?:discusses|reviews|examines|introduces|summarizes|outlines)\b|^appendices /i,
   /©|\ball rights reserved\b/i,
 ];
@@ -57,7 +60,10 @@ const MISSING_LIST =
   /\b[Tt]he following(?:\.|(?: [\w-]+){0,5} (?!days|weeks|months|years|decades)(?:\w+[^s\W]s|information|process|list|criteria)\b)[^:—]*$/;
 const QUESTION_END = /\?["”)]?$/;
 const TRUNCATED_ENDING =
-  /(?:\b(?:a|an|the|than|including|following|follows)\.?|\b(?:of|by|that|is|are|should|must)|[=,(] ?\.)$/;
+  /(?:\b(?:a|an|the|than|including|following|follows)\.?|\b(?:of|by|that|should|must|(?<!\b(?:how|what|where) .{3,60})(?:is|are))|[=,(] ?\.)$/;
+const CITED_REQUIREMENTS =
+  /\b(?:requirements|provisions|criteria) (?:(?:set forth|specified|provided) )?(?:of|in|at) §§? ?\d(?:[\d.,§ ]|\(\w+\)|and|or)*$/;
+const CONDITION = /\b(?:unless|[Ii]f|before|prohibited)\b|\. \p{Lu}/u;
 const LABELED_VALUE =
   /^\p{L}[\p{L}\p{N}+ ]{0,30}: [<>≤≥~]? ?\d{1,4}(?:[.,]\d+)?(?: ?(?:[-–/]|to) ?\d[\d.,]*)?(?: ?[\p{L}%°.]\S*)?$/u;
 const WORDED_QUANTITY = /^\p{L}{3,}[\p{L} ]*:? \d[^=]{0,50}$/u;
@@ -91,6 +97,11 @@ export function isExampleResult(text: string): boolean {
 /** True for text that stops where no sentence can. */
 export function isTruncated(text: string): boolean {
   return TRUNCATED_ENDING.test(text);
+}
+
+/** True for "A lease must meet the requirements of § 12.3.", which does not say what they are. */
+export function isBareCitation(statement: string): boolean {
+  return CITED_REQUIREMENTS.test(statement) && !CONDITION.test(statement);
 }
 
 /** True for "Take the following steps." Only a lead-in may say that. */

@@ -13,9 +13,8 @@ import {
 } from './findRejectionReason.ts';
 
 const ENCLOSING_PARENTHESES = /^\(([^()]+\.["”]?)\)$/;
-/** At the end of a statement, this sets up an example that never follows. */
-const OPEN_EXAMPLE = /^For (?:example|instance), (?:suppose|imagine|consider)\b/;
-
+const SUPPOSITION =
+  /^(?:for (?:example|instance), (?:suppose|imagine|consider)|suppose|imagine|say that|let \w be)\b/i;
 const EVIDENCE_CLAUSE = /, as (?:shown|evidenced|demonstrated) by [^;]+$/;
 
 const MAX_AFTERTHOUGHT_WORD_COUNT = 8;
@@ -36,7 +35,7 @@ export function groupSentences(sentences: string[]): string[] {
     const sentence = removeAdditiveConnective(shortenSentence(source.replace(ENCLOSING_PARENTHESES, '$1')));
     const openGroup = droppedText === undefined ? groups.at(-1) : undefined;
     const isUsable = canSpeakWhole(sentence);
-    if (isUsable && openGroup && joinsGroup(sentence, openGroup.join(' '))) {
+    if (isUsable && openGroup && joinsGroup(sentence, openGroup)) {
       openGroup.push(sentence);
       continue;
     }
@@ -44,11 +43,15 @@ export function groupSentences(sentences: string[]): string[] {
     if (opening !== undefined) groups.push([opening]);
     droppedText = opening === undefined ? sentence : undefined;
   }
-  return groups.map((group) =>
-    dropRightWhile(group, (sentence) => OPEN_EXAMPLE.test(sentence))
-      .map(formatSentence)
-      .join(' '),
+  // A supposition at the end of a statement sets up an example that never follows.
+  return groups.map(([first = '', ...rest]) =>
+    [first, ...dropRightWhile(rest, isSupposition)].map(formatSentence).join(' '),
   );
+}
+
+/** What follows a supposition is true only together with it. */
+export function isSupposition(sentence: string): boolean {
+  return SUPPOSITION.test(sentence);
 }
 
 /** The claim of a sentence that is too long to speak holds without the evidence that follows it. */
@@ -65,11 +68,13 @@ function canSpeakWhole(sentence: string): boolean {
   );
 }
 
-/** A sentence that is only clearer with `groupText` joins it up to a lower length than one that needs it. */
-function joinsGroup(sentence: string, groupText: string): boolean {
+/** A sentence that is only clearer with `group` joins it up to a lower length than one that needs it. */
+function joinsGroup(sentence: string, group: string[]): boolean {
+  const groupText = group.join(' ');
   const wordCount = countWords(groupText) + countWords(sentence);
   if (wordCount > MAX_STATEMENT_WORD_COUNT) return false;
-  if (dependsOnContext(sentence) || isAfterthought(sentence)) return true;
+  if (dependsOnContext(sentence) || isAfterthought(sentence) || isSupposition(group.at(-1) ?? ''))
+    return true;
   return wordCount <= MAX_CONTINUED_WORD_COUNT && continuesSentence(sentence, groupText);
 }
 

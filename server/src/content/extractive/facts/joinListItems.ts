@@ -20,6 +20,7 @@ const CONDITIONAL_LEAD_IN =
 const DISCLAIMER =
   /\b(?:myths?|misconceptions?|mistakes|pitfalls|explanations|don['’]ts|do not|not to|avoid|prohibited)\b|^never$/i;
 const FINAL_NEGATION = /\b(?:(?:do|must|shall|should|may) not|don['’]t|never)$/i;
+const FINAL_EITHER = /\beither(?: \w+)?$/i;
 const SEQUENCE_LEAD_IN =
   /^(?:the )?(?:\w+ )?(?:steps|phases|stages)\b|\b(?:steps|process|procedure|order|sequence|phases|stages)$/i;
 
@@ -34,6 +35,7 @@ export function joinListItems(leadIn: string, items: ListItem[]): string {
   const negation = FINAL_NEGATION.exec(leadIn)?.[0];
   // A listener would otherwise hear each later item as an instruction.
   if (negation) return texts.map(trimConjunction).join(`; ${negation.toLowerCase()} `);
+  if (FINAL_EITHER.test(leadIn)) return texts.map(trimConjunction).join('; or ');
   if (CONDITIONAL_LEAD_IN.test(leadIn) || isDisclaimer(leadIn)) return joinWithSemicolons(texts);
   if (items.every((item) => item.isSentence)) return joinSentences(texts);
   const isSeries = texts.every(

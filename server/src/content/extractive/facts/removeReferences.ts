@@ -1,7 +1,10 @@
 const POINTER_PARENTHETICAL =
   / ?[([](?:also |please |for more [^()[\]]{0,60})?(?:see|refer to|available at|coming up|more on this|cf\.|as (?:shown|described|discussed)|discussed) (?:[^()[\]]|\([^()]{0,40}\)){1,200}[)\]]/gi;
 const LOCATION_PARENTHETICAL =
-  / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|above|below|(?:part \d+, )?§{1,2} ?\d(?:[\d., ]|and|\(\w+\))*|[\w ]{0,30}column (?:\(\d\) )?above)\)/gi;
+  / ?\((?:(?:tables?|figures?|fig\.|appendix|chapter|sections?|pages?|paragraphs?) [\dA-Z][^()]{0,30}|(?:task|step) [A-Z]-\d+|above|below|emphasis (?:added|in original)|(?:part \d+, )?§{1,2} ?\d(?:[\d., ]|and|\(\w+\))*|[\w ]{0,30}column (?:\(\d\) )?above)\)/gi;
+/** The figures of a worked example inside a general statement: "(a sample mean of 4.2)". */
+const EXAMPLE_PARENTHETICAL =
+  / \((?:an?|the|our) (?:\w+ )?(?:sample|population) (?:proportion|mean) [^()]{0,30}\d\)/g;
 const TRAILING_POINTER =
   /(?:[;,]| [–—-]{1,2}) (?:see|refer to) (?:also |the )?(?:section|chapter|page|table|figure|appendix|above|below|§|\d)[^;]{0,80}$/i;
 const INNER_POINTER = /; see [^()]{1,100}(?=\))/g;
@@ -21,6 +24,7 @@ export function removeReferences(text: string): string {
     .replace(NOTE_PREFIX, '')
     .replace(POINTER_PARENTHETICAL, '')
     .replace(LOCATION_PARENTHETICAL, '')
+    .replace(EXAMPLE_PARENTHETICAL, '')
     .replace(INNER_POINTER, '')
     .replace(TRAILING_POINTER, '')
     .replace(LIST_LOCATION, '')

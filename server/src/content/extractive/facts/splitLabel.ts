@@ -51,7 +51,11 @@ function findLabeledText(block: TextNode['block']): LabeledText {
 
 function findMarkedLabel(text: string, markedLabel = ''): string | undefined {
   const label = trimPunctuation(removeReferences(markedLabel));
-  return label !== '' && text.startsWith(label) && SEPARATOR.test(text.slice(label.length))
+  // Bold text with a colon inside holds a label and its body.
+  return label !== '' &&
+    !label.includes(': ') &&
+    text.startsWith(label) &&
+    SEPARATOR.test(text.slice(label.length))
     ? label
     : undefined;
 }

@@ -16,6 +16,8 @@ const MIN_LOWER_CASE_SHARE = 0.25;
 const QUESTION = /^(?:what|why|how|when|where|who|which)\b|(?:\?| when)$/i;
 const PRONOUN_SUBJECT = /^(?:I['’]|(?:[Ww]e|[Yy]ou|[Tt]hey)\b)| (?:while|if) (?:it|we|you|they)\b/;
 const LONE_PARTICIPLE = /^\p{L}{3,}[^e]ed$/u;
+/** A whole statement with no verb: "The larger the sample, the smaller the error". */
+export const CORRELATIVE = /^the (?:more|less|\w+er) .+, the (?:more|less|\w+er) /i;
 const VERB_OPENING = /^(?:go|get|become|improve|understand|manage|benefit from|focus on) /i;
 const PREPOSITION_OPENING = /^(?:prior to|before|after|during|in|on|at|for|as|if) /i;
 
@@ -45,7 +47,7 @@ export function isSentence(text: string): boolean {
 
 /** The parser misses some sentences, so text counts as a fragment only on positive evidence. */
 export function isFragment(text: string): boolean {
-  if (isSentence(text)) return false;
+  if (isSentence(text) || CORRELATIVE.test(text)) return false;
   const tokens = tagTokens(text);
   const isBarePrepositionalPhrase =
     tokens[0]?.pos === 'ADP' && !tokens.some(({ text, pos }) => text === ',' || pos === 'AUX');

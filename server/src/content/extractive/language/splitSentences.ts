@@ -6,7 +6,14 @@ const FINAL_INITIAL =
   /(?:^| (?<!\b(?:Vitamin|Class|Type|Part|Group|Hepatitis|Appendix|Schedule|Category) )(?<=\b\p{Lu}\p{L}{0,20}\.? ))\p{Lu}\.$/u;
 const BARE_ENUMERATOR = /^\d{1,3}(?:\.\d{1,3})*\.$/;
 const UNCLOSED_PARENTHESIS = /\([^()]*$/;
-const FALSE_ENDINGS = [FINAL_ABBREVIATION, FINAL_INITIAL, BARE_ENUMERATOR, UNCLOSED_PARENTHESIS];
+const QUOTED_ABBREVIATION = /“\p{Lu}\p{Ll}{1,3}\.$/u;
+const FALSE_ENDINGS = [
+  FINAL_ABBREVIATION,
+  FINAL_INITIAL,
+  BARE_ENUMERATOR,
+  UNCLOSED_PARENTHESIS,
+  QUOTED_ABBREVIATION,
+];
 
 const CAPITALIZED_START = /^["“‘([]?\p{Lu}/u;
 const FINAL_WHOLE_WORD =

@@ -8,6 +8,8 @@ it.each([
   ['Dialysis is recommended.', 'Stop the drug after an overdose.', true],
   ['Check the level weekly.', 'Lithium can be toxic.', true],
   ['Symptoms include thirst and tremor.', 'Lithium can be toxic.', true],
+  ['The drought led to a famine in the north.', 'The Long Drought began in 1930.', true],
+  ['Pilots may use their discretion, however, and fly with lights.', 'Lights are optional by day.', true],
   ['Can be spread by email.', 'A worm copies itself.', true],
   ['Older adults are at risk of falls.', 'Digoxin can be toxic.', false],
   ['The nurse records the dose.', 'The nurse checks the pulse.', false],

@@ -17,6 +17,10 @@ describe('dependsOnContext', () => {
     'In 1905, he moved to Bern.',
     'If B is square, then A is invertible.',
     'Because the buyer has no obligation.',
+    'The resulting famine killed thousands.',
+    'Elsewhere the coast is flat.',
+    'Tariffs account for 12% of its revenue.',
+    'Wages doubled over the same period.',
   ])('is true for %j', (sentence) => {
     expect(dependsOnContext(sentence)).toBe(true);
   });
@@ -32,6 +36,7 @@ describe('dependsOnContext', () => {
     'It is the night nurse’s responsibility to count the pills.',
     'Vials expire unless the label gives a date for that opened vial.',
     'IT staff rotate the keys.',
+    'A cell divides when its DNA is copied.',
     'Keys expire; this limits the damage of a leak.',
   ])('is false for %j', (sentence) => {
     expect(dependsOnContext(sentence)).toBe(false);
@@ -42,6 +47,7 @@ describe('removeAdditiveConnective', () => {
   it.each([
     ['In addition, keys expire.', 'Keys expire.'],
     ['Note that keys expire.', 'Keys expire.'],
+    ['Also, recall that keys expire.', 'Keys expire.'],
     ['As noted above, keys expire.', 'Keys expire.'],
     ['However, keys expire.', 'However, keys expire.'],
   ])('turns %j into %j', (sentence, expected) => {

@@ -6,6 +6,8 @@ it.each([
   ['3 stages: encode => store --> retrieve', '3 stages: encode, then store, then retrieve'],
   ['atrium → ventricle → aorta', 'atrium, then ventricle, then aorta'],
   ['never crush!! swallow whole', 'never crush; swallow whole'],
+  ['The pulse is slow → hold the dose.', 'If the pulse is slow, hold the dose.'],
+  ['Ports can be 80, 443…', 'Ports can be 80, 443, and so on'],
   ['never crush!!!', 'never crush.'],
   ['take w/ food, w/o milk', 'take with food, without milk'],
   ['S/S: thirst', 'signs and symptoms: thirst'],

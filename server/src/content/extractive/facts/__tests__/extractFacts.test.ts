@@ -20,6 +20,16 @@ describe('paragraphs', () => {
       expected: ['Veins have valves.'],
     },
     {
+      idea: 'keeps a conclusion with its supposition',
+      lines: ['Suppose that a bank fails. Savers lose their deposits.'],
+      expected: ['Suppose that a bank fails. Savers lose their deposits.'],
+    },
+    {
+      idea: 'says a label once when the sentence starts with it',
+      lines: ['Dosage: dosage varies with weight.'],
+      expected: ['Dosage varies with weight.'],
+    },
+    {
       idea: 'keeps an exception with its rule',
       lines: ['Pilots must carry a radio. However, gliders are exempt.'],
       expected: ['Pilots must carry a radio. However, gliders are exempt.'],
@@ -323,6 +333,28 @@ describe('scope', () => {
 
 describe('typed notes', () => {
   it.each([
+    {
+      idea: 'speaks a parent item that is an instruction, and does not make it a heading',
+      lines: [
+        '# Benefits of leasing',
+        '- Benefit from lower monthly payments',
+        '  - Dealers carry the resale risk',
+      ],
+      expected: [
+        'Benefits of leasing: benefit from lower monthly payments.',
+        'Dealers carry the resale risk.',
+      ],
+    },
+    {
+      idea: 'takes a pair of comparatives for a statement',
+      lines: ['# Sampling', '- The larger the sample, the smaller the error.'],
+      expected: ['The larger the sample, the smaller the error.'],
+    },
+    {
+      idea: 'joins the alternatives after "either" with "or"',
+      lines: ['A fever is either:', '- viral', '- bacterial'],
+      expected: ['A fever is either: viral; or bacterial.'],
+    },
     {
       idea: 'says that one item is not all of an announced list',
       lines: ['Report any of the following:', '- fever'],

@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { announcesMissingList, findRejectionReason, isTruncated } from '../findRejectionReason.ts';
+import {
+  announcesMissingList,
+  findRejectionReason,
+  isBareCitation,
+  isTruncated,
+} from '../findRejectionReason.ts';
 
 describe('findRejectionReason', () => {
   it.each([
@@ -8,6 +13,10 @@ describe('findRejectionReason', () => {
     ['See the boxed warning.', 'crossReference'],
     ['The limits are in Table 4.', 'crossReference'],
     ['Use the method described above.', 'crossReference'],
+    ['Task B-2 follows the audit.', 'crossReference'],
+    ['For convenience, below is a chart of doses.', 'crossReference'],
+    ['The rules described in this SOP bind all staff.', 'selfReference'],
+    ['A remarks section provides background information.', 'selfReference'],
     ['This chapter explains lift.', 'selfReference'],
     ['The header row lists the years.', 'crossReference'],
     ['Know the valves for the exam.', 'courseRemark'],
@@ -54,5 +63,15 @@ describe('announcesMissingList', () => {
     ['The king died the following year.', false],
   ])('%j gives %s', (sentence, expected) => {
     expect(announcesMissingList(sentence)).toBe(expected);
+  });
+});
+
+describe('isBareCitation', () => {
+  it.each([
+    ['A lease must meet the requirements of § 12.3(a).', true],
+    ['Sales are prohibited unless the seller meets the requirements of § 12.3.', false],
+    ['Under § 12.3, a lease must be in writing.', false],
+  ])('finds whether %j only cites a rule: %s', (statement, expected) => {
+    expect(isBareCitation(statement)).toBe(expected);
   });
 });

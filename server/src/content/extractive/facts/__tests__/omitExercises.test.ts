@@ -18,10 +18,28 @@ it.each([
     idea: 'a list that is mostly the results of an example',
     lines: ['- Our sample has 40 coins.', '- The gap is small.', '- The sample mean is 3 grams.'],
   },
+  {
+    idea: 'a paragraph of data that ends in a task',
+    lines: ['A poll asked 400 voters about taxes. Half of them agreed. Estimate the share of all voters.'],
+  },
+  {
+    idea: 'the discussion of an experiment whose figure is lost',
+    lines: ['Coin toss experiment:', 'The coin is probably bent.'],
+  },
 ])('leaves out $idea', ({ lines }) => {
   expect(extractFacts(createBlocks(lines))).toEqual([]);
 });
 
 it('keeps the statement before a rhetorical question', () => {
   expect(extractFacts(createBlocks(['Flu kills 30,000 people a year. Why is it ignored?']))).toHaveLength(1);
+});
+
+it('does not file a general statement under the heading of a survey', () => {
+  const lines = [
+    '# Tax poll',
+    'A poll asked 400 voters about taxes. Estimate the share of all voters.',
+    'A larger sample gives a narrower interval.',
+  ];
+
+  expect(extractFacts(createBlocks(lines))[0]?.headingPath).toEqual([]);
 });

@@ -12,6 +12,8 @@ it.each([
   ['Set a recovery time objective (RTO; see Backups).', 'Set a recovery time objective (RTO).'],
   ['Send a notice, as described in paragraph 2.1 above.', 'Send a notice.'],
   ['Learn the topics listed below:', 'Learn the topics:'],
+  ['Bias is the gap to the truth (the population mean was 4).', 'Bias is the gap to the truth.'],
+  ['The duty is absolute (emphasis added).', 'The duty is absolute.'],
   ['Note: Doses vary.', 'Doses vary.'],
   ['2.1.3 Data labels', 'Data labels'],
   ['2.4 GHz is a shared band.', '2.4 GHz is a shared band.'],
