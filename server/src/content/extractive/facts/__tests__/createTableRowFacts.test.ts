@@ -13,7 +13,10 @@ it.each([
   ],
   [{ Reaction: 'Rash', Aspirin: '9%', Placebo: '2%' }, 'Rash: 9% for Aspirin and 2% for Placebo.'],
   [{ Feature: 'Valves', Veins: 'Yes', Arteries: 'No' }, 'Valves: for veins, yes; for arteries, no.'],
-  [{ Symptom: 'The engine is rough', Remedy: 'Apply heat' }, 'The engine is rough. Remedy: apply heat.'],
+  [
+    { Symptom: 'The engine is rough', Remedy: 'Apply heat' },
+    'Symptom: the engine is rough. Remedy: apply heat.',
+  ],
   [{ Drug: 'Morphine', Signs: 'Nausea, itching' }, 'For morphine, the signs include nausea and itching.'],
   [{ Drug: 'Morphine', Teaching: 'Avoid alcohol' }, 'Teaching for morphine: avoid alcohol.'],
   [{ Drug: 'Alcohol', Impact: 'Alcohol adds to the sedation' }, 'Alcohol adds to the sedation.'],
