@@ -7,9 +7,12 @@ import { isMinorFact } from './script/scoreFact.ts';
 /** The average length of the question that precedes a fact. */
 const QUESTION_WORD_COUNT = 7;
 const FILLER_WEIGHT_FACTOR = 0.1;
-const FORM_WEIGHT_FACTOR = 0.3;
-const FORM_APPENDIX =
-  /^(?:appendix|annex)\b.*\b(?:checklist|form|worksheet|template|sample|scenario|summary)s?\b/i;
+/** The first pattern that matches a section's heading gives the factor for its weight. */
+const SECTION_FACTORS: [RegExp, number][] = [
+  [/^(?:appendix|annex)\b.*\b(?:checklist|form|worksheet|template|sample|scenario|summary)s?\b/i, 0.3],
+  [/^(?:appendix|annex)\b/i, 0.6],
+  [/^(?:introduction|background)$/i, 0.3],
+];
 
 /**
  * Returns the number of words that it takes to teach each block. Minor and repeated facts count for little, so
@@ -24,16 +27,18 @@ export function weighBlocks(blocks: SourceBlock[], facts: Fact[]): number[] {
     for (const index of fact.blockIndexes)
       weights[index] = (weights[index] ?? 0) + weight / fact.blockIndexes.length;
   }
-  return discountForms(blocks, weights);
+  return discountSections(blocks, weights);
 }
 
-/** An appendix of forms or samples applies the chapters again, so it is condensed more than they are. */
-function discountForms(blocks: SourceBlock[], weights: number[]): number[] {
-  let formLevel = Infinity;
+/** An introduction prepares for the chapters and an appendix applies them again, so both are condensed more. */
+function discountSections(blocks: SourceBlock[], weights: number[]): number[] {
+  let sectionLevel = Infinity;
+  let factor = 1;
   return blocks.map((block) => {
-    if (block.kind === 'heading' && block.level <= formLevel) {
-      formLevel = FORM_APPENDIX.test(block.text) ? block.level : Infinity;
+    if (block.kind === 'heading' && block.level <= sectionLevel) {
+      factor = SECTION_FACTORS.find(([heading]) => heading.test(block.text))?.[1] ?? 1;
+      sectionLevel = factor === 1 ? Infinity : block.level;
     }
-    return (weights[block.index] ?? 0) * (formLevel === Infinity ? 1 : FORM_WEIGHT_FACTOR);
+    return (weights[block.index] ?? 0) * factor;
   });
 }

@@ -12,7 +12,7 @@ const PLAIN_LABEL = /^((?:[^\s:.,;]{1,30} ){0,4}[^\s:.,;]{1,30})(?::| [-–—])
 const CLAUSE_WORD =
   /\b(?:is|are|was|were|has|have|includes?|following|follows|example|you|we|it|they|there|must|should|can|may)\b/i;
 /** A shorter item would not have been wrapped. */
-const UNFINISHED_LINE = /^.{50,} \p{Ll}+$/u;
+const UNFINISHED_LINE = /^.{40,} \p{Ll}+$/u;
 /** An acronym is in capitals in the middle of a sentence too. With a preposition after it, it starts none. */
 const ACRONYM_IN_PHRASE = /^\p{Lu}{2,6} (?:to|for|in|when|before|after|during) /u;
 const CHECKBOX = /^\[[ xX]\] /;

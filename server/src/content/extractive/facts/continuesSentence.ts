@@ -19,7 +19,7 @@ const ELLIPSES = [
   /^.{0,40}\bthe (?:situation|problem|issue|process|approach|study|trial)(?:,| (?:is|was|can|will|would)\b)/i,
   /^(?:Some|Most|Many|Several) cases (?!of\b)/,
   /^(?:Even if|In reality|Regardless|Many of the|Both types)\b/,
-  /, (?:however|therefore|though),|\b(?:followed|used|received) the same (?![^.]* as\b)/,
+  /, (?:however|therefore|though),/,
 ];
 const BACKWARD_PHRASE = /\bsuch an? |\bthis (?:kind|type|sort) of |\bthe (?:latter|former)\b/;
 const DEMONSTRATIVE_NOUN = /\b(?:this|these) (\p{L}{4,})/u;

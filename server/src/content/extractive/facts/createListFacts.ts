@@ -2,9 +2,15 @@ import { sumBy, takeWhile, uniq } from 'es-toolkit';
 import { isNounPhrase, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
-import { countWords, formatSentence, removeParentheticals, trimPunctuation } from '../language/words.ts';
+import {
+  capitalizeSentence,
+  countWords,
+  formatSentence,
+  removeParentheticals,
+  trimPunctuation,
+} from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
-import { hasLabel, isDependent } from './classifyNodes.ts';
+import { announcesList, hasLabel, isDependent } from './classifyNodes.ts';
 import { isSpeakable, isTruncated } from './findRejectionReason.ts';
 import { isAttributeLabel } from './isAttributeLabel.ts';
 import { joinListItems, trimConjunction, type ListItem } from './joinListItems.ts';
@@ -13,6 +19,7 @@ import type { FactScope, ListFact } from './types.ts';
 
 const MAX_WHOLE_LIST_WORD_COUNT = 100;
 const MAX_CHUNK_WORD_COUNT = 65;
+const MAX_LEAD_PHRASE_WORD_COUNT = 15;
 const DEMONSTRATIVE_OPENING = /^(?:this|these)\b/i;
 const PLURAL_ANNOUNCEMENT = /\b(?:of the following|the following \w+s)\b/i;
 const STRONG_SEPARATOR = /[;.] /;
@@ -26,7 +33,7 @@ export function readListItem(node: TextNode): ListItem | undefined {
   const sentences = takeWhile(splitSentences(removeReferences(block.text)), isSpeakable);
   const ownText = trimPunctuation(sentences.join(' '));
   const subitems = readListItems(children);
-  const text = subitems.length > 0 ? `${ownText}: ${joinListItems(ownText, subitems)}` : ownText;
+  const text = subitems.length > 0 ? appendSubitems(ownText, subitems) : ownText;
   const lacksSubitems = subitems.length === 0 && block.text.endsWith(':');
   if (
     ownText === '' ||
@@ -50,14 +57,16 @@ export function readListItem(node: TextNode): ListItem | undefined {
  */
 export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactScope): ListFact[] {
   const items = readListItems(nodes).filter(({ text }) => text !== leadIn);
+  const isHeading = leadIn === scope.headingPath.at(-1);
   return splitIntoChunks(items).map((chunk) => {
     const isWhole =
       chunk.length === nodes.length && !(chunk.length === 1 && PLURAL_ANNOUNCEMENT.test(leadIn));
     const spokenItems = joinListItems(
       leadIn,
       isWhole ? chunk : chunk.map((item) => ({ ...item, isOrdered: false })),
+      isHeading,
     );
-    const soundsComplete = !isWhole && leadIn !== scope.headingPath.at(-1);
+    const soundsComplete = !isWhole && !isHeading;
     return {
       kind: 'list',
       text: soundsComplete
@@ -71,6 +80,16 @@ export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactSc
       isOrdered: isWhole && chunk.every((item) => item.isOrdered),
     };
   });
+}
+
+/** Sentences under a long item are remarks on it, which a colon would announce as its parts. */
+function appendSubitems(text: string, subitems: ListItem[]): string {
+  const spokenItems = joinListItems(text, subitems);
+  const areRemarks =
+    countWords(text) > MAX_LEAD_PHRASE_WORD_COUNT &&
+    !announcesList(text) &&
+    subitems.every((item) => isSentence(item.text));
+  return areRemarks ? `${text}. ${capitalizeSentence(spokenItems)}` : `${text}: ${spokenItems}`;
 }
 
 /** Also leaves out an item that refers back to one that was left out. */

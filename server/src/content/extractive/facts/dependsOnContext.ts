@@ -6,7 +6,7 @@ import { capitalizeSentence, matchesAny } from '../language/words.ts';
 const ADDITIVE_CONNECTIVES = [
   /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly),\s+/i,
   /^(?:in fact|indeed|of course|in short|in summary|notably|ultimately|importantly),\s+/i,
-  /^(?:please )?(?:note|recall) (?:also )?that\s+|^note: /i,
+  /^(?:please )?(?:note|recall) (?:also )?that\s+|^note(?: \d)?: /i,
   /^as (?:discussed|noted|mentioned|shown)(?: above| below| earlier| in (?:the previous|table|figure) [^,]{1,20})?,\s+/i,
 ];
 /** A sentence is still true without these, although it loses the link to the one before. */
@@ -37,6 +37,7 @@ const BACK_REFERENCES = [
   // In "Exports make up half of its income" the only noun before the pronoun is plural.
   /^\p{Lu}\p{Ll}+[^sui]s \p{Ll}+(?<!s|ed) (?:\p{Ll}+ )?(?:\d+%|half|most|much|part) of its\b/u,
   /\b(?:over|during|in) the same (?:period|year|decade)\b(?! as\b)/,
+  /\b(?:followed|received) the same (?![^.]* as\b)/,
   /^.{0,40}\b(?:therefore|however|thus|(?<!include, )for (?:example|instance),)/,
   /^(?:\S+ ){1,6}(?<!(?:,|and) )then\b/,
 ];

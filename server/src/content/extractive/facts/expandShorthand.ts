@@ -3,10 +3,11 @@ import { decapitalizeSentence } from '../language/tagTokens.ts';
 
 const ARROW = String.raw` ?(?:(?<![<-])-{1,2}>|(?<![<=])={1,2}>|[→⇒]) ?`;
 const QUALIFIED_CLAUSE = /^(?:if|when) |[.:;] /i;
+const OPERATOR_END = /(?:[=×*]|\bequals|\bratio) ?$/;
 const LABEL_END = '(?=:| [-–—=] )';
 
 /** One search for these is much faster than SYMBOL_REPLACEMENTS, and most paragraphs have none. */
-const SYMBOL = /[>→⇒…]|--|- \d|!!|w\/|\.{3}/;
+const SYMBOL = /[>→⇒…]|--|- \d|!!|\b[a-zA-Z]\/|\.{3}/;
 const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   // A lone arrow can mean "causes", "means" or "does", and a colon claims none of them.
   [new RegExp(String.raw`^(\p{L}[^:.=+>→⇒]{1,30}?)${ARROW}(?!.*${ARROW})`, 'u'), '$1: '],
@@ -18,11 +19,27 @@ const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   [/(?<=[^,], (?:[^\s,]+ ){0,3}[^\s,.]+)(?<!\betc)(?:…|\.{3})\.?$/, ', and so on'],
   [/!{2,20}(?= \p{Ll})/gu, ';'],
   [/!{2,20}/g, '.'],
-  [/\bw\/o(?= )/g, 'without'],
-  [/\bw\/(?= )/g, 'with'],
 ];
+const SLASHED_WORD = /(?<![\w/])[a-z]\/(?:[a-z]{1,2}(?:\/[a-z])?)?(?![\w/])/gi;
+const SLASHED_WORDS = new Map([
+  ['b/c', 'because'],
+  ['c/o', 'complains of'],
+  ['d/t', 'due to'],
+  ['f/u', 'follow-up'],
+  ['h/o', 'history of'],
+  ['n/v', 'nausea and vomiting'],
+  ['n/v/d', 'nausea, vomiting, diarrhea'],
+  ['r/o', 'rule out'],
+  ['r/t', 'related to'],
+  ['s/s', 'signs and symptoms'],
+  ['s/sx', 'signs and symptoms'],
+  ['w/', 'with'],
+  ['w/in', 'within'],
+  ['w/o', 'without'],
+  ['y/o', 'year-old'],
+]);
 const LABEL_REPLACEMENTS: [RegExp, string][] = [
-  [new RegExp(`^s[/&]s${LABEL_END}`, 'i'), 'signs and symptoms'],
+  [new RegExp(`^s&s${LABEL_END}`, 'i'), 'signs and symptoms'],
   [new RegExp(`^[Ss]x${LABEL_END}`), 'symptoms'],
   [new RegExp(`^[Tt]x${LABEL_END}`), 'treatment'],
   [new RegExp(`^[Ee]x${LABEL_END}`), 'example'],
@@ -35,8 +52,17 @@ const LABEL_REPLACEMENTS: [RegExp, string][] = [
 
 /** Writes the shorthand of typed notes as words. An ambiguous abbreviation, such as "CI", is kept. */
 export function expandShorthand(text: string): string {
-  const expanded = SYMBOL.test(text) ? applyReplacements(wordCondition(text), SYMBOL_REPLACEMENTS) : text;
+  const expanded = SYMBOL.test(text)
+    ? applyReplacements(wordCondition(expandSlashedWords(text)), SYMBOL_REPLACEMENTS)
+    : text;
   return applyReplacements(expanded, LABEL_REPLACEMENTS);
+}
+
+/** In a formula, "d/t" and "n/V" are quotients. */
+function expandSlashedWords(text: string): string {
+  return text.replace(SLASHED_WORD, (word, index: number) =>
+    OPERATOR_END.test(text.slice(0, index)) ? word : (SLASHED_WORDS.get(word.toLowerCase()) ?? word),
+  );
 }
 
 /** An arrow from a statement to an instruction marks a condition: "The pulse is slow → hold the dose". */

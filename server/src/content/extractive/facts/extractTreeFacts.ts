@@ -66,7 +66,9 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
   }
   const precedingSentences = sentences.slice(0, leadInIndex);
   const precedingFacts = extractProseFacts({ label, body: precedingSentences.join(' ') }, scope);
-  const leadIn = resolveLeadIn(sourceLeadIn, label, precedingFacts.at(-1));
+  const heading = label === '' && leadInIndex === 0 ? scope.headingPath.at(-1) : undefined;
+  const ownedLeadIn = heading && attachPredicates(heading, [sourceLeadIn]);
+  const leadIn = resolveLeadIn(ownedLeadIn || sourceLeadIn, label, precedingFacts.at(-1));
   if (leadIn === undefined) {
     const standsAlone = isBinding(sourceLeadIn) ? hasLabel : isSelfContained;
     return [...precedingFacts, ...extractEach(children.filter(standsAlone), childScope)];

@@ -3,7 +3,7 @@ import { isTitleCase } from '../../../extraction/prose/sentences.ts';
 import { isPastForm } from '../language/findMainVerb.ts';
 import { isSentence } from '../language/phraseShape.ts';
 import { decapitalizeSentence, tagTokens } from '../language/tagTokens.ts';
-import { SUBORDINATORS } from '../language/vocabulary.ts';
+import { isPluralNoun, SUBORDINATORS } from '../language/vocabulary.ts';
 import { attachPredicates, isSingularSubject } from './attachPredicates.ts';
 
 const ACRONYM = /^\p{Lu}\p{Ll}?\p{Lu}{1,7}$/u;
@@ -20,13 +20,15 @@ const SPECIES_OPENING = /^(?:form|type|kind|method|measure) of /i;
 /** Such a noun needs no article, whereas "Botnet is a network" would lack one. */
 const UNCOUNTABLE_TERM = /(?:[a-z]{3}ing|ware|ity|ism|[eo]sis|emia|itis)$|^\p{Lu}{2,}(?: \(.*\))?$/u;
 const LINKING_VERB = /^(?:is|are) (?!.*\?)/i;
+const PLURAL_VERB = /^(?:include|consist of|refer to) /i;
 const INDEFINITE_ARTICLE = /^an? /i;
 
 /** Words a label and its phrase as a sentence where that is safe, and otherwise keeps the colon. */
 export function joinLabel(label: string, phrase: string): string {
   const [opening = ''] = phrase.split(EXPANSION_END);
   if (isExpansion(label, phrase) || isExpansion(label, opening)) return `${label} stands for ${phrase}`;
-  if (LINKING_VERB.test(phrase)) return `${label} ${decapitalizeSentence(phrase)}`;
+  if (LINKING_VERB.test(phrase) || (PLURAL_VERB.test(phrase) && isPluralNoun(label)))
+    return `${label} ${decapitalizeSentence(phrase)}`;
   const complement = wordComplement(label, phrase);
   if (complement !== undefined && isSingularSubject(label)) return `${label} is ${complement}`;
   return attachPredicates(label, [phrase]) ?? `${label}: ${decapitalizeSentence(phrase)}`;

@@ -1,6 +1,7 @@
-import { isPassivePredicate, isPredicate, isSentence } from '../language/phraseShape.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { countWords, formatSentence, formatSeries, trimPunctuation } from '../language/words.ts';
+import { isAttributeLabel } from './isAttributeLabel.ts';
+import { hasVerb, joinNotes } from './joinNotes.ts';
 
 export interface ListItem {
   /** Without final punctuation. */
@@ -24,8 +25,8 @@ const FINAL_EITHER = /\beither(?: \w+)?$/i;
 const SEQUENCE_LEAD_IN =
   /^(?:the )?(?:\w+ )?(?:steps|phases|stages)\b|\b(?:steps|process|procedure|order|sequence|phases|stages)$/i;
 
-/** Joins items as numbered steps, sentences, a series with "and", or else with semicolons alone. */
-export function joinListItems(leadIn: string, items: ListItem[]): string {
+/** Joins items as numbered steps, sentences, a series with "and", notes on a heading, or with semicolons alone. */
+export function joinListItems(leadIn: string, items: ListItem[], isHeading = false): string {
   const texts = decapitalizeItems(items.map((item) => item.text));
   if (items.length > 1 && items.every((item) => item.isOrdered) && SEQUENCE_LEAD_IN.test(leadIn)) {
     return joinSentences(
@@ -41,7 +42,11 @@ export function joinListItems(leadIn: string, items: ListItem[]): string {
   const isSeries = texts.every(
     (text) => countWords(text) <= MAX_SERIES_ITEM_WORD_COUNT && !OWN_SEPARATOR.test(text),
   );
-  return isSeries && areParallel(texts) ? formatSeries(texts) : joinWithSemicolons(texts);
+  if (isSeries && areParallel(texts)) return formatSeries(texts);
+  // Under "Contraindications" the items are one series, and a period would make one of them sound like advice.
+  const areNotes =
+    isHeading && !isAttributeLabel(leadIn) && !texts.some((text) => TRAILING_CONJUNCTION.test(text));
+  return areNotes ? joinNotes(leadIn, texts) : joinWithSemicolons(texts);
 }
 
 /** True for a heading without which its items would be heard as true statements or as advice. */
@@ -55,9 +60,7 @@ export function trimConjunction(text: string): string {
 
 /** An "and" cannot join a name, a predicate and an instruction: "diuretic, lowers potassium, and give early". */
 function areParallel(texts: string[]): boolean {
-  const verbalCount = texts.filter(
-    (text) => isPredicate(text) || isPassivePredicate(text) || isSentence(text),
-  ).length;
+  const verbalCount = texts.filter(hasVerb).length;
   return verbalCount === 0 || verbalCount === texts.length;
 }
 

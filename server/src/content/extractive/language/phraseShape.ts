@@ -18,6 +18,8 @@ const PRONOUN_SUBJECT = /^(?:I['’]|(?:[Ww]e|[Yy]ou|[Tt]hey)\b)| (?:while|if) (
 const LONE_PARTICIPLE = /^\p{L}{3,}[^e]ed$/u;
 /** A whole statement with no verb: "The larger the sample, the smaller the error". */
 export const CORRELATIVE = /^the (?:more|less|\w+er) .+, the (?:more|less|\w+er) /i;
+/** The tagger reads the verb of "Staff regularly audits…" as a noun, although no noun follows an adverb. */
+const VERB_AFTER_ADVERB = /^\p{L}+ (?:routine|regular|usual|typical|periodical|automatical)ly \p{Ll}+s /u;
 const VERB_OPENING = /^(?:go|get|become|improve|understand|manage|benefit from|focus on) /i;
 const PREPOSITION_OPENING = /^(?:prior to|before|after|during|in|on|at|for|as|if) /i;
 
@@ -47,7 +49,7 @@ export function isSentence(text: string): boolean {
 
 /** The parser misses some sentences, so text counts as a fragment only on positive evidence. */
 export function isFragment(text: string): boolean {
-  if (isSentence(text) || CORRELATIVE.test(text)) return false;
+  if (isSentence(text) || CORRELATIVE.test(text) || VERB_AFTER_ADVERB.test(text)) return false;
   const tokens = tagTokens(text);
   const isBarePrepositionalPhrase =
     tokens[0]?.pos === 'ADP' && !tokens.some(({ text, pos }) => text === ',' || pos === 'AUX');
