@@ -47,7 +47,7 @@ export const IMPERATIVE_VERBS = createWordSet(`
 /** Verbs that the tagger tends to read as a noun or adjective when they follow their subject. */
 const AMBIGUOUS_BASE_FORMS = createWordSet(`
   act bind block cause change control cover decrease drop fall form help increase last lead limit lower mask mean
-  measure move need offer open peak range release result reverse rise slow spare start stop store support treat trigger
+  measure move need offer open peak post range release result reverse rise slow spare start stop store support treat trigger
   use work
 `);
 

@@ -218,7 +218,7 @@ describe('lists', () => {
     {
       idea: 'puts no "and" between a name and an instruction',
       lines: ['# Heparin', '- anticoagulant', '- check the platelets'],
-      expected: ['Heparin: anticoagulant; check the platelets.'],
+      expected: ['Heparin: anticoagulant. Check the platelets.'],
     },
     {
       idea: 'joins a bullet that ends the sentence above it',
