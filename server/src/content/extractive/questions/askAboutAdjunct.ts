@@ -46,7 +46,7 @@ const ADJUNCT_PATTERNS = ADJUNCT_CUES.map(([questionWord, cue]) => ({
 }));
 
 const SECOND_CLAUSE =
-  /[,;:–—"“]|\b(?:that|which|who|whether|how|what|if|when|where|but|than|unless|until|because|since|even|except|as|to tell|to know|is|are|was|were|must|should|can|may|them)\b|\b(?:and|or) \w+s (?:the|an?)\b|\b(?:daily|weekly) (?:and|or) |^\w+ed .* and \w+s$|^(?:named|modell?ed)\b/;
+  /[,;:–—"“]|\b(?:that|which|who|whether|how|what|if|when|where|but|than|unless|until|because|since|even|except|as|to tell|to know|is|are|was|were|must|should|can|may|them)\b|\b(?:and|or) \w+s (?:the|an?)\b|\b(?:daily|weekly) (?:and|or) |\bof \w+ing .* to |^\w+ed .* and \w+s$|^(?:named|modell?ed)\b/;
 const COPULA_COMPLEMENT = /^(?:\w+ly |always |not )?(?:an?|the|to|\w+ing)\b/;
 const UNFINISHED_TAGS = createWordSet('AUX ADP DET CCONJ PART SCONJ');
 const UNFINISHED_WORDS = createWordSet(
@@ -94,7 +94,7 @@ export function askAboutGroup(clause: Clause): Wording | undefined {
 export function isCompleteStem({ subject, verb }: Clause, stem: string): boolean {
   if (subject === '' && (stem === '' || BARE_INSTRUCTION.test(stem))) return false;
   if (countWords(stem) > MAX_STEM_WORD_COUNT || SECOND_CLAUSE.test(stem)) return false;
-  if (['include', 'mean', 'refer'].includes(verb.lemma)) return false;
+  if (['come', 'include', 'mean', 'refer', 'say'].includes(verb.lemma)) return false;
   if (verb.lemma === 'be' && isNounComplement(stem)) return false;
   const lastToken = tagTokens(stem).at(-1) ?? verb;
   return !UNFINISHED_TAGS.has(lastToken.pos) && !UNFINISHED_WORDS.has(lastToken.text.toLowerCase());

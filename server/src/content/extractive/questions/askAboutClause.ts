@@ -17,7 +17,7 @@ const MAX_QUESTION_WORD_COUNT = 24;
 const MAX_SCOPE_WORD_COUNT = 10;
 
 const LIGHT_QUESTION =
-  /^What \w+ (?:the |each |an? )?(\p{Ll}+) (?:address|create|define|describe|determine|establish|identify|involve|maintain|need|offer|provide|record|report|represent|require|suggest|support|use)$/u;
+  /^What \w+ (?:the |each |an? )?(\p{Ll}+) (?:address|create|define|describe|determine|ensure|establish|identify|involve|maintain|need|offer|provide|record|report|represent|require|suggest|support|use)$/u;
 /** A statement is just as true without such an opener. */
 const REMARK_OPENER =
   /^(?:in general|generally|typically|usually|today|historically|overall|of course|(?:just )?(?:un)?like |although |though |while |even |in addition to |as an option|at a minimum)/i;

@@ -25,6 +25,7 @@ const ANNOUNCED_ITEMS = new RegExp(
   `^([^,:;.]{0,70}?) ?(?:these|the following|(?<=\\b(?:has|have|into) )${COUNT})(?: ${COUNT})? ((?:[\\w-]+ ){0,2}\\w+s)$`,
 );
 const EXAMPLE_HEADER = /^examples?$/;
+const RESPONSIBILITY_HEADER = /^(?:\w+ )?responsibility$/;
 const INNER_CAPITAL = / \p{Lu}\p{Ll}/u;
 const GERUND = /^\w+ing$/;
 const STEP_COUNT = new RegExp(`^([^,:;.]{1,70}) in (?:${COUNT} steps|this order)$`);
@@ -112,9 +113,10 @@ function askAboutTableRow({ cells: [rowCell, ...valueCells] }: TableRowFact): Ho
   const name = removeParentheticals(rowCell.value);
   // A row in title case is often a product or place, whose words the tagger knows in lower case too.
   const subject = INNER_CAPITAL.test(name) ? name : decapitalizeSentence(name);
+  const opening = RESPONSIBILITY_HEADER.test(headers.join(' ')) ? 'Who has' : `What ${verb} the`;
   const text = isExampleRow
     ? `Can you give ${verb === 'is' ? 'an example' : 'examples'} for ${subject}?`
-    : `What ${verb} the ${formatSeries(headers)} for ${subject}?`;
+    : `${opening} ${formatSeries(headers)} for ${subject}?`;
   const answer = valueCells.length === 1 && !isExampleRow ? valueCells[0]?.value : undefined;
   return [{ technique: 'tableRow', text, answer }];
 }

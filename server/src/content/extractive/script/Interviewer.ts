@@ -74,26 +74,42 @@ export class Interviewer {
   }
 
   askForMoreItems(): Question | undefined {
-    const text = this.phraseBook.takePhrase(phrases.LIST_CONTINUATION_QUESTIONS);
-    return text ? { technique: 'open', text } : undefined;
+    return this.askStockQuestion(phrases.LIST_CONTINUATION_QUESTIONS);
+  }
+
+  /** Names no subject, so that any fact of the current section answers it. */
+  askFollowUp(): Question | undefined {
+    return this.askStockQuestion(phrases.FOLLOW_UP_QUESTIONS);
   }
 
   /** Announces the topics that `question` does not name itself. Returns '' when there are none. */
   announceTopics({ kind, topic, parent }: TopicChange, question = ''): string {
     const parentSentence = parent && this.announce(parent, TOPIC_TEMPLATES[kind]);
     const isNamed = mentionsTopic(question, `${topic.name} ${topic.owner ?? ''}`);
-    const isSkipped = isNamed || (kind === 'resumed' && topic.form !== 'phrase');
+    // Before a question, a heading that is a question or a list of topics only distracts.
+    const isDistracting = question !== '' && (topic.form === 'question' || topic.name.includes(';'));
+    const isSkipped = isNamed || isDistracting || (kind === 'resumed' && topic.form !== 'phrase');
     const topicSentence =
       !isSkipped && this.announce(topic, parent ? phrases.FIRST_SUBTOPIC : TOPIC_TEMPLATES[kind]);
     return [parentSentence, topicSentence].filter(Boolean).join(' ');
+  }
+
+  private askStockQuestion(templates: string[]): Question | undefined {
+    const text = this.phraseBook.takePhrase(templates);
+    return text ? { technique: 'open', text } : undefined;
   }
 
   private announce(topic: Topic, templates: string[]): string {
     const sentence =
       topic.form === 'phrase'
         ? this.phraseBook.takePhrase(templates, wordTopic(topic, this.phraseBook))
-        : this.phraseBook.takePhrase(phrases.SECTION_TITLES, topic.name)?.replace('?".', '?"');
+        : this.phraseBook.takePhrase(phrases.SECTION_TITLES, this.wordTitle(topic));
     return sentence ?? formatSentence(topic.name);
+  }
+
+  private wordTitle({ name }: Topic): string {
+    const title = this.phraseBook.usage.matchCase(name);
+    return title.endsWith('?') ? title : `${title}.`;
   }
 
   /** "What does … mean?" is a stock phrase too, and a run of "What is …?" is dull. */

@@ -20,12 +20,7 @@ export const FIRST_SUBTOPIC = ['First, {}.', "We'll open with {}.", 'To begin, {
 
 export const RESUMED_TOPIC = ['Back to {}.', 'Returning to {}.', 'A little more on {}.'];
 
-export const SECTION_TITLES = [
-  'This section is called "{}".',
-  'Here we reach the heading "{}".',
-  'What follows comes under "{}".',
-  'The title of this part is "{}".',
-];
+export const SECTION_TITLES = ['Next topic: {}', 'New topic: {}', 'On to the next topic: {}', 'Now this: {}'];
 
 export const DEFINITION_QUESTIONS = [
   'What do we mean by {}?',
@@ -76,6 +71,15 @@ export const ADVICE_QUESTIONS = [
   "What's the guidance on {}?",
 ];
 
+export const FOLLOW_UP_QUESTIONS = [
+  'What else should we know?',
+  'What else matters here?',
+  "What's the next point?",
+  'What else is worth remembering?',
+  'Is there more to know?',
+  'What else could an exam ask?',
+];
+
 export const LIST_CONTINUATION_QUESTIONS = ['What else is on that list?', 'What else belongs there?'];
 
 export const ADDITIONS = ['Also: {}', 'On top of that: {}', 'In addition: {}'];
@@ -105,10 +109,6 @@ export const VALUE_RECALL_QUESTIONS = ['What figure did we give for {}?', 'Which
 export const ABBREVIATION_QUESTIONS = ['What does {} stand for?', 'What is {} short for?'];
 
 export const ENDING_RECALL_QUESTIONS = ['How does this sentence end: "{}…"?', 'Can you finish this: "{}…"?'];
-
-export const CONFIRMATION_QUESTIONS = ['True or false: {}?', 'Is this true or false: {}?'];
-
-export const CONFIRMATION_ANSWERS = ['That one is true.', "It's true."];
 
 export const TERM_ANSWERS = ['The answer is {}.', 'We were looking for {}.'];
 

@@ -77,9 +77,11 @@ function chooseQuestion(
     const isAnswered = topic.form === 'question' ? answersHeading(fact, topic) : namesTopic(fact.text, topic);
     return (isAnswered ? interviewer.askAboutTopic(topic) : undefined) ?? interviewer.askOpenQuestion(fact);
   }
-  return previous && canExtendReply(previous, fact, SHORT_REPLY_WORD_COUNT)
-    ? undefined
-    : interviewer.askOpenQuestion(fact);
+  if (previous && canExtendReply(previous, fact, SHORT_REPLY_WORD_COUNT)) return undefined;
+  // A third statement in a row would sound like a page read in alternating voices.
+  const needsFollowUp =
+    previous?.prompt === '' && !topicChange && !canExtendReply(previous, fact, MAX_REPLY_WORD_COUNT);
+  return interviewer.askOpenQuestion(fact) ?? (needsFollowUp ? interviewer.askFollowUp() : undefined);
 }
 
 /** When the definition under "What is a lien?" was left out, the next fact does not answer it. */

@@ -36,7 +36,7 @@ export function wordWelcome({ title, lessonIndex }: LessonHeader): string {
 /** Names the largest sections that `facts` teach, and key terms when there are few sections. */
 export function wordAgenda(header: LessonHeader, facts: Fact[], { usage }: PhraseBook): string {
   const terms = listDefinedTerms(facts);
-  const sections = chooseSections(header, facts, terms);
+  const sections = chooseSections(header, facts);
   const keyTerms = sections.length > 1 ? [] : chooseKeyTerms(header, facts, terms, sections);
   // One section is seldom the whole lesson.
   const opening = sections.length === 1 ? "Along the way, we'll cover" : "We'll cover";
@@ -49,9 +49,9 @@ export function wordAgenda(header: LessonHeader, facts: Fact[], { usage }: Phras
 }
 
 function joinSubjects(subjects: string[]): string {
-  const needsSemicolons = subjects.length > 1 && subjects.some((subject) => subject.includes(' and '));
-  return needsSemicolons
-    ? `${subjects.slice(0, -1).join('; ')}; and ${subjects.at(-1)}`
+  const hasInnerAnd = subjects.length > 1 && subjects.some((subject) => subject.includes(' and '));
+  return hasInnerAnd
+    ? `${subjects.slice(0, -1).join('; ')}${subjects.length > 2 ? ';' : ','} and ${subjects.at(-1)}`
     : formatSeries(subjects);
 }
 
@@ -62,12 +62,14 @@ function listDefinedTerms(facts: Fact[]): string[] {
 }
 
 /** The outline's topics come first, and subheadings make up a short list. */
-function chooseSections({ title, topics }: LessonHeader, facts: Fact[], terms: string[]): string[] {
+function chooseSections({ title, topics }: LessonHeader, facts: Fact[]): string[] {
+  // The later paragraphs of a glossary entry are filed under its term, which is no section.
+  const terms = facts.flatMap((fact) => (fact.kind === 'definition' ? fact.term : []));
   const listSubjects = (names: string[]): Subject[] =>
     rankSubjects(names, facts, isFiledUnder, title).filter(
       ({ taughtLength }) => taughtLength < sumLengths(facts),
     );
-  const sections = listSubjects(topics);
+  const sections = listSubjects(difference(topics, terms));
   const subheadings = difference(uniq(facts.flatMap(({ headingPath }) => headingPath.slice(-1))), terms);
   const subjects =
     sections.length >= MIN_SUBJECT_COUNT ? sections : [...sections, ...listSubjects(subheadings)];

@@ -27,9 +27,14 @@ it.each([
     expected: [["Let's start with night flights.", 'The runway looks closer in the dark.']],
   },
   {
-    idea: 'quotes a heading that is no noun phrase',
+    idea: 'announces a heading that is no noun phrase',
     lines: ['# When the sun sets', 'The runway looks closer in the dark.'],
-    expected: [['This section is called "When the sun sets".', 'The runway looks closer in the dark.']],
+    expected: [['Next topic: when the sun sets.', 'The runway looks closer in the dark.']],
+  },
+  {
+    idea: 'skips a heading that lists topics when a question follows',
+    lines: ['# Wings; Engines; Tires', 'Lift depends on airspeed.'],
+    expected: [['What does lift depend on?', 'Lift depends on airspeed.']],
   },
   {
     idea: 'asks about the subject of a rule that has no question of its own',
@@ -52,11 +57,11 @@ it.each([
     expected: [['Do balloons carry fuel?', 'No. Balloons do not carry fuel.']],
   },
   {
-    idea: 'gives unrelated bullets a turn each',
+    idea: 'asks a follow-up question instead of reading on',
     lines: ['- Gliders are quiet.', '- Runways are long.'],
     expected: [
       ['', 'Gliders are quiet.'],
-      ['', 'Runways are long.'],
+      ['What else should we know?', 'Runways are long.'],
     ],
   },
   {

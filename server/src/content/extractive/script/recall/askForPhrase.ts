@@ -1,8 +1,7 @@
 import { takeRightWhile } from 'es-toolkit';
 import { formatAnswer } from '../../facts/createKeyedQuestionFacts.ts';
 import type { Fact } from '../../facts/types.ts';
-import { parseClause } from '../../language/parseClause.ts';
-import { decapitalizeSentence, tagTokens, type Token } from '../../language/tagTokens.ts';
+import { tagTokens, type Token } from '../../language/tagTokens.ts';
 import { createWordSet, NOUN_TAGS, VAGUE_WORDS } from '../../language/vocabulary.ts';
 import { countWords, removeParentheticals, trimPunctuation } from '../../language/words.ts';
 import { takeFirstClause } from '../../questions/clauseText.ts';
@@ -27,21 +26,24 @@ const VAGUE_ANSWER =
   /\b(?:following|several|various|variety|certain|some|many|more|appropriate|considerable|it|its|their|them|this|these|other)\b|\b(?:a|and|that|of|with|to|is)$/i;
 const SPECIAL_PUNCTUATION = /[:;?"“=]/;
 const DEMONSTRATIVE = /\b(?:this|these|those|such(?! as))\b/i;
+const MIN_CLAUSE_WORD_COUNT = 5;
+const LAST_PHRASE_TAGS = createWordSet('VERB AUX ADP');
 const PHRASE_OPENING_TAGS = createWordSet('VERB AUX ADP DET');
 /** The answers of these techniques are whole statements or lists. */
 const COMPLETE_ANSWER_TECHNIQUES = createWordSet('opener list tableRow');
 
-/** Asks a host's question again, if its answer is one short phrase. */
+/** Asks a host's question again, if its answer is one short phrase or one short sentence. */
 export function repeatHostQuestion(
   question: HostQuestion,
   fact: Fact,
   sentence: string,
 ): RecallDraft | undefined {
   const { technique, text: cue, answer } = question;
-  if (!answer) return undefined;
-  if (technique === 'keyed') return { technique, cue, answer: formatAnswer(answer) };
+  if (technique === 'keyed' && answer) return { technique, cue, answer: formatAnswer(answer) };
   if (OPEN_QUESTION.test(cue) || listKeywords(cue).size < MIN_QUESTION_KEYWORD_COUNT) return undefined;
-  if (countWords(answer) > MAX_ANSWER_WORD_COUNT || !isDefinite(answer, cue)) return undefined;
+  if (!answer || countWords(answer) > MAX_ANSWER_WORD_COUNT)
+    return isPlainSentence(sentence) ? { technique: 'statement', cue, answer: sentence } : undefined;
+  if (!isDefinite(answer, cue)) return undefined;
   const [, afterAnswer = ''] = removeParentheticals(sentence).split(answer);
   if (isPartialList(fact) || ANSWER_CONTINUATION.test(afterAnswer)) return undefined;
   return {
@@ -74,16 +76,21 @@ export function askForEnding(sentence: string): RecallDraft | undefined {
     : undefined;
 }
 
-/** The statement is never falsified, since a listener who misses the answer would remember it wrongly. */
-export function askForConfirmation(sentence: string): RecallDraft {
-  const statement = trimPunctuation(removeParentheticals(sentence));
-  const clause = parseClause(statement);
-  const isInstruction = clause?.subject === '' && clause.opener === '';
-  const cue = isInstruction ? `you should ${wordInstruction(statement)}` : decapitalizeSentence(statement);
-  return { technique: 'confirmation', cue, answer: 'True' };
+/** The last resort, which fits any statement: hides the last phrase of its first clause, or else its last word. */
+export function askForLastWords(sentence: string): RecallDraft {
+  const clause = takeFirstClause(sentence);
+  const statement = countWords(clause) >= MIN_CLAUSE_WORD_COUNT ? clause : trimPunctuation(sentence);
+  const phraseOpening = tagTokens(statement)
+    .slice(1, -1)
+    .findLast(({ pos, end }) => LAST_PHRASE_TAGS.has(pos) && statement[end] === ' ');
+  const start = phraseOpening?.end ?? Math.max(statement.lastIndexOf(' '), 1);
+  const [cue, answer] = [statement.slice(0, start), statement.slice(start).trim()];
+  const endsInNoun = NOUN_TAGS.has(tagTokens(statement).at(-1)?.pos ?? '');
+  const isFlawed = !endsInNoun || !isDefinite(answer, cue) || !isPlainSentence(statement);
+  return { technique: 'lastWords', cue, answer, sentence, isFlawed };
 }
 
-export function isPlainSentence(text: string): boolean {
+function isPlainSentence(text: string): boolean {
   return (
     countWords(text) <= MAX_SENTENCE_WORD_COUNT &&
     !SPECIAL_PUNCTUATION.test(text) &&
@@ -101,10 +108,6 @@ function isTerm(phrase: Token[]): boolean {
     phrase.length >= MIN_ENDING_WORD_COUNT &&
     !phrase.some(({ text }) => isDescriptiveWord(text))
   );
-}
-
-function wordInstruction(instruction: string): string {
-  return instruction.replace(/^\w+/, (word) => word.toLowerCase()).replace(/^(?:do not|don['’]t) /, 'not ');
 }
 
 /** Phrases under a question heading are only part of its answer, as are the items of a divided list. */

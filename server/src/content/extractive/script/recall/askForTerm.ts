@@ -21,6 +21,7 @@ const TERM = /^(?!.* vs )\p{L}[\p{L} '’/-]{2,}$/iu;
 const NON_DEFINING =
   /^(?:several|some|many|most) |^an? (?:part|element|example|sign|symptom|component|\w+ly) |^(?:the|an?) \p{Lu}|, (?:(?:and|but) \w+s (?:in|to|on|with|an?|the)|\S+ (?:is|are)) |: |=/u;
 const NOUN_PHRASE_OPENING = /^(?:an?|the|any\w*|\w{3,}ing) /;
+const CLAUSE_END = /; |, (?:al)?though /;
 const UNQUOTABLE = /[\d"“]/;
 const PARTICIPLE = /(?:ing|ed)$/;
 
@@ -44,7 +45,7 @@ export function askForFullName({ kind, text }: Fact): RecallDraft | undefined {
 
 function shortenDescription(definition: string): string {
   const [sentence = ''] = splitSentences(removeParentheticals(definition));
-  const [description = ''] = trimPunctuation(sentence).split('; ');
+  const [description = ''] = trimPunctuation(sentence).split(CLAUSE_END);
   return decapitalizeSentence(
     countWords(description) > MAX_CUE_WORD_COUNT ? takeFirstClause(description) : description,
   );

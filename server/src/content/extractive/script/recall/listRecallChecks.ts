@@ -4,7 +4,7 @@ import { askAboutFact } from '../../questions/askAboutFact.ts';
 import { cacheByFact } from '../../questions/cacheByFact.ts';
 import { scoreFact } from '../scoreFact.ts';
 import { askForNumber, askForValue } from './askForNumber.ts';
-import { askForConfirmation, askForEnding, isPlainSentence, repeatHostQuestion } from './askForPhrase.ts';
+import { askForEnding, askForLastWords, repeatHostQuestion } from './askForPhrase.ts';
 import { askForFullName, askForTerm } from './askForTerm.ts';
 import type { RecallCheck, RecallDraft } from './types.ts';
 
@@ -13,11 +13,12 @@ const TECHNIQUE_SCORES: Record<RecallDraft['technique'], number> = {
   keyed: 7,
   clause: 6.5,
   term: 6,
+  statement: 6,
   value: 5,
   abbreviation: 4,
   label: 3.5,
   ending: 3,
-  confirmation: 1,
+  lastWords: 0,
 };
 const CUE_WORD_SCORE = -0.08;
 const ANSWER_WORD_SCORE = -0.3;
@@ -35,17 +36,17 @@ export const listRecallChecks = cacheByFact((fact): RecallCheck[] => {
     ...askAboutFact(fact).map((question) => repeatHostQuestion(question, fact, sentence)),
     askForFullName(fact),
     askForEnding(sentence),
-    askForConfirmation(sentence),
+    askForLastWords(sentence),
   ];
   const factScore = scoreFact(fact) + (LATER_EXCEPTION.test(fact.text) ? FLAW_SCORE : 0);
   return drafts.flatMap((draft) => (draft ? { ...draft, fact, score: factScore + scoreDraft(draft) } : []));
 });
 
-function scoreDraft({ technique, cue, answer }: RecallDraft): number {
+function scoreDraft({ technique, cue, answer, isFlawed }: RecallDraft): number {
   return (
     TECHNIQUE_SCORES[technique] +
     CUE_WORD_SCORE * countWords(cue) +
     ANSWER_WORD_SCORE * countWords(answer) +
-    (technique === 'confirmation' && !isPlainSentence(cue) ? FLAW_SCORE : 0)
+    (isFlawed ? FLAW_SCORE : 0)
   );
 }

@@ -57,7 +57,7 @@ function listFacts(exchanges: Exchange[]): Fact[] {
 
 function scoreAnswer(check: RecallCheck, taughtFacts: Fact[]): number {
   const { technique, cue, answer } = check;
-  if (technique === 'keyed' || technique === 'confirmation') return 0;
+  if (technique === 'keyed') return 0;
   const keywords = listKeywords(technique === 'abbreviation' ? cue : answer);
   const mentionCount = taughtFacts.filter(
     (fact) => calculateOverlap(keywords, getFactKeywords(fact)) === 1,

@@ -11,7 +11,7 @@ const QUESTION_TEMPLATES: Partial<Record<RecallCheck['technique'], string[]>> = 
   value: phrases.VALUE_RECALL_QUESTIONS,
   abbreviation: phrases.ABBREVIATION_QUESTIONS,
   ending: phrases.ENDING_RECALL_QUESTIONS,
-  confirmation: phrases.CONFIRMATION_QUESTIONS,
+  lastWords: phrases.ENDING_RECALL_QUESTIONS,
 };
 const ENCLOSING_QUOTES = /^["“]([^"”]+)["”]$/;
 const BARE_NUMBER = /^\d+$/;
@@ -45,8 +45,6 @@ function wordAnswer({ fact, technique, answer, sentence }: RecallCheck, phraseBo
     const term = phraseBook.usage.matchFirstWord(phraseBook.usage.matchCase(answer), fact);
     return phraseBook.takePhrase(phrases.TERM_ANSWERS, term) ?? formatSentence(term);
   }
-  if (technique === 'confirmation')
-    return phraseBook.takePhrase(phrases.CONFIRMATION_ANSWERS) ?? formatSentence(answer);
   const shortAnswer = formatSentence(trimPunctuation(answer.replace(ENCLOSING_QUOTES, '$1')));
   if (sentence === undefined) return shortAnswer;
   if (answer === 'No') return `${shortAnswer} ${sentence}`;

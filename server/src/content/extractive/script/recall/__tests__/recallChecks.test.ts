@@ -43,7 +43,8 @@ describe('wording', () => {
     ],
     ['Oliguria: low urine output', 'Which term goes with "low urine output"?', 'The answer is oliguria.'],
     ['Calcium: 9 to 10.5 mg/dL', 'What figure did we give for calcium?', '9 to 10.5 mg/dL.'],
-    ['Keep the cabin tidy.', 'True or false: you should keep the cabin tidy?', 'That one is true.'],
+    ['Gliders are quiet.', 'How does this sentence end: "Gliders are…"?', 'Gliders are quiet.'],
+    ['Statins lower cholesterol.', 'What do statins do?', 'Statins lower cholesterol.'],
   ])('checks %j', (line, question, answer) => {
     expect(wordChecks([line])).toEqual([{ question, answer }]);
   });
@@ -82,12 +83,13 @@ describe('choice', () => {
     expect(wordChecks([REMARK, RULE])[0]?.answer).toBe(RULE);
   });
 
-  it('does not ask a question that has a long answer', () => {
+  it('prefers a question with a short answer', () => {
     const [check] = wordChecks([
       'A flight plan includes the route that the pilot intends to follow and the time of arrival at each airport.',
+      'Ice causes drag.',
     ]);
 
-    expect(check?.question).toMatch(/^True or false/);
+    expect(check?.question).toBe('What does ice cause?');
   });
 
   it('does not ask a question that two facts answer differently', () => {
