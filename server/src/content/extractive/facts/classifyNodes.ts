@@ -35,6 +35,7 @@ const EXCEPTION_OPENING = /^(?:however|but|except|unless|otherwise|this does not
 const SINGLE_QUESTION = /^(?:what|which|why|how|when|where|who) [^.?!]{3,100}\?$/i;
 const VERB_PHRASE =
   /^(?!(?:prior|before|after|during|in|on|at|for|as|what|why|how|where|who|which)\b)\S+(?: \S+){3,}(?<![:?])$/i;
+const STATEMENT_CUE = /: |\b(?:is|are|must|can|should|not)\b/i;
 const DIGIT = /\d/;
 const CONDITION_OPENING = /^(?:if|when|to|for) /i;
 
@@ -109,10 +110,15 @@ export function isSelfContained(node: TextNode): boolean {
   if (isDependent(node) || isPredicate(sentence)) return false;
   if (node.children.length > 0) return isSubheading(body) || announcesList(body) || !isFragment(sentence);
   const wordCount = countWords(sentence);
-  if (wordCount < MIN_SENTENCE_WORD_COUNT) return false;
+  if (wordCount < MIN_SENTENCE_WORD_COUNT || isName(body)) return false;
   if (EQUATION.test(sentence) || CORRELATIVE.test(sentence)) return true;
   if (hasSentenceEnd(sentence)) return isSentence(sentence) || isUnparsedSentence(sentence);
   return isSentence(sentence) && (wordCount >= MIN_INSTRUCTION_WORD_COUNT || !isInstruction(sentence));
+}
+
+/** The parser reads a verb into "Licensed Practical Nurse", but no sentence of a list is in title case. */
+function isName(text: string): boolean {
+  return isTitleCase(text) && !EQUATION.test(text) && !STATEMENT_CUE.test(text);
 }
 
 /** The parser misses some main verbs, so punctuated text passes if it is long or opens like a subject. */

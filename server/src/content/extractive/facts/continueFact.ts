@@ -8,12 +8,19 @@ import { CONTINUATION_PREFIX } from './nestAttributeLines.ts';
 import type { Fact } from './types.ts';
 
 const SENTENCE_TAIL =
-  /^(?:except|unless) [^.]+$|^(?:through|via|including|such as|so that|in order to|depending on|until) [^,]+$/i;
+  /^(?:except|unless) [^.]+$|^(?:through|via|including|such as|so that|in order to|depending on|until|just \w+s (?:with|that|of)) [^,]+$/i;
+const COMMENT = /^(?:very )?(?:applicable|helpful|useful|suitable|ideal) (?:to|for) /i;
+const EXTRAPOSED_COMMENT = /^(?:important|necessary|best) to /i;
 const ATTRIBUTE_LINE = new RegExp(`^${CONTINUATION_PREFIX}([^:]{1,40}): (.+)$`);
 
 /** Slides break one sentence into bullets: "Software is rented", then "Through a browser". */
 export function isSentenceTail({ block }: TextNode): boolean {
   return SENTENCE_TAIL.test(block.text);
+}
+
+/** True for "Useful for audits", which comments on the item before it. */
+export function isComment({ block }: TextNode): boolean {
+  return COMMENT.test(block.text);
 }
 
 /** Appends the items of `nodes` to `fact`. Returns undefined when there is no fact, or the result would be too long. */
@@ -33,6 +40,8 @@ export function continueFact(fact: Fact | undefined, nodes: TextNode[]): Fact | 
 function appendItem(text: string, item: string): string {
   if (SENTENCE_TAIL.test(item))
     return formatSentence(`${trimPunctuation(text)}, ${decapitalizeSentence(item)}`);
+  if (COMMENT.test(item)) return formatSentence(`${text} This is ${decapitalizeSentence(item)}`);
+  if (EXTRAPOSED_COMMENT.test(item)) return formatSentence(`${text} It is ${decapitalizeSentence(item)}`);
   return `${text} ${formatSentence(wordAttributeLine(item))}`;
 }
 

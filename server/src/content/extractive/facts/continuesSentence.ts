@@ -15,12 +15,13 @@ const SUBJECT_OF_PAST_VERB = /^The \p{Ll}+(?= \p{Ll}+ed (?:to|in|the|an?) )/u;
 const ELLIPSES = [
   /\bat (?:the )?(?:\w+ )?risk\b(?! (?:of|for|from)\b)/,
   /^(?:Other|Additional|Further|Similar|Later|Subsequent|Each) (?!than\b|of\b)/,
-  /\b(?:as well|too|instead)\.$/,
+  /\b(?:as well|too|instead)\.$|\b(?:is|are) (?:one|another) (?:counter)?(?:example|exception)[.;,]/,
   /^.{0,40}\bthe (?:situation|problem|issue|process|approach|study|trial)(?:,| (?:is|was|can|will|would)\b)/i,
   /^(?:Some|Most|Many|Several) cases (?!of\b)/,
-  /^(?:Even if|In reality|Regardless|Many of the|Both types)\b/,
+  /^(?:Even if|In reality|Regardless|Many of the|Both types|More recently)\b|^(?:\S+ ){1,3}(?:ha(?:s|ve) since|was chosen for) /,
   /, (?:however|therefore|though),/,
 ];
+const MODIFIED_DEFINITE_SUBJECT = /^The (\p{Ll}+) (\p{Ll}+) (?!of\b)/u;
 const BACKWARD_PHRASE = /\bsuch an? |\bthis (?:kind|type|sort) of |\bthe (?:latter|former)\b/;
 const DEMONSTRATIVE_NOUN = /\b(?:this|these) (\p{L}{4,})/u;
 const RECOMMENDATION = /\b(?:is|are|be) (?:not )?(?:recommended|required|needed|advised|indicated)\.$/;
@@ -41,7 +42,8 @@ export function continuesSentence(sentence: string, previousText: string): boole
   return (
     repeatsNounOf(sentence, previousText) ||
     hasBackwardPhrase(sentence) ||
-    hasSubjectFrom(sentence, previousText)
+    hasSubjectFrom(sentence, previousText) ||
+    resumesNounPhrase(sentence, previousText)
   );
 }
 
@@ -84,4 +86,12 @@ function hasSubjectFrom(sentence: string, previousText: string): boolean {
     mentionsTopic(previousText, noun) &&
     !previousText.toLowerCase().includes(`the ${noun}`)
   );
+}
+
+/** True for "The lower dose…" after "a lower dose", and for "The revised plan…" after text about revising. */
+function resumesNounPhrase(sentence: string, previousText: string): boolean {
+  const [, modifier, noun] = MODIFIED_DEFINITE_SUBJECT.exec(sentence) ?? [];
+  if (modifier === undefined) return false;
+  if (modifier.endsWith('ed')) return mentionsTopic(previousText, modifier);
+  return ['a', 'an'].some((article) => previousText.includes(` ${article} ${modifier} ${noun}`));
 }

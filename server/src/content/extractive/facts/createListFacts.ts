@@ -21,6 +21,7 @@ const MAX_WHOLE_LIST_WORD_COUNT = 100;
 const MAX_CHUNK_WORD_COUNT = 65;
 const MAX_LEAD_PHRASE_WORD_COUNT = 15;
 const DEMONSTRATIVE_OPENING = /^(?:this|these)\b/i;
+const CATCH_ALL_OPENING = /^(?:any |all )?other /i;
 const PLURAL_ANNOUNCEMENT = /\b(?:of the following|the following \w+s)\b/i;
 const STRONG_SEPARATOR = /[;.] /;
 /** The label ends the lead-in's clause: "sold as tablets: 5 mg. 10 mg". */
@@ -136,7 +137,14 @@ function splitIntoChunks(items: ListItem[]): ListItem[][] {
   const chunks: ListItem[][] = [];
   for (const item of items) {
     const chunk = chunks.at(-1);
-    if (chunk && (isShort || countItemWords([...chunk, item]) <= MAX_CHUNK_WORD_COUNT)) chunk.push(item);
+    // Alone after the lead-in, "any other document" would say nothing.
+    if (
+      chunk &&
+      (isShort ||
+        CATCH_ALL_OPENING.test(item.text) ||
+        countItemWords([...chunk, item]) <= MAX_CHUNK_WORD_COUNT)
+    )
+      chunk.push(item);
     else chunks.push([item]);
   }
   return chunks;

@@ -32,7 +32,7 @@ export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): Tabl
     (cell) => removeParentheticals(cell.header) !== '' && isSpeakableCell(cell),
   );
   if (!rowCell || !isSpeakableCell(rowCell) || valueCells.length === 0) return [];
-  if (countWords(rowCell.value) > MAX_SUBJECT_WORD_COUNT) return [];
+  if (countWords(rowCell.value) > MAX_SUBJECT_WORD_COUNT || rowCell.value.includes('?')) return [];
   if (isLookupRow(rowCell, valueCells)) return [];
   const isComparison = COMPARISON_HEADER.test(rowCell.header) || hasScoreColumns(valueCells);
   return [

@@ -37,6 +37,7 @@ const BACK_REFERENCES = [
   // In "Exports make up half of its income" the only noun before the pronoun is plural.
   /^\p{Lu}\p{Ll}+[^sui]s \p{Ll}+(?<!s|ed) (?:\p{Ll}+ )?(?:\d+%|half|most|much|part) of its\b/u,
   /\b(?:over|during|in) the same (?:period|year|decade)\b(?! as\b)/,
+  /\bthe (?:term|word) (?:is|can|may|refers)\b|\bbetween the two \p{Ll}+s(?:[,.]|$)/u,
   /\b(?:followed|received) the same (?![^.]* as\b)/,
   /^.{0,40}\b(?:therefore|however|thus|(?<!include, )for (?:example|instance),)/,
   /^(?:\S+ ){1,6}(?<!(?:,|and) )then\b/,

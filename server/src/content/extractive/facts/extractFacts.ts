@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import type { SourceBlock, TableRowBlock } from '../../../extraction/types.ts';
 import type { BlockRange } from '../../partition/types.ts';
 import { formatSentence, trimPunctuation } from '../language/words.ts';
@@ -33,11 +34,13 @@ export function extractFacts(blocks: SourceBlock[], range: BlockRange = WHOLE_DO
     block.kind === 'heading' ? block : { ...block, text: expandShorthand(repairTypos(block.text)) },
   );
   const passages = buildPassages(nestAttributeLines(indentFieldValues(expandedBlocks)));
-  return omitExercises(omitBoilerplate(omitSampleDocuments(passages)))
+  const facts = omitExercises(omitBoilerplate(omitSampleDocuments(passages)))
     .filter((passage) => passage.lastBlockIndex >= range.firstBlockIndex)
     .filter((passage) => passage.firstBlockIndex <= range.lastBlockIndex)
     .flatMap(extractPassageFacts)
     .filter((fact) => !isBareSupposition(fact));
+  // A note between two list items is a passage of its own, after the whole list.
+  return sortBy(facts, [(fact) => Math.min(...fact.blockIndexes)]);
 }
 
 function extractPassageFacts(passage: Passage): Fact[] {

@@ -26,6 +26,7 @@ const MAX_VALUE_WORD_COUNT = 50;
 const DEFINITION_LABEL = /^(?:definition|what it is)$/i;
 const FALSEHOOD_LABEL = /^(?:myth|misconception|false|wrong|incorrect)(?: #?\d+)?$/i;
 const METADATA_LABEL = /^(?:revised|(?:last )?updated|authors?|instructor)$/i;
+const PATIENT_GROUP_HEADING = /^(adult|pa?ediatric|geriatric) (?:dos(?:e|age|ing)|use)\b/i;
 const OPEN_QUESTION = /^(?:what|why|how|when|where|who) (?:\S+ )+\S+\?$/i;
 const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
 /** The parser can take a long description for a sentence: "a figure derived from…, which makes…". */
@@ -47,10 +48,16 @@ export function extractProseFacts({ label, body }: LabeledText, scope: FactScope
   if (isAttributeLabel(label) && heading && canOwnAttributes(heading) && isValue) {
     if (DEFINITION_LABEL.test(label)) return extractLabeledFacts(heading, sentences, scope);
     // "Antidote: naloxone" under "Morphine" is a table row in all but layout.
-    const rowCell = { header: '', value: removeParentheticals(heading) };
+    const rowCell = { header: '', value: nameOwner(heading) };
     return createTableRowFacts([rowCell, { header: label, value: body }], scope);
   }
   return extractLabeledFacts(label, sentences, scope);
+}
+
+/** A dose under "Adult Dosage for Heparin" is for adult patients, and not for a dosage. */
+function nameOwner(heading: string): string {
+  const group = PATIENT_GROUP_HEADING.exec(heading)?.[1];
+  return group === undefined ? removeParentheticals(heading) : `${group.toLowerCase()} patients`;
 }
 
 export function extendScope(scope: FactScope, heading: string): FactScope {

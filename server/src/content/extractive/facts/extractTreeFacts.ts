@@ -17,12 +17,13 @@ import {
   splitIntoRuns,
   splitOffRemarks,
 } from './classifyNodes.ts';
-import { continueFact, isSentenceTail } from './continueFact.ts';
+import { continueFact, isComment, isSentenceTail } from './continueFact.ts';
 import { createListFacts, readListItem } from './createListFacts.ts';
 import { createStatementFact } from './createStatementFact.ts';
 import { extendScope, extractProseFacts } from './extractProseFacts.ts';
 import { isDisclaimer } from './joinListItems.ts';
 import { findLeadInIndex, isBinding, isEmptyLeadIn, resolveLeadIn } from './leadIns.ts';
+import { nameCountedItems } from './nameCountedItems.ts';
 import { CONTINUATION_PREFIX } from './nestAttributeLines.ts';
 import { splitLabel } from './splitLabel.ts';
 import type { Fact, FactScope } from './types.ts';
@@ -30,6 +31,7 @@ import type { Fact, FactScope } from './types.ts';
 const DEFAULT_LEAD_IN = 'From the notes';
 const PRONOUN_OPENING = /^(?:it|they)\b/i;
 const MAX_UNANNOUNCED_ITEM_COUNT = 2;
+const OVERVIEW_SUFFIX = /(?: [–-]|:)(?: \w+)? overview$/i;
 const DEFINITION_QUESTION = /^What (?:is|are) (.+)\?$/;
 /** In "must bring a battery" the subject is the reader, and a semicolon would cut a series of predicates. */
 const DUTY_OR_CLAUSES = /^(?:must|should|can|may)\b|[;:.] /i;
@@ -66,9 +68,7 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
   }
   const precedingSentences = sentences.slice(0, leadInIndex);
   const precedingFacts = extractProseFacts({ label, body: precedingSentences.join(' ') }, scope);
-  const heading = label === '' && leadInIndex === 0 ? scope.headingPath.at(-1) : undefined;
-  const ownedLeadIn = heading && attachPredicates(heading, [sourceLeadIn]);
-  const leadIn = resolveLeadIn(ownedLeadIn || sourceLeadIn, label, precedingFacts.at(-1));
+  const leadIn = resolveLeadIn(sourceLeadIn, label, precedingFacts.at(-1));
   if (leadIn === undefined) {
     const standsAlone = isBinding(sourceLeadIn) ? hasLabel : isSelfContained;
     return [...precedingFacts, ...extractEach(children.filter(standsAlone), childScope)];
@@ -85,14 +85,16 @@ export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentF
   const heading = scope.headingPath.at(-1) ?? DEFAULT_LEAD_IN;
   if (isDisclaimer(heading)) return [...parentFacts, ...createListFacts(heading, nodes, scope)];
   const factGroups = [parentFacts];
-  for (const [index, run] of splitIntoRuns(nodes).entries()) {
-    if (run.length === 1 && run.every(isSelfContained)) {
+  for (const [index, run] of splitIntoRuns(nameCountedItems(nodes)).entries()) {
+    if (run.length === 1 && run.every((node) => isSelfContained(node) && !isSentenceTail(node))) {
       factGroups.push(extractEach(run, scope));
       continue;
     }
     const previousFacts = factGroups.at(-1) ?? [];
     const needsPrevious =
-      index === 0 || run.slice(0, 1).some((node) => isDependent(node) || isSentenceTail(node));
+      index === 0 ||
+      run.slice(0, 1).some((node) => isDependent(node) || isSentenceTail(node)) ||
+      (run.length === 1 && run.every(isComment));
     const continued = needsPrevious ? continueFact(previousFacts.at(-1), run) : undefined;
     if (continued) {
       previousFacts.splice(-1, 1, continued);
@@ -127,7 +129,7 @@ function createPhraseFacts(subject: string, nodes: TextNode[], scope: FactScope)
   const [fact] = listFacts;
   if (!fact || listFacts.length > 1 || fact.items.some((item) => DUTY_OR_CLAUSES.test(item)))
     return listFacts;
-  const sentence = attachPredicates(subject, fact.items);
+  const sentence = attachPredicates(subject.replace(OVERVIEW_SUFFIX, ''), fact.items);
   if (sentence === undefined) return listFacts;
   return [createStatementFact(formatSentence(sentence), { ...scope, blockIndexes: fact.blockIndexes })];
 }

@@ -11,6 +11,8 @@ const MARKUP = [
   /<\/?[a-z]+>/,
   /\S{45}/,
   /^[→:]/,
+  // An identity of a function that only a displayed formula defines.
+  /^(?![PE])[A-Z]\(\w+, ?\w+\) ?=/,
   /\b(?:\d{1,6}[A-Z]{1,3}){3}/,
 ];
 const ADDRESSES = [
@@ -46,6 +48,7 @@ const COURSE_REMARKS = [
   /\b(?:be|this is) on the (?:exam|test|quiz|midterm|final)\W*$|\bno need to know\b/i,
   /^(?:know|study|memorize|remember|focus)\b.* (?:for|on) the (?:exam|test|quiz|midterm|final)\W*$/i,
   /^(?:todo|homework|HW ?\d|office hours|(?:quiz|exam|midterm) (?:next|on \w+day)|prof(?:essor)? (?:said|says))\b/i,
+  /^(?:Describe|Explain) (?:how|what|why) [^,;]+$/,
   /\bdue (?:today|tomorrow|(?:on )?(?:mon|tues|wednes|thurs|fri)day)\b/i,
 ];
 /** The figures and conclusions of one example say nothing to a listener who has not heard it. */

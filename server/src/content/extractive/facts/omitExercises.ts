@@ -25,6 +25,7 @@ export function omitExercises(passages: Passage[]): Passage[] {
     if (passage.kind === 'list' && isWorkedExample(passage.children)) return false;
     const previous = passages[index - 1];
     if (isCaseTitle(passage) || (previous && isCaseTitle(previous) && !passage.opensSection)) return false;
+    if (isSolution(passages[index + 1] ?? passage, passage)) return false;
     return !isExercise(passage) && !endsInTask(passage) && !isSolution(passage, previous);
   });
   const caseNames = passages.flatMap(findCaseName);

@@ -17,6 +17,8 @@ export interface LabeledText {
 const MAX_UNMARKED_LABEL_WORD_COUNT = 6;
 const SEPARATOR = /^(?: \([^()]{1,60}\))?\s?(?:[:.](?=\s|$)|[–—=]|-{1,2}(?=\s))\s*/;
 const ARITHMETIC = /^[\d$]| [x×*/÷+−=-] /;
+/** With its aside, "Example (abridged)" would pass for a title, and its sentences for rules. */
+const EXAMPLE_ASIDE = /(?<=^Example) \([^()]*\)$/;
 const DASH = /[–—-]/;
 const UNMARKED_LABEL = /^(?:[^:;,.()–—=]|\([^()]{1,30}\)){2,70}?(?=: | [–—=-] |—[A-Z])/;
 const RUN_IN_TITLE = /^\p{Lu}\p{Ll}+(?: \p{L}+){0,5} \p{Lu}\p{Ll}{3,}(?=\. \p{Lu})/u;
@@ -45,7 +47,7 @@ function findLabeledText(block: TextNode['block']): LabeledText {
   if (separator.includes('=') && ARITHMETIC.test(body)) return { label: '', body: text };
   const fullLabel = label + separator.slice(0, separator.lastIndexOf(')') + 1);
   return isSpeakable(fullLabel)
-    ? { label: lowerCapitalizedPhrase(fullLabel), body }
+    ? { label: lowerCapitalizedPhrase(fullLabel).replace(EXAMPLE_ASIDE, ''), body }
     : { label: '', body: text };
 }
 

@@ -39,7 +39,7 @@ export const IMPERATIVE_VERBS = createWordSet(`
   implement include increase individualize inform infuse initiate inject inspect instruct keep know leave
   limit listen look maintain make measure mitigate mix monitor note notify observe obtain offer palpate pay
   perform place plan post prepare prevent prioritize promote protect provide put read reassess recheck record
-  reduce remember remove repeat replace report reposition restart review rinse rotate seek select separate set
+  reduce reject remember remove repeat replace report reposition restart review rinse rotate seek select separate set
   start stay stop store submit swallow take talk taper teach tell test treat turn use verify wait warn wash
   watch wear weigh withhold write
 `);

@@ -10,6 +10,8 @@ it.each([
   ['Symptoms include thirst and tremor.', 'Lithium can be toxic.', true],
   ['The drought led to a famine in the north.', 'The Long Drought began in 1930.', true],
   ['Pilots may use their discretion, however, and fly with lights.', 'Lights are optional by day.', true],
+  ['The lower dose must be given twice.', 'Older adults may take a lower dose.', true],
+  ['The revised plan guides the audit.', 'Managers revise the plan each year.', true],
   ['Can be spread by email.', 'A worm copies itself.', true],
   ['Older adults are at risk of falls.', 'Digoxin can be toxic.', false],
   ['The nurse records the dose.', 'The nurse checks the pulse.', false],

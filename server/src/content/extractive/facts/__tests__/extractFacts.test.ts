@@ -334,6 +334,25 @@ describe('scope', () => {
 describe('typed notes', () => {
   it.each([
     {
+      idea: 'names the items that a sentence counts',
+      lines: ['- A loan has 2 costs', '- Interest: paid every month', '- Fees: paid at closing'],
+      expected: [
+        'A loan has 2 costs: interest and fees.',
+        'Interest: paid every month.',
+        'Fees: paid at closing.',
+      ],
+    },
+    {
+      idea: 'gives a comment on the item before it a subject',
+      lines: ['# Auditing', '- Every request is written to a log', '- Useful for tracing faults'],
+      expected: ['Every request is written to a log. This is useful for tracing faults.'],
+    },
+    {
+      idea: 'names the patients that a dosage heading means',
+      lines: ['# Adult Dosage for Heparin', 'Starting dose: 80 units'],
+      expected: ['For adult patients, the starting dose is 80 units.'],
+    },
+    {
       idea: 'speaks a parent item that is an instruction, and does not make it a heading',
       lines: [
         '# Benefits of leasing',

@@ -20,6 +20,7 @@ describe('findRejectionReason', () => {
     ['This chapter explains lift.', 'selfReference'],
     ['The header row lists the years.', 'crossReference'],
     ['Know the valves for the exam.', 'courseRemark'],
+    ['Describe how the valve opens.', 'courseRemark'],
     ['The essay is due Friday.', 'courseRemark'],
     ['We are 90% confident that the coin is fair.', 'exampleResult'],
     ['4 pens × $2 each = $8 in total.', 'exampleResult'],
