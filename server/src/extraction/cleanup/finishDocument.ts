@@ -10,6 +10,7 @@ import { cleanBlocks, removeSectionReferences } from './cleanBlocks.ts';
 import { cleanText } from './cleanText.ts';
 import { markInterruptedSentences, removeDanglingSentences } from './incompleteSentences.ts';
 import { listSkippedPages, type StepResult } from './listSkippedPages.ts';
+import { nameTableRows } from './nameTableRows.ts';
 import { removeContents } from './removeContents.ts';
 import { removeByline, removeImprints } from './removeCredits.ts';
 import { removeExercises, removeObjectives } from './removeExercises.ts';
@@ -48,6 +49,7 @@ const CLEANUP_STEPS: CleanupStep[] = [
   { apply: removeSectionReferences },
   { apply: markInterruptedSentences },
   { apply: cleanBlocks },
+  { apply: nameTableRows },
   { apply: removeFragments },
   { apply: removeDanglingSentences },
   { apply: removeEmptySections },

@@ -1,5 +1,6 @@
 import { isNounPhrase } from '../language/phraseShape.ts';
 import { decapitalizeSentence } from '../language/tagTokens.ts';
+import { isPluralNoun } from '../language/vocabulary.ts';
 import { countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
 import { ATTRIBUTE_HEADER, describeRow, NUMERIC_VALUE, type Cell } from './describeRow.ts';
 import { isSpeakable } from './findRejectionReason.ts';
@@ -39,7 +40,7 @@ export function createTableRowFacts(sourceCells: Cell[], scope: FactScope): Tabl
     {
       ...scope,
       kind: 'tableRow',
-      text: describeRow(nameRow(rowCell), valueCells, isComparison),
+      text: describeRow(nameRow(rowCell, valueCells), valueCells, isComparison),
       cells: [rowCell, ...valueCells],
     },
   ];
@@ -87,7 +88,10 @@ function hasScoreColumns(valueCells: Cell[]): boolean {
 }
 
 /** A figure or an ordinal needs its header, and so does a sentence that is not asserted: "Symptom: the disk is full". */
-function nameRow({ header, value }: Cell): string {
+function nameRow({ header, value }: Cell, valueCells: Cell[]): string {
+  // Percentages do not say what they count.
+  if (isPluralNoun(header) && valueCells.every((cell) => cell.value.endsWith('%')))
+    return `${value}, among the ${header.toLowerCase()}`;
   if (CASE_HEADER.test(header) && !isNounPhrase(value)) return `${header}: ${decapitalizeSentence(value)}`;
   if (ORDINAL.test(value)) return `${value} ${header.toLowerCase()}`.trim();
   return NUMERIC_VALUE.test(value) ? `${header} ${value}`.trim() : value;

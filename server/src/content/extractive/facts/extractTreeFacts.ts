@@ -21,6 +21,7 @@ import { continueFact, isComment, isSentenceTail } from './continueFact.ts';
 import { createListFacts, readListItem } from './createListFacts.ts';
 import { createStatementFact } from './createStatementFact.ts';
 import { extendScope, extractProseFacts } from './extractProseFacts.ts';
+import { isExampleResult } from './findRejectionReason.ts';
 import { isDisclaimer } from './joinListItems.ts';
 import { findLeadInIndex, isBinding, isEmptyLeadIn, resolveLeadIn } from './leadIns.ts';
 import { nameCountedItems } from './nameCountedItems.ts';
@@ -55,7 +56,7 @@ export function extractNodeFacts({ block, children }: TextNode, parentScope: Fac
       ? extractSiblingFacts(children, scope, createOwnerFacts(block, scope))
       : extractSiblingFacts(children, extendScope(scope, trimPunctuation(body)));
   }
-  const childScope = extendScope(scope, label);
+  const childScope = isExampleResult(block.text) ? scope : extendScope(scope, label);
   const leadInIndex = findLeadInIndex(sentences);
   const sourceLeadIn = sentences[leadInIndex];
   if (sourceLeadIn === undefined) {

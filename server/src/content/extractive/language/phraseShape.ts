@@ -52,7 +52,8 @@ export function isFragment(text: string): boolean {
   if (isSentence(text) || CORRELATIVE.test(text) || VERB_AFTER_ADVERB.test(text)) return false;
   const tokens = tagTokens(text);
   const isBarePrepositionalPhrase =
-    tokens[0]?.pos === 'ADP' && !tokens.some(({ text, pos }) => text === ',' || pos === 'AUX');
+    (tokens[0]?.pos === 'ADP' || tokens[0]?.lemma === 'to') &&
+    !tokens.some(({ text, pos }) => text === ',' || pos === 'AUX');
   return (
     isBarePrepositionalPhrase ||
     isMostlyNames(text) ||

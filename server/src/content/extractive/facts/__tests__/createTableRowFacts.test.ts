@@ -22,6 +22,10 @@ it.each([
   [{ Drug: 'Alcohol', Impact: 'Alcohol adds to the sedation' }, 'Alcohol adds to the sedation.'],
   [{ Degree: 'First', Sign: 'Redness' }, 'For first degree, the sign is redness.'],
   [{ Stage: '2', Sign: 'Pain' }, 'For stage 2, the sign is pain.'],
+  [
+    { 'Side Effects': 'Rash', Drug: '4%', Placebo: '1%' },
+    'Rash, among the side effects: 4% for Drug and 1% for Placebo.',
+  ],
   [{ Drug: 'Morphine', Onset: '5 minutes', Peak: '—' }, 'For morphine, the onset is 5 minutes.'],
 ])('speaks %j with its headers', (row, expected) => {
   expect(speakRow(row)).toEqual([expected]);
