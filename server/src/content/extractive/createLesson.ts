@@ -7,6 +7,7 @@ import { extractFacts } from './facts/extractFacts.ts';
 import { selectFactsInRange } from './facts/selectFactsInRange.ts';
 import { createQuiz } from './quiz/createQuiz.ts';
 import { hasSupportedQuantities } from './quiz/guards/grounding.ts';
+import { indexFullNames } from './quiz/text/abbreviations.ts';
 import { writeScript } from './script/writeScript.ts';
 
 /**
@@ -28,7 +29,8 @@ export function createLesson(request: LessonRequest): LessonContent {
   const documentFacts = difference(nearbyFacts, lessonFacts.slice(candidateFacts.length));
   const quiz = createQuiz({ lessonFacts: candidateFacts, documentFacts, blocks });
   const quizFacts = quiz.map((question) => question.fact);
-  const { turns, turnIndexByFact } = writeScript({ ...lesson, lessonIndex }, lessonFacts, quizFacts);
+  const header = { ...lesson, lessonIndex, fullNames: indexFullNames(blocks) };
+  const { turns, turnIndexByFact } = writeScript(header, lessonFacts, quizFacts);
   const questions = quiz.map((question) => ({
     ...omit(question, ['fact']),
     turnIndex: turnIndexByFact.get(question.fact) ?? -1,

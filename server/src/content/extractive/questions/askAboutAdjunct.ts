@@ -84,7 +84,10 @@ export function askAboutGroup(clause: Clause): Wording | undefined {
   const [, stem, preposition, group, restriction] = GROUP_PHRASE.exec(predicate) ?? [];
   const isAdvice =
     clause.subject === '' || ['should', 'must'].includes(clause.verb.text) || ADVICE.test(predicate);
-  const inverted = stem && isAdvice && isCompleteStem(clause, stem) && invertClause(clause, stem);
+  // In "Post notices with advice to patients…" the group belongs to the noun before it.
+  const isAttachedToVerb = !stem?.includes(' with ');
+  const inverted =
+    stem && isAdvice && isAttachedToVerb && isCompleteStem(clause, stem) && invertClause(clause, stem);
   return inverted
     ? { text: `${preposition} which ${group} ${inverted}`, answer: `${group} ${restriction}` }
     : undefined;

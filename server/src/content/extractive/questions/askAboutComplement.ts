@@ -18,7 +18,7 @@ const COUNTED_SUBJECT = /^the (?:three|four|five|six|seven) (?:[\w-]+ ){1,2}\w+s
 const CATEGORY =
   /^(?:(?:common|typical|early|later?|absolute|risk) |(?:[\w-]+ )?(?:examples|signs|symptoms|effects|causes|types|foods|drugs)\b)/;
 const PROPER_ADJECTIVE = /^\S+(?:ian|ean)(?: \(.*\))?\.$/;
-const RELATIVE_AMOUNT = /^\S+ (?:\w+ ){1,2}(?:away|apart|above|below|long|old|\w+er than)\b/;
+const RELATIVE_AMOUNT = /^(?:\S+ ){1,2}(?:\w+ ){1,2}(?:away|apart|above|below|long|old|\w+er than)\b/;
 const COUNTED_ITEMS =
   /^(two|three|four|five|six|seven|eight|nine|ten|twelve|\d{1,3}) ((?:(?!or |to |more )[a-z-]+ ){0,2}[a-z]+s(?: of(?: [\w-]+){1,3}?)?)( in(?: [\w-]+){1,4})?$/;
 const MEASURED_ATTRIBUTE = /^an? ((?:[\w-]+ ){1,3})of (?:about |approximately )?\d/;

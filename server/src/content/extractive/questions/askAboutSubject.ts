@@ -16,7 +16,7 @@ const RESPONSIBILITY = /^(?:responsible|accountable) for /;
 const DUTY = /^(?:approve|assign|designate|notify|sign|submit|report|authorize) /;
 /** The question is heard before the subject, so nothing in it may refer to the subject. */
 const REFERENCE =
-  /\b(?:its?|their|them|they|his|her|this|these|that|other|also|\w+sel(?:f|ves))\b|,| and \w+s (?:the|an?) /;
+  /\b(?:its?|their|them|they|his|her|this|these|that|other|also|\w+sel(?:f|ves))\b|,| and \w+s (?:the|an?|\w+ing) /;
 const INDEFINITE_SUBJECT = /^(?:all|any|both|certain|each|every|most|several|such|various|you)\b/;
 
 /** "Naloxone reverses an opioid overdose." gives "What reverses an opioid overdose". */

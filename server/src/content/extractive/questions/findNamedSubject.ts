@@ -9,8 +9,9 @@ const MAX_NAME_TOKEN_COUNT = 9;
 const SERIES_COMMA = /^[^,]*, (?!such as|including|which|also)/;
 const JOINING_WORDS = createWordSet("- and or of for in on with to between during 's ’s");
 const ARTICLES = createWordSet('a an the');
-const RELATIVE_WORDS = createWordSet('majority much few next previous last larger smaller above');
+const RELATIVE_WORDS = createWordSet('due majority much few next previous last larger smaller above');
 const GERUND = /^(?!according|depending|including|regarding)\w{3,}ing$/;
+const POSSESSIVE_NAME = /^\p{L}+['’]s /u;
 const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
 const PREPOSITIONS = createWordSet('of for in on with to between during');
 
@@ -39,7 +40,8 @@ export function findInstructionObject(sentence: string): string | undefined {
 }
 
 function readPhrase(sentence: string, tokens: Token[]): string {
-  return decapitalizeSentence(removeParentheticals(sentence.slice(tokens[0]?.start, tokens.at(-1)?.end)));
+  const phrase = removeParentheticals(sentence.slice(tokens[0]?.start, tokens.at(-1)?.end));
+  return POSSESSIVE_NAME.test(phrase) ? phrase : decapitalizeSentence(phrase);
 }
 
 function isTopicName(tokens: Token[]): boolean {

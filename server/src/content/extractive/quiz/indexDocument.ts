@@ -3,7 +3,7 @@ import type { SourceBlock } from '../../../extraction/types.ts';
 import type { Fact } from '../facts/types.ts';
 import { removeParentheticals } from '../language/words.ts';
 import { areOpposedTerms } from './lexicon/opposites.ts';
-import { findAgencies, findFullNames } from './text/abbreviations.ts';
+import { findAgencies, indexFullNames } from './text/abbreviations.ts';
 import { findEnumerations } from './text/enumerations.ts';
 import { listGlossaryEntries, type GlossaryEntry } from './text/glossary.ts';
 import { listLabels, listRoleTerms } from './text/labelTerms.ts';
@@ -40,7 +40,7 @@ export function indexDocument(facts: Fact[], blocks: SourceBlock[]): DocumentInd
   const glossary = listGlossaryEntries(facts);
   const labelSets = listLabelSets(facts, glossary);
   const documentText = blocks.map(({ text }) => text).join('\n');
-  const fullNames = new Map(findFullNames(documentText));
+  const fullNames = indexFullNames(blocks);
   const labels = [...labelSets, ...fullNames, listLabels(blocks)].flat();
   const labelKeys = new Set(labels.map(createPhraseKey));
   const termsByKey = indexTerms(sentences, labelKeys);

@@ -77,7 +77,7 @@ export const FOLLOW_UP_QUESTIONS = [
   "What's the next point?",
   'What else is worth remembering?',
   'Is there more to know?',
-  'What else could an exam ask?',
+  'What else do we need to know?',
 ];
 
 export const LIST_CONTINUATION_QUESTIONS = ['What else is on that list?', 'What else belongs there?'];

@@ -7,13 +7,14 @@ import { countWords, matchesAny, removeParentheticals } from '../language/words.
 
 export interface Topic {
   name: string;
-  /** A phrase fits after "We'll cover", a question can be asked, and a title can only be quoted. */
+  /** A phrase fits after "We'll cover", a question can be asked, and a title can only be announced. */
   form: 'phrase' | 'question' | 'title';
   /** What an aspect such as "Side effects" belongs to. */
   owner?: string;
 }
 
 const MAX_TOPIC_WORD_COUNT = 12;
+const MAX_PHRASE_WORD_COUNT = 9;
 const SIGNPOST_PREFIX =
   /^(?:recap|review|summary|note|warning|but first|(?:appendix|chapter|scenario|section|unit) \w{1,3})(?::| ?[—–]| -) ?/i;
 const SIGNPOST_SUFFIX = /(?: [-–])? (?:quick )?overview(?= [-–] |$)| [-–] summary$/i;
@@ -53,6 +54,8 @@ export function readHeading(heading: string): Topic | undefined {
   const title = name.replace(DASH, ', ');
   if (title !== name || name.includes(';')) return { name: title, form: 'title' };
   if (isInstruction(name)) return { name: `How to ${name}`, form: 'phrase' };
+  // The tagger misses the verb of many a long heading, and any heading can be announced as a title.
+  if (countWords(name) > MAX_PHRASE_WORD_COUNT) return { name, form: 'title' };
   return {
     name,
     form: isNounPhrase(name) && !PARTICIPLE_ENDING.test(name) && !opensWithVerb(name) ? 'phrase' : 'title',

@@ -13,6 +13,8 @@ export interface LessonHeader {
   title: string;
   topics: string[];
   lessonIndex: number;
+  /** By abbreviation. The estimate of a lesson's duration does without them. */
+  fullNames?: ReadonlyMap<string, string>;
 }
 
 interface Subject {

@@ -6,6 +6,7 @@ import { LISTENER_PROMPTS, ROLE_SWAPS, SIGN_OFFS, TAKEAWAY_INTRODUCTIONS } from 
 import { planExchanges, type Exchange } from './planExchanges.ts';
 import { planRecallChecks } from './recall/planRecallChecks.ts';
 import { splitIntoParts } from './splitIntoParts.ts';
+import { wordAbbreviations } from './wordAbbreviations.ts';
 import { wordAgenda, wordWelcome, type LessonHeader } from './wordIntroduction.ts';
 import { wordRecallCheck } from './recall/wordRecallCheck.ts';
 
@@ -20,7 +21,8 @@ export function writeDialogue(
 ): Dialogue {
   const dialogue = new Dialogue();
   dialogue.addTurn('framing', wordWelcome(header));
-  dialogue.addTurn('framing', wordAgenda(header, facts, phraseBook));
+  const abbreviations = wordAbbreviations(facts, header.fullNames ?? new Map());
+  dialogue.addTurn('framing', `${wordAgenda(header, facts, phraseBook)} ${abbreviations}`.trim());
   const parts = splitIntoParts(planExchanges(facts, header.title, phraseBook));
   const checks = planRecallChecks(parts, takeaways);
   for (const [partIndex, part] of parts.entries()) {

@@ -72,6 +72,8 @@ it.each([
   'The sum of two Gaussian variables is Gaussian.',
   'The board decided in 1990 that the law was void.',
   'Scale based on actual measured usage.',
+  'Wing loading is about 3 times greater than tail loading.',
+  'Post notices with advice to patients with a cough.',
 ])('asks nothing about %j', (sentence) => {
   expect(askAboutClause(sentence)).toEqual([]);
 });

@@ -19,3 +19,14 @@ it.each([
 
   expect(question?.text).toBe(expected);
 });
+
+it('asks who has a responsibility', () => {
+  const cells = [
+    { header: 'Task', value: 'Refueling' },
+    { header: 'Primary responsibility', value: 'Captain' },
+  ];
+
+  const [question] = askAboutFact({ kind: 'tableRow', cells, text: '', blockIndexes: [0], headingPath: [] });
+
+  expect(question?.text).toBe('Who has primary responsibility for refueling?');
+});

@@ -5,6 +5,8 @@ it.each([
   ['Hand hygiene is cheap.', 'hand hygiene'],
   ['Loop diuretics, such as furosemide, are potent.', 'loop diuretics'],
   ['The shelf life of insulin is short.', 'the shelf life of insulin'],
+  ['Apple’s supply chain is long.', 'Apple’s supply chain'],
+  ['Due to the effect wind has on sails, boats heel.', undefined],
   ['The charge nurse is busy.', undefined],
   ['Patients are weighed.', undefined],
   ['NASA is busy.', undefined],

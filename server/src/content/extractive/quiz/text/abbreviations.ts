@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import type { SourceBlock } from '../../../../extraction/types.ts';
 import { listKinds } from '../lexicon/nounKinds.ts';
 
 /** The lookbehind comes last, so that it runs only where an abbreviation stands. */
@@ -10,6 +11,11 @@ const CAPITALS = /\b[A-Z]{3,6}\b/g;
 export function findAgencies(text: string, fullNames: Map<string, string>): string[] {
   const abbreviations = uniq(text.match(CAPITALS) ?? []);
   return abbreviations.filter((name) => listKinds(fullNames.get(name) ?? name).includes('organization'));
+}
+
+/** Maps each abbreviation to the name with which the document first introduces it. */
+export function indexFullNames(blocks: Pick<SourceBlock, 'text'>[]): Map<string, string> {
+  return new Map(blocks.flatMap(({ text }) => findFullNames(text)).reverse());
 }
 
 /** Returns the abbreviations that `text` spells out, as in "Food and Drug Administration (FDA)". */

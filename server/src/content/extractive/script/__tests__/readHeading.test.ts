@@ -14,6 +14,11 @@ it.each([
   ['Why do wings stall?', 'Why do wings stall?', 'question'],
   ['When the engine fails', 'When the engine fails', 'title'],
   ['Verify Steps', 'Verify Steps', 'title'],
+  [
+    'Options for storing your fuel vary depending on its grade',
+    'Options for storing your fuel vary depending on its grade',
+    'title',
+  ],
   ['Fully Loaded', 'Fully Loaded', 'title'],
   ['Fuel Checks—Before Takeoff', 'Fuel Checks, Before Takeoff', 'title'],
 ])('reads %j as %j, a %s', (heading, name, form) => {

@@ -44,7 +44,7 @@ describe('wording', () => {
     ['Oliguria: low urine output', 'Which term goes with "low urine output"?', 'The answer is oliguria.'],
     ['Calcium: 9 to 10.5 mg/dL', 'What figure did we give for calcium?', '9 to 10.5 mg/dL.'],
     ['Gliders are quiet.', 'How does this sentence end: "Gliders are…"?', 'Gliders are quiet.'],
-    ['Statins lower cholesterol.', 'What do statins do?', 'Statins lower cholesterol.'],
+    ['Loop diuretics lower potassium.', 'What do loop diuretics do?', 'Loop diuretics lower potassium.'],
   ])('checks %j', (line, question, answer) => {
     expect(wordChecks([line])).toEqual([{ question, answer }]);
   });
