@@ -1,10 +1,8 @@
-import { takeWhile } from 'es-toolkit';
 import { hasSentenceEnd, isTitleCase, startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import {
   CORRELATIVE,
   isFragment,
   isInstruction,
-  isMostlyNames,
   isNounPhrase,
   isPredicate,
   isSentence,
@@ -16,7 +14,6 @@ import { countWords, removeParentheticals, trimPunctuation } from '../language/w
 import type { TextNode } from './buildPassages.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
 import { isSpeakable } from './findRejectionReason.ts';
-import { isModifierLabel } from './labelShape.ts';
 import { splitLabel } from './splitLabel.ts';
 
 const MAX_SUBHEADING_WORD_COUNT = 12;
@@ -24,19 +21,15 @@ const MAX_SUBHEADING_WORD_COUNT = 12;
 const MIN_INSTRUCTION_WORD_COUNT = 12;
 const MIN_SENTENCE_WORD_COUNT = 3;
 const MIN_UNPARSED_WORD_COUNT = 6;
-const MAX_VALUE_WORD_COUNT = 12;
-const MAX_SHORT_SENTENCE_WORD_COUNT = 6;
 const SUBJECT_OPENING_TAGS = createWordSet('NOUN DET SCONJ');
 const EQUATION = /^\p{L}[^=(]{2,40} = \S/u;
 const LIST_ANNOUNCEMENT =
   /(?::|…|\.{3})$|\b(?:the following|as follows)\b|^there (?:are|may be) (?:two|three|four|five|several) |\b(?:includes?|including|such as|are|to|by|of|for|with|if|when|that|you|must|should|may)$/i;
 
-const EXCEPTION_OPENING = /^(?:however|but|except|unless|otherwise|this does not)\b/i;
 const SINGLE_QUESTION = /^(?:what|which|why|how|when|where|who) [^.?!]{3,100}\?$/i;
 const VERB_PHRASE =
   /^(?!(?:prior|before|after|during|in|on|at|for|as|what|why|how|where|who|which)\b)\S+(?: \S+){3,}(?<![:?])$/i;
 const STATEMENT_CUE = /: |\b(?:is|are|must|can|should|not)\b/i;
-const DIGIT = /\d/;
 const CONDITION_OPENING = /^(?:if|when|to|for) /i;
 
 export function announcesList(sentence: string): boolean {
@@ -71,34 +64,12 @@ export function isListQuestion(text: string): boolean {
   );
 }
 
-/** True for a lone name among sentences, such as a credit or a lost heading, which says nothing of the heading. */
-export function isStrayName(run: TextNode[], siblings: TextNode[]): boolean {
-  return (
-    run.length === 1 &&
-    run[0] !== siblings[0] &&
-    run.every(
-      ({ block, children }) => children.length === 0 && isMostlyNames(block.text) && !DIGIT.test(block.text),
-    )
-  );
-}
-
 export function hasLabel({ block }: TextNode): boolean {
   return splitLabel(block).label !== '';
 }
 
 export function isDependent({ block }: TextNode): boolean {
   return dependsOnContext(splitSentences(splitLabel(block).body)[0] ?? '');
-}
-
-/** True for an item such as "Mild: no symptoms", which says what is mild only together with its heading. */
-function isModifierEntry({ block, children }: TextNode): boolean {
-  const { label, body } = splitLabel(block);
-  return (
-    label !== '' &&
-    children.length === 0 &&
-    countWords(body) <= MAX_VALUE_WORD_COUNT &&
-    isModifierLabel(label)
-  );
 }
 
 /** True for a list item that needs neither its heading nor the item before it. */
@@ -126,47 +97,4 @@ function isUnparsedSentence(sentence: string): boolean {
   if (startsInLowercase(sentence) || isFragment(sentence)) return false;
   const opensWithSubject = SUBJECT_OPENING_TAGS.has(tagTokens(sentence)[0]?.pos ?? '');
   return countWords(sentence) >= (opensWithSubject ? MIN_UNPARSED_WORD_COUNT : MIN_INSTRUCTION_WORD_COUNT);
-}
-
-/** Each self-contained item is a run of its own, and consecutive other items share one. */
-export function splitIntoRuns(nodes: TextNode[]): TextNode[][] {
-  const isEntry = nodes.map(isModifierEntry);
-  const isPhrase = nodes.map(
-    (node, index) => !isSelfContained(node) || (isEntry[index] && (isEntry[index - 1] || isEntry[index + 1])),
-  );
-  const isMostlyPhrases = isPhrase.filter(Boolean).length > nodes.length / 2;
-  const runs: TextNode[][] = [[]];
-  for (const [index, node] of nodes.entries()) {
-    const neighborCount = Number(isPhrase[index - 1] ?? false) + Number(isPhrase[index + 1] ?? false);
-    if (isPhrase[index] || (isMostlyPhrases && blendsIn(node, neighborCount))) runs.at(-1)?.push(node);
-    else runs.push([node], []);
-  }
-  return runs.filter((run) => run.length > 0);
-}
-
-/** A plain sentence among phrases is one more item of their list, and a step keeps its position. */
-function blendsIn(node: TextNode, phraseNeighborCount: number): boolean {
-  const { block, children } = node;
-  if (children.length > 0 || hasLabel(node)) return false;
-  if (block.kind === 'listItem' && block.isOrdered && !hasSentenceEnd(block.text)) return true;
-  const isShort = countWords(block.text) <= MAX_SHORT_SENTENCE_WORD_COUNT;
-  return !hasSentenceEnd(block.text) && phraseNeighborCount >= (isShort ? 1 : 2);
-}
-
-/**
- * Separates the part of an item that continues the list's lead-in from the sentences after it. A remark inside
- * a list of phrases would seem to govern the items that follow, so only an exception stays with a phrase.
- */
-export function splitOffRemarks(node: TextNode): { item: TextNode; remark?: TextNode } {
-  const [first = '', ...rest] = splitSentences(node.block.text);
-  const isPhrase = startsInLowercase(first) || !isSentence(first);
-  const attached = takeWhile(rest, (sentence) =>
-    isPhrase ? EXCEPTION_OPENING.test(sentence) : dependsOnContext(sentence),
-  );
-  if (attached.length === rest.length || node.children.length > 0 || hasLabel(node)) return { item: node };
-  const createNode = (parts: string[]): TextNode => ({
-    ...node,
-    block: { ...node.block, text: parts.join(' ') },
-  });
-  return { item: createNode([first, ...attached]), remark: createNode(rest.slice(attached.length)) };
 }

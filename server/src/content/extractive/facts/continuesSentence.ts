@@ -81,10 +81,11 @@ function hasBackwardPhrase(sentence: string): boolean {
 /** True for "The notice…" after text that introduces "a notice". */
 function hasSubjectFrom(sentence: string, previousText: string): boolean {
   const noun = findBareDefiniteSubject(sentence);
+  if (noun === undefined || !mentionsTopic(previousText, noun)) return false;
+  const previous = previousText.toLowerCase();
   return (
-    noun !== undefined &&
-    mentionsTopic(previousText, noun) &&
-    !previousText.toLowerCase().includes(`the ${noun}`)
+    !previous.includes(`the ${noun}`) ||
+    ['a', 'an'].some((article) => previous.includes(` ${article} ${noun} `))
   );
 }
 

@@ -11,7 +11,8 @@ import {
 } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
 import { announcesList, hasLabel, isDependent } from './classifyNodes.ts';
-import { isSpeakable, isTruncated } from './findRejectionReason.ts';
+import { isTruncated } from './completeness.ts';
+import { isSpeakable } from './findRejectionReason.ts';
 import { isAttributeLabel } from './isAttributeLabel.ts';
 import { joinListItems, trimConjunction, type ListItem } from './joinListItems.ts';
 import { removeReferences } from './removeReferences.ts';
@@ -22,6 +23,7 @@ const MAX_CHUNK_WORD_COUNT = 65;
 const MAX_LEAD_PHRASE_WORD_COUNT = 15;
 const DEMONSTRATIVE_OPENING = /^(?:this|these)\b/i;
 const CATCH_ALL_OPENING = /^(?:any |all )?other /i;
+const OPEN_LEAD_IN = /\bamong other|\bnot limited to\b/i;
 const PLURAL_ANNOUNCEMENT = /\b(?:of the following|the following \w+s)\b/i;
 const STRONG_SEPARATOR = /[;.] /;
 /** The label ends the lead-in's clause: "sold as tablets: 5 mg. 10 mg". */
@@ -67,7 +69,7 @@ export function createListFacts(leadIn: string, nodes: TextNode[], scope: FactSc
       isWhole ? chunk : chunk.map((item) => ({ ...item, isOrdered: false })),
       isHeading,
     );
-    const soundsComplete = !isWhole && !isHeading;
+    const soundsComplete = !isWhole && !isHeading && !OPEN_LEAD_IN.test(leadIn);
     return {
       kind: 'list',
       text: soundsComplete

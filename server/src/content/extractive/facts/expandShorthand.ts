@@ -4,6 +4,7 @@ import { decapitalizeSentence } from '../language/tagTokens.ts';
 const ARROW = String.raw` ?(?:(?<![<-])-{1,2}>|(?<![<=])={1,2}>|[→⇒]) ?`;
 const QUALIFIED_CLAUSE = /^(?:if|when) |[.:;] /i;
 const OPERATOR_END = /(?:[=×*]|\bequals|\bratio) ?$/;
+const OPERATOR_LENGTH = 8;
 const LABEL_END = '(?=:| [-–—=] )';
 
 /** One search for these is much faster than SYMBOL_REPLACEMENTS, and most paragraphs have none. */
@@ -16,7 +17,7 @@ const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   // After a verb the dash may be punctuation ("the limit is - 4 g"), unless another number has a sign too.
   [/(?<=\b(?:about|approximately) )- (?=\d)|(?<=\b(?:is|was|from) )- (?=\d.{0,40} -\d)/g, 'minus '],
   // Without its ellipsis, a series of examples would sound complete.
-  [/(?<=[^,], (?:[^\s,]+ ){0,3}[^\s,.]+)(?<!\betc)(?:…|\.{3})\.?$/, ', and so on'],
+  [/(?=[….])(?<=[^,], (?:[^\s,]+ ){0,3}[^\s,.]+)(?<!\betc)(?:…|\.{3})\.?$/, ', and so on'],
   [/!{2,20}(?= \p{Ll})/gu, ';'],
   [/!{2,20}/g, '.'],
 ];
@@ -61,7 +62,9 @@ export function expandShorthand(text: string): string {
 /** In a formula, "d/t" and "n/V" are quotients. */
 function expandSlashedWords(text: string): string {
   return text.replace(SLASHED_WORD, (word, index: number) =>
-    OPERATOR_END.test(text.slice(0, index)) ? word : (SLASHED_WORDS.get(word.toLowerCase()) ?? word),
+    OPERATOR_END.test(text.slice(Math.max(0, index - OPERATOR_LENGTH), index))
+      ? word
+      : (SLASHED_WORDS.get(word.toLowerCase()) ?? word),
   );
 }
 

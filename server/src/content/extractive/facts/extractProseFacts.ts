@@ -3,16 +3,16 @@ import { startsInLowercase } from '../../../extraction/prose/sentences.ts';
 import { isGenericTitle } from '../../partition/titleText.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { parseClause } from '../language/parseClause.ts';
-import { isFragment, isMostlyNames, isPredicate, isSentence } from '../language/phraseShape.ts';
+import { isFragment, isMostlyNames, isSentence } from '../language/phraseShape.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { capitalizeSentence, countWords, removeParentheticals, trimPunctuation } from '../language/words.ts';
+import { isBareCitation } from './completeness.ts';
 import { createKeyedQuestionFacts } from './createKeyedQuestionFacts.ts';
 import { classifyStatement, createStatementFact } from './createStatementFact.ts';
 import { createTableRowFacts } from './createTableRowFacts.ts';
 import { definesTerm } from './definesTerm.ts';
 import { dependsOnContext } from './dependsOnContext.ts';
-import { isBareCitation } from './findRejectionReason.ts';
 import { groupSentences, isSupposition } from './groupSentences.ts';
 import { canOwnAttributes, isAttributeLabel, isGlossaryHeading } from './isAttributeLabel.ts';
 import { joinLabel } from './joinLabel.ts';
@@ -31,6 +31,7 @@ const OPEN_QUESTION = /^(?:what|why|how|when|where|who) (?:\S+ )+\S+\?$/i;
 const PRONOUN_OPENING = /^(?:it|this|they|these) /i;
 /** The parser can take a long description for a sentence: "a figure derived from…, which makes…". */
 const DESCRIPTION_OPENING = /^an? (?:\S+ ){1,3}(?:\w+ed|that|which|of) /;
+const VERB_OPENING = /^(?:\p{Ll}+s|can|may|must|should) /u;
 const ARTICLE_OPENING = /^(?:An?|The) /;
 const PRONOUN_AND_LINKING_VERB =
   /^(?:(?:this|it) is (?=an? |the |when )|(?:these|they) are |in this context, )/i;
@@ -123,7 +124,7 @@ function isRunInHeading(label: string, [sentence, ...rest]: string[]): boolean {
   if (sentence === undefined || isGenericTitle(label) || isSupposition(sentence)) return true;
   // "Pricing: pricing varies by region" would say its first word twice.
   const startsWithLabel = sentence.toLowerCase().startsWith(`${label.toLowerCase()} `);
-  if (startsWithLabel && isPredicate(sentence.slice(label.length + 1))) return true;
+  if (startsWithLabel && VERB_OPENING.test(sentence.slice(label.length + 1))) return true;
   if (PRONOUN_OPENING.test(sentence) || DESCRIPTION_OPENING.test(sentence) || !isSentence(sentence))
     return false;
   if (mentionsTopic(parseClause(sentence)?.subject ?? '', label)) return true;

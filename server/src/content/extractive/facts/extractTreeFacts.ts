@@ -11,11 +11,8 @@ import {
   isDependent,
   isListQuestion,
   isSelfContained,
-  isStrayName,
   isSubheading,
   isVerbPhrase,
-  splitIntoRuns,
-  splitOffRemarks,
 } from './classifyNodes.ts';
 import { continueFact, isComment, isSentenceTail } from './continueFact.ts';
 import { createListFacts, readListItem } from './createListFacts.ts';
@@ -26,7 +23,9 @@ import { isDisclaimer } from './joinListItems.ts';
 import { findLeadInIndex, isBinding, isEmptyLeadIn, resolveLeadIn } from './leadIns.ts';
 import { nameCountedItems } from './nameCountedItems.ts';
 import { CONTINUATION_PREFIX } from './nestAttributeLines.ts';
+import { isStrayName, splitIntoRuns } from './splitIntoRuns.ts';
 import { splitLabel } from './splitLabel.ts';
+import { splitOffRemarks } from './splitOffRemarks.ts';
 import type { Fact, FactScope } from './types.ts';
 
 const DEFAULT_LEAD_IN = 'From the notes';

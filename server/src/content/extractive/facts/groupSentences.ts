@@ -2,15 +2,10 @@ import { dropRightWhile } from 'es-toolkit';
 import { isTitleCase } from '../../../extraction/prose/sentences.ts';
 import { isFragment } from '../language/phraseShape.ts';
 import { countWords, formatSentence } from '../language/words.ts';
+import { announcesMissingList, isMostlyWords, isTruncated } from './completeness.ts';
 import { continuesSentence, needsDroppedText } from './continuesSentence.ts';
 import { dependsOnContext, removeAdditiveConnective, removeLogicalConnective } from './dependsOnContext.ts';
-import {
-  announcesMissingList,
-  isMostlyWords,
-  isSpeakable,
-  isTruncated,
-  MAX_SENTENCE_WORD_COUNT,
-} from './findRejectionReason.ts';
+import { isSpeakable, MAX_SENTENCE_WORD_COUNT } from './findRejectionReason.ts';
 
 const ENCLOSING_PARENTHESES = /^\(([^()]+\.["”]?)\)$/;
 const SUPPOSITION =

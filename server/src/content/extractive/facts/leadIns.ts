@@ -1,8 +1,9 @@
 import { isSentence } from '../language/phraseShape.ts';
 import { trimPunctuation } from '../language/words.ts';
 import { announcesList } from './classifyNodes.ts';
+import { announcesMissingList } from './completeness.ts';
 import { dependsOnContext, removeAdditiveConnective, removeLogicalConnective } from './dependsOnContext.ts';
-import { announcesMissingList, isSpeakable } from './findRejectionReason.ts';
+import { isSpeakable } from './findRejectionReason.ts';
 import { isDisclaimer } from './joinListItems.ts';
 import type { Fact } from './types.ts';
 

@@ -4,9 +4,10 @@ import { isExampleResult } from './findRejectionReason.ts';
 const SUPPOSITION = /^(?:Suppose|Imagine|Say that|Consider the)\b/;
 const INVENTED_DATA = /(?:^|\. )(?:Suppose|Imagine|Say) that /;
 const QUESTION_ABOUT_DATA = /(?:^|[.?] )(?:(?:Is|Are|Do|Does|Would) |Based on )(?:this|these) [^.?]{1,200}\?/;
-const FINAL_TASK = /\d.*\. (?:Estimate|Compute|Find) the [^.]+\.$/;
-const SURVEY = /\b(?:survey|respondents|poll)\b/;
-const CASE_TITLE = /^(?:\S+ ){1,4}(?:experiment|survey|data):$/;
+const FINAL_TASK = /\. (?:Estimate|Compute|Find) the [^.]+\.$/;
+const SURVEY = /\b(?:respondents|poll)\b/;
+const EXPERIMENT_TITLE = /\bexperiment:$/;
+const HYPOTHESES = /^(?:Possible|Competing) (?:explanations|hypotheses):$/;
 /** A longer paragraph after an exercise has moved on from its solution. */
 const MAX_SOLUTION_LENGTH = 300;
 /** With this share of an example's results, the other items of a list are steps of the same example. */
@@ -16,42 +17,38 @@ const MIN_RESULT_SHARE = 0.4;
 export function omitExercises(passages: Passage[]): Passage[] {
   let introduction = '';
   const keptPassages = passages.filter((passage, index) => {
+    const [previous, next] = [passages[index - 1], passages[index + 1]];
     if (passage.kind === 'tableRow') return !INVENTED_DATA.test(introduction);
-    introduction =
-      passage.kind === 'paragraph' && passages[index + 1]?.firstBlockIndex === passage.lastBlockIndex + 1
-        ? passage.block.text
-        : '';
+    introduction = next?.firstBlockIndex === passage.lastBlockIndex + 1 ? readParagraph(passage) : '';
     if (passage.kind === 'question') return true;
     if (passage.kind === 'list' && isWorkedExample(passage.children)) return false;
-    const previous = passages[index - 1];
-    if (isCaseTitle(passage) || (previous && isCaseTitle(previous) && !passage.opensSection)) return false;
-    if (isSolution(passages[index + 1] ?? passage, passage)) return false;
-    return !isExercise(passage) && !endsInTask(passage) && !isSolution(passage, previous);
+    const introducesTasks =
+      next?.kind === 'list' && INVENTED_DATA.test(introduction) && isSolution(next, passage);
+    const explainsExperiment =
+      HYPOTHESES.test(readParagraph(passage)) && EXPERIMENT_TITLE.test(readParagraph(previous));
+    if (introducesTasks || explainsExperiment || isSurveyTask(passage)) return false;
+    return !isExercise(passage) && !isSolution(passage, previous);
   });
-  const caseNames = passages.flatMap(findCaseName);
-  return caseNames.length === 0
-    ? keptPassages
-    : keptPassages.map((passage) => ({
-        ...passage,
-        headingPath: passage.headingPath.filter(
-          (heading) => !caseNames.some((name) => heading.startsWith(name)),
-        ),
-      }));
+  const surveyPassages = passages.filter((passage) => passage.opensSection && isSurveyTask(passage));
+  const surveyTitles = surveyPassages.flatMap(({ headingPath }) => headingPath.slice(-1));
+  return keptPassages.map((passage) => removeHeadings(passage, surveyTitles));
 }
 
-/** The heading above a survey and its task names that survey, and not the general statements that follow. */
-function findCaseName(passage: Passage): string[] {
-  if (passage.kind !== 'paragraph' || !passage.opensSection || !SURVEY.test(passage.block.text)) return [];
-  return isExercise(passage) || endsInTask(passage) ? passage.headingPath.slice(-1) : [];
+/** The heading above a survey names that survey, and not the general statements that follow it. */
+function removeHeadings(passage: Passage, titles: string[]): Passage {
+  const headingPath = passage.headingPath.filter(
+    (heading) => !titles.some((title) => heading.startsWith(title)),
+  );
+  return { ...passage, headingPath };
 }
 
-/** True for "Coin experiment:" above a figure. The passage after it discusses that figure. */
-function isCaseTitle(passage: Passage): boolean {
-  return passage.kind === 'paragraph' && passage.children.length === 0 && CASE_TITLE.test(passage.block.text);
+function readParagraph(passage: Passage | undefined): string {
+  return passage?.kind === 'paragraph' ? passage.block.text : '';
 }
 
-function endsInTask(passage: Passage): boolean {
-  return passage.kind === 'paragraph' && FINAL_TASK.test(passage.block.text);
+function isSurveyTask(passage: Passage): boolean {
+  const text = readParagraph(passage);
+  return SURVEY.test(text) && (FINAL_TASK.test(text) || isExercise(passage));
 }
 
 function isExercise(passage: Passage): boolean {

@@ -20,7 +20,7 @@ const LONE_PARTICIPLE = /^\p{L}{3,}[^e]ed$/u;
 export const CORRELATIVE = /^the (?:more|less|\w+er) .+, the (?:more|less|\w+er) /i;
 /** The tagger reads the verb of "Staff regularly audits…" as a noun, although no noun follows an adverb. */
 const VERB_AFTER_ADVERB = /^\p{L}+ (?:routine|regular|usual|typical|periodical|automatical)ly \p{Ll}+s /u;
-const VERB_OPENING = /^(?:go|get|become|improve|understand|manage|benefit from|focus on) /i;
+const VERB_OPENING = /^(?:go|get|become|improve|understand|manage|benefit from|focus on|trade(?= .+ for )) /i;
 const PREPOSITION_OPENING = /^(?:prior to|before|after|during|in|on|at|for|as|if) /i;
 
 /** True for a phrase that lacks only its subject, such as "lowers blood pressure". */

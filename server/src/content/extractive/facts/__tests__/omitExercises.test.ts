@@ -23,8 +23,13 @@ it.each([
     lines: ['A poll asked 400 voters about taxes. Half of them agreed. Estimate the share of all voters.'],
   },
   {
-    idea: 'the discussion of an experiment whose figure is lost',
-    lines: ['Coin toss experiment:', 'The coin is probably bent.'],
+    idea: 'the hypotheses of one experiment',
+    lines: [
+      'Coin toss experiment:',
+      'Possible explanations:',
+      '- The coin is bent.',
+      '- The result is due to chance.',
+    ],
   },
 ])('leaves out $idea', ({ lines }) => {
   expect(extractFacts(createBlocks(lines))).toEqual([]);
