@@ -27,6 +27,8 @@ interface Candidate {
   lemmas: string[];
   occurrenceCount: number;
   isSubject: boolean;
+  /** The subject of the first sentence is usually the theme of a short text. */
+  isOpeningSubject: boolean;
 }
 
 /**
@@ -52,7 +54,8 @@ export function findKeyPhrases(blocks: SourceBlock[], documentBlocks = blocks): 
         occurrenceCount > 1 && (text.includes(' ') || distinctiveness >= MIN_WORD_DISTINCTIVENESS),
     ),
   );
-  return recurring.length >= MIN_RECURRING_PHRASE_COUNT ? recurring : selectDistinctPhrases(ranked);
+  if (recurring.length >= MIN_RECURRING_PHRASE_COUNT) return recurring;
+  return selectDistinctPhrases(orderBy(ranked, ['isOpeningSubject'], ['desc']));
 }
 
 /** The counter gives the number of blocks that have a phrase, in the singular or plural, at the start of a word. */
@@ -78,6 +81,7 @@ function listCandidates(blocks: SourceBlock[]): Candidate[] {
       lemmas: group[0]?.lemmas ?? [],
       occurrenceCount: group.length,
       isSubject: group.some(({ isSubject }) => isSubject),
+      isOpeningSubject: group.some((phrase) => phrase === occurrences[0] && phrase.isSubject),
     }),
   );
   const scoreByOccurrences = (candidate: Candidate): number =>

@@ -13,6 +13,7 @@ const LOCATION_CLAUSE =
 /** The list that such a lead-in points to is spoken right after it. */
 const LIST_LOCATION = / (?:listed|shown|described) below(?=:$)/;
 const NOTE_PREFIX = /^(?:note(?: \d)?|nb|(?:exam |essay )?tip|hint|important|reminder)\s?[:–—-]\s*/i;
+const DATELINE = /^\p{Lu}\p{Ll}{2,8}\.? \d{1,2}, 20\d\d -- /u;
 const INNER_NOTE_PREFIX = /(?<=; )note(?: that|:) /g;
 // A number with one period is left alone, since it may be a quantity: "2.4 GHz".
 const LEADING_ENUMERATOR =
@@ -22,6 +23,7 @@ const LEADING_ENUMERATOR =
 export function removeReferences(text: string): string {
   return text
     .replace(LEADING_ENUMERATOR, '')
+    .replace(DATELINE, '')
     .replace(NOTE_PREFIX, '')
     .replace(INNER_NOTE_PREFIX, '')
     .replace(POINTER_PARENTHETICAL, '')

@@ -39,3 +39,9 @@ it('prefers a phrase that the rest of the document lacks', () => {
 
   expect(findKeyPhrases(blocks.slice(0, 1), blocks)).toEqual(['spark plug', 'oil filter']);
 });
+
+it('leads with the opening subject of a text that repeats nothing', () => {
+  const blocks = createBlocks(['The Renaissance began in Italy. Oil painting spread north.']);
+
+  expect(findKeyPhrases(blocks)[0]).toBe('Renaissance');
+});

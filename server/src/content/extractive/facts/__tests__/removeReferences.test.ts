@@ -14,6 +14,7 @@ it.each([
   ['Learn the topics listed below:', 'Learn the topics:'],
   ['Bias is the gap to the truth (the population mean was 4).', 'Bias is the gap to the truth.'],
   ['The duty is absolute (emphasis added).', 'The duty is absolute.'],
+  ['May 3, 2019 -- Measles is back.', 'Measles is back.'],
   ['Note: Doses vary.', 'Doses vary.'],
   ['2.1.3 Data labels', 'Data labels'],
   ['2.4 GHz is a shared band.', '2.4 GHz is a shared band.'],
