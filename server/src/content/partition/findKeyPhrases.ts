@@ -55,7 +55,9 @@ export function findKeyPhrases(blocks: SourceBlock[], documentBlocks = blocks): 
     ),
   );
   if (recurring.length >= MIN_RECURRING_PHRASE_COUNT) return recurring;
-  return selectDistinctPhrases(orderBy(ranked, ['isOpeningSubject'], ['desc']));
+  return selectDistinctPhrases(
+    orderBy(ranked, [({ occurrenceCount }) => occurrenceCount > 1, 'isOpeningSubject'], ['desc', 'desc']),
+  );
 }
 
 /** The counter gives the number of blocks that have a phrase, in the singular or plural, at the start of a word. */
