@@ -26,6 +26,7 @@ const BACKWARD_PHRASE = /\bsuch an? |\bthis (?:kind|type|sort) of |\bthe (?:latt
 const DEMONSTRATIVE_NOUN = /\b(?:this|these) (\p{L}{4,})/u;
 const RECOMMENDATION = /\b(?:is|are|be) (?:not )?(?:recommended|required|needed|advised|indicated)\.?$/;
 const FIRST_WORDS = /^(\w+(?: \w+){0,2}?) (?:included?|is|are|may|can)\b/;
+const CONDITION_OPENING = /^(?:If|When|Unless) /;
 const OBLIGATION = /\b(?:must|shall|should|may not)\b/;
 const FINITE_OPENING = /^(?:Is|Can|Cannot|Does|Has) \p{Ll}/u;
 
@@ -40,6 +41,7 @@ export function findBareDefiniteSubject(sentence: string): string | undefined {
 export function continuesSentence(sentence: string, previousText: string): boolean {
   if (matchesAny(ELLIPSES, sentence) || isFollowUp(sentence) || omitsSubject(sentence)) return true;
   return (
+    sharesCondition(sentence, previousText) ||
     repeatsNounOf(sentence, previousText) ||
     hasBackwardPhrase(sentence) ||
     hasSubjectFrom(sentence, previousText) ||
@@ -49,8 +51,16 @@ export function continuesSentence(sentence: string, previousText: string): boole
 
 /** True when `sentence` is pointless without `droppedText`. An obligation or a quantity is worth hearing even so. */
 export function needsDroppedText(sentence: string, droppedText: string): boolean {
+  if (sharesCondition(sentence, droppedText)) return true;
   if (OBLIGATION.test(sentence) || QUANTITY.test(sentence)) return false;
   return omitsSubject(sentence) || hasBackwardPhrase(sentence) || hasSubjectFrom(sentence, droppedText);
+}
+
+/** In "If it leaks, close the valve. Call the utility." the condition governs both instructions. */
+function sharesCondition(sentence: string, previousText: string): boolean {
+  if (!CONDITION_OPENING.test(previousText)) return false;
+  const clause = parseClause(sentence);
+  return clause?.subject === '' && clause.opener === '';
 }
 
 /** Notes leave out a subject that they have just named: "Can be spread by email." */

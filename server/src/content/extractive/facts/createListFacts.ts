@@ -24,6 +24,7 @@ const MAX_LEAD_PHRASE_WORD_COUNT = 15;
 const DEMONSTRATIVE_OPENING = /^(?:this|these)\b/i;
 const CATCH_ALL_OPENING = /^(?:any |all )?other /i;
 const OPEN_LEAD_IN = /\bamong other|\bnot limited to\b/i;
+const QUOTED_PERIOD = /\.(?=”$)/;
 const PLURAL_ANNOUNCEMENT = /\b(?:of the following|the following \w+s)\b/i;
 const STRONG_SEPARATOR = /[;.] /;
 /** The label ends the lead-in's clause: "sold as tablets: 5 mg. 10 mg". */
@@ -34,7 +35,7 @@ const CONTINUING_LEAD_IN = /\b(?:includes?|including|as|are|is|to|by|of|for|in|w
 export function readListItem(node: TextNode): ListItem | undefined {
   const { block, children } = node;
   const sentences = takeWhile(splitSentences(removeReferences(block.text)), isSpeakable);
-  const ownText = trimPunctuation(sentences.join(' '));
+  const ownText = trimPunctuation(sentences.join(' ')).replace(QUOTED_PERIOD, '');
   const subitems = readListItems(children);
   const text = subitems.length > 0 ? appendSubitems(ownText, subitems) : ownText;
   const lacksSubitems = subitems.length === 0 && block.text.endsWith(':');

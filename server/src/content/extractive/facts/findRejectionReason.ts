@@ -33,6 +33,7 @@ const CROSS_REFERENCES = [
 const SELF_REFERENCES = [
   /\b(?:this|these) (?:document|publication|guide|guidance|guideline|circular|article|book|paper|notes|handout|leaflet|checklist|highlights)/i,
   /\bthe following (?:document|guide|checklist)\b|\bthe listed questions\b|\bwalks you through\b|\btrademarks of their\b/i,
+  /\b(?:select|check|tick|mark) the “[^”]{1,30}” box\b/i,
   /^(?:the|certain) (?:checklist|sections|publication|guidelines have been)\b|(?:\bbelow and|\)) check\.?$/i,
   /\b(?:this|these) (?:chapter|section|subsection|appendix|page|slide|table|figure)s?\b/i,
   /\b(?:we['’]ll|let['’]s|earlier we|we saw|the reader)\b|\bwe will (?:soon )?(?:learn|see)\b|\bare (?:also )?provided\.$/i,

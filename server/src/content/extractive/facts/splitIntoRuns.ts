@@ -1,5 +1,5 @@
 import { hasSentenceEnd } from '../../../extraction/prose/sentences.ts';
-import { isMostlyNames } from '../language/phraseShape.ts';
+import { isMostlyNames, isSentence } from '../language/phraseShape.ts';
 import { countWords } from '../language/words.ts';
 import type { TextNode } from './buildPassages.ts';
 import { hasLabel, isSelfContained } from './classifyNodes.ts';
@@ -31,6 +31,7 @@ function blendsIn(node: TextNode, phraseNeighborCount: number): boolean {
   const { block, children } = node;
   if (children.length > 0 || hasLabel(node)) return false;
   if (block.kind === 'listItem' && block.isOrdered && !hasSentenceEnd(block.text)) return true;
+  if (!isSentence(block.text)) return phraseNeighborCount > 0;
   const isShort = countWords(block.text) <= MAX_SHORT_SENTENCE_WORD_COUNT;
   return !hasSentenceEnd(block.text) && phraseNeighborCount >= (isShort ? 1 : 2);
 }

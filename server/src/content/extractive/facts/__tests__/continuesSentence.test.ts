@@ -28,3 +28,7 @@ it.each([
 ])('finds whether %j needs a dropped sentence about a notice: %s', (sentence, expected) => {
   expect(needsDroppedText(sentence, 'Figure 2 shows a notice.')).toBe(expected);
 });
+
+it('needs the dropped condition of an instruction', () => {
+  expect(needsDroppedText('Give 2 mg of naloxone.', 'If breathing slows, see the chart.')).toBe(true);
+});

@@ -32,3 +32,16 @@ it.each([
 ])('speaks the answer %j', (answer, expected) => {
   expect(speakQuestion('What conducts?', answer)).toEqual([expected]);
 });
+
+it.each([
+  ['Which of the following drugs can reverse morphine?', 'Naloxone', 'Which drug can reverse morphine?'],
+  ['Which of the following drugs can thin blood?', 'Heparin; Warfarin', 'Which drugs can thin blood?'],
+  ['Which of the following are required for a will?', 'Two witnesses', 'What is required for a will?'],
+])('makes %j agree with the answer %j', (prompt, answer, expected) => {
+  const [fact] = createKeyedQuestionFacts(
+    { prompt, answer, distractors: [] },
+    { blockIndexes: [0], headingPath: [] },
+  );
+
+  expect(fact?.prompt).toBe(expected);
+});

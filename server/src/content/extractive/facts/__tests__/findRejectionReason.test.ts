@@ -12,6 +12,7 @@ describe('findRejectionReason', () => {
     ['For convenience, below is a chart of doses.', 'crossReference'],
     ['The rules described in this SOP bind all staff.', 'selfReference'],
     ['A remarks section provides background information.', 'selfReference'],
+    ['The clerk will tick the “Paid” box.', 'selfReference'],
     ['This chapter explains lift.', 'selfReference'],
     ['The header row lists the years.', 'crossReference'],
     ['Know the valves for the exam.', 'courseRemark'],
