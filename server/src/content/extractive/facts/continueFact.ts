@@ -4,6 +4,7 @@ import type { TextNode } from './buildPassages.ts';
 import { readListItem } from './createListFacts.ts';
 import { areAttributeCells, describeAttribute } from './describeRow.ts';
 import { MAX_STATEMENT_WORD_COUNT } from './groupSentences.ts';
+import { supplySubject } from './joinNotes.ts';
 import { CONTINUATION_PREFIX } from './nestAttributeLines.ts';
 import type { Fact } from './types.ts';
 
@@ -23,12 +24,16 @@ export function isComment({ block }: TextNode): boolean {
   return COMMENT.test(block.text);
 }
 
-/** Appends the items of `nodes` to `fact`. Returns undefined when there is no fact, or the result would be too long. */
-export function continueFact(fact: Fact | undefined, nodes: TextNode[]): Fact | undefined {
+/**
+ * Appends the items of `nodes` to `fact`, with `subject` before each predicate. Returns undefined when there is no
+ * fact, or the result would be too long.
+ */
+export function continueFact(fact: Fact | undefined, nodes: TextNode[], subject = ''): Fact | undefined {
   if (!fact) return undefined;
   const items = nodes.flatMap((node) => readListItem(node) ?? []);
   let { text } = fact;
-  for (const item of items) text = appendItem(text, item.text);
+  for (const item of items)
+    text = appendItem(text, subject === '' ? item.text : supplySubject(subject, item.text));
   if (countWords(text) > MAX_STATEMENT_WORD_COUNT) return undefined;
   return {
     ...fact,

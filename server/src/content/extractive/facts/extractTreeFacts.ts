@@ -95,7 +95,9 @@ export function extractSiblingFacts(nodes: TextNode[], scope: FactScope, parentF
       index === 0 ||
       run.slice(0, 1).some((node) => isDependent(node) || isSentenceTail(node)) ||
       (run.length === 1 && run.every(isComment));
-    const continued = needsPrevious ? continueFact(previousFacts.at(-1), run) : undefined;
+    const previous = previousFacts.at(-1);
+    const parentTerm = index === 0 && previous?.kind === 'definition' ? previous.term : '';
+    const continued = needsPrevious ? continueFact(previous, run, parentTerm) : undefined;
     if (continued) {
       previousFacts.splice(-1, 1, continued);
     } else if (!isStrayName(run, nodes)) {

@@ -17,10 +17,15 @@ export function joinNotes(subject: string, notes: string[]): string {
   const sentences = groups.map((group, index) => {
     const text = group.join('; ');
     // The first note follows its subject already.
-    const needsSubject = index > 0 && !READER_PREDICATE.test(text);
-    return (needsSubject && attachPredicates(removeParentheticals(subject), [text])) || text;
+    return index === 0 ? text : supplySubject(subject, text);
   });
   return trimPunctuation(
     sentences.map((text, index) => (index === 0 ? `${text}.` : formatSentence(text))).join(' '),
   );
+}
+
+/** Puts `subject` before a note that lacks only that, and returns any other note unchanged. */
+export function supplySubject(subject: string, note: string): string {
+  if (READER_PREDICATE.test(note)) return note;
+  return attachPredicates(removeParentheticals(subject), [note]) ?? note;
 }

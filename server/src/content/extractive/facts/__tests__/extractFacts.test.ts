@@ -334,6 +334,11 @@ describe('scope', () => {
 describe('typed notes', () => {
   it.each([
     {
+      idea: 'gives a predicate under a glossary entry its term',
+      lines: ['- Escrow: money that a third party holds', '  - requires a written agreement'],
+      expected: ['Escrow: money that a third party holds. Escrow requires a written agreement.'],
+    },
+    {
       idea: 'names the items that a sentence counts',
       lines: ['- A loan has 2 costs', '- Interest: paid every month', '- Fees: paid at closing'],
       expected: [
