@@ -1,10 +1,11 @@
-import { difference, omit } from 'es-toolkit';
+import { difference, omit, union } from 'es-toolkit';
 import type { SourceBlock } from '../../extraction/types.ts';
 import type { BlockRange } from '../partition/types.ts';
-import type { LessonContent, LessonRequest } from '../types.ts';
+import { QUIZ_QUESTION_COUNT, type LessonContent, type LessonRequest } from '../types.ts';
 import { validateLessonContent } from '../validation/validateLessonContent.ts';
 import { extractFacts } from './facts/extractFacts.ts';
 import { selectFactsInRange } from './facts/selectFactsInRange.ts';
+import { selectWordBlankFacts } from './quiz/canCreateQuiz.ts';
 import { createQuiz } from './quiz/createQuiz.ts';
 import { hasSupportedQuantities } from './quiz/guards/grounding.ts';
 import { indexFullNames } from './quiz/text/abbreviations.ts';
@@ -25,8 +26,12 @@ export function createLesson(request: LessonRequest): LessonContent {
   const lessonFacts = selectFactsInRange(nearbyFacts, lesson).filter(({ text, blockIndexes }) =>
     hasSupportedQuantities(text, blockIndexes, blocks),
   );
-  const candidateFacts = limitLength(lessonFacts, MAX_QUIZ_TEXT_LENGTH);
-  const documentFacts = difference(nearbyFacts, lessonFacts.slice(candidateFacts.length));
+  // In repetitive text, the facts for which the outline accepted the lesson can lie beyond the limit.
+  const candidateFacts = union(
+    limitLength(lessonFacts, MAX_QUIZ_TEXT_LENGTH),
+    selectWordBlankFacts(lessonFacts, QUIZ_QUESTION_COUNT),
+  );
+  const documentFacts = difference(nearbyFacts, difference(lessonFacts, candidateFacts));
   const quiz = createQuiz({ lessonFacts: candidateFacts, documentFacts, blocks });
   const quizFacts = quiz.map((question) => question.fact);
   const header = { ...lesson, lessonIndex, fullNames: indexFullNames(blocks) };

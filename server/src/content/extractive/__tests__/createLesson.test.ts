@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { createDocument } from '../../partition/__tests__/fixtures.ts';
 import { createLesson } from '../createLesson.ts';
@@ -22,5 +23,23 @@ describe('createLesson', () => {
     const [lesson] = outline ? createLessonRequests(document, outline).map(createLesson) : [];
 
     expect(lesson?.turns.filter(({ text }) => text.includes('5 mg'))).toEqual([]);
+  });
+
+  it.each([
+    ['a parenthesis separates a number from its unit', ['The nurse gives 5 (e.g. small) mg of cold syrup.']],
+    [
+      'the fourth content word follows 20,000 characters of facts',
+      [
+        ...range(700).map((index) => `The pump is at ${index} and it is cold.`),
+        'The valve moves warm water.',
+      ],
+    ],
+  ])('asks four questions when %s', (_, lines) => {
+    const document = createDocument(lines);
+    const outline = createOutline({ document, fallbackTitle: null, examName: null });
+
+    const [lesson] = outline ? createLessonRequests(document, outline).map(createLesson) : [];
+
+    expect(lesson?.questions).toHaveLength(4);
   });
 });

@@ -7,16 +7,16 @@ import { composeQuestion } from './composeQuestion.ts';
 import { isGrounded } from './guards/grounding.ts';
 import { isFair } from './guards/questionGuards.ts';
 import { indexDocument, type DocumentIndex } from './indexDocument.ts';
+import { listFallbackCandidates } from './listFallbackCandidates.ts';
 import { listQuizSentences, proposeQuestions } from './proposeQuestions.ts';
 import { rankBy } from './rankBy.ts';
 import { scoreOptions } from './scoreOptions.ts';
 import { scoreProposal } from './scoreProposal.ts';
 import { selectQuestions } from './selectQuestions.ts';
 import { proposeWordBlanks } from './techniques/blankQuestions.ts';
-import { listSentences } from './text/sentences.ts';
 import { createPhraseKey } from './text/stems.ts';
 import { listTopics } from './text/topic.ts';
-import { DISTRACTOR_COUNT, type Candidate, type FactQuestion, type Proposal } from './types.ts';
+import type { Candidate, FactQuestion, Proposal } from './types.ts';
 
 interface QuizRequest {
   lessonFacts: Fact[];
@@ -29,7 +29,6 @@ interface QuizRequest {
 /** Enough for four questions that go together; guarding more would only take time. */
 const MAX_CANDIDATE_COUNT = 12;
 const MAX_PROPOSAL_COUNT = 150;
-const UNGUARDED_SCORE = -200;
 
 /** Returns four questions with distinct concept names if canCreateQuiz(lessonFacts), and otherwise maybe fewer. */
 export function createQuiz({ lessonFacts, documentFacts, blocks }: QuizRequest): FactQuestion[] {
@@ -39,7 +38,7 @@ export function createQuiz({ lessonFacts, documentFacts, blocks }: QuizRequest):
     const firstFacts = selectWordBlankFacts(lessonFacts);
     candidates.push(
       ...listFairCandidates(proposeWordBlanks(listQuizSentences(firstFacts)), document, blocks),
-      ...listUnguardedCandidates(firstFacts),
+      ...listFallbackCandidates(firstFacts, blocks),
     );
   }
   return selectQuestions(keepBestByConcept(candidates), lessonFacts);
@@ -69,16 +68,4 @@ function listFairCandidates(
     candidates = keepBestByConcept([...candidates, { question, score }]);
   }
   return candidates;
-}
-
-/** No guard can reject these, which is what makes the promise of canCreateQuiz hold. */
-function listUnguardedCandidates(facts: Fact[]): Candidate[] {
-  const proposals = uniqBy(proposeWordBlanks(facts.flatMap(listSentences)), ({ correctOption }) =>
-    createPhraseKey(correctOption),
-  );
-  return proposals.slice(0, MAX_CANDIDATE_COUNT).map((proposal) => {
-    const words = uniqBy([proposal.correctOption, ...proposal.listAlternatives()], createPhraseKey);
-    const question = composeQuestion(proposal, words.slice(1, DISTRACTOR_COUNT + 1), []);
-    return { question, score: UNGUARDED_SCORE + proposal.bonus };
-  });
 }
