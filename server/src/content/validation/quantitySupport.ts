@@ -8,8 +8,17 @@ const TRAILING_PERIOD = / per (?:day|week|month|year)$/;
 // "1.1 million" and "1,100,000" differ by a floating-point rounding error.
 const RELATIVE_TOLERANCE = 1e-14;
 
-/** Lists the quantities that a statement citing this block may use. */
+// Every statement of a section cites its headings, and a long block is cited many times.
+const quantitiesByBlock = new WeakMap<SourceBlock, Quantity[]>();
+
+/** Lists the quantities that a statement citing this block may use. Callers share the result. */
 export function listSupportedQuantities(block: SourceBlock): Quantity[] {
+  const quantities = quantitiesByBlock.get(block) ?? findBlockQuantities(block);
+  quantitiesByBlock.set(block, quantities);
+  return quantities;
+}
+
+function findBlockQuantities(block: SourceBlock): Quantity[] {
   const quantities = findQuantitiesWithSharedUnits(block.text);
   // "2 g per day" supports "2 g daily", but "2 mg per kg" does not support "2 mg".
   const withoutPeriod = quantities.map(({ value, unit }) => ({
