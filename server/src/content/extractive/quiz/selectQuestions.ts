@@ -10,6 +10,7 @@ type PairTest = (question: FactQuestion, other: FactQuestion) => boolean;
 const SAME_STATEMENT_COVERAGE = 0.7;
 const RELATED_STATEMENT_COVERAGE = 0.35;
 const MAX_PROXIMITY_PENALTY = 8;
+const CURRENCY_OR_GROUPING = /[$€£,]/g;
 
 /** Penalties rather than exclusions, so that the shortest notes still give a whole quiz. Each applies in both directions. */
 const PAIR_PENALTIES: [test: PairTest, penalty: number][] = [
@@ -67,5 +68,10 @@ function repeatsStatement(question: FactQuestion, other: FactQuestion): boolean 
 
 /** Small amounts have few lower values, so without a penalty the lowest option could win a whole quiz. */
 function hasLowestAnswer({ correctOption, distractors }: FactQuestion): boolean {
-  return distractors.every((distractor) => parseFloat(distractor) > parseFloat(correctOption));
+  return distractors.every((distractor) => parseAmount(distractor) > parseAmount(correctOption));
+}
+
+/** Returns NaN for an option that does not start with an amount. */
+function parseAmount(option: string): number {
+  return parseFloat(option.replace(CURRENCY_OR_GROUPING, ''));
 }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { escapeRegExp, uniq } from 'es-toolkit';
 import { decapitalizeSentence } from '../../language/tagTokens.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
 import { rankBy } from '../rankBy.ts';
@@ -48,5 +48,7 @@ function listDesignations(name: string, documentText: string): string[] {
 }
 
 function isDominant(name: string, document: DocumentIndex): boolean {
-  return document.text.split(decapitalizeSentence(name)).length - 1 > MAX_MENTION_COUNT;
+  const spellings = [name, decapitalizeSentence(name)].map(escapeRegExp).join('|');
+  const mentions = document.text.match(new RegExp(String.raw`\b(?:${spellings})\b`, 'g')) ?? [];
+  return mentions.length > MAX_MENTION_COUNT;
 }

@@ -15,10 +15,17 @@ describe('findDesignationBlanks', () => {
     expect(blanks.flatMap((blank) => blank.listAlternatives())).toEqual(expected);
   });
 
-  it('skips the rule that the document is about', () => {
-    const sentence = 'Drones fly under part 99.';
+  it.each(['Drones fly under part 99.', 'Charities file Form 990.'])(
+    'skips the designation of "%s" in a document about it',
+    (sentence) => {
+      expect(findDesignationBlanks(sentence, indexTexts(Array(25).fill(sentence)))).toEqual([]);
+    },
+  );
 
-    expect(findDesignationBlanks(sentence, indexTexts(Array(25).fill(sentence)))).toEqual([]);
+  it('does not count "part 99" as a mention of "part 9"', () => {
+    const droneDocument = indexTexts(Array(25).fill('Drones fly under part 99.'));
+
+    expect(findDesignationBlanks('Kites fly under part 9.', droneDocument)).toHaveLength(1);
   });
 });
 
