@@ -8,8 +8,8 @@ import { selectFactsInRange } from './facts/selectFactsInRange.ts';
 import { selectWordBlankFacts } from './quiz/canCreateQuiz.ts';
 import { createQuiz } from './quiz/createQuiz.ts';
 import { hasSupportedQuantities } from './quiz/guards/grounding.ts';
-import { indexFullNames } from './quiz/text/abbreviations.ts';
 import { writeScript } from './script/writeScript.ts';
+import { indexFullNames } from './terms/abbreviations.ts';
 
 /**
  * The quiz reads this many characters of the lesson, and as many on each side for distractors. That is more than

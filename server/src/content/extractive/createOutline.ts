@@ -9,7 +9,7 @@ import { extractFacts } from './facts/extractFacts.ts';
 import { selectFactsInRange } from './facts/selectFactsInRange.ts';
 import type { Fact } from './facts/types.ts';
 import { canCreateQuiz } from './quiz/canCreateQuiz.ts';
-import { addTopic } from './script/describeTopic.ts';
+import { addTopic } from './script/missingTopic.ts';
 import { PhraseBook } from './script/PhraseBook.ts';
 import { selectHighlights } from './script/selectHighlights.ts';
 import { CONDENSED_DURATION_SEC, predictDurationSec, reachesMinDuration } from './script/writeScript.ts';

@@ -12,7 +12,7 @@ const DURATION = String.raw`(?:about |at least |up to )?\S+ (?:(?:to|or) \S+ )?(
 const PASSIVE_OPENING = String.raw`^(?:(?:\w+ly|be|also|often|best) )*`;
 const MANNER_PARTICIPLES =
   'achieved|administered|assessed|calculated|chosen|cleared|computed|detected|diagnosed|eliminated|excreted|identified|measured|metabolized|obtained|prevented|selected|spread|transmitted|treated|verified';
-const PLACE_PARTICIPLES =
+const LOCATION_PARTICIPLES =
   'absorbed|documented|found|heard|injected|kept|located|metabolized|placed|produced|recorded|stored';
 
 /** Each question word with the start of the phrase that answers it. The first match wins. */
@@ -36,7 +36,7 @@ const ADJUNCT_CUES: [string, string][] = [
   ],
   [
     'Where',
-    `(?<=${PASSIVE_OPENING}(?:${PLACE_PARTICIPLES}) )(?:at|in|into) (?:the|an?) (?!same|manner|way|time|end)`,
+    `(?<=${PASSIVE_OPENING}(?:${LOCATION_PARTICIPLES}) )(?:at|in|into) (?:the|an?) (?!same|manner|way|time|end)`,
   ],
   ['When', `(?<=${PASSIVE_OPENING}contraindicated )(?:in|during) `],
 ];

@@ -16,7 +16,7 @@ import type { HostQuestion, Wording } from './types.ts';
 const MAX_QUESTION_WORD_COUNT = 24;
 const MAX_SCOPE_WORD_COUNT = 10;
 
-const LIGHT_QUESTION =
+const LIGHT_VERB_QUESTION =
   /^What \w+ (?:the |each |an? )?(\p{Ll}+) (?:address|create|define|describe|determine|ensure|establish|identify|involve|maintain|need|offer|provide|record|report|represent|require|suggest|support|use)$/u;
 /** A statement is just as true without such an opener. */
 const REMARK_OPENER =
@@ -69,6 +69,6 @@ function addScope(question: string, { opener }: Clause): string | undefined {
 
 /** In "What do organizations determine?" neither the subject nor the verb names a topic. */
 function isVague(question: string): boolean {
-  const subject = LIGHT_QUESTION.exec(question)?.[1];
+  const subject = LIGHT_VERB_QUESTION.exec(question)?.[1];
   return subject !== undefined && isCommonWord(subject);
 }

@@ -10,7 +10,7 @@ import { formatSeries, removeParentheticals } from '../language/words.ts';
 import { askAboutClause } from './askAboutClause.ts';
 import { cacheByFact } from './cacheByFact.ts';
 import { findHeadNoun, getSimpleSubject, invertClause } from './clauseText.ts';
-import { lowerTitleCase } from './lowerTitleCase.ts';
+import { hasInnerCapital, lowerTitleCase } from './lowerTitleCase.ts';
 import type { HostQuestion } from './types.ts';
 
 const DESCRIPTION =
@@ -26,7 +26,6 @@ const ANNOUNCED_ITEMS = new RegExp(
 );
 const EXAMPLE_HEADER = /^examples?$/;
 const RESPONSIBILITY_HEADER = /^(?:\w+ )?responsibility$/;
-const INNER_CAPITAL = / \p{Lu}\p{Ll}/u;
 const GERUND = /^\w+ing$/;
 const STEP_COUNT = new RegExp(`^([^,:;.]{1,70}) in (?:${COUNT} steps|this order)$`);
 
@@ -112,7 +111,7 @@ function askAboutTableRow({ cells: [rowCell, ...valueCells] }: TableRowFact): Ho
   const verb = headers.length > 1 || headers.some(isPluralNoun) ? 'are' : 'is';
   const name = removeParentheticals(rowCell.value);
   // A row in title case is often a product or place, whose words the tagger knows in lower case too.
-  const subject = INNER_CAPITAL.test(name) ? name : decapitalizeSentence(name);
+  const subject = hasInnerCapital(name) ? name : decapitalizeSentence(name);
   const opening = RESPONSIBILITY_HEADER.test(headers.join(' ')) ? 'Who has' : `What ${verb} the`;
   const text = isExampleRow
     ? `Can you give ${verb === 'is' ? 'an example' : 'examples'} for ${subject}?`

@@ -1,5 +1,6 @@
 import type { Clause } from '../language/parseClause.ts';
 import { countWords } from '../language/words.ts';
+import { removeArticle } from '../terms/articles.ts';
 import { getSimpleSubject, hasAgentSubject, takeFirstClause } from './clauseText.ts';
 import type { Wording } from './types.ts';
 
@@ -19,12 +20,12 @@ export function askAboutNegation(clause: Clause): Wording | undefined {
   const wordCount = countWords(stem);
   if (wordCount < MIN_STEM_WORD_COUNT || wordCount > MAX_STEM_WORD_COUNT || SECOND_STATEMENT.test(stem))
     return undefined;
-  const opening = wordOpening(clause);
+  const opening = formatOpening(clause);
   const text = [opening, negation === 'never' ? 'ever' : '', stem].filter(Boolean).join(' ');
   return opening ? { text, answer: 'No' } : undefined;
 }
 
-function wordOpening(clause: Clause): string | undefined {
+function formatOpening(clause: Clause): string | undefined {
   const verb = clause.verb.text.toLowerCase();
   if (clause.subject === '') return verb === 'do' ? 'should you' : undefined;
   const subject = getSimpleSubject(clause);
@@ -36,7 +37,7 @@ function wordOpening(clause: Clause): string | undefined {
   if (['must', 'shall'].includes(verb)) return `may ${subject}`;
   // Said of a thing, "may not" means that it is uncertain.
   if (verb === 'may')
-    return hasAgentSubject(clause) && /^(?:an?|the) /.test(subject) ? `may ${subject}` : undefined;
+    return hasAgentSubject(clause) && removeArticle(subject) !== subject ? `may ${subject}` : undefined;
   return ['is', 'are', 'do', 'does', 'can', 'should', 'will'].includes(verb)
     ? `${verb} ${subject}`
     : undefined;

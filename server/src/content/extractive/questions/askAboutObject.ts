@@ -40,7 +40,7 @@ const NON_OBJECT_TAGS = createWordSet('CCONJ ADP PART ADV');
 
 /** "Loop diuretics can cause hypokalemia." gives "What can loop diuretics cause". */
 export function askAboutObject(clause: Clause): Wording | undefined {
-  // Without its condition, "What would a plan include?" is a riddle.
+  // Without its condition, "What would a plan include?" cannot be answered.
   if (NEGATION.test(clause.adverbs) || clause.verb.text === 'would') return undefined;
   // "What do owners include?" seems to ask who the owners are.
   if (clause.verb.lemma === 'include' && hasAgentSubject(clause)) return undefined;

@@ -1,6 +1,7 @@
 import type { Clause } from '../language/parseClause.ts';
 import { MODAL_VERBS } from '../language/vocabulary.ts';
 import { countWords } from '../language/words.ts';
+import { removeArticle } from '../terms/articles.ts';
 import { getBaseForm, getSimpleSubject, hasAgentSubject, takeFirstClause } from './clauseText.ts';
 import type { Wording } from './types.ts';
 
@@ -35,7 +36,7 @@ export function askAboutSubject(clause: Clause): Wording | undefined {
 /** A subject of one word, such as "organizations", is the same for every duty of a document. */
 function askWho({ verb, predicate }: Clause, subject: string): string | undefined {
   if (['is', 'are'].includes(verb.text) && RESPONSIBILITY.test(predicate)) return 'Who is';
-  const isRole = countWords(subject.replace(/^(?:an?|the) /, '')) > 1;
+  const isRole = countWords(removeArticle(subject)) > 1;
   return isRole && verb.text === 'must' && DUTY.test(predicate) ? 'Who must' : undefined;
 }
 

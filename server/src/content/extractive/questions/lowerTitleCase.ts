@@ -7,6 +7,12 @@ const LOWER_CASE_CONTENT_WORD =
 const NAME_OPENING = /^\S+ \p{Lu}\p{Ll}/u;
 /** An ordinary word is often a name here: "Bishop Score", "Mark II". */
 const EPONYM = /^\S+ (?:Act|Law|Method|Score|Sign|Syndrome|Theorem|[IVX]{2,4})$/;
+const INNER_CAPITAL = / \p{Lu}\p{Ll}/u;
+
+/** True for "Night Flights", and not for "Night flights" or "Night VFR". */
+export function hasInnerCapital(title: string): boolean {
+  return INNER_CAPITAL.test(title);
+}
 
 /**
  * Prepares a heading or label for the middle of a sentence. A title that may hold a name keeps all of its

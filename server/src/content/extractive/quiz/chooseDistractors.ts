@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import {
-  countEchoes,
+  countRepeatedRoots,
   hasSimilarLength,
   isKindOrPartOf,
   isNamedIn,
@@ -46,8 +46,8 @@ export function chooseDistractors(proposal: Proposal, document: DocumentIndex): 
 
 function isPlausible(alternative: string, { technique, prompt, correctOption }: Proposal): boolean {
   if (TERM_TECHNIQUES.includes(technique) && isOtherKind(alternative, correctOption)) return false;
-  const extraEchoCount = countEchoes(prompt, alternative) - countEchoes(prompt, correctOption);
-  if (extraEchoCount < 0 || (extraEchoCount > 0 && areOpposedTerms(alternative, correctOption))) return false;
+  const extraRootCount = countRepeatedRoots(prompt, alternative) - countRepeatedRoots(prompt, correctOption);
+  if (extraRootCount < 0 || (extraRootCount > 0 && areOpposedTerms(alternative, correctOption))) return false;
   return hasSimilarLength(alternative, correctOption) && !isNamedIn(prompt, alternative);
 }
 

@@ -1,10 +1,10 @@
 import { capitalizeSentence, trimPunctuation } from '../language/words.ts';
-import { narrowsOptions, type Wording } from './guards/questionGuards.ts';
-import { chooseIndefiniteArticle } from './text/articles.ts';
-import { wordDescriptionPrompt } from './text/descriptionPrompt.ts';
+import { chooseIndefiniteArticle } from '../terms/articles.ts';
+import { narrowsOptions, type QuizWording } from './guards/questionGuards.ts';
+import { formatDescriptionPrompt } from './text/descriptionPrompt.ts';
 import { listStems } from './text/stems.ts';
 import { findNamedSubject } from './text/subjects.ts';
-import { addNeededTopic, addTopic, isScopeHeading } from './text/topic.ts';
+import { prependNeededTopic, prependTopic, isScopeHeading } from './text/topic.ts';
 import { BLANK, TERM_TECHNIQUES, type FactQuestion, type Proposal, type Technique } from './types.ts';
 
 const MIN_DESCRIPTION_STEM_COUNT = 4;
@@ -21,7 +21,7 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
   const wording = moveArticleIntoOptions({
     prompt: prompt
       .replace(ASIDE, '')
-      .replace(BLANK_LABEL, (_, description: string) => wordDescriptionPrompt(correctOption, description)),
+      .replace(BLANK_LABEL, (_, description: string) => formatDescriptionPrompt(correctOption, description)),
     correctOption,
     distractors,
   });
@@ -33,10 +33,10 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
     technique,
     fact,
     conceptName,
-    prompt: addTopic(wording.prompt, promptTopic),
+    prompt: prependTopic(wording.prompt, promptTopic),
     correctOption: formatOption(wording.correctOption),
     distractors: wording.distractors.map(formatOption),
-    explanation: technique === 'definition' ? explanation : addNeededTopic(explanation, topics[0]),
+    explanation: technique === 'definition' ? explanation : prependNeededTopic(explanation, topics[0]),
     blockIndexes: fact.blockIndexes,
   };
 }
@@ -52,7 +52,7 @@ function listNeededTopics({ technique, prompt, explanation }: Proposal, topics: 
 }
 
 /** "An ____" would rule out every option that starts with a consonant. */
-function moveArticleIntoOptions(wording: Wording): Wording {
+function moveArticleIntoOptions(wording: QuizWording): QuizWording {
   const { prompt, correctOption, distractors } = wording;
   const articles = new Set([correctOption, ...distractors].map(chooseIndefiniteArticle));
   const hasOneBlank = prompt.indexOf(BLANK) === prompt.lastIndexOf(BLANK);

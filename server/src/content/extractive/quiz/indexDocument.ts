@@ -2,9 +2,10 @@ import { groupBy, memoize, uniq, uniqBy } from 'es-toolkit';
 import type { SourceBlock } from '../../../extraction/types.ts';
 import type { Fact } from '../facts/types.ts';
 import { removeParentheticals } from '../language/words.ts';
+import { indexFullNames } from '../terms/abbreviations.ts';
 import { areOpposedTerms } from './lexicon/opposites.ts';
-import { findAgencies, indexFullNames } from './text/abbreviations.ts';
 import { findEnumerations } from './text/enumerations.ts';
+import { findAgencies } from './text/findAgencies.ts';
 import { listGlossaryEntries, type GlossaryEntry } from './text/glossary.ts';
 import { listLabels, listRoleTerms } from './text/labelTerms.ts';
 import { listSentences, type Sentence } from './text/sentences.ts';
@@ -71,7 +72,7 @@ export function indexDocument(facts: Fact[], blocks: SourceBlock[]): DocumentInd
 /** Returns the headings by their parent, and the defined terms by their run. */
 function listLabelSets(facts: Fact[], glossary: GlossaryEntry[]): string[][] {
   const factGroups = Object.values(
-    groupBy(facts, ({ headingPath }) => `/${headingPath.slice(0, -1).join('/')}`),
+    groupBy(facts, ({ headingPath }) => JSON.stringify(headingPath.slice(0, -1))),
   );
   const runs = Object.values(groupBy(glossary, ({ runIndex }) => runIndex));
   return [

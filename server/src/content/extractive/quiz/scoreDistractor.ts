@@ -10,7 +10,7 @@ const CONTRASTED_BONUS = 10;
 const SAME_NOUN_BONUS = 4;
 const LABEL_BONUS = 3;
 /** A phrase that the document uses only in passing is either absurd or true too. */
-const PASSING_BONUS = -3;
+const INCIDENTAL_PHRASE_BONUS = -3;
 const EVERYDAY_WORD_BONUS = -5;
 
 /** Higher, up to about 25, for a term that a learner could take for `answer` and that surely differs from it. */
@@ -20,16 +20,19 @@ export function scoreDistractor(distractor: string, answer: string, document: Do
     scoreNameSimilarity(answerName, distractorName),
     document.areContrasted(answer, distractor) ? CONTRASTED_BONUS : 0,
     getLastStem(answerName) === getLastStem(distractorName) ? SAME_NOUN_BONUS : 0,
-    scoreStanding(distractor, document),
+    scoreTermEvidence(distractor, document),
     isEverydayWord(distractor) && !isEverydayWord(answer) ? EVERYDAY_WORD_BONUS : 0,
   ]);
 }
 
-function scoreStanding(distractor: string, { labelKeys, termsByKey, findMentions }: DocumentIndex): number {
+function scoreTermEvidence(
+  distractor: string,
+  { labelKeys, termsByKey, findMentions }: DocumentIndex,
+): number {
   const key = createPhraseKey(distractor);
   const term = termsByKey.get(key);
   if (labelKeys.has(key) && (term || findMentions(distractor).length > 0)) return LABEL_BONUS;
-  return term && isEstablishedTerm(term) ? 0 : PASSING_BONUS;
+  return term && isEstablishedTerm(term) ? 0 : INCIDENTAL_PHRASE_BONUS;
 }
 
 function getLastStem(name: string): string | undefined {

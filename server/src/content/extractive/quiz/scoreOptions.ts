@@ -1,12 +1,13 @@
 import { meanBy, sum, takeWhile } from 'es-toolkit';
+import { removeArticle } from '../terms/articles.ts';
 import type { DocumentIndex } from './indexDocument.ts';
 import { scoreDistractor } from './scoreDistractor.ts';
-import { calculateCoverage, createPhraseKey, listStems, removeArticle } from './text/stems.ts';
+import { calculateCoverage, createPhraseKey, listStems } from './text/stems.ts';
 import { TERM_TECHNIQUES, type FactQuestion, type Technique } from './types.ts';
 
 const NAMING_TECHNIQUES: Technique[] = [...TERM_TECHNIQUES, 'category', 'series', 'designation', 'agency'];
 const FIGURE_TECHNIQUES: Technique[] = ['quantity', 'category'];
-const YEAR = /\b(?:in|by|between|since) (?:\w+ )?(?:19|20)\d\d\b/i;
+const DATE_PHRASE = /\b(?:in|by|between|since) (?:\w+ )?(?:19|20)\d\d\b/i;
 const MIN_RULE_SHARE = 0.2;
 const BACKGROUND_BONUS = -80;
 const REPEAT_COVERAGE = 0.5;
@@ -42,7 +43,8 @@ function scoreNovelty({ fact, prompt, correctOption }: FactQuestion, document: D
 
 /** In a document of rules, dates and the figures of examples are only background. */
 function scoreRelevance({ technique, fact }: FactQuestion, { facts }: DocumentIndex): number {
-  const isBackground = fact.kind === 'example' ? FIGURE_TECHNIQUES.includes(technique) : YEAR.test(fact.text);
+  const isBackground =
+    fact.kind === 'example' ? FIGURE_TECHNIQUES.includes(technique) : DATE_PHRASE.test(fact.text);
   const ruleShare = meanBy(facts, ({ kind }) => Number(kind === 'rule'));
   return isBackground && fact.kind !== 'rule' && ruleShare >= MIN_RULE_SHARE ? BACKGROUND_BONUS : 0;
 }

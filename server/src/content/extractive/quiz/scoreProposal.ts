@@ -53,7 +53,7 @@ const HEADING_BONUSES: PatternBonus[] = [
 /** By the number of distinct word roots in the prompt. */
 const MISSING_ROOT_BONUSES = [-60, -45, -30, -14, -6, -3];
 const QUESTION_FRAME = /^.* fits this description/;
-const COMFORTABLE_PROMPT_WORD_COUNT = 22;
+const MAX_UNPENALIZED_WORD_COUNT = 22;
 const EXTRA_WORD_BONUS = -0.6;
 
 export function scoreProposal({ technique, fact, prompt, bonus }: Proposal): number {
@@ -64,7 +64,7 @@ export function scoreProposal({ technique, fact, prompt, bonus }: Proposal): num
     sumMatchingBonuses(WORDING_BONUSES, prompt),
     sumMatchingBonuses(HEADING_BONUSES, fact.headingPath.at(-1) ?? ''),
     scoreSpecificity(technique, prompt),
-    EXTRA_WORD_BONUS * Math.max(0, countWords(prompt) - COMFORTABLE_PROMPT_WORD_COUNT),
+    EXTRA_WORD_BONUS * Math.max(0, countWords(prompt) - MAX_UNPENALIZED_WORD_COUNT),
   ]);
 }
 

@@ -4,14 +4,15 @@ import { mentionsTopic } from '../language/mentionsTopic.ts';
 import { splitSentences } from '../language/splitSentences.ts';
 import { capitalizeSentence, formatSentence, removeParentheticals } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
-import { findInstructionObject, findNamedSubject } from '../questions/findNamedSubject.ts';
+import { findInstructionObject, findTopicSubject } from '../questions/findTopicSubject.ts';
 import type { HostQuestion } from '../questions/types.ts';
-import { getFactName, wordTopic } from './describeTopic.ts';
+import { removeArticle } from '../terms/articles.ts';
+import { formatTopic } from './describeTopic.ts';
 import type { TopicChange } from './findTopicChange.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 import * as phrases from './phrases.ts';
 import { readHeading, type Topic } from './readHeading.ts';
-import { splitOffLabel } from './splitOffLabel.ts';
+import { getFactName, splitOffLabel } from './splitOffLabel.ts';
 
 export interface Question {
   text: string;
@@ -26,10 +27,9 @@ const TOPIC_TEMPLATES = {
 };
 const REPEATABLE_QUESTION = /^What (?!is |are |was |were |happen)/;
 const OBLIGATION = /^[^,;]*\b(?:must|shall|should)\b/;
-const LEADING_ARTICLE = /^(?:an?|the) /;
 const MEANING_QUESTION = /^What does .* mean\?$/;
 
-/** Words the asking host's turns for one lesson, and never repeats a question. */
+/** Formats the asking host's turns for one lesson, and never repeats a question. */
 export class Interviewer {
   private readonly usedKeys = new Set<string>();
 
@@ -41,7 +41,7 @@ export class Interviewer {
   /** Returns a question made from the fact's own words, or one about the term that it explains. */
   askSpecificQuestion(fact: Fact, previous: Fact | undefined): Question | undefined {
     const questions = askAboutFact(fact);
-    const question = questions.find(({ technique, text }) => technique === 'keyed' || this.claim(text));
+    const question = questions.find(({ technique, text }) => technique === 'keyed' || this.reserveText(text));
     if (!question) return this.askAboutLabel(fact) ?? this.askAgain(questions);
     const text = question.term
       ? this.varyDefinitionQuestion(question.text, question.term, previous)
@@ -56,8 +56,8 @@ export class Interviewer {
     const [sentence = fact.text] = splitSentences(fact.text);
     if (splitOffLabel(fact)) return undefined;
     const object = findInstructionObject(sentence);
-    const subject = object ?? findNamedSubject(sentence);
-    if (!subject || mentionsTopic(this.lessonTitle, subject) || !this.claim(subject)) return undefined;
+    const subject = object ?? findTopicSubject(sentence);
+    if (!subject || mentionsTopic(this.lessonTitle, subject) || !this.reserveText(subject)) return undefined;
     const statementTemplates = OBLIGATION.test(sentence) ? phrases.RULE_QUESTIONS : phrases.TOPIC_QUESTIONS;
     const text = this.phraseBook.takePhrase(object ? phrases.ADVICE_QUESTIONS : statementTemplates, subject);
     return text ? { technique: 'open', text: this.phraseBook.usage.matchFirstWord(text, fact) } : undefined;
@@ -65,11 +65,12 @@ export class Interviewer {
 
   /** Returns a heading that is a question, or an open question about any other heading. */
   askAboutTopic(topic: Topic): Question | undefined {
-    if (topic.form === 'title' || !this.claim(`${topic.name} ${topic.owner ?? ''}`.trim())) return undefined;
+    if (topic.form === 'title' || !this.reserveText(`${topic.name} ${topic.owner ?? ''}`.trim()))
+      return undefined;
     const text =
       topic.form === 'question'
         ? capitalizeSentence(topic.name)
-        : this.phraseBook.takePhrase(phrases.TOPIC_QUESTIONS, wordTopic(topic, this.phraseBook));
+        : this.phraseBook.takePhrase(phrases.TOPIC_QUESTIONS, formatTopic(topic, this.phraseBook));
     return text ? { technique: 'open', text } : undefined;
   }
 
@@ -84,13 +85,13 @@ export class Interviewer {
 
   /** Announces the topics that `question` does not name itself. Returns '' when there are none. */
   announceTopics({ kind, topic, parent }: TopicChange, question = ''): string {
-    const parentSentence = parent && this.announce(parent, TOPIC_TEMPLATES[kind]);
+    const parentSentence = parent && this.announceTopic(parent, TOPIC_TEMPLATES[kind]);
     const isNamed = mentionsTopic(question, `${topic.name} ${topic.owner ?? ''}`);
     // Before a question, a heading that is a question or a list of topics only distracts.
     const isDistracting = question !== '' && (topic.form === 'question' || topic.name.includes(';'));
     const isSkipped = isNamed || isDistracting || (kind === 'resumed' && topic.form !== 'phrase');
     const topicSentence =
-      !isSkipped && this.announce(topic, parent ? phrases.FIRST_SUBTOPIC : TOPIC_TEMPLATES[kind]);
+      !isSkipped && this.announceTopic(topic, parent ? phrases.FIRST_SUBTOPIC : TOPIC_TEMPLATES[kind]);
     return [parentSentence, topicSentence].filter(Boolean).join(' ');
   }
 
@@ -99,20 +100,20 @@ export class Interviewer {
     return text ? { technique: 'open', text } : undefined;
   }
 
-  private announce(topic: Topic, templates: string[]): string {
+  private announceTopic(topic: Topic, templates: string[]): string {
     const sentence =
       topic.form === 'phrase'
-        ? this.phraseBook.takePhrase(templates, wordTopic(topic, this.phraseBook))
-        : this.phraseBook.takePhrase(phrases.SECTION_TITLES, this.wordTitle(topic));
+        ? this.phraseBook.takePhrase(templates, formatTopic(topic, this.phraseBook))
+        : this.phraseBook.takePhrase(phrases.SECTION_TITLES, this.formatTitle(topic));
     return sentence ?? formatSentence(topic.name);
   }
 
-  private wordTitle({ name }: Topic): string {
+  private formatTitle({ name }: Topic): string {
     const title = this.phraseBook.usage.matchCase(name);
     return title.endsWith('?') ? title : `${title}.`;
   }
 
-  /** "What does … mean?" is a stock phrase too, and a run of "What is …?" is dull. */
+  /** "What does … mean?" is a stock phrase too, and a run of "What is …?" is repetitive. */
   private varyDefinitionQuestion(
     question: string,
     term: string,
@@ -130,9 +131,14 @@ export class Interviewer {
     const name = getFactName(fact);
     // A bare figure, such as "5 mg", is no subject to ask about.
     const topic = name === undefined || NUMERIC_VALUE.test(name) ? undefined : readHeading(name);
-    if (!name || topic?.form !== 'phrase' || topic.name !== removeParentheticals(name) || !this.claim(name))
+    if (
+      !name ||
+      topic?.form !== 'phrase' ||
+      topic.name !== removeParentheticals(name) ||
+      !this.reserveText(name)
+    )
       return undefined;
-    const phrase = this.phraseBook.usage.wordPhrase(topic.name);
+    const phrase = this.phraseBook.usage.formatPhrase(topic.name);
     const hasFigures =
       fact.kind === 'tableRow' && fact.cells.slice(1).every(({ value }) => NUMERIC_VALUE.test(value));
     const text =
@@ -148,12 +154,12 @@ export class Interviewer {
       ({ technique, text }) => ['object', 'action'].includes(technique) && REPEATABLE_QUESTION.test(text),
     );
     const text = question?.text.replace('What ', 'What else ');
-    return question && text && this.claim(text) ? { technique: question.technique, text } : undefined;
+    return question && text && this.reserveText(text) ? { technique: question.technique, text } : undefined;
   }
 
-  /** Returns false when `text` has been used before. */
-  private claim(text: string): boolean {
-    const key = text.toLowerCase().replace(LEADING_ARTICLE, '');
+  /** Records `text` as used. Returns false when it was used before. */
+  private reserveText(text: string): boolean {
+    const key = removeArticle(text).toLowerCase();
     const isNew = !this.usedKeys.has(key);
     this.usedKeys.add(key);
     return isNew;

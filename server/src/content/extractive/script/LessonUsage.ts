@@ -1,16 +1,15 @@
-import { countBy } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { canBeLowerCase, tagTokens } from '../language/tagTokens.ts';
 import { createWordSet } from '../language/vocabulary.ts';
 import { capitalizeSentence } from '../language/words.ts';
-import { lowerTitleCase } from '../questions/lowerTitleCase.ts';
+import { hasInnerCapital, lowerTitleCase } from '../questions/lowerTitleCase.ts';
+import { countOccurrences } from './countOccurrences.ts';
 
 /** A label repeats the capitals of a heading, so it says nothing about how the author writes a word. */
 const LABEL = /^(?:For [^,:.]{1,80},|[^:.]{1,80}:)/;
 const MID_SENTENCE_WORD = /(?<=[\p{L}\d,][ -])\p{L}+/gu;
 const FIRST_WORD = /^(?!The|An?\b)[A-Z][a-z]+\b(?! [A-Z][a-z])/;
 const PLURAL_ENDING = /(?<=\p{L}{3})s$/u;
-const INNER_CAPITAL = / \p{Lu}\p{Ll}/u;
 const ARTICLE_BEFORE = /\b(the|an?) $/i;
 /** Notes capitalize ordinary words freely, whereas a name is seldom written in lower case. */
 const MIN_LOWER_CASE_SHARE = 0.25;
@@ -29,7 +28,7 @@ const COUNT_NOUNS = createWordSet(`
 const POSTMODIFIER = / (?:for|of|in|on|with|during|to) .*/;
 const NUMBERED_NAME = /(?:^| )\d+ /;
 
-/** Knows how the text of one lesson writes its terms, and words a heading or label in the same way. */
+/** Knows how the text of one lesson writes its terms, and formats a heading or label in the same way. */
 export class LessonUsage {
   private readonly prose: string;
   private readonly lowerCaseProse: string;
@@ -39,18 +38,18 @@ export class LessonUsage {
     this.prose = facts.map(({ text }) => text.replace(LABEL, '')).join('\n');
     this.lowerCaseProse = this.prose.toLowerCase();
     const words = this.prose.match(MID_SENTENCE_WORD) ?? [];
-    this.wordCounts = new Map(Object.entries(countBy(words, createKey)));
+    this.wordCounts = countOccurrences(words.map(createKey));
   }
 
-  /** Words a heading or label for the middle of a sentence: "the ideal gas law" for "Ideal Gas Law". */
-  wordPhrase(name: string): string {
+  /** Formats a heading or label for the middle of a sentence: "the ideal gas law" for "Ideal Gas Law". */
+  formatPhrase(name: string): string {
     const phrase = this.matchCase(name);
     const article = HAS_DETERMINER.test(phrase) ? undefined : this.chooseArticle(phrase);
     return article ? `${article} ${phrase}` : phrase;
   }
 
   matchCase(name: string): string {
-    const isName = INNER_CAPITAL.test(name) && this.isWrittenAsName(name);
+    const isName = hasInnerCapital(name) && this.isWrittenAsName(name);
     return lowerTitleCase(name, (word) => !isName && this.isOrdinaryWord(word));
   }
 
@@ -103,7 +102,7 @@ export class LessonUsage {
   }
 }
 
-/** A singular and its plural share a key. The space keeps "constructor" apart from the members of Object. */
+/** A singular and its plural share a key. */
 function createKey(word: string): string {
-  return ` ${word.replace(PLURAL_ENDING, '')}`;
+  return word.replace(PLURAL_ENDING, '');
 }

@@ -5,7 +5,7 @@ import { LessonUsage } from './LessonUsage.ts';
 const MAX_USE_COUNT = 2;
 const PLACEHOLDER = '{}';
 
-/** Hands out the stock phrases of one lesson, none of them more than twice. */
+/** Provides the stock phrases of one lesson, none of them more than twice. */
 export class PhraseBook {
   private readonly getUsage: () => LessonUsage;
   private readonly useCounts = new Map<string, number>();
@@ -25,6 +25,7 @@ export class PhraseBook {
 
   /** Fills the least used of `templates` with `value`. Returns undefined when all are used up. */
   takePhrase(templates: readonly string[], value = ''): string | undefined {
+    if (templates.length === 0) return undefined;
     const start = this.offset % templates.length;
     const available = [...templates.slice(start), ...templates.slice(0, start)].filter(
       (candidate) => this.useCounts.get(candidate) !== MAX_USE_COUNT,

@@ -1,9 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import type { Fact } from '../facts/types.ts';
 import { mentionsTopic } from '../language/mentionsTopic.ts';
-import { describeTopic, getFactName } from './describeTopic.ts';
+import { describeTopic } from './describeTopic.ts';
 import type { Topic } from './readHeading.ts';
-import { splitOffLabel } from './splitOffLabel.ts';
+import { getFactName, splitOffLabel } from './splitOffLabel.ts';
 
 export interface TopicChange {
   /** 'resumed' is a return from a subsection to the section around it. */

@@ -2,15 +2,15 @@ import { isEqual } from 'es-toolkit';
 import { isDisclaimer } from '../facts/joinListItems.ts';
 import type { Fact } from '../facts/types.ts';
 import { countWords, formatSentence } from '../language/words.ts';
-import { addTopic, getFactName, lacksRestriction, namesTopic } from './describeTopic.ts';
 import { findFirstTopic, findTopicChange, type TopicChange } from './findTopicChange.ts';
 import { Interviewer, type Question } from './Interviewer.ts';
 import { calculateOverlap, getFactKeywords } from './keywords.ts';
+import { addTopic, lacksRestriction, namesTopic } from './missingTopic.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 import { ADDITIONS } from './phrases.ts';
 import type { Topic } from './readHeading.ts';
-import { splitOffLabel } from './splitOffLabel.ts';
-import { addLabelAside, removeSpokenLabel, wordReply } from './wordReply.ts';
+import { getFactName, splitOffLabel } from './splitOffLabel.ts';
+import { addLabelAside, removeSpokenLabel, formatReply } from './formatReply.ts';
 
 /** One host's prompt and the other's reply. */
 export interface Exchange {
@@ -46,11 +46,11 @@ export function planExchanges(facts: Fact[], lessonTitle: string, phraseBook: Ph
     const announcement = topicChange && interviewer.announceTopics(topicChange, question?.text);
     const prompt = [announcement, question?.text].filter(Boolean).join(' ');
     if (previous && prompt === '' && canExtendReply(previous, fact, MAX_REPLY_WORD_COUNT)) {
-      const addition = wordAddition(fact, previous, phraseBook);
+      const addition = formatAddition(fact, previous, phraseBook);
       previous.reply += ` ${restrictReply(addition, fact, `${previous.prompt} ${previous.reply}`)}`;
       previous.facts.push(fact);
     } else {
-      const reply = restrictReply(wordReply(fact, prompt, question), fact, prompt);
+      const reply = restrictReply(formatReply(fact, prompt, question), fact, prompt);
       exchanges.push({ prompt, question, opensTopic: topicChange !== undefined, reply, facts: [fact] });
     }
   }
@@ -116,7 +116,7 @@ function canExtendReply({ reply, facts }: Exchange, fact: Fact, maxWordCount: nu
 }
 
 /** A list does not repeat a lead-in or heading that the exchange has spoken already. */
-function wordAddition(fact: Fact, { prompt, reply, facts }: Exchange, phraseBook: PhraseBook): string {
+function formatAddition(fact: Fact, { prompt, reply, facts }: Exchange, phraseBook: PhraseBook): string {
   if (fact.kind !== 'list' || isDisclaimer(fact.leadIn)) return fact.text;
   const isLeadInSpoken =
     facts.some((other) => continuesList(fact, other)) ||

@@ -15,9 +15,9 @@ export interface Topic {
 
 const MAX_TOPIC_WORD_COUNT = 12;
 const MAX_PHRASE_WORD_COUNT = 9;
-const SIGNPOST_PREFIX =
+const STRUCTURAL_PREFIX =
   /^(?:recap|review|summary|note|warning|but first|(?:appendix|chapter|scenario|section|unit) \w{1,3})(?::| ?[—–]| -) ?/i;
-const SIGNPOST_SUFFIX = /(?: [-–])? (?:quick )?overview(?= [-–] |$)| [-–] summary$/i;
+const STRUCTURAL_SUFFIX = /(?: [-–])? (?:quick )?overview(?= [-–] |$)| [-–] summary$/i;
 const SHORT_COMPOUND = /^(\S+(?: \S+)?) [-–] ((?!\w+ing )\S+(?: \S+)?)$/;
 const SUBTITLE = /: .*/;
 const DASH = / [-–] | ?— ?/g;
@@ -46,14 +46,16 @@ const PARTICIPLE_ENDING = /\b\p{L}{2,}[^e]ed$/u;
 
 /** Returns what a host can call the section under `heading`, or undefined when the heading names no subject. */
 export function readHeading(heading: string): Topic | undefined {
-  const bareName = removeParentheticals(heading).replace(SIGNPOST_PREFIX, '').replace(SIGNPOST_SUFFIX, '');
+  const bareName = removeParentheticals(heading)
+    .replace(STRUCTURAL_PREFIX, '')
+    .replace(STRUCTURAL_SUFFIX, '');
   const name = bareName.replace(SHORT_COMPOUND, '$1 $2').replace(SUBTITLE, '').trim();
   if (!isSpeakableHeading(name) || isGenericTitle(name) || matchesAny(NON_TOPICS, name)) return undefined;
   if (HOW_TO.test(name)) return { name: name.replace(/\?$/, ''), form: 'phrase' };
   if (name.endsWith('?')) return { name, form: 'question' };
   const title = name.replace(DASH, ', ');
   if (title !== name || name.includes(';')) return { name: title, form: 'title' };
-  if (isInstruction(name)) return { name: `How to ${name}`, form: 'phrase' };
+  if (isTaskHeading(name)) return { name: `How to ${name}`, form: 'phrase' };
   // The tagger misses the verb of many a long heading, and any heading can be announced as a title.
   if (countWords(name) > MAX_PHRASE_WORD_COUNT) return { name, form: 'title' };
   return {
@@ -68,7 +70,7 @@ export function isSpeakableHeading(heading: string): boolean {
   );
 }
 
-function isInstruction(heading: string): boolean {
+function isTaskHeading(heading: string): boolean {
   const [first = '', second = '', third, fourth] = heading.toLowerCase().split(' ');
   if (third === undefined || NON_TASK_VERBS.has(first)) return false;
   if (DETERMINERS.has(second)) return isBaseVerb(first);

@@ -52,7 +52,7 @@ const EMPHASIZED_HEADING_SCORE = 1.25;
 const MOSTLY_NAMES_SCORE = -3;
 const MIN_WORD_COUNT = 8;
 const MISSING_WORD_SCORE = -0.2;
-const COMFORTABLE_WORD_COUNT = 40;
+const MAX_UNPENALIZED_WORD_COUNT = 40;
 const EXCESS_WORD_SCORE = -0.02;
 
 /** Estimates how likely an exam is to ask about `fact`, less how hard it is to follow by ear. */
@@ -63,7 +63,7 @@ function calculateScore(fact: Fact): number {
   const cueScore = sumBy(CUE_SCORES, ([cue, score]) => (cue.test(text) ? score : 0));
   const nameScore = isMostlyNames(text) && !QUANTITY.test(text) ? MOSTLY_NAMES_SCORE : 0;
   const headingScore = EMPHASIZED_HEADING.test(headingPath.at(-1) ?? '') ? EMPHASIZED_HEADING_SCORE : 0;
-  const excessWordCount = Math.max(countWords(text) - COMFORTABLE_WORD_COUNT, 0);
+  const excessWordCount = Math.max(countWords(text) - MAX_UNPENALIZED_WORD_COUNT, 0);
   const missingWordCount = Math.max(MIN_WORD_COUNT - countWords(text), 0);
   // "At least one ship was lost" has the cue of a rule and is none.
   const isNarrative = kind === 'rule' && BACKGROUND.test(text) && !OBLIGATION.test(text);

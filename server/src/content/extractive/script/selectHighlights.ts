@@ -1,4 +1,4 @@
-import { countBy, difference, maxBy, meanBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
+import { difference, maxBy, meanBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
 import { findBareDefiniteSubject } from '../facts/continuesSentence.ts';
 import type { Fact } from '../facts/types.ts';
 import { isSentence } from '../language/phraseShape.ts';
@@ -6,10 +6,12 @@ import { splitSentences } from '../language/splitSentences.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
-import { describeTopic, findMissingTopic, namesTopic } from './describeTopic.ts';
+import { countOccurrences } from './countOccurrences.ts';
+import { describeTopic } from './describeTopic.ts';
 import { calculateOverlap, getFactKeywords } from './keywords.ts';
+import { findMissingTopic, namesTopic } from './missingTopic.ts';
+import { rankFacts, scoreInLesson } from './rankFacts.ts';
 import { isTrivia } from './scoreFact.ts';
-import { rankFacts, scoreInLesson } from './selectFacts.ts';
 
 const TAKEAWAY_COUNT = 3;
 const EXAMPLE_COUNT = 2;
@@ -55,7 +57,7 @@ function selectTakeaways(facts: Fact[]): Fact[] {
     const remaining = candidates.filter(({ fact }) => !takeaways.includes(fact));
     const best = maxBy(
       remaining,
-      ({ fact, score }) => score + sumBy(takeaways, (other) => scoreLikeness(fact, other)),
+      ({ fact, score }) => score + sumBy(takeaways, (other) => scoreSimilarity(fact, other)),
     );
     if (!best) break;
     takeaways.push(best.fact);
@@ -66,14 +68,11 @@ function selectTakeaways(facts: Fact[]): Fact[] {
 /** A fact is central when its words recur throughout the lesson. */
 function listCandidates(facts: Fact[]): Candidate[] {
   const uniqueFacts = uniqBy(facts, (fact) => fact.text);
-  const factCounts = countBy(
-    uniqueFacts.flatMap((fact) => [...getFactKeywords(fact)]),
-    (keyword) => ` ${keyword}`,
-  );
+  const factCounts = countOccurrences(uniqueFacts.flatMap((fact) => [...getFactKeywords(fact)]));
   const scores = scoreInLesson(facts);
   const candidates = uniqueFacts.map((fact) => {
     const centrality =
-      meanBy([...getFactKeywords(fact)], (keyword) => Math.log(factCounts[` ${keyword}`] ?? 1)) || 0;
+      meanBy([...getFactKeywords(fact)], (keyword) => Math.log(factCounts.get(keyword) ?? 1)) || 0;
     return {
       fact,
       score:
@@ -138,7 +137,7 @@ function namesOwnTopic({ text, headingPath }: Fact): boolean {
   return topic !== undefined && namesTopic(text, topic);
 }
 
-function scoreLikeness(fact: Fact, other: Fact): number {
+function scoreSimilarity(fact: Fact, other: Fact): number {
   const [keywords, otherKeywords] = [getFactKeywords(fact), getFactKeywords(other)];
   return (
     (fact.kind === other.kind ? SAME_KIND_SCORE : 0) +

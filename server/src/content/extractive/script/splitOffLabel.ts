@@ -1,6 +1,5 @@
 import type { Fact } from '../facts/types.ts';
 import { countWords, removeParentheticals } from '../language/words.ts';
-import { getFactName } from './describeTopic.ts';
 
 export interface LabeledText {
   label: string;
@@ -8,6 +7,13 @@ export interface LabeledText {
 }
 
 const MAX_LABEL_WORD_COUNT = 10;
+
+/** The term that a fact defines, its label, or the subject of its table row. */
+export function getFactName(fact: Fact): string | undefined {
+  if (fact.kind === 'definition') return fact.term;
+  if (fact.kind === 'tableRow') return fact.cells[0]?.value;
+  return 'label' in fact ? fact.label : undefined;
+}
 
 /** Splits a fact that is worded as "Label: body", where the label is its term, row or heading and no sentence. */
 export function splitOffLabel(fact: Fact): LabeledText | undefined {

@@ -1,14 +1,14 @@
 import type { Fact } from '../facts/types.ts';
-import { addTopic } from './describeTopic.ts';
 import { Dialogue } from './Dialogue.ts';
+import { addTopic } from './missingTopic.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 import { LISTENER_PROMPTS, ROLE_SWAPS, SIGN_OFFS, TAKEAWAY_INTRODUCTIONS } from './phrases.ts';
 import { planExchanges, type Exchange } from './planExchanges.ts';
 import { planRecallChecks } from './recall/planRecallChecks.ts';
 import { splitIntoParts } from './splitIntoParts.ts';
-import { wordAbbreviations } from './wordAbbreviations.ts';
-import { wordAgenda, wordWelcome, type LessonHeader } from './wordIntroduction.ts';
-import { wordRecallCheck } from './recall/wordRecallCheck.ts';
+import { formatAbbreviations } from './formatAbbreviations.ts';
+import { formatAgenda, formatWelcome, type LessonHeader } from './formatIntroduction.ts';
+import { formatRecallCheck } from './recall/formatRecallCheck.ts';
 
 const RECALL_PAUSE_SEC = 3;
 
@@ -20,9 +20,9 @@ export function writeDialogue(
   phraseBook: PhraseBook,
 ): Dialogue {
   const dialogue = new Dialogue();
-  dialogue.addTurn('framing', wordWelcome(header));
-  const abbreviations = wordAbbreviations(facts, header.fullNames ?? new Map());
-  dialogue.addTurn('framing', `${wordAgenda(header, facts, phraseBook)} ${abbreviations}`.trim());
+  dialogue.addTurn('framing', formatWelcome(header));
+  const abbreviations = formatAbbreviations(facts, header.fullNames ?? new Map());
+  dialogue.addTurn('framing', `${formatAgenda(header, facts, phraseBook)} ${abbreviations}`.trim());
   const parts = splitIntoParts(planExchanges(facts, header.title, phraseBook));
   const checks = planRecallChecks(parts, takeaways);
   for (const [partIndex, part] of parts.entries()) {
@@ -32,7 +32,7 @@ export function writeDialogue(
     }
     const check = checks[partIndex];
     if (!check) continue;
-    const { question, answer } = wordRecallCheck(check, phraseBook);
+    const { question, answer } = formatRecallCheck(check, phraseBook);
     dialogue.addTurn(
       'question',
       `${phraseBook.takePhrase(LISTENER_PROMPTS)} ${question}`,
@@ -54,7 +54,7 @@ function swapRoles(dialogue: Dialogue, exchange: Exchange, phraseBook: PhraseBoo
 }
 
 function addExchange(dialogue: Dialogue, { prompt, question, reply, facts }: Exchange): void {
-  // A fact that leaves its subject to the prompt is replayed from the prompt.
+  // A fact that leaves its subject to the prompt is replayed from the prompt. The first letter may differ in case.
   const promptFacts = facts.slice(0, 1).filter(({ text }) => !reply.includes(text.slice(1)));
   if (prompt !== '') dialogue.addTurn(question ? 'question' : 'framing', prompt, promptFacts);
   dialogue.addTurn('fact', reply, facts);

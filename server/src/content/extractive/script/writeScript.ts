@@ -5,7 +5,7 @@ import type { Fact } from '../facts/types.ts';
 import { PhraseBook } from './PhraseBook.ts';
 import { omitMinorFacts, selectFacts, sumLengths } from './selectFacts.ts';
 import { selectHighlights } from './selectHighlights.ts';
-import type { LessonHeader } from './wordIntroduction.ts';
+import type { LessonHeader } from './formatIntroduction.ts';
 import { writeDialogue } from './writeDialogue.ts';
 
 const MIN_DURATION_SEC = 4 * 60;

@@ -17,7 +17,7 @@ const DEFINED_ROLE_BONUS = 8;
 /** Hides the role that has a duty or receives a thing, with the document's other roles as alternatives. */
 export function findRoleBlank(sentence: string, hiddenTerm: HiddenTerm): Blank | undefined {
   const { term, phrase, document } = hiddenTerm;
-  if (!takesPart(sentence, phrase)) return undefined;
+  if (!isAgentOrRecipient(sentence, phrase)) return undefined;
   return {
     ...phrase,
     technique: 'actor',
@@ -27,7 +27,7 @@ export function findRoleBlank(sentence: string, hiddenTerm: HiddenTerm): Blank |
   };
 }
 
-function takesPart(sentence: string, phrase: NounPhrase): boolean {
+function isAgentOrRecipient(sentence: string, phrase: NounPhrase): boolean {
   return isAgent(sentence, phrase) || RECIPIENT_BEFORE.test(sentence.slice(0, phrase.start));
 }
 

@@ -1,5 +1,5 @@
 import { capitalizeSentence } from '../../language/words.ts';
-import { countEchoes } from '../guards/distractorGuards.ts';
+import { countRepeatedRoots } from '../guards/distractorGuards.ts';
 import { listNameSubstitutes } from '../lexicon/nameWords.ts';
 
 /**
@@ -25,6 +25,6 @@ export function varyName(name: string, { keepsInitials }: { keepsInitials: boole
 
 function listSubstitutes(word: string, name: string): string[] {
   return listNameSubstitutes(word.toLowerCase())
-    .filter((substitute) => countEchoes(name, substitute) === 0)
+    .filter((substitute) => countRepeatedRoots(name, substitute) === 0)
     .map((substitute) => (word === word.toLowerCase() ? substitute : capitalizeSentence(substitute)));
 }

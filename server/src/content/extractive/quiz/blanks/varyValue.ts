@@ -1,5 +1,5 @@
 import { countWords } from '../../language/words.ts';
-import { chooseIndefiniteArticle } from '../text/articles.ts';
+import { chooseIndefiniteArticle } from '../../terms/articles.ts';
 import { findCategoryBlanks } from './lexiconBlanks.ts';
 import { findQuantityBlanks } from './quantityBlanks.ts';
 import { findSeriesBlanks } from './seriesBlanks.ts';

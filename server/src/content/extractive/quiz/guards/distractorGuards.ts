@@ -47,10 +47,10 @@ export function isNamedIn(text: string, option: string): boolean {
 }
 
 /** A learner picks the option that repeats the most words of the prompt, even inside longer words. */
-export function countEchoes(prompt: string, option: string): number {
-  const isEchoed = (root: string): boolean =>
+export function countRepeatedRoots(prompt: string, option: string): number {
+  const isRepeated = (root: string): boolean =>
     listRoots(prompt).includes(root) || (root.length === ROOT_LENGTH && prompt.toLowerCase().includes(root));
-  return listRoots(option.replace(WORD_PREFIX, '')).filter(isEchoed).length;
+  return listRoots(option.replace(WORD_PREFIX, '')).filter(isRepeated).length;
 }
 
 /** Other kinds blur into each other, but nobody mistakes a person, a drug or a named place for anything else. */

@@ -2,9 +2,9 @@ import type { DraftQuestion } from '../../../types.ts';
 import { trimPunctuation } from '../../language/words.ts';
 import { listStems } from '../text/stems.ts';
 import { DISTRACTOR_COUNT } from '../types.ts';
-import { countEchoes, createAcronym, isNamedIn } from './distractorGuards.ts';
+import { countRepeatedRoots, createAcronym, isNamedIn } from './distractorGuards.ts';
 
-export type Wording = Pick<DraftQuestion, 'prompt' | 'correctOption' | 'distractors'>;
+export type QuizWording = Pick<DraftQuestion, 'prompt' | 'correctOption' | 'distractors'>;
 
 const MIN_PROMPT_STEM_COUNT = 2;
 const STANDOUT_LENGTH_RATIO = 1.3;
@@ -14,11 +14,11 @@ const LONG_ACRONYM = /^\p{Lu}{3,}$/u;
 const FINAL_NUMBER = /(?<=\p{L} )\d+$/u;
 const ACRONYM = /\b\p{Lu}{2,}(?=s?\b)/gu;
 
-export function isFair(wording: Wording): boolean {
+export function isFair(wording: QuizWording): boolean {
   return ![lacksOptions, lacksContext, revealsAnswer, hasStandoutAnswer].some((test) => test(wording));
 }
 
-function lacksOptions({ correctOption, distractors }: Wording): boolean {
+function lacksOptions({ correctOption, distractors }: QuizWording): boolean {
   const options = [correctOption, ...distractors].map((option) =>
     trimPunctuation(option).trim().toLowerCase(),
   );
@@ -26,15 +26,15 @@ function lacksOptions({ correctOption, distractors }: Wording): boolean {
 }
 
 /** True when the prompt points to the correct option or rules out a distractor. */
-export function narrowsOptions(wording: Wording): boolean {
+export function narrowsOptions(wording: QuizWording): boolean {
   return revealsAnswer(wording) || wording.distractors.some((option) => namesOption(wording.prompt, option));
 }
 
-function revealsAnswer(wording: Wording): boolean {
+function revealsAnswer(wording: QuizWording): boolean {
   const { prompt, correctOption } = wording;
   return (
     namesOption(prompt, correctOption) ||
-    echoesAnswer(wording) ||
+    repeatsAnswerRoots(wording) ||
     abbreviatesAnswer(wording) ||
     repeatsDesignation(wording)
   );
@@ -44,11 +44,13 @@ function namesOption(prompt: string, option: string): boolean {
   return LETTER.test(option) && isNamedIn(prompt, option);
 }
 
-function echoesAnswer({ prompt, correctOption, distractors }: Wording): boolean {
-  return distractors.some((option) => countEchoes(prompt, option) < countEchoes(prompt, correctOption));
+function repeatsAnswerRoots({ prompt, correctOption, distractors }: QuizWording): boolean {
+  return distractors.some(
+    (option) => countRepeatedRoots(prompt, option) < countRepeatedRoots(prompt, correctOption),
+  );
 }
 
-function abbreviatesAnswer({ prompt, correctOption, distractors }: Wording): boolean {
+function abbreviatesAnswer({ prompt, correctOption, distractors }: QuizWording): boolean {
   const isAbbreviated = (option: string): boolean =>
     (LONG_ACRONYM.test(option) && createAcronym(prompt).includes(option)) ||
     (prompt.match(ACRONYM)?.includes(createAcronym(option)) ?? false);
@@ -56,12 +58,12 @@ function abbreviatesAnswer({ prompt, correctOption, distractors }: Wording): boo
 }
 
 /** "Level 2 care" in the prompt points to "Ward 2". */
-function repeatsDesignation({ prompt, correctOption }: Wording): boolean {
+function repeatsDesignation({ prompt, correctOption }: QuizWording): boolean {
   const designation = FINAL_NUMBER.exec(correctOption)?.[0];
   return designation !== undefined && listStems(prompt).includes(designation);
 }
 
-function hasStandoutAnswer({ correctOption, distractors }: Wording): boolean {
+function hasStandoutAnswer({ correctOption, distractors }: QuizWording): boolean {
   const longestLength = Math.max(...distractors.map(({ length }) => length));
   return (
     correctOption.length >
@@ -69,6 +71,6 @@ function hasStandoutAnswer({ correctOption, distractors }: Wording): boolean {
   );
 }
 
-function lacksContext({ prompt }: Wording): boolean {
+function lacksContext({ prompt }: QuizWording): boolean {
   return listStems(prompt).length < MIN_PROMPT_STEM_COUNT;
 }

@@ -1,7 +1,8 @@
 import { sumBy, uniq } from 'es-toolkit';
 import { createWordSet } from '../../language/vocabulary.ts';
+import { isAcronym } from '../../terms/abbreviations.ts';
+import { removeArticle } from '../../terms/articles.ts';
 import { cacheByText } from '../text/cacheByText.ts';
-import { removeArticle } from '../text/stems.ts';
 import { listSenses, type Sense } from './wordNet.ts';
 
 const LEXICOGRAPHER_FILES_BY_KIND = {
@@ -51,7 +52,6 @@ const PLURAL_ENDINGS: [ending: RegExp, replacement: string][] = [
   [/es$/, ''],
   [/ies$/, 'y'],
 ];
-const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
 const USUAL_SENSE_COUNT = 2;
 const MAX_RARE_OCCURRENCE_COUNT = 5;
 
@@ -82,10 +82,6 @@ export function findKindBySuffix(word: string): string | undefined {
 
 export function isPerson(phrase: string): boolean {
   return listKinds(phrase).includes('person');
-}
-
-export function isAcronym(text: string): boolean {
-  return ACRONYM.test(text);
 }
 
 /** True for a single word that general English uses often, which is unlikely to be a term of the field. */

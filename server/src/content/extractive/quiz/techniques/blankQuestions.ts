@@ -5,7 +5,7 @@ import { findNameBlanks } from '../blanks/nameBlanks.ts';
 import { findTermBlanks } from '../blanks/termBlanks.ts';
 import type { Blank } from '../blanks/types.ts';
 import { findValueBlanks } from '../blanks/varyValue.ts';
-import { findWordBlanks, listKeyWords } from '../blanks/wordBlanks.ts';
+import { findWordBlanks, listContentWords } from '../blanks/wordBlanks.ts';
 import { isNamedIn } from '../guards/distractorGuards.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
 import { findEnclosingPhrase, findMeasure, nameAspect, nameDuty } from '../text/conceptName.ts';
@@ -16,7 +16,7 @@ import { BLANK, TERM_TECHNIQUES, type Proposal } from '../types.ts';
 /** An abbreviation or a converted value right after a blank would give the answer away. */
 const RESTATEMENT = /^((?: ?[^\s(),.;]+){0,2}?) \([^()]*(?:\([^()]*\))?\)/;
 /** A long comment at the end of a sentence adds no condition, and makes a card slow to read. */
-const LONG_AFTERTHOUGHT =
+const LONG_TRAILING_COMMENT =
   /(?<=_.{40,}), (?:including|such as|which)(?!.*\b(?:unless|except|only|if)\b) [^_;]{60,}\.$/;
 const ATTACHED_UNIT = /^\p{L}/u;
 
@@ -34,16 +34,19 @@ export function proposeSingleBlanks(sentence: Sentence, document: DocumentIndex)
 }
 
 export function proposeWordBlanks(sentences: Sentence[]): Proposal[] {
-  const keyWords = listKeyWords(sentences.map(({ text }) => text));
+  const contentWords = listContentWords(sentences.map(({ text }) => text));
   return sentences.flatMap((sentence) =>
-    findWordBlanks(sentence.text, keyWords).map((blank) => proposeBlank(sentence, blank)),
+    findWordBlanks(sentence.text, contentWords).map((blank) => proposeBlank(sentence, blank)),
   );
 }
 
 export function proposeBlank(sentence: Sentence, blank: Blank): Proposal {
   const { technique, listAlternatives, bonus } = blank;
   const correctOption = sentence.text.slice(blank.start, blank.end);
-  const prompt = addPrecedingText(sentence, hideSpan(sentence.text, blank).replace(LONG_AFTERTHOUGHT, '.'));
+  const prompt = addPrecedingText(
+    sentence,
+    hideSpan(sentence.text, blank).replace(LONG_TRAILING_COMMENT, '.'),
+  );
   return {
     technique,
     fact: sentence.fact,

@@ -1,13 +1,12 @@
 import { uniqBy } from 'es-toolkit';
 import type { DefinitionFact } from '../../facts/types.ts';
-import { parseClause } from '../../language/parseClause.ts';
-import { isSentence } from '../../language/phraseShape.ts';
+import { isInstruction, isSentence } from '../../language/phraseShape.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
 import { capitalizeSentence } from '../../language/words.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
 import { isEverydayWord, listKinds } from '../lexicon/nounKinds.ts';
 import { rankBy } from '../rankBy.ts';
-import { wordDescriptionPrompt } from '../text/descriptionPrompt.ts';
+import { formatDescriptionPrompt } from '../text/descriptionPrompt.ts';
 import type { GlossaryEntry } from '../text/glossary.ts';
 import { scoreDistractor } from '../scoreDistractor.ts';
 import { scoreProximity } from '../text/similarity.ts';
@@ -34,7 +33,7 @@ export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex)
       technique: 'definition',
       fact,
       conceptName: capitalizeSentence(entry.term),
-      prompt: wordPrompt(entry),
+      prompt: formatPrompt(entry),
       correctOption: entry.term,
       listAlternatives: () => listConfusableTerms(entry, document),
       explanation: splitSentences(fact.text)[0] ?? fact.text,
@@ -45,14 +44,14 @@ export function proposeDefinition(fact: DefinitionFact, document: DocumentIndex)
 
 /** An instruction fits several terms, and everyone knows what an everyday word means. */
 function scoreEntry({ term, description }: GlossaryEntry): number {
-  if (parseClause(description)?.subject === '') return INSTRUCTION_BONUS;
+  if (isInstruction(description)) return INSTRUCTION_BONUS;
   return isEverydayWord(term) ? EVERYDAY_WORD_BONUS : 0;
 }
 
-function wordPrompt({ fact, term, description }: GlossaryEntry): string {
-  const isLabelledSentence = fact.text.includes(': ') && isSentence(description);
-  if (isLabelledSentence || !NOUN_PHRASE_OPENING.test(description))
-    return wordDescriptionPrompt(term, description);
+function formatPrompt({ fact, term, description }: GlossaryEntry): string {
+  const isLabeledSentence = fact.text.includes(': ') && isSentence(description);
+  if (isLabeledSentence || !NOUN_PHRASE_OPENING.test(description))
+    return formatDescriptionPrompt(term, description);
   const nounPhrase = description.replace(NOUN_PHRASE_OPENING, (word) => word.toLowerCase());
   if (listKinds(term).includes('drug')) return `Which drug is ${nounPhrase}?`;
   return RELATIONAL_DESCRIPTION.test(nounPhrase)

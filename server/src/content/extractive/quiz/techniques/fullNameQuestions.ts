@@ -1,6 +1,6 @@
+import { findFullNames } from '../../terms/abbreviations.ts';
 import { varyName } from '../blanks/varyName.ts';
 import type { DocumentIndex } from '../indexDocument.ts';
-import { findFullNames } from '../text/abbreviations.ts';
 import type { Sentence } from '../text/sentences.ts';
 import type { Proposal } from '../types.ts';
 

@@ -1,7 +1,7 @@
+import { chooseIndefiniteArticle } from '../../terms/articles.ts';
 import { findContrastBlanks } from '../blanks/lexiconBlanks.ts';
 import type { Blank } from '../blanks/types.ts';
 import { isNamedIn } from '../guards/distractorGuards.ts';
-import { chooseIndefiniteArticle } from '../text/articles.ts';
 import type { Sentence } from '../text/sentences.ts';
 import type { Proposal } from '../types.ts';
 import { hideSpan, proposeBlank } from './blankQuestions.ts';

@@ -3,13 +3,14 @@ import type { Fact, KeyedQuestionFact } from '../../facts/types.ts';
 import { tagTokens } from '../../language/tagTokens.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
 import { capitalizeSentence, countWords, formatSentence } from '../../language/words.ts';
+import { removeArticle } from '../../terms/articles.ts';
 import { varyName } from '../blanks/varyName.ts';
 import { findValueBlanks, varyValue } from '../blanks/varyValue.ts';
 import { rankBy } from '../rankBy.ts';
 import { nameLongestPhrase } from '../text/conceptName.ts';
 import { createSentence } from '../text/sentences.ts';
 import { scoreNameSimilarity } from '../text/similarity.ts';
-import { calculateCoverage, listStems, removeArticle } from '../text/stems.ts';
+import { calculateCoverage, listStems } from '../text/stems.ts';
 import { DISTRACTOR_COUNT, type Proposal } from '../types.ts';
 import { proposeBlank } from './blankQuestions.ts';
 

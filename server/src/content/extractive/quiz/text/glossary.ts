@@ -3,7 +3,8 @@ import { isAspectTitle } from '../../../partition/titleText.ts';
 import type { DefinitionFact, Fact } from '../../facts/types.ts';
 import { splitSentences } from '../../language/splitSentences.ts';
 import { countWords, trimPunctuation } from '../../language/words.ts';
-import { findNounPhrases, isVagueNoun } from './nounPhrases.ts';
+import { isVagueNoun } from '../../terms/genericWords.ts';
+import { findNounPhrases } from './nounPhrases.ts';
 import { createPhraseKey, listStems } from './stems.ts';
 
 export interface GlossaryEntry {

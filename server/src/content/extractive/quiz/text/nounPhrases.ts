@@ -1,5 +1,6 @@
 import type { Token } from '../../language/tagTokens.ts';
-import { createWordSet, NOUN_TAGS } from '../../language/vocabulary.ts';
+import { NOUN_TAGS } from '../../language/vocabulary.ts';
+import { isDescriptiveWord } from '../../terms/genericWords.ts';
 import { cacheByText } from './cacheByText.ts';
 import { tagCorrectedTokens } from './tagCorrectedTokens.ts';
 
@@ -20,25 +21,6 @@ const WORD_CHARACTER = /[\p{L}\d]/u;
 const PARTICIPLE = /(?:ing|ed)$/;
 const ATTACHED_TEXT = /^(?:[\p{L}/'’+&-]|\.\w| \d)/u;
 const ATTACHED_PREFIX = /(?:[\p{L}/&-]|\d ?|['’]s )$/u;
-/** Modifiers that describe or count a thing without naming a kind of it. */
-const DESCRIPTIVE_WORDS = createWordSet(`
-  acceptable accurate actual additional adequate applicable appropriate associated available bad best better certain
-  clear complete comprehensive considerable consistent corresponding current designated desired detailed different
-  easy effective efficient enough entire essential excellent existing few fewer following further given good great
-  greater important intended interesting key least less likely main many more most much multiple necessary new next numerous other
-  overall own particular possible potential previous proper reasonable recent related relevant required respective
-  resulting same selected several significant similar simple single specific such sufficient suitable timely typical
-  useful usual various whole term one correct organizational primary proposed responsible safe
-`);
-
-/** Nouns so general that two phrases ending in one need not be the same kind of thing. */
-const VAGUE_NOUNS = createWordSet(`
-  ability activity amount approach area aspect basis case change concept condition consideration detail effect effort
-  element example fact factor form idea information issue kind level lot manner matter need number one option part
-  people period place point problem purpose range reason result role set situation term thing time type use value
-  variety way work year facility individual organization person
-`);
-
 export const findNounPhrases = cacheByText((sentence): NounPhrase[] => {
   const tokens = tagCorrectedTokens(sentence);
   const runs: Token[][] = [[]];
@@ -53,14 +35,6 @@ export const findNounPhrases = cacheByText((sentence): NounPhrase[] => {
 
 export function isNoun({ pos }: Token): boolean {
   return NOUN_TAGS.has(pos);
-}
-
-export function isVagueNoun(lemma: string): boolean {
-  return VAGUE_NOUNS.has(lemma);
-}
-
-export function isDescriptiveWord(word: string): boolean {
-  return DESCRIPTIVE_WORDS.has(word.toLowerCase());
 }
 
 function createNounPhrase(run: Token[], sentence: string): NounPhrase | undefined {

@@ -1,7 +1,8 @@
 import { intersection, sum } from 'es-toolkit';
 import type { Fact } from '../../facts/types.ts';
 import { isPluralNoun } from '../../language/vocabulary.ts';
-import { isAcronym, listKinds } from '../lexicon/nounKinds.ts';
+import { isAcronym } from '../../terms/abbreviations.ts';
+import { listKinds } from '../lexicon/nounKinds.ts';
 import { areOpposedTerms } from '../lexicon/opposites.ts';
 
 const SAME_KIND_WEIGHT = 4;

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { stemmer } from 'stemmer';
 import { extractTerms, splitWords } from '../../../retrieval/extractTerms.ts';
+import { removeArticle } from '../../terms/articles.ts';
 import { cacheByText } from './cacheByText.ts';
 
 /** "Semi-critical" is one word, and does not mention "critical". */
@@ -9,7 +10,6 @@ const LATIN_PLURAL = /(?<=matr|append)ices$/;
 /** The stemmer leaves "assessor" and "assess" apart, so stems that start alike count as one root. */
 export const ROOT_LENGTH = 5;
 const LETTER = /\p{L}/u;
-const LEADING_ARTICLE = /^(?:an?|the) /i;
 
 /**
  * Returns the stem of every word, each between spaces. One text mentions another when its key includes the
@@ -36,8 +36,4 @@ export function calculateCoverage(stems: readonly string[], otherStems: readonly
   const distinctStems = [...new Set(stems)];
   if (distinctStems.length === 0) return 0;
   return distinctStems.filter((stem) => otherStems.includes(stem)).length / distinctStems.length;
-}
-
-export function removeArticle(text: string): string {
-  return text.replace(LEADING_ARTICLE, '');
 }

@@ -1,10 +1,10 @@
 import { parseClause } from '../../language/parseClause.ts';
 import { createWordSet } from '../../language/vocabulary.ts';
 import { removeParentheticals } from '../../language/words.ts';
+import { removeArticle } from '../../terms/articles.ts';
+import { isDescriptiveWord } from '../../terms/genericWords.ts';
 import { cacheByText } from './cacheByText.ts';
 import { isTerm } from './glossary.ts';
-import { isDescriptiveWord } from './nounPhrases.ts';
-import { removeArticle } from './stems.ts';
 
 interface Subject {
   /** Without its article and any parenthesis: "critical path". */

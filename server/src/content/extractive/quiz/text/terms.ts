@@ -1,8 +1,10 @@
 import { partition, sortBy } from 'es-toolkit';
 import { createWordSet, isPluralNoun } from '../../language/vocabulary.ts';
-import { findKindBySuffix, isAcronym, isEverydayWord, isPerson } from '../lexicon/nounKinds.ts';
+import { isAcronym } from '../../terms/abbreviations.ts';
+import { isVagueNoun } from '../../terms/genericWords.ts';
+import { findKindBySuffix, isEverydayWord, isPerson } from '../lexicon/nounKinds.ts';
 import { isTerm } from './glossary.ts';
-import { isVagueNoun, type NounPhrase } from './nounPhrases.ts';
+import { type NounPhrase } from './nounPhrases.ts';
 import type { Sentence } from './sentences.ts';
 import { createPhraseKey } from './stems.ts';
 import { findTermPhrases, isAgent, isDefined } from './termPhrases.ts';
@@ -33,10 +35,10 @@ interface Mention {
 }
 
 /** A frequent term that ends in one of these, such as "electrical devices", covers many of the other terms. */
-const UMBRELLA_NOUNS = createWordSet(
+const HYPERNYM_NOUNS = createWordSet(
   'action care data device equipment material operation policy practice procedure requirement service setting system',
 );
-const MIN_UMBRELLA_MENTION_COUNT = 4;
+const MIN_HYPERNYM_MENTION_COUNT = 4;
 /** These include the holders of every other role. */
 const GENERIC_PERSON_NOUNS = createWordSet(
   'employee individual member participant party people person personnel staff stakeholder team user worker',
@@ -59,8 +61,8 @@ export function isRole(term: Term): boolean {
 
 export function isVagueTerm(term: Term): boolean {
   const isSetPhrase = term.text.includes(' ') && (term.isKeyTerm || term.mentionCount > 1);
-  const isUmbrella = UMBRELLA_NOUNS.has(term.headLemma) && term.mentionCount >= MIN_UMBRELLA_MENTION_COUNT;
-  return isUmbrella || !isTerm(term.text) || (isVagueNoun(term.headLemma) && !isSetPhrase);
+  const isHypernym = HYPERNYM_NOUNS.has(term.headLemma) && term.mentionCount >= MIN_HYPERNYM_MENTION_COUNT;
+  return isHypernym || !isTerm(term.text) || (isVagueNoun(term.headLemma) && !isSetPhrase);
 }
 
 /** Returns the noun phrases of `sentences` by phrase key, so that "T cell" and "T cells" are one term. */

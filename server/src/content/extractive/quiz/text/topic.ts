@@ -42,7 +42,7 @@ export function isScopeHeading(heading: string): boolean {
 }
 
 /** Puts `topic` before `text`, unless `text` names it already. */
-export function addTopic(text: string, topic: string | undefined): string {
+export function prependTopic(text: string, topic: string | undefined): string {
   if (!topic || [topic, ...topic.split(TOPIC_SEPARATOR)].some((part) => mentionsTopic(text, part)))
     return text;
   const label = SHORT_LABEL.exec(text)?.[1] ?? '';
@@ -54,9 +54,9 @@ export function addTopic(text: string, topic: string | undefined): string {
 }
 
 /** A statement that names its own subject stands alone, unless `topic` limits it. */
-export function addNeededTopic(statement: string, topic = ''): string {
+export function prependNeededTopic(statement: string, topic = ''): string {
   const standsAlone = findNamedSubject(statement) !== undefined && !LIMITING_HEADING.test(topic);
-  return standsAlone ? statement : addTopic(statement, topic);
+  return standsAlone ? statement : prependTopic(statement, topic);
 }
 
 function isTopicHeading(heading: string): boolean {

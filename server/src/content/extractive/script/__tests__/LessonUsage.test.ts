@@ -21,8 +21,8 @@ it.each([
   ['Landing Procedure', 'the landing procedure'],
   ['Keylogger', 'a keylogger'],
   ['Hand Hygiene', 'hand hygiene'],
-])('words %j as %j', (name, expected) => {
-  expect(usage.wordPhrase(name)).toBe(expected);
+])('formats %j as %j', (name, expected) => {
+  expect(usage.formatPhrase(name)).toBe(expected);
 });
 
 it.each([

@@ -7,7 +7,7 @@ import { countWords, removeParentheticals, trimPunctuation } from '../../languag
 import { takeFirstClause } from '../../questions/clauseText.ts';
 import { parseReliableClause } from '../../questions/parseReliableClause.ts';
 import type { HostQuestion } from '../../questions/types.ts';
-import { isDescriptiveWord, isVagueNoun } from '../../quiz/text/nounPhrases.ts';
+import { isDescriptiveWord, isVagueNoun } from '../../terms/genericWords.ts';
 import { calculateOverlap, listKeywords } from '../keywords.ts';
 import type { RecallDraft } from './types.ts';
 
@@ -68,7 +68,7 @@ export function askForEnding(sentence: string): RecallDraft | undefined {
     PHRASE_OPENING_TAGS.has(tokens.at(-phrase.length - 1)?.pos ?? '') && statement[start - 1] === ' ';
   const isAnswerable = listKeywords(cue).size >= MIN_OPENING_KEYWORD_COUNT && isDefinite(answer, cue);
   return isWholePhrase &&
-    isTerm(phrase) &&
+    isCompoundTerm(phrase) &&
     isAnswerable &&
     !sentence.includes(':') &&
     isPlainSentence(statement)
@@ -100,7 +100,7 @@ function isPlainSentence(text: string): boolean {
 }
 
 /** True for "control tower", and not for "regular basis" or "available time". */
-function isTerm(phrase: Token[]): boolean {
+function isCompoundTerm(phrase: Token[]): boolean {
   const head = phrase.at(-1);
   const isNamingNoun = head !== undefined && NOUN_TAGS.has(head.pos) && !isVagueNoun(head.lemma);
   return (

@@ -8,7 +8,7 @@ import { IMPERATIVE_VERBS, OPENER_TAGS } from '../../language/vocabulary.ts';
 import { countWords, removeParentheticals, trimPunctuation } from '../../language/words.ts';
 import { askAboutFact } from '../../questions/askAboutFact.ts';
 import { takeFirstClause } from '../../questions/clauseText.ts';
-import { findFullNames } from '../../quiz/text/abbreviations.ts';
+import { findFullNames } from '../../terms/abbreviations.ts';
 import { listKeywords } from '../keywords.ts';
 import { readHeading } from '../readHeading.ts';
 import type { RecallDraft } from './types.ts';
@@ -30,7 +30,7 @@ export function askForTerm(fact: Fact): RecallDraft | undefined {
   if (fact.kind !== 'definition') return undefined;
   const name = removeParentheticals(fact.term);
   const cue = shortenDescription(fact.definition);
-  if (!isTerm(name) || !isDistinctive(cue, name)) return undefined;
+  if (!isAskableTerm(name) || !isDistinctive(cue, name)) return undefined;
   const term = askAboutFact(fact)[0]?.term;
   if (term && NOUN_PHRASE_OPENING.test(cue)) return { technique: 'term', cue, answer: term };
   const isDescription = !UNQUOTABLE.test(cue) && opensWithNoun(cue) && !isSentence(cue);
@@ -51,7 +51,7 @@ function shortenDescription(definition: string): string {
   );
 }
 
-function isTerm(name: string): boolean {
+function isAskableTerm(name: string): boolean {
   return (
     TERM.test(name) &&
     countWords(name) <= MAX_TERM_WORD_COUNT &&

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestSentence } from '../../__tests__/fixtures.ts';
 import { createPhraseKey } from '../../text/stems.ts';
 import {
-  countEchoes,
+  countRepeatedRoots,
   hasSimilarLength,
   isKindOrPartOf,
   isNamedIn,
@@ -89,12 +89,12 @@ describe('isKindOrPartOf', () => {
   });
 });
 
-describe('countEchoes', () => {
+describe('countRepeatedRoots', () => {
   it.each([
     ['What is a watertight wall?', 'tight seal', 1],
     ['Who works for the contractor?', 'subcontractor', 1],
     ['What is a watertight wall?', 'bulkhead', 0],
   ])('counts the words of "%s" in "%s"', (prompt, option, expected) => {
-    expect(countEchoes(prompt, option)).toBe(expected);
+    expect(countRepeatedRoots(prompt, option)).toBe(expected);
   });
 });

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { wordDescriptionPrompt } from '../descriptionPrompt.ts';
+import { formatDescriptionPrompt } from '../descriptionPrompt.ts';
 
-describe('wordDescriptionPrompt', () => {
+describe('formatDescriptionPrompt', () => {
   it.each([
     ['Lien', 'Which term fits this description: “Acts slowly”?'],
     ['Warfarin', 'Which drug fits this description: “Acts slowly”?'],
     ['Site manager', 'Who fits this description: “Acts slowly”?'],
   ])('words the prompt for %s', (term, expected) => {
-    expect(wordDescriptionPrompt(term, 'acts slowly')).toBe(expected);
+    expect(formatDescriptionPrompt(term, 'acts slowly')).toBe(expected);
   });
 });

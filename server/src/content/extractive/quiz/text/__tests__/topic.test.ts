@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createStatement } from '../../__tests__/fixtures.ts';
-import { addTopic, isScopeHeading, listTopics } from '../topic.ts';
+import { prependTopic, isScopeHeading, listTopics } from '../topic.ts';
 
 describe('listTopics', () => {
   it.each([
@@ -14,7 +14,7 @@ describe('listTopics', () => {
   });
 });
 
-describe('addTopic', () => {
+describe('prependTopic', () => {
   it.each([
     ['Check breathing.', 'Morphine', 'Morphine: Check breathing.'],
     ['Antidote: naloxone.', 'Morphine', 'Antidote for morphine: naloxone.'],
@@ -23,7 +23,7 @@ describe('addTopic', () => {
     ['Morphine slows breathing.', 'Morphine and Codeine', 'Morphine slows breathing.'],
     ['Inject morphine slowly.', 'Giving Morphine', 'Inject morphine slowly.'],
   ])('scopes "%s" by "%s"', (text, topic, expected) => {
-    expect(addTopic(text, topic)).toBe(expected);
+    expect(prependTopic(text, topic)).toBe(expected);
   });
 });
 

@@ -3,14 +3,14 @@ import { createFacts } from '../../__tests__/fixtures.ts';
 import { PhraseBook } from '../../PhraseBook.ts';
 import { planExchanges } from '../../planExchanges.ts';
 import { planRecallChecks } from '../planRecallChecks.ts';
-import { wordRecallCheck } from '../wordRecallCheck.ts';
+import { formatRecallCheck } from '../formatRecallCheck.ts';
 
-/** Words the check that ends each part, where a part is a list of source lines. */
-function wordChecks(...partLines: string[][]) {
+/** Formats the check that ends each part, where a part is a list of source lines. */
+function formatChecks(...partLines: string[][]) {
   const partFacts = partLines.map(createFacts);
   const phraseBook = new PhraseBook(0, partFacts.flat());
   const parts = partFacts.map((facts) => planExchanges(facts, 'Flying', phraseBook));
-  return planRecallChecks(parts, []).map((check) => check && wordRecallCheck(check, phraseBook));
+  return planRecallChecks(parts, []).map((check) => check && formatRecallCheck(check, phraseBook));
 }
 
 describe('wording', () => {
@@ -46,11 +46,11 @@ describe('wording', () => {
     ['Gliders are quiet.', 'How does this sentence end: "Gliders are…"?', 'Gliders are quiet.'],
     ['Loop diuretics lower potassium.', 'What do loop diuretics do?', 'Loop diuretics lower potassium.'],
   ])('checks %j', (line, question, answer) => {
-    expect(wordChecks([line])).toEqual([{ question, answer }]);
+    expect(formatChecks([line])).toEqual([{ question, answer }]);
   });
 
   it('hides an ending that the lesson mentions again', () => {
-    const [check] = wordChecks([
+    const [check] = formatChecks([
       'Student pilots often get lost near the fuel depot.',
       'The fuel depot is red.',
       'Runways are long.',
@@ -60,7 +60,7 @@ describe('wording', () => {
   });
 
   it('asks for an abbreviation that the lesson uses again', () => {
-    const [check] = wordChecks([
+    const [check] = formatChecks([
       'Crews often forget about the emergency locator transmitter (ELT).',
       'The ELT is orange.',
     ]);
@@ -69,7 +69,7 @@ describe('wording', () => {
   });
 
   it('names the topic of a short question', () => {
-    const [check] = wordChecks(['# Digoxin', 'Hold the dose if the pulse is slow.']);
+    const [check] = formatChecks(['# Digoxin', 'Hold the dose if the pulse is slow.']);
 
     expect(check?.question).toBe('Think back to digoxin. When should you hold the dose?');
   });
@@ -80,11 +80,11 @@ describe('choice', () => {
   const REMARK = 'Gliders are quiet.';
 
   it('prefers a fact with a definite answer', () => {
-    expect(wordChecks([REMARK, RULE])[0]?.answer).toBe(RULE);
+    expect(formatChecks([REMARK, RULE])[0]?.answer).toBe(RULE);
   });
 
   it('prefers a question with a short answer', () => {
-    const [check] = wordChecks([
+    const [check] = formatChecks([
       'A flight plan includes the route that the pilot intends to follow and the time of arrival at each airport.',
       'Ice causes drag.',
     ]);
@@ -93,13 +93,17 @@ describe('choice', () => {
   });
 
   it('does not ask a question that two facts answer differently', () => {
-    const [check] = wordChecks(['Lift depends on airspeed.', 'Lift depends on density.', 'Ice causes drag.']);
+    const [check] = formatChecks([
+      'Lift depends on airspeed.',
+      'Lift depends on density.',
+      'Ice causes drag.',
+    ]);
 
     expect(check?.question).toBe('What does ice cause?');
   });
 
   it('leaves out a third check that is poor', () => {
-    const checks = wordChecks([RULE], ['Renew the license every 24 months.'], [REMARK]);
+    const checks = formatChecks([RULE], ['Renew the license every 24 months.'], [REMARK]);
 
     expect(checks.map((check) => check !== undefined)).toEqual([true, true, false]);
   });

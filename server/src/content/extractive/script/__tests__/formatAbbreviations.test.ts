@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { wordAbbreviations } from '../wordAbbreviations.ts';
+import { formatAbbreviations } from '../formatAbbreviations.ts';
 import { createFacts } from './fixtures.ts';
 
 const FULL_NAMES = new Map([['ELT', 'emergency locator transmitter']]);
@@ -14,5 +14,5 @@ it.each([
   ['skips one that the lesson introduces', ['Carry an emergency locator transmitter (ELT).', ...USES], ''],
   ['skips one that the lesson hardly uses', USES.slice(0, 2), ''],
 ])('%s', (_, lines, expected) => {
-  expect(wordAbbreviations(createFacts(lines), FULL_NAMES)).toBe(expected);
+  expect(formatAbbreviations(createFacts(lines), FULL_NAMES)).toBe(expected);
 });

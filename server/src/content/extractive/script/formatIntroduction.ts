@@ -30,20 +30,20 @@ const MAX_TITLE_SHARE = 0.7;
 const SUBTITLE = /(?:[:;] | [–-] |—).*/;
 const TITLE_SEPARATOR = /\??; /g;
 
-export function wordWelcome({ title, lessonIndex }: LessonHeader): string {
+export function formatWelcome({ title, lessonIndex }: LessonHeader): string {
   const spokenTitle = isSpeakableHeading(title) ? `: ${title.replace(TITLE_SEPARATOR, ', and ')}` : '';
   return `${formatSentence(`Welcome to lesson ${lessonIndex + 1}${spokenTitle}`)} I'm ${HOST_NAMES.hostA}.`;
 }
 
 /** Names the largest sections that `facts` teach, and key terms when there are few sections. */
-export function wordAgenda(header: LessonHeader, facts: Fact[], { usage }: PhraseBook): string {
+export function formatAgenda(header: LessonHeader, facts: Fact[], { usage }: PhraseBook): string {
   const terms = listDefinedTerms(facts);
   const sections = chooseSections(header, facts);
   const keyTerms = sections.length > 1 ? [] : chooseKeyTerms(header, facts, terms, sections);
   // One section is seldom the whole lesson.
   const opening = sections.length === 1 ? "Along the way, we'll cover" : "We'll cover";
   const sentences = [
-    sections.length > 0 && `${opening} ${joinSubjects(sections.map((name) => usage.wordPhrase(name)))}.`,
+    sections.length > 0 && `${opening} ${joinSubjects(sections.map((name) => usage.formatPhrase(name)))}.`,
     keyTerms.length > 1 &&
       `Key terms include ${joinSubjects(keyTerms.map((name) => usage.matchCase(name)))}.`,
   ].filter(Boolean);
@@ -68,7 +68,7 @@ function chooseSections({ title, topics }: LessonHeader, facts: Fact[]): string[
   // The later paragraphs of a glossary entry are filed under its term, which is no section.
   const terms = facts.flatMap((fact) => (fact.kind === 'definition' ? fact.term : []));
   const listSubjects = (names: string[]): Subject[] =>
-    rankSubjects(names, facts, isFiledUnder, title).filter(
+    rankSubjects(names, facts, isUnderHeading, title).filter(
       ({ taughtLength }) => taughtLength < sumLengths(facts),
     );
   const sections = listSubjects(difference(topics, terms));
@@ -128,7 +128,7 @@ function fitsInSeries({ name, form }: Topic): boolean {
 }
 
 /** The outline cuts the subtitle off a long heading. */
-function isFiledUnder({ headingPath }: Fact, key: string): boolean {
+function isUnderHeading({ headingPath }: Fact, key: string): boolean {
   return headingPath
     .map(createKey)
     .some((heading) => heading === key || heading.replace(SUBTITLE, '') === key);

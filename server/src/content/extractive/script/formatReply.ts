@@ -10,8 +10,8 @@ import { splitOffLabel } from './splitOffLabel.ts';
 const ROW_WITH_LABEL = /^([^:]+): (.+)$/;
 const LABEL_WITH_ASIDE = /^([^()]+) (\([^()]{1,30}\))$/;
 
-/** Words `fact` as the reply to `prompt`, without repeating a question or label that the prompt has just spoken. */
-export function wordReply(fact: Fact, prompt: string, question: Question | undefined): string {
+/** Formats `fact` as the reply to `prompt`, without repeating a question or label that the prompt has just spoken. */
+export function formatReply(fact: Fact, prompt: string, question: Question | undefined): string {
   if (question?.technique === 'negation') return `No. ${fact.text}`;
   if (question?.technique === 'keyed' && fact.kind === 'keyedQuestion') return formatAnswer(fact.answer);
   if (question?.technique === 'tableRow') return removeRowLabel(fact, question);

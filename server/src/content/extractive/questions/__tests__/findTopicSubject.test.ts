@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { findInstructionObject, findNamedSubject } from '../findNamedSubject.ts';
+import { findInstructionObject, findTopicSubject } from '../findTopicSubject.ts';
 
 it.each([
   ['Hand hygiene is cheap.', 'hand hygiene'],
@@ -14,7 +14,7 @@ it.each([
   ['The next module is short.', undefined],
   ['Heat, light and moisture are harmful.', undefined],
 ])('finds the subject of %j: %j', (sentence, expected) => {
-  expect(findNamedSubject(sentence)).toBe(expected);
+  expect(findTopicSubject(sentence)).toBe(expected);
 });
 
 it.each([

@@ -1,16 +1,12 @@
-import { uniq } from 'es-toolkit';
-import type { SourceBlock } from '../../../../extraction/types.ts';
-import { listKinds } from '../lexicon/nounKinds.ts';
+import type { SourceBlock } from '../../../extraction/types.ts';
 
 /** The lookbehind comes last, so that it runs only where an abbreviation stands. */
 const INTRODUCTION = /\(([A-Z]{2,6})s?[);](?<=((?:[\w-]+ ){2,8})\(\w+.)/g;
 const WORD_REST = String.raw`\w+[ -](?:(?:of|for|and|in|on|the) )*`;
-const CAPITALS = /\b[A-Z]{3,6}\b/g;
+const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
 
-/** Returns the abbreviations in `text` that name an organization, by their full name or else by WordNet. */
-export function findAgencies(text: string, fullNames: Map<string, string>): string[] {
-  const abbreviations = uniq(text.match(CAPITALS) ?? []);
-  return abbreviations.filter((name) => listKinds(fullNames.get(name) ?? name).includes('organization'));
+export function isAcronym(text: string): boolean {
+  return ACRONYM.test(text);
 }
 
 /** Maps each abbreviation to the name with which the document first introduces it. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findAgencies, findFullNames } from '../abbreviations.ts';
+import { findFullNames, isAcronym } from '../abbreviations.ts';
 
 describe('findFullNames', () => {
   it.each([
@@ -12,12 +12,14 @@ describe('findFullNames', () => {
   });
 });
 
-describe('findAgencies', () => {
+describe('isAcronym', () => {
   it.each([
-    ['Ask the Harbor Safety Board (HSB).', ['HSB']],
-    ['Ask the FBI.', ['FBI']],
-    ['Compare each annual percentage rate (APR).', []],
-  ])('finds the agencies in "%s"', (text, expected) => {
-    expect(findAgencies(text, new Map(findFullNames(text)))).toEqual(expected);
+    ['ELT', true],
+    ['ELTs', true],
+    ['S3', true],
+    ['Elt', false],
+    ['A', false],
+  ])('judges %j: %j', (text, expected) => {
+    expect(isAcronym(text)).toBe(expected);
   });
 });

@@ -1,6 +1,7 @@
 import { countWords, formatSentence, trimPunctuation } from '../../language/words.ts';
-import { findMissingTopic, findOmittedRestriction, wordTopic } from '../describeTopic.ts';
+import { formatTopic } from '../describeTopic.ts';
 import { listKeywords } from '../keywords.ts';
+import { findMissingTopic, findOmittedRestriction } from '../missingTopic.ts';
 import type { PhraseBook } from '../PhraseBook.ts';
 import * as phrases from '../phrases.ts';
 import type { RecallCheck } from './types.ts';
@@ -20,7 +21,7 @@ const MAX_SENTENCE_WORD_COUNT = 22;
 const SHORT_ANSWER_WORD_COUNT = 4;
 const SHORT_CUE_KEYWORD_COUNT = 4;
 
-export function wordRecallCheck(
+export function formatRecallCheck(
   check: RecallCheck,
   phraseBook: PhraseBook,
 ): { question: string; answer: string } {
@@ -28,8 +29,11 @@ export function wordRecallCheck(
   const wording = phraseBook.takePhrase(QUESTION_TEMPLATES[technique] ?? [], cue) ?? cue;
   const question = phraseBook.usage.matchFirstWord(wording, fact);
   const topic = needsTopic(check) ? findMissingTopic(`${cue} ${check.answer}`, fact) : undefined;
-  const scope = topic && phraseBook.takePhrase(phrases.RECALL_TOPICS, wordTopic(topic, phraseBook));
-  return { question: scope ? `${scope} ${question}` : question, answer: wordAnswer(check, phraseBook) };
+  const scope = topic && phraseBook.takePhrase(phrases.RECALL_TOPICS, formatTopic(topic, phraseBook));
+  return {
+    question: scope ? `${scope} ${question}` : question,
+    answer: formatRecallAnswer(check, phraseBook),
+  };
 }
 
 /** "When should you hold the dose?" does not say of which drug. */
@@ -40,7 +44,10 @@ function needsTopic({ fact, technique, cue }: RecallCheck): boolean {
 }
 
 /** A short answer is followed by its sentence, unless that is long, or short enough to be the answer. */
-function wordAnswer({ fact, technique, answer, sentence }: RecallCheck, phraseBook: PhraseBook): string {
+function formatRecallAnswer(
+  { fact, technique, answer, sentence }: RecallCheck,
+  phraseBook: PhraseBook,
+): string {
   if (technique === 'term' || technique === 'label') {
     const term = phraseBook.usage.matchFirstWord(phraseBook.usage.matchCase(answer), fact);
     return phraseBook.takePhrase(phrases.TERM_ANSWERS, term) ?? formatSentence(term);

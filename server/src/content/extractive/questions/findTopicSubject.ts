@@ -2,6 +2,7 @@ import { takeWhile } from 'es-toolkit';
 import { decapitalizeSentence, isCommonWord, type Token } from '../language/tagTokens.ts';
 import { createWordSet, isPluralNoun, NOUN_TAGS, VAGUE_WORDS } from '../language/vocabulary.ts';
 import { removeParentheticals } from '../language/words.ts';
+import { isAcronym } from '../terms/abbreviations.ts';
 import { hasAgentSubject } from './clauseText.ts';
 import { parseReliableClause } from './parseReliableClause.ts';
 
@@ -12,11 +13,10 @@ const ARTICLES = createWordSet('a an the');
 const RELATIVE_WORDS = createWordSet('due majority much few next previous last larger smaller above');
 const GERUND = /^(?!according|depending|including|regarding)\w{3,}ing$/;
 const POSSESSIVE_NAME = /^\p{L}+['’]s /u;
-const ACRONYM = /^\p{Lu}[\p{Lu}\d]+s?$/u;
 const PREPOSITIONS = createWordSet('of for in on with to between during');
 
 /** Returns the subject of `sentence` when it names a topic of its own, as "hand hygiene" does and "the nurse" does not. */
-export function findNamedSubject(sentence: string): string | undefined {
+export function findTopicSubject(sentence: string): string | undefined {
   const clause = parseReliableClause(sentence);
   if (!clause || SERIES_COMMA.test(clause.subject) || hasAgentSubject(clause)) return undefined;
   const tokens = takeWhile(clause.subjectTokens, (token) => token.text !== ',');
@@ -48,9 +48,9 @@ function isTopicName(tokens: Token[]): boolean {
   const words = tokens.filter(({ text }) => !ARTICLES.has(text.toLowerCase()));
   const [first, last] = [words[0], words.at(-1)];
   if (!first || !last || tokens.length > MAX_NAME_TOKEN_COUNT || !NOUN_TAGS.has(last.pos)) return false;
-  const isEverydayWord =
-    first === last && (isCommonWord(first.lemma) || isPluralNoun(first.text) || ACRONYM.test(first.text));
-  return !isEverydayWord && !JOINING_WORDS.has(first.text) && tokens.every(isNameToken);
+  const isGenericWord =
+    first === last && (isCommonWord(first.lemma) || isPluralNoun(first.text) || isAcronym(first.text));
+  return !isGenericWord && !JOINING_WORDS.has(first.text) && tokens.every(isNameToken);
 }
 
 function isNameToken({ pos, lemma, text }: Token, index: number, tokens: readonly Token[]): boolean {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { PhraseBook } from '../PhraseBook.ts';
-import { wordAgenda, wordWelcome } from '../wordIntroduction.ts';
+import { formatAgenda, formatWelcome } from '../formatIntroduction.ts';
 import { createFacts } from './fixtures.ts';
 
 const facts = createFacts([
@@ -32,7 +32,7 @@ it.each([
     expected: "And I'm Theo. We'll cover gliders and how to inspect the wings.",
   },
 ])('$idea', ({ title, topics, expected }) => {
-  expect(wordAgenda({ title, topics, lessonIndex: 0 }, facts, new PhraseBook(0, facts))).toBe(expected);
+  expect(formatAgenda({ title, topics, lessonIndex: 0 }, facts, new PhraseBook(0, facts))).toBe(expected);
 });
 
 it('names key terms when the lesson has no sections', () => {
@@ -42,12 +42,12 @@ it('names key terms when the lesson has no sections', () => {
   ]);
 
   expect(
-    wordAgenda({ title: 'Property', topics: [], lessonIndex: 0 }, glossary, new PhraseBook(0, glossary)),
+    formatAgenda({ title: 'Property', topics: [], lessonIndex: 0 }, glossary, new PhraseBook(0, glossary)),
   ).toBe("And I'm Theo. Key terms include lien and easement.");
 });
 
 it('joins the two halves of a title with "and"', () => {
-  expect(wordWelcome({ title: 'Lift and Drag; Stalls', topics: [], lessonIndex: 1 })).toBe(
+  expect(formatWelcome({ title: 'Lift and Drag; Stalls', topics: [], lessonIndex: 1 })).toBe(
     "Welcome to lesson 2: Lift and Drag, and Stalls. I'm Maya.",
   );
 });
