@@ -28,6 +28,10 @@ describe('createLesson', () => {
   it.each([
     ['a parenthesis separates a number from its unit', ['The nurse gives 5 (e.g. small) mg of cold syrup.']],
     [
+      'a content word is part of a unit',
+      ['Discontinue the drug if clearance falls below 30 mL/minute/1.73 m²'],
+    ],
+    [
       'the fourth content word follows 20,000 characters of facts',
       [
         ...range(700).map((index) => `The pump is at ${index} and it is cold.`),

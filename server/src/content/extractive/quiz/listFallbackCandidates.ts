@@ -1,7 +1,6 @@
 import { escapeRegExp, uniqBy } from 'es-toolkit';
 import type { SourceBlock } from '../../../extraction/types.ts';
 import type { Fact } from '../facts/types.ts';
-import { capitalizeSentence } from '../language/words.ts';
 import { composeQuestion } from './composeQuestion.ts';
 import { isGrounded } from './guards/grounding.ts';
 import { proposeWordBlanks } from './techniques/blankQuestions.ts';
@@ -30,12 +29,12 @@ function composeFallbackQuestion(proposal: Proposal, blocks: SourceBlock[]): Fac
   const question = composeQuestion(proposal, distractors, []);
   if (isGrounded(question, blocks)) return question;
 
-  // Shortening "5 (five) mg" gives a quantity that the source lacks, so this prompt is the whole sentence.
+  // Shortening "5 (five) mg" or capitalizing a unit changes a quantity, so this question keeps the source's text.
   const wholeWord = new RegExp(String.raw`(?<!\p{L})${escapeRegExp(correctOption)}(?!\p{L})`, 'u');
   return {
     ...question,
     prompt: explanation.replace(wholeWord, BLANK),
-    correctOption: capitalizeSentence(correctOption),
-    distractors: distractors.map(capitalizeSentence),
+    correctOption,
+    distractors,
   };
 }

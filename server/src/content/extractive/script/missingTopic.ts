@@ -4,6 +4,7 @@ import { decapitalizeSentence } from '../language/tagTokens.ts';
 import { QUANTITY } from '../language/vocabulary.ts';
 import { countWords, removeParentheticals } from '../language/words.ts';
 import { askAboutFact } from '../questions/askAboutFact.ts';
+import { changesQuantity } from './changesQuantity.ts';
 import { describeTopic, isShortPhrase, formatTopic } from './describeTopic.ts';
 import { calculateOverlap, getFactKeywords, listKeywords } from './keywords.ts';
 import type { PhraseBook } from './PhraseBook.ts';
@@ -23,8 +24,9 @@ const TOPIC_SEPARATOR = /,? and |, | versus | vs\.? /i;
 export function addTopic(text: string, fact: Fact, phraseBook: PhraseBook): string {
   const topic = findMissingTopic(text, fact);
   if (!topic) return text;
-  const statement = phraseBook.usage.matchFirstWord(decapitalizeSentence(text), fact);
   const phrase = formatTopic(topic, phraseBook);
+  if (changesQuantity(phrase, fact.headingPath.join('; '))) return text;
+  const statement = phraseBook.usage.matchFirstWord(decapitalizeSentence(text), fact);
   return text.includes(': ') ? `Under ${phrase}, ${statement}` : `On ${phrase}: ${statement}`;
 }
 

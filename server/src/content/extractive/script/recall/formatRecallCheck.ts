@@ -1,4 +1,5 @@
 import { countWords, formatSentence, trimPunctuation } from '../../language/words.ts';
+import { changesQuantity } from '../changesQuantity.ts';
 import { formatTopic } from '../describeTopic.ts';
 import { listKeywords } from '../keywords.ts';
 import { findMissingTopic, findOmittedRestriction } from '../missingTopic.ts';
@@ -30,9 +31,10 @@ export function formatRecallCheck(
   const question = phraseBook.usage.matchFirstWord(wording, fact);
   const topic = needsTopic(check) ? findMissingTopic(`${cue} ${check.answer}`, fact) : undefined;
   const scope = topic && phraseBook.takePhrase(phrases.RECALL_TOPICS, formatTopic(topic, phraseBook));
+  const answer = formatRecallAnswer(check, phraseBook);
   return {
     question: scope ? `${scope} ${question}` : question,
-    answer: formatRecallAnswer(check, phraseBook),
+    answer: changesQuantity(answer, fact.text) ? fact.text : answer,
   };
 }
 

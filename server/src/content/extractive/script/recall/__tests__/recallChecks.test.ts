@@ -49,6 +49,12 @@ describe('wording', () => {
     expect(formatChecks([line])).toEqual([{ question, answer }]);
   });
 
+  it('answers with the whole fact when the short answer would change its quantity', () => {
+    const line = 'The usual adult dose for a mild headache is 5 mg per kg.';
+
+    expect(formatChecks([line])[0]?.answer).toBe(line);
+  });
+
   it('hides an ending that the lesson mentions again', () => {
     const [check] = formatChecks([
       'Student pilots often get lost near the fuel depot.',
