@@ -9,6 +9,8 @@ import { rankBy } from '../rankBy.ts';
 import { findNamedSubject } from './subjects.ts';
 
 const MAX_TOPIC_WORD_COUNT = 9;
+/** A run of digits or symbols counts as one word, however long it is. */
+const MAX_TOPIC_LENGTH = 150;
 const NON_TOPIC_HEADING =
   /\b(?:glossary|terms|definitions|vocabulary|acronyms|fundamentals|information|notes)$|^(?:other|option) |[?=]/i;
 /** Without such a heading, a dose for children would read as the dose for everyone. */
@@ -61,6 +63,7 @@ export function prependNeededTopic(statement: string, topic = ''): string {
 
 function isTopicHeading(heading: string): boolean {
   return (
+    heading.length <= MAX_TOPIC_LENGTH &&
     countWords(heading) <= MAX_TOPIC_WORD_COUNT &&
     !isGenericTitle(heading) &&
     !NON_TOPIC_HEADING.test(heading)
