@@ -10,7 +10,7 @@ const MAX_LESSON_MINUTES = 10;
 const MIN_LISTENER_QUESTION_COUNT = 2;
 
 const FORBIDDEN_PATTERNS = {
-  URL: /:\/\/|\bwww\.|\w\.(?:com|org|gov|edu)\b/i,
+  URL: /:\/\/|\bwww\.\w|\w\.(?:com|org|gov|edu)\b/i,
   markup: /\*\*|`|^#|<\/?[a-z]+>|\]\(|\[\d+\]|&[a-z]+;|\\[a-z]{2}|\|/i,
   'contents line': /(?:\. ?){4}/,
 };

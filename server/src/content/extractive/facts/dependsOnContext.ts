@@ -7,7 +7,7 @@ const ADDITIVE_CONNECTIVES = [
   /^(?:also|additionally|in addition|furthermore|further|moreover|similarly|likewise|finally|lastly),\s+/i,
   /^(?:in fact|indeed|of course|in short|in summary|notably|ultimately|importantly),\s+/i,
   /^(?:please )?(?:note|recall) (?:also )?that\s+|^note(?: \d)?: /i,
-  /^as (?:discussed|noted|mentioned|shown)(?: above| below| earlier| in (?:the previous|table|figure) [^,]{1,20})?,\s+/i,
+  /^as (?:discussed|noted|mentioned|shown|stated)(?: above| below| earlier| in (?:the previous|table|figure) [^,]{1,20})?,\s+/i,
 ];
 /** A sentence is still true without these, although it loses the link to the one before. */
 const LOGICAL_CONNECTIVE = /^(?:however|therefore|thus|hence|consequently|accordingly|as a result),\s+/i;

@@ -1,8 +1,10 @@
 import { uniq } from 'es-toolkit';
 import {
   countRepeatedRoots,
+  disagreesWithVerb,
   hasSimilarLength,
   isKindOrPartOf,
+  isListedUnder,
   isNamedIn,
   isOtherKind,
   mayBeTrue,
@@ -11,6 +13,7 @@ import {
 } from './guards/distractorGuards.ts';
 import type { DocumentIndex } from './indexDocument.ts';
 import { areOpposedTerms } from './lexicon/opposites.ts';
+import { isSynonymOf } from './lexicon/synonyms.ts';
 import { DISTRACTOR_COUNT, TERM_TECHNIQUES, type Proposal, type Technique } from './types.ts';
 
 /** Alternatives further down the list are too unlike the answer. */
@@ -46,6 +49,7 @@ export function chooseDistractors(proposal: Proposal, document: DocumentIndex): 
 
 function isPlausible(alternative: string, { technique, prompt, correctOption }: Proposal): boolean {
   if (TERM_TECHNIQUES.includes(technique) && isOtherKind(alternative, correctOption)) return false;
+  if (disagreesWithVerb(alternative, correctOption, prompt)) return false;
   const extraRootCount = countRepeatedRoots(prompt, alternative) - countRepeatedRoots(prompt, correctOption);
   if (extraRootCount < 0 || (extraRootCount > 0 && areOpposedTerms(alternative, correctOption))) return false;
   return hasSimilarLength(alternative, correctOption) && !isNamedIn(prompt, alternative);
@@ -53,6 +57,8 @@ function isPlausible(alternative: string, { technique, prompt, correctOption }: 
 
 function isWrong(alternative: string, proposal: Proposal, document: DocumentIndex): boolean {
   const { technique, prompt, correctOption } = proposal;
+  if (isNestedTerm(alternative, correctOption, document)) return false;
+  if (technique === 'keyTerm' && isSynonymOf(alternative, correctOption)) return false;
   const isContrasted = technique === 'series' || document.areContrasted(correctOption, alternative);
   // The definitions of contrasted terms share most of their words, yet each fits its own term only.
   if (isContrasted && DEFINING_PROMPT.test(prompt)) return true;
@@ -62,4 +68,11 @@ function isWrong(alternative: string, proposal: Proposal, document: DocumentInde
   if (TERM_TECHNIQUES.includes(technique) && mayBeVariant(alternative, correctOption, document.labelKeys))
     return false;
   return !isKindOrPartOf(alternative, correctOption, mentions);
+}
+
+function isNestedTerm(term: string, otherTerm: string, document: DocumentIndex): boolean {
+  return (
+    isListedUnder(term, otherTerm, document.findMentions(otherTerm)) ||
+    isListedUnder(otherTerm, term, document.findMentions(term))
+  );
 }

@@ -28,6 +28,7 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
   const promptTopic = listNeededTopics(proposal, topics).find(
     (topic) => !narrowsOptions({ ...wording, prompt: topic }),
   );
+  const definesAnswer = technique === 'definition' || BLANK_LABEL.test(prompt);
   const formatOption = createOptionFormatter(technique, [wording.correctOption, ...wording.distractors]);
   return {
     technique,
@@ -36,7 +37,7 @@ export function composeQuestion(proposal: Proposal, distractors: string[], topic
     prompt: prependTopic(wording.prompt, promptTopic),
     correctOption: formatOption(wording.correctOption),
     distractors: wording.distractors.map(formatOption),
-    explanation: technique === 'definition' ? explanation : prependNeededTopic(explanation, topics[0]),
+    explanation: definesAnswer ? explanation : prependNeededTopic(explanation, topics[0]),
     blockIndexes: fact.blockIndexes,
   };
 }

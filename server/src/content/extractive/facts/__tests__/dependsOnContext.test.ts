@@ -49,6 +49,7 @@ describe('removeAdditiveConnective', () => {
     ['Note that keys expire.', 'Keys expire.'],
     ['Also, recall that keys expire.', 'Keys expire.'],
     ['As noted above, keys expire.', 'Keys expire.'],
+    ['As stated earlier, keys expire.', 'Keys expire.'],
     ['However, keys expire.', 'However, keys expire.'],
   ])('turns %j into %j', (sentence, expected) => {
     expect(removeAdditiveConnective(sentence)).toBe(expected);

@@ -45,6 +45,13 @@ describe('composeQuestion', () => {
     expect(question.explanation).toBe(expected);
   });
 
+  it('gives no topic to an explanation that starts with the answer as its label', () => {
+    const explanation = 'Rx: a written order for a drug.';
+    const proposal = createProposal({ prompt: '____: a written order for a drug.', explanation });
+
+    expect(composeQuestion(proposal, ['Dx', 'Hx', 'Tx'], ['Surgery']).explanation).toBe(explanation);
+  });
+
   it('gives every name title case when one has it', () => {
     const proposal = createProposal({ technique: 'definition', correctOption: 'Gate Valve' });
 

@@ -1,4 +1,5 @@
 import { NUMBER } from '../../../../speech/normalization/replacements.ts';
+import { parseNumber } from '../../../validation/parseNumber.ts';
 import { isInParentheses } from '../text/positions.ts';
 import { findUnit, isThreshold, type AmountContext } from './amountUnits.ts';
 import type { Blank } from './types.ts';
@@ -16,7 +17,7 @@ const AMOUNT = new RegExp(
 const ANY_NUMBER = String.raw`(?:\d|\b(?:one|${NUMBER_WORD})\b)`;
 /** A series, a range or a conversion in parentheses narrows down the number that follows. */
 const REVEALING_BEFORE = new RegExp(
-  String.raw`${ANY_NUMBER}(?:%, |%?,? (?:to|and|or) | [a-z]+ to |\S*(?: \S+)? \()$|\b(?:out of(?: every)?|per) $`,
+  String.raw`${ANY_NUMBER}(?:%, |%?,? (?:to|and|or) | [a-z]+ to | [a-z]+, \d\S* [a-z]+,? (?:and|or) |\S*(?: \S+)? \()$|\b(?:out of(?: every)?|per) $`,
   'i',
 );
 const REVEALING_AFTER = new RegExp(`^(?:,|,? (?:to|and|or)| [a-z]+ to) ${ANY_NUMBER}`, 'i');
@@ -36,6 +37,10 @@ const LABEL_END = /^ ?\S*: /;
 /** These units go into the options: "1 week" and "2 weeks" differ in number, and "____°F" cannot be spoken. */
 const OPTION_UNIT =
   /^(?: (?:(?:calendar|business|statute|nautical)[ -])?(?:seconds|minutes|hours|days|weeks|months|years|miles|pounds|inches|[mb]illion|trillion)\b(?! old| of age)|°[CF])/;
+
+const MEASURE = new RegExp(String.raw`(${NUMBER}) (\p{L}+)`, 'gu');
+/** The alternatives are about 15% apart, so a figure this close to the answer is nearest to it. */
+const MAX_CLOSE_DIFFERENCE = 0.07;
 
 const THRESHOLD_BONUS = 10;
 const NO_UNIT_BONUS = -12;
@@ -62,10 +67,22 @@ export function findQuantityBlanks(sentence: string): Blank[] {
   });
 }
 
-function isGuessable({ amount, before, after }: AmountContext, unit: string): boolean {
+function isGuessable(context: AmountContext, unit: string): boolean {
+  const { amount, before, after } = context;
+  if (hasCloseMeasure(context)) return true;
   // Another year of the sentence rules out the options on its far side.
   if (unit === 'calendarYear' && YEAR.test(`${before} ${after}`)) return true;
   return OBVIOUS_AMOUNT.test(amount) || REVEALING_BEFORE.test(before) || REVEALING_AFTER.test(after);
+}
+
+/** "80.2 years for males" points to 84 years for females. */
+function hasCloseMeasure({ amount, before, after }: AmountContext): boolean {
+  return [...`${before} ${after}`.matchAll(MEASURE)].some(
+    ([, number = '', unitWord = '']) =>
+      number !== amount &&
+      after.startsWith(` ${unitWord}`) &&
+      Math.abs(parseNumber(number) / parseNumber(amount) - 1) <= MAX_CLOSE_DIFFERENCE,
+  );
 }
 
 function scoreAmount(context: AmountContext, unit: string): number {

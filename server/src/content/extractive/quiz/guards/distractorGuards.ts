@@ -1,4 +1,5 @@
 import { escapeRegExp, isSubset } from 'es-toolkit';
+import { isPluralNoun } from '../../language/vocabulary.ts';
 import { listKinds } from '../lexicon/nounKinds.ts';
 import type { Sentence } from '../text/sentences.ts';
 import { calculateCoverage, createPhraseKey, listRoots, listStems, ROOT_LENGTH } from '../text/stems.ts';
@@ -11,6 +12,7 @@ const NEIGHBOR_WORD_COUNT = 3;
 const MAX_LENGTH_RATIO = 2;
 const TOLERATED_LENGTH_DIFFERENCE = 8;
 const PROPER_NAME = /^(?:\p{Lu}\p{Ll}+ ?)+$/u;
+const PLURAL_SUBJECT_BLANK = new RegExp(`${BLANK} (?:are|were|have) `);
 const WORD_PREFIX = /\bsub-?(?=\w{5})/gi;
 const WORD_INITIAL = /(?<![\p{L}\d])(?!(?:of|and|the|for)\b)\p{L}/giu;
 
@@ -35,6 +37,19 @@ export function isKindOrPartOf(distractor: string, correctOption: string, mentio
   const option = `(?:${keys.map(escapeRegExp).join('|')})`;
   const jointMentions = mentions.filter(({ phraseKey }) => keys.every((key) => phraseKey.includes(key)));
   return jointMentions.some(({ phraseKey }) => new RegExp(option + RELATING_STEMS + option).test(phraseKey));
+}
+
+/** "Liquid assets include cash" makes "cash assets" a kind of them, although it shortens that term. */
+export function isListedUnder(term: string, broaderTerm: string, mentions: Sentence[]): boolean {
+  const [stems = [], broaderStems = []] = [term, broaderTerm].map(listStems);
+  if (stems.length < 2 || stems.at(-1) !== broaderStems.at(-1)) return false;
+  const statementKey = createPhraseKey(`${broaderTerm} include ${stems.slice(0, -1).join(' ')}`);
+  return mentions.some(({ phraseKey }) => phraseKey.includes(statementKey));
+}
+
+/** "Your ____ are working" rules out "liver". */
+export function disagreesWithVerb(distractor: string, correctOption: string, prompt: string): boolean {
+  return PLURAL_SUBJECT_BLANK.test(prompt) && isPluralNoun(correctOption) && !isPluralNoun(distractor);
 }
 
 export function createAcronym(phrase: string): string {

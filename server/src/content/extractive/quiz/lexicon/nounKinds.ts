@@ -96,7 +96,7 @@ function listBaseForms(text: string): string[] {
   return uniq([...singulars, lowerCaseText]);
 }
 
-function listNounSenses(text: string): Sense[] {
+export function listNounSenses(text: string): Sense[] {
   return listBaseForms(text)
     .flatMap(listSenses)
     .filter(({ isNoun }) => isNoun);

@@ -28,9 +28,16 @@ describe('findQuantityBlanks', () => {
     ['a member of a series', 'The usual levels are 90%, 95%, and 99%.'],
     ['a count of things that the sentence lists', 'Matter has three states: solid, liquid and gas.'],
     ['a year that another year narrows down', 'The canal opened in 1914 and closed in 1915.'],
+    ['a figure that a close one points to', 'Mares live 28 years here, and geldings live 27 years.'],
     ['an amount that its singular unit reveals', 'Wait 1 hour.'],
   ])('ignores %s', (_, sentence) => {
     expect(findQuantityBlanks(sentence)).toEqual([]);
+  });
+
+  it('ignores the last member of a series with units', () => {
+    const sentence = 'Vials hold 5 mL, 10 mL and 50 mL.';
+
+    expect(listHiddenTexts(sentence, findQuantityBlanks(sentence))).not.toContain('50');
   });
 
   it('ignores a conversion in parentheses', () => {

@@ -3,8 +3,10 @@ import { createTestSentence } from '../../__tests__/fixtures.ts';
 import { createPhraseKey } from '../../text/stems.ts';
 import {
   countRepeatedRoots,
+  disagreesWithVerb,
   hasSimilarLength,
   isKindOrPartOf,
+  isListedUnder,
   isNamedIn,
   isOtherKind,
   mayBeTrue,
@@ -34,6 +36,28 @@ describe('mayBeVariant', () => {
     ['glass vial', 'plastic vial', false],
   ])('compares "%s" with "%s"', (distractor, correctOption, expected) => {
     expect(mayBeVariant(distractor, correctOption, labelKeys)).toBe(expected);
+  });
+});
+
+describe('isListedUnder', () => {
+  const mentions = [createTestSentence('Liquid assets include cash, bonds and shares.')];
+
+  it.each([
+    ['cash assets', true],
+    ['fixed assets', false],
+    ['cash flow', false],
+  ])('looks for "%s" under "liquid assets"', (term, expected) => {
+    expect(isListedUnder(term, 'liquid assets', mentions)).toBe(expected);
+  });
+});
+
+describe('disagreesWithVerb', () => {
+  it.each([
+    ['liver', 'Check that the ____ are working.', true],
+    ['lungs', 'Check that the ____ are working.', false],
+    ['liver', 'The drug can harm the ____.', false],
+  ])('tries "%s" for "kidneys" in "%s"', (distractor, prompt, expected) => {
+    expect(disagreesWithVerb(distractor, 'kidneys', prompt)).toBe(expected);
   });
 });
 
