@@ -23,6 +23,8 @@ const RUN_OF_FIGURES = /(?:\b\d[\d.,]*\b\D+){4}/;
 const AUTHOR_VOICE = /\b(?:[Ww]e|[Oo]ur|I (?:will|am|have)|[Ll]et['’]s)\b/;
 /** What one thing does not do, most others do not do either. */
 const NEGATED_BLANK = /_ (?:does|do|is|are) not\b/;
+/** The words before "i.e." already say what the blank does. */
+const RESTATED_BLANK = /\b(?:i\.e\.|that is,|in other words)[^()]*_/;
 const HEDGE = /\b(?:may|might|could|would|also)\b(?! not)/;
 const CROSS_REFERENCE = /\b(?:following|preceding(?! _| \d)|here|earlier|can be found)\b(?!.*:)|§(?!.*:)/;
 /** A sentence that is cut off, or that has run into a heading. */
@@ -32,7 +34,8 @@ const SPELLED_OUT_ABBREVIATION = /\bstands for\b/;
 /** Wording which shows that a statement is not what an exam would ask. */
 const WORDING_BONUSES: PatternBonus[] = [
   [SPELLED_OUT_ABBREVIATION, -100],
-  [HYPOTHETICAL_CASE, -55],
+  [HYPOTHETICAL_CASE, -70],
+  [RESTATED_BLANK, -55],
   [BROKEN_SENTENCE, -40],
   [CALCULATION, -40],
   [EXAMPLE, -30],

@@ -12,7 +12,8 @@ const ELECTRICAL = String.raw`
   anode, cathode + gate, base @ electro|diode|oxid|reduc|terminal
   MF, HF, VHF, UHF, SHF @ ^#$|band|frequenc|radio|signal|antenna|[MG]Hz
   AM, FM, SSB, CW @ ^#$|modulat|bandwidth|mode\b
-  vertical, horizontal, circular + diagonal @ # polarization
+  vertical, horizontal, circular + diagonal @ # polarization|^#$
+  QRM, QRN, QSB, QSY, QRZ, QTH, QSL
   lithium-ion, lead-acid, nickel-cadmium, alkaline @ # (batter|cell)
 `;
 
