@@ -5,6 +5,7 @@ import { cleanText } from './cleanText.ts';
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const ROW_NUMBER = /^\d{1,2}\. (?=\p{Lu})(?!.* \d{1,2}\. )/u;
+const CELL_BULLET = /[,.]? - (?=\p{L})/gu;
 const SECTION_REFERENCE =
   / ?\( ?(\d{1,2}(?:\.\d{1,2})?)(?: ?, \d{1,2}(?:\.\d{1,2})?){0,5} ?\)(?=\.?$|\.? \p{Lu})/gu;
 
@@ -27,10 +28,15 @@ export function removeSectionReferences(blocks: DraftBlock[]): DraftBlock[] {
   }));
 }
 
+/** A Markdown cell cannot hold a list, so writers type its dashes: "- cheap - fast". */
+function joinCellItems(value: string): string {
+  return /^- \p{L}.* - \p{L}/u.test(value) ? value.slice(2).replace(CELL_BULLET, '; ') : value;
+}
+
 function cleanBlock(block: DraftBlock): DraftBlock[] {
   if (block.kind === 'tableRow') {
     const headers = block.cells.map((cell) => cleanText(cell.header));
-    const values = block.cells.map((cell) => cleanText(cell.value.replace(ROW_NUMBER, '')));
+    const values = block.cells.map((cell) => cleanText(joinCellItems(cell.value.replace(ROW_NUMBER, ''))));
     const hasLostHeader = block.cells.some((cell, index) => cell.header && !headers[index]);
     return hasLostHeader || values.includes('') ? [] : [createTableRow(headers, values, block.pageNumber)];
   }

@@ -20,6 +20,7 @@ import { removeFrontMatter, removeReferences } from './removeSections.ts';
 import {
   convertFragmentsToList,
   joinWrappedItems,
+  nestIntroducedParagraphs,
   promoteHeadings,
   resolveLabels,
   resolveListMarkers,
@@ -46,6 +47,7 @@ const CLEANUP_STEPS: CleanupStep[] = [
   { apply: removeExercises, skipReason: 'unansweredQuestions' },
   { apply: resolveListMarkers },
   { apply: joinWrappedItems },
+  { apply: nestIntroducedParagraphs },
   { apply: removeSectionReferences },
   { apply: markInterruptedSentences },
   { apply: cleanBlocks },

@@ -8,6 +8,8 @@ const MAX_FRAGMENT_WORD_COUNT = 16;
 /** An item that starts with "2.5" may start with a quantity, but one with "2.5.1" cannot. */
 const MIN_ITEM_SECTION_DEPTH = 3;
 const MAX_LABEL_WORD_COUNT = 10;
+/** A longer item is a sentence that leads into an address or a formula. */
+const MAX_GROUP_WORD_COUNT = 12;
 const PLAIN_LABEL = /^((?:[^\s:.,;]{1,30} ){0,4}[^\s:.,;]{1,30})(?::| [-–—]) \S/;
 const CLAUSE_WORD =
   /\b(?:is|are|was|were|has|have|includes?|following|follows|example|you|we|it|they|there|must|should|can|may)\b/i;
@@ -79,6 +81,17 @@ export function resolveListMarkers(blocks: DraftBlock[]): DraftBlock[] {
     }
     childDepth = block.kind === 'listItem' ? block.depth + 1 : 0;
     return block.kind === 'listItem' ? { ...block, text, isOrdered } : block;
+  });
+}
+
+/** Puts the line after a PDF's item "Children:" under that item, so that its dose keeps its group. */
+export function nestIntroducedParagraphs(blocks: DraftBlock[]): DraftBlock[] {
+  return blocks.map((block, index) => {
+    const item = blocks[index - 1];
+    if (block.kind !== 'paragraph' || block.pageNumber === null || item?.kind !== 'listItem') return block;
+    return item.text.endsWith(':') && countWords(item.text) <= MAX_GROUP_WORD_COUNT
+      ? { ...block, kind: 'listItem', depth: item.depth + 1, isOrdered: false }
+      : block;
   });
 }
 

@@ -5,7 +5,7 @@ interface ListMarker {
   content: string;
 }
 
-const BULLET = /^(?:[•●○◦▪▫■□❑☐‣⁃∙·➢➤►▶❖◆♦] ?|[-–－*+✓✔] )/;
+const BULLET = /^(?:[•●○◦▪▫■□❑☐‣⁃∙·➢➤►▶❖◆♦] ?|[-–－*+✓✔] |o (?=[A-Z][a-z]))/;
 const ORDINAL = /^(?:\((\d{1,3}|[a-zA-Z]|[ivx]{2,4})\)|(\d{1,3}|[a-zA-Z]|[ivx]{2,4}|[IVX]{2,4})[.)]) /;
 const ABBREVIATED_GENUS =
   /^[A-Z]\. (?:coli|diff|difficile|aureus|pylori|albicans|[a-z]{3,}(?:ae|osa|idis|osis|genes|inum|alis))\b/;

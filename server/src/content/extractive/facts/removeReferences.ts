@@ -12,7 +12,8 @@ const LOCATION_CLAUSE =
   /(?:,|,? as) (?:discussed|described|outlined|shown) (?:in (?:this \w+|(?:paragraph|section|chapter|table|figure) \d[\d.-]*?(?: above| below)?)|above|below)(?=\.?$)/i;
 /** The list that such a lead-in points to is spoken right after it. */
 const LIST_LOCATION = / (?:listed|shown|described) below(?=:$)/;
-const NOTE_PREFIX = /^(?:note(?: \d)?|nb|(?:exam |essay )?tip|hint|important|reminder)\s?[:–—-]\s*/i;
+const NOTE_PREFIX =
+  /^(?:note(?: \d)?|nb|(?:exam |essay )?tip|hint|important|reminder|explanation)\s?[:–—-]\s*/i;
 const DATELINE = /^\p{Lu}\p{Ll}{2,8}\.? \d{1,2}, 20\d\d -- /u;
 const INNER_NOTE_PREFIX = /(?<=; )note(?: that|:) /g;
 // A number with one period is left alone, since it may be a quantity: "2.4 GHz".

@@ -10,7 +10,7 @@ import { calculateOverlap, getFactKeywords, listKeywords } from './keywords.ts';
 import type { PhraseBook } from './PhraseBook.ts';
 import { readHeading, type Topic } from './readHeading.ts';
 
-const MAX_RESTRICTION_WORD_COUNT = 8;
+const MAX_RESTRICTION_WORD_COUNT = 16;
 /** A statement with this share of its heading's words says what it is about. */
 const MIN_TOPIC_OVERLAP = 0.5;
 /** Outside its section it needs more: "the cloud" does not say "hybrid cloud". */

@@ -14,6 +14,7 @@ import { removeFrontMatter, removeReferences } from '../removeSections.ts';
 import {
   convertFragmentsToList,
   joinWrappedItems,
+  nestIntroducedParagraphs,
   promoteHeadings,
   resolveLabels,
   resolveListMarkers,
@@ -243,6 +244,12 @@ describe('cleanBlocks', () => {
   it('removes a whole table row when one cell is unreadable', () => {
     expect(cleanBlocks([createTableRow(['Test', 'Formula'], ['Mean', UNREADABLE], null)])).toEqual([]);
   });
+
+  it('joins the dashed items of a cell', () => {
+    const [row] = cleanBlocks([createTableRow(['Metal', 'Traits'], ['Tin', '- soft - cheap'], null)]);
+
+    expect(row.text).toBe('Metal: Tin; Traits: soft; cheap');
+  });
 });
 
 describe('finishDocument', () => {
@@ -269,6 +276,17 @@ describe('joinWrappedItems', () => {
     ['keeps a new sentence apart', [item, 'Veins have valves.'], [item, 'Veins have valves.']],
   ])('%s', (_, lines, expected) => {
     expect(formatBlocks(joinWrappedItems(createBlocks(lines, 1)))).toEqual(expected);
+  });
+});
+
+describe('nestIntroducedParagraphs', () => {
+  it.each([
+    ['- Children:', { kind: 'listItem', depth: 1 }],
+    ['- Children need less.', { kind: 'paragraph' }],
+  ])('reads the paragraph after "%s"', (item, expected) => {
+    const blocks = nestIntroducedParagraphs(createBlocks([item, 'Give 10 mg daily.'], 1));
+
+    expect(blocks[1]).toMatchObject(expected);
   });
 });
 

@@ -91,6 +91,7 @@ describe('joinLines', () => {
 describe('parseListMarker', () => {
   it.each([
     ['• Rest', { ordinal: null, content: 'Rest' }],
+    ['o Rest', { ordinal: null, content: 'Rest' }],
     ['12. Rest', { ordinal: '12', content: 'Rest' }],
     ['(iv) Rest', { ordinal: 'iv', content: 'Rest' }],
     ['-5 degrees', null],

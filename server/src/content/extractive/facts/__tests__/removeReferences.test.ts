@@ -16,6 +16,7 @@ it.each([
   ['The duty is absolute (emphasis added).', 'The duty is absolute.'],
   ['May 3, 2019 -- Measles is back.', 'Measles is back.'],
   ['Note: Doses vary.', 'Doses vary.'],
+  ['Explanation: Doses vary.', 'Doses vary.'],
   ['2.1.3 Data labels', 'Data labels'],
   ['2.4 GHz is a shared band.', '2.4 GHz is a shared band.'],
   ['Give it slowly (over 2 minutes).', 'Give it slowly (over 2 minutes).'],

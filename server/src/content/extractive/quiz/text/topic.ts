@@ -9,6 +9,7 @@ import { rankBy } from '../rankBy.ts';
 import { findNamedSubject } from './subjects.ts';
 
 const MAX_TOPIC_WORD_COUNT = 9;
+const MAX_LIMITING_WORD_COUNT = 16;
 /** A run of digits or symbols counts as one word, however long it is. */
 const MAX_TOPIC_LENGTH = 150;
 const NON_TOPIC_HEADING =
@@ -62,9 +63,10 @@ export function prependNeededTopic(statement: string, topic = ''): string {
 }
 
 function isTopicHeading(heading: string): boolean {
+  const maxWordCount = LIMITING_HEADING.test(heading) ? MAX_LIMITING_WORD_COUNT : MAX_TOPIC_WORD_COUNT;
   return (
     heading.length <= MAX_TOPIC_LENGTH &&
-    countWords(heading) <= MAX_TOPIC_WORD_COUNT &&
+    countWords(heading) <= maxWordCount &&
     !isGenericTitle(heading) &&
     !NON_TOPIC_HEADING.test(heading)
   );

@@ -23,6 +23,17 @@ describe('addTopic', () => {
     );
   });
 
+  it('names a long heading that restricts the fact to one group', () => {
+    const fact = createFact(
+      '# Pediatric patients of school age with a history of heart surgery',
+      'The dose is 5 mg.',
+    );
+
+    expect(addTopic(fact.text, fact, new PhraseBook(0, [fact]))).toMatch(
+      /^On pediatric patients of school age/,
+    );
+  });
+
   it('does not name a heading that is a sentence', () => {
     const fact = createFact('# When the engine fails', 'The pilot must lower the nose.');
 

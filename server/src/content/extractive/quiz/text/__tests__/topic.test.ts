@@ -7,6 +7,11 @@ describe('listTopics', () => {
     ['the innermost heading first', ['Opioids', 'Morphine'], ['Morphine', 'Opioids']],
     ['an aspect with its parent', ['Morphine', 'Side effects'], ['Morphine, side effects', 'Morphine']],
     ['a limiting heading first', ['Pediatric use', 'Morphine'], ['Pediatric use', 'Morphine']],
+    [
+      'a long heading that limits the fact',
+      ['Children who are of school age and have had heart surgery'],
+      ['Children who are of school age and have had heart surgery'],
+    ],
     ['no generic heading', ['Morphine', 'Overview'], ['Morphine']],
     ['no quantity that the cited blocks lack', ['Morphine', 'After 3 days'], ['Morphine']],
   ])('lists %s', (_, headingPath, expected) => {
